@@ -1,0 +1,45 @@
+import moment from 'moment';
+
+import { dayNumber } from '../planning/days';
+
+// Read as UTC, a plain date cannot slip a day in any zone.
+const write = (date: string, pattern: string) => moment.utc(date).format(pattern);
+
+export const shortWeekday = (date: string) => write(date, 'ddd');
+export const shortDate = (date: string) => write(date, 'ddd D MMM');
+export const fullDate = (date: string) => write(date, 'ddd D MMM YYYY');
+export const dayOfMonth = (date: string) => write(date, 'D');
+
+/** "this morning", "tomorrow", or a weekday after travel has put the morning further off. */
+export function morningName(date: string, today: string): string {
+  const ahead = dayNumber(date) - dayNumber(today);
+  if (ahead <= 0) return 'this morning';
+  return ahead === 1 ? 'tomorrow' : write(date, 'dddd');
+}
+
+export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function dayLabel(date: string, today: string): string {
+  const name = capitalise(morningName(date, today));
+  const weekday = write(date, 'dddd');
+  return name === weekday ? write(date, 'dddd D MMMM') : `${name}, ${weekday}`;
+}
+
+/** A weekday alone is only clear within the coming week. */
+export const nearDate = (date: string, today: string) =>
+  dayNumber(date) - dayNumber(today) < 7 ? shortWeekday(date) : shortDate(date);
+
+export function dateSpan(start: string, end: string): string {
+  if (start === end) return write(end, 'D MMM YYYY');
+  const shared = (length: number) => start.slice(0, length) === end.slice(0, length);
+  const opening = shared(7) ? 'D' : shared(4) ? 'D MMM' : 'D MMM YYYY';
+  return `${write(start, opening)} – ${write(end, 'D MMM YYYY')}`;
+}
+
+export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD');
+
+export function countdown(milliseconds: number): string {
+  const minutes = Math.max(1, Math.ceil(milliseconds / 60_000));
+  const hours = Math.floor(minutes / 60);
+  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`].filter(Boolean).join(' ');
+}
