@@ -1,0 +1,7 @@
+import { systemAlarm } from '../../../plugins/system-alarm';
+import type { Device } from '../engine/ports';
+import { clock } from './clock';
+import { deleteDatabase, openDatabase } from './database';
+import { notifier } from './notifier';
+
+export const device: Device = { alarm: systemAlarm, notifier, clock, openDatabase, deleteDatabase };
