@@ -1,0 +1,37 @@
+import { useWindowDimensions } from 'react-native';
+
+import { timeParts } from '../utils/planning/time';
+import { space, typePresets } from '../utils/theme/theme';
+import { FadeIn } from './motion';
+import { Text } from './Text';
+
+/** In ems of a wide system font: "00:00", and the smaller " AM". */
+const DIGITS_WIDTH = 2.95;
+const PERIOD_WIDTH = 0.6;
+
+export function BigTime({ minutes, hour12, testID }: { minutes: number; hour12: boolean; testID?: string }) {
+  const { digits, period } = timeParts(minutes, hour12);
+  // Browsers have no adjustsFontSizeToFit, so the size is fitted here too.
+  const room = useWindowDimensions().width - 2 * space.m;
+  const fontSize = Math.min(typePresets.time.size, room / (DIGITS_WIDTH + (period ? PERIOD_WIDTH : 0)));
+  return (
+    <FadeIn key={minutes} rise={8}>
+      <Text
+        preset="time"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize, fontVariant: ['tabular-nums'] }}
+        testID={testID}
+      >
+        {digits}
+        {period && (
+          <Text
+            preset="action"
+            tone="soft"
+            style={{ lineHeight: typePresets.time.line }}
+          >{` ${period}`}</Text>
+        )}
+      </Text>
+    </FadeIn>
+  );
+}

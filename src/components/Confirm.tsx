@@ -1,0 +1,54 @@
+import { Modal } from 'react-native';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** A question before something is lost. `Alert.alert` would do nothing in a browser. */
+export function Confirm({ title, detail, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel }: Props) {
+  function confirm() {
+    onCancel();
+    onConfirm();
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <Sheet
+        title={title}
+        onClose={onCancel}
+        actions={
+          <>
+            <Button label={confirmLabel} tone="failed" onPress={confirm} testID="confirm" />
+            <Button label={cancelLabel} kind="plain" onPress={onCancel} />
+          </>
+        }
+      >
+        <Text tone="soft">{detail}</Text>
+      </Sheet>
+    </Modal>
+  );
+}
+
+export const ConfirmDiscard = (props: Pick<Props, 'onConfirm' | 'onCancel'>) => (
+  <Confirm
+    title="Discard your changes?"
+    detail="They have not been saved."
+    confirmLabel="Discard"
+    cancelLabel="Keep editing"
+    {...props}
+  />
+);

@@ -1,0 +1,16 @@
+import { Stack } from './layout';
+import { Text } from './Text';
+
+/** A centred title and a few words, for onboarding and empty states. */
+export function Intro({ title, children }: { title: string; children: string }) {
+  return (
+    <Stack>
+      <Text preset="title" role="heading" centred>
+        {title}
+      </Text>
+      <Text preset="reason" tone="soft" centred>
+        {children}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { target, type Tone } from '../utils/theme/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Card, Row } from './layout';
+import { Text } from './Text';
+
+/** An icon and a short line, as for a status: never colour alone. */
+export function Remark({ icon, tone, children }: { icon: IconName; tone: Tone; children: string }) {
+  return (
+    <Row>
+      <Icon name={icon} tone={tone} size={18} />
+      <Text preset="caption" tone={tone}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+export function ErrorText({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  if (!message) return null;
+  return (
+    <Row role="alert">
+      <Icon name="warning" tone="failed" size={18} />
+      <Text preset="caption" tone="failed">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A caution that is no failure, with the way to put it right if there is one. */
+export function Note({
+  children,
+  action,
+}: {
+  children: string;
+  action?: { label: string; onPress: () => void };
+}) {
+  return (
+    <Card $gap="s">
+      <Remark icon="warning" tone="answer">
+        {children}
+      </Remark>
+      {action && <Button kind="outlined" tone="answer" height={target.home} {...action} />}
+    </Card>
+  );
+}

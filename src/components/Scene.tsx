@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { space } from '../utils/theme/theme';
+import { column, Fill, Stack } from './layout';
+import { Sky } from './Sky';
+import { type House, Village } from './Village';
+
+const Ground = styled.View<{ $inset: number }>`
+  padding: ${space.s}px 0 ${({ $inset }) => $inset + space.m}px;
+  background-color: ${({ theme }) => theme.colours.ground};
+`;
+
+const Air = styled.View`
+  flex-grow: 0.45;
+  min-height: ${space.s}px;
+`;
+
+const TWO_LIT_HOUSES: House[] = [
+  { colour: 'amber', lit: true },
+  { colour: 'sky', lit: true },
+];
+
+interface Props {
+  top?: ReactNode;
+  children: ReactNode;
+  houses?: House[];
+  actions: ReactNode;
+  /** Keeps the actions on screen however large the text is. Otherwise they scroll with the rest. */
+  pinned?: boolean;
+}
+
+/** The layout of Home and its kin: words in the sky, houses on the horizon, actions on the ground. */
+export function Scene({ top, children, houses = TWO_LIT_HOUSES, actions, pinned = false }: Props) {
+  const insets = useSafeAreaInsets();
+  const ground = (
+    <Ground $inset={insets.bottom}>
+      <Stack $gap="s" style={column}>
+        {actions}
+      </Stack>
+    </Ground>
+  );
+  return (
+    <Fill style={{ paddingTop: insets.top }}>
+      <Sky stars />
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        <View style={column}>{top}</View>
+        <Air />
+        <Stack style={column}>{children}</Stack>
+        <Village houses={houses} />
+        {!pinned && ground}
+      </ScrollView>
+      {pinned && ground}
+    </Fill>
+  );
+}

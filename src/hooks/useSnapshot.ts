@@ -1,0 +1,25 @@
+import { shallowEqual, useSelector } from 'react-redux';
+
+import type { Snapshot } from '../utils/engine/snapshot';
+import type { AppState } from '../utils/store/store';
+
+export type { Failure, Snapshot } from '../utils/engine/snapshot';
+
+export type HomeMorning = NonNullable<Snapshot['morning']>;
+
+export const useAppState = useSelector.withTypes<AppState>();
+
+/** For screens, which are drawn only once there is a snapshot. */
+export const useSnapshot = <Part>(select: (snapshot: Snapshot) => Part) =>
+  useAppState(({ snapshot }) => {
+    if (!snapshot) throw new Error('useSnapshot was called before the first pass');
+    return select(snapshot);
+  }, shallowEqual);
+
+export const useFailure = () => useAppState(({ failure }) => failure);
+
+/** The date that Home shows, where previews start. */
+export const useFirstMorning = () => useSnapshot(({ morning, now }) => morning?.date ?? now.date);
+
+export const usePlanInputs = () =>
+  useSnapshot(({ contexts, rules, decisions, hour12 }) => ({ contexts, rules, decisions, hour12 }));

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+
+import type { Command } from '../utils/engine/commands';
+import type { Result } from '../utils/engine/engine';
+import type { FieldErrors } from '../utils/planning/validation';
+import { haptics } from './haptics';
+import { useEngine } from './useEngine';
+
+/** Sends commands to the engine and keeps the reasons for a refusal. Each call tells if it was saved. */
+export function useSubmit() {
+  const engine = useEngine();
+  const [errors, setErrors] = useState<FieldErrors>({});
+  const running = useRef(new Set<string>());
+
+  async function once(key: string, run: () => Promise<Result>) {
+    if (running.current.has(key)) return null;
+    running.current.add(key);
+    const result = await run();
+    running.current.delete(key);
+    setErrors(result.ok ? {} : result.errors);
+    return result.ok ? result.snapshot : null;
+  }
+
+  return {
+    errors,
+    clearErrors: (...fields: string[]) =>
+      setErrors((old) =>
+        Object.fromEntries(Object.entries(old).filter(([field]) => !fields.includes(field))),
+      ),
+    async submit(command: Command) {
+      const snapshot = await once(JSON.stringify(command), () => engine.submit(command));
+      if (command.type !== 'changeSettings') haptics.arming(snapshot);
+      return snapshot !== null;
+    },
+    deleteAllData: () => once('deleteAllData', engine.deleteAllData),
+  };
+}
+
+export type Submit = ReturnType<typeof useSubmit>['submit'];

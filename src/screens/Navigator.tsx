@@ -1,0 +1,60 @@
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { useIsRinging } from '../hooks/useRing';
+import { fixedColours } from '../utils/theme/theme';
+import { ContextEditorScreen } from './contexts/ContextEditorScreen';
+import { ContextsScreen } from './contexts/ContextsScreen';
+import { HistoryScreen } from './history/HistoryScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { OverrideScreen } from './home/OverrideScreen';
+import { RingScreen } from './home/RingScreen';
+import type { Routes } from './routes';
+import { RuleEditorScreen } from './rules/RuleEditorScreen';
+import { RulesScreen } from './rules/RulesScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: fixedColours.base } };
+const CONTEXTS_OVER_HOME = { routes: [{ name: 'Home' }, { name: 'Contexts' }] };
+
+export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
+  const navigation = useNavigationContainerRef<Routes>();
+  const { reduceMotion } = useTheme();
+  const isRinging = useIsRinging();
+
+  // Going back to Home instead would throw away what is typed in an open editor.
+  useEffect(() => {
+    if (!isRinging || !navigation.isReady() || navigation.getCurrentRoute()?.name === 'Home') return;
+    Keyboard.dismiss();
+    navigation.navigate('Ring');
+  }, [isRinging, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme}
+      initialState={startAtContexts ? CONTEXTS_OVER_HOME : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'default' }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Contexts" component={ContextsScreen} />
+        <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
+        <Stack.Screen name="Rules" component={RulesScreen} />
+        <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group
+          screenOptions={{ presentation: 'transparentModal', animation: reduceMotion ? 'none' : 'fade' }}
+        >
+          <Stack.Screen name="Override" component={OverrideScreen} />
+          <Stack.Screen name="Ring" component={RingScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

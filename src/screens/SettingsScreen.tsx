@@ -1,0 +1,42 @@
+import { Platform } from 'react-native';
+
+import { Card, Field, Form, Page, Text, Toggle } from '../components';
+import { useSnapshot } from '../hooks/useSnapshot';
+import { useSubmit } from '../hooks/useSubmit';
+import { DeleteAllData } from './DeleteAllData';
+import type { ScreenProps } from './routes';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const notificationsOn = useSnapshot(({ settings }) => settings.notificationsOn);
+  const { submit, errors } = useSubmit();
+  return (
+    <Page title="Settings" onBack={navigation.goBack}>
+      <Form>
+        <Field label="Notifications" error={errors.form}>
+          <Card $gap="xs">
+            <Toggle
+              label="Tomorrow is ready"
+              on={notificationsOn}
+              onChange={(on) => submit({ type: 'changeSettings', change: { notificationsOn: on } })}
+              testID="settings-notifications"
+            />
+            <Text preset="caption" tone="soft">
+              A soundless note when an alarm is set or changed. Questions, warnings and the alarm itself
+              always reach you.
+            </Text>
+          </Card>
+        </Field>
+        <Field label="Privacy">
+          <Card $gap="s">
+            <Text>{`Your places, rules and history stay ${Platform.OS === 'web' ? 'in this browser' : 'on this phone'}.`}</Text>
+            <Text preset="caption" tone="soft">
+              The app has no account and makes no network request. An iPhone’s own device backup includes the
+              app’s data. On Android, backup is off.
+            </Text>
+          </Card>
+        </Field>
+        <DeleteAllData />
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import {
+  Button,
+  ColourPicker,
+  Confirm,
+  ConfirmDiscard,
+  ErrorText,
+  Field,
+  Form,
+  Input,
+  Page,
+  TimePicker,
+} from '../../components';
+import { useDraft } from '../../hooks/useDraft';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { type Context, CONTEXT_COLOURS } from '../../utils/planning/types';
+import { canDeleteContext } from '../../utils/planning/validation';
+import type { ScreenProps } from '../routes';
+import { WeekdayWakes } from './WeekdayWakes';
+
+const newContext = (others: Context[]): Context => ({
+  id: randomUUID(),
+  name: '',
+  defaultWake: 7 * 60,
+  weekdayWake: {},
+  colour: CONTEXT_COLOURS.find((colour) => others.every((other) => other.colour !== colour)) ?? 'amber',
+  createdAt: new Date().toISOString(),
+});
+
+export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextEditor'>) {
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const saved = contexts.find(({ id }) => id === route.params.id);
+  const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newContext(contexts));
+  const [askingToDelete, setAskingToDelete] = useState(false);
+  const remove = () => finish({ type: 'deleteContext', id: draft.id });
+
+  return (
+    <Page
+      title={route.params.id ? 'Edit place' : 'New place'}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <ErrorText message={errors.form} />
+          <Button
+            label="Save"
+            onPress={() => finish({ type: 'saveContext', context: draft })}
+            testID="context-save"
+          />
+        </>
+      }
+    >
+      <Form>
+        <Field label="Name" error={errors.name}>
+          <Input
+            aria-label="Name"
+            placeholder="Home, Kids, Studio…"
+            value={draft.name}
+            invalid={Boolean(errors.name)}
+            autoFocus={!route.params.id}
+            autoCorrect={false}
+            returnKeyType="done"
+            onChangeText={(name) => change({ name })}
+            testID="context-name"
+          />
+        </Field>
+        <Field label="Usual wake time" error={errors.defaultWake}>
+          <TimePicker
+            label="Usual wake time"
+            minutes={draft.defaultWake}
+            hour12={hour12}
+            invalid={Boolean(errors.defaultWake)}
+            onChange={(defaultWake) => change({ defaultWake })}
+            testID="context-wake"
+          />
+        </Field>
+        <Field label="Colour">
+          <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
+        </Field>
+        <WeekdayWakes
+          context={draft}
+          errors={errors}
+          hour12={hour12}
+          onChange={(weekday, wake) =>
+            change({ weekdayWake: { ...draft.weekdayWake, [weekday]: wake } }, `weekday${weekday}`)
+          }
+        />
+        {saved && (
+          <Button
+            label="Delete this place"
+            kind="plain"
+            tone="failed"
+            // With too few places there is nothing to confirm: the engine's refusal is the message.
+            onPress={() => (canDeleteContext(contexts) ? setAskingToDelete(true) : remove())}
+            testID="context-delete"
+          />
+        )}
+      </Form>
+      {askingToDelete && (
+        <Confirm
+          title={`Delete ${saved?.name}?`}
+          detail="On mornings that pointed to it, the app will ask you where you wake up. History keeps its name."
+          confirmLabel="Delete"
+          onConfirm={remove}
+          onCancel={() => setAskingToDelete(false)}
+        />
+      )}
+      {discarding && <ConfirmDiscard {...discarding} />}
+    </Page>
+  );
+}

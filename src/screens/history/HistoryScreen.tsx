@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { SectionList } from 'react-native';
+
+import { Intro, Note, Page, pageContent, Stack, Text } from '../../components';
+import { type HistoryRow, useHistory } from '../../hooks/useHistory';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { dateSpan, mondayOf } from '../../utils/format/dates';
+import { addDays } from '../../utils/planning/days';
+import { space } from '../../utils/theme/theme';
+import type { ScreenProps } from '../routes';
+import { PastMorning } from './PastMorning';
+
+function byWeek(rows: HistoryRow[]) {
+  const weeks: { key: string; data: HistoryRow[] }[] = [];
+  for (const row of rows) {
+    const week = weeks.at(-1);
+    if (week && row.date >= week.key) week.data.push(row);
+    else weeks.push({ key: mondayOf(row.date), data: [row] });
+  }
+  return weeks;
+}
+
+function weekTitle(monday: string, thisMonday: string): string {
+  if (monday === thisMonday) return 'This week';
+  return addDays(monday, 7) === thisMonday ? 'Last week' : dateSpan(monday, addDays(monday, 6));
+}
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const { rows, status, loadMore } = useHistory();
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const thisMonday = useSnapshot(({ now }) => mondayOf(now.date));
+  const weeks = useMemo(() => byWeek(rows), [rows]);
+  return (
+    <Page title="History" onBack={navigation.goBack}>
+      <SectionList
+        sections={weeks}
+        keyExtractor={({ date }) => date}
+        initialNumToRender={16}
+        windowSize={7}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={pageContent}
+        onEndReached={status === 'more' ? loadMore : undefined}
+        renderSectionHeader={({ section }) => (
+          <Text preset="strong" role="heading" style={{ marginBottom: space.s }}>
+            {weekTitle(section.key, thisMonday)}
+          </Text>
+        )}
+        renderItem={({ item, index, section }) => (
+          <PastMorning
+            row={item}
+            hour12={hour12}
+            first={index === 0}
+            last={index === section.data.length - 1}
+          />
+        )}
+        ListEmptyComponent={
+          status === 'complete' ? (
+            <Stack style={{ marginTop: 2 * space.xl }}>
+              <Intro title="No mornings yet">
+                Each morning appears here once it is over, whether it rang or not.
+              </Intro>
+            </Stack>
+          ) : null
+        }
+        ListFooterComponent={
+          status === 'failed' ? (
+            <Note action={{ label: 'Retry', onPress: loadMore }}>History could not be read.</Note>
+          ) : null
+        }
+      />
+    </Page>
+  );
+}

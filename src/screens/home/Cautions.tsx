@@ -1,0 +1,62 @@
+import { Platform } from 'react-native';
+
+import { Note, Text } from '../../components';
+import { useAlarmAccess } from '../../hooks/useAlarmAccess';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { shortDate } from '../../utils/format/dates';
+import { formatTime } from '../../utils/planning/time';
+
+const MISSED_SHOWN_MS = 12 * 3_600_000;
+
+const HINDRANCES = {
+  notificationsDenied: Platform.select({
+    android: 'Notifications are off, so the alarm rings without its buttons and no warning can reach you.',
+    default: 'Notifications are off, so questions and warnings cannot reach you.',
+  }),
+  fullScreenDenied: 'Full-screen alerts are off, so the alarm cannot fill the lock screen.',
+  doNotDisturb: 'Do Not Disturb is set to silence alarms.',
+  notificationsFailed: 'The evening questions could not be scheduled.',
+};
+
+/** What would hide or mute the alarm, and an alarm that was missed lately. */
+export function Cautions() {
+  const { hindrances, openSettings, retry } = useAlarmAccess();
+  const missed = useSnapshot(({ missed, now, hour12 }) =>
+    missed && Math.abs(now.epochMs - missed.at) < MISSED_SHOWN_MS
+      ? `The ${formatTime(missed.minutes, hour12)} alarm on ${shortDate(missed.date)} was missed.`
+      : null,
+  );
+  return (
+    <>
+      {missed && <Note>{missed}</Note>}
+      {hindrances
+        .filter((hindrance) => hindrance !== 'soundBlocked')
+        .map((hindrance) => (
+          <Note
+            key={hindrance}
+            action={
+              hindrance === 'notificationsFailed'
+                ? { label: 'Retry', onPress: retry }
+                : { label: 'Open settings', onPress: () => openSettings(hindrance) }
+            }
+          >
+            {HINDRANCES[hindrance]}
+          </Note>
+        ))}
+    </>
+  );
+}
+
+/** Both sentences take the same room, so that the tap that allows sound moves no button. */
+export function PreviewCaption() {
+  const muted = useSnapshot(({ hindrances }) => hindrances.includes('soundBlocked'));
+  if (Platform.OS !== 'web') return null;
+  return (
+    <Text preset="caption" tone="soft" centred>
+      {'This preview rings only while its tab is open.\n'}
+      <Text preset="caption" tone={muted ? 'answer' : 'soft'}>
+        {muted ? 'Tap anywhere to allow its sound.' : 'Its sound is on.'}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Icon, Row, Text, Touchable } from '../../components';
+import { space, target } from '../../utils/theme/theme';
+import type { Navigation } from '../routes';
+
+const ITEMS = [
+  { route: 'Contexts', label: 'Places', icon: 'house' },
+  { route: 'Rules', label: 'Rules', icon: 'repeat' },
+  { route: 'History', label: 'History', icon: 'clock' },
+  { route: 'Settings', label: 'Settings', icon: 'sliders' },
+] as const;
+
+const Item = styled(Touchable)`
+  min-width: 25%;
+  min-height: ${target.home}px;
+  align-items: center;
+  gap: 2px;
+`;
+
+export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { settingsOnly?: boolean }) {
+  const navigation = useNavigation<Navigation>();
+  return (
+    <Row $wrap style={{ gap: 0, justifyContent: 'flex-end', marginTop: space.s }}>
+      {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon }) => (
+        <Item key={route} onPress={() => navigation.navigate(route)} testID={`home-${route.toLowerCase()}`}>
+          <Icon name={icon} tone="soft" />
+          <Text preset="caption" tone="soft">
+            {label}
+          </Text>
+        </Item>
+      ))}
+    </Row>
+  );
+});

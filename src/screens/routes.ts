@@ -1,0 +1,17 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Home: undefined;
+  /** The ringing card, over a screen that is not Home. */
+  Ring: undefined;
+  Override: { date: string };
+  Contexts: undefined;
+  ContextEditor: { id?: string };
+  Rules: undefined;
+  RuleEditor: { id?: string };
+  History: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = ScreenProps<'Home'>['navigation'];
