@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { timeParts } from '../utils/planning/time';
 import { space, typePresets } from '../utils/theme/theme';
@@ -8,6 +8,9 @@ import { Text } from './Text';
 /** In ems of a wide system font: "00:00", and the smaller " AM". */
 const DIGITS_WIDTH = 2.95;
 const PERIOD_WIDTH = 0.6;
+
+// On a phone a nested line height applies to the whole line; in a browser it would add to it.
+const PERIOD_STYLE = Platform.OS === 'web' ? undefined : { lineHeight: typePresets.time.line };
 
 export function BigTime({ minutes, hour12, testID }: { minutes: number; hour12: boolean; testID?: string }) {
   const { digits, period } = timeParts(minutes, hour12);
@@ -24,13 +27,7 @@ export function BigTime({ minutes, hour12, testID }: { minutes: number; hour12: 
         testID={testID}
       >
         {digits}
-        {period && (
-          <Text
-            preset="action"
-            tone="soft"
-            style={{ lineHeight: typePresets.time.line }}
-          >{` ${period}`}</Text>
-        )}
+        {period && <Text preset="action" tone="soft" style={PERIOD_STYLE}>{` ${period}`}</Text>}
       </Text>
     </FadeIn>
   );

@@ -35,7 +35,7 @@ interface Props extends TouchableProps {
 export function Choice({ label, hint, value, colour, selected, icon, height = target.home, ...rest }: Props) {
   const tone = colour ?? 'text';
   const radio = selected === undefined ? {} : ({ role: 'radio', 'aria-checked': selected } as const);
-  const endIcon = selected ? 'tick' : icon;
+  const endIcon = selected === undefined ? icon : selected ? 'tick' : 'circle';
   return (
     <Frame $border={selected === false ? 'card' : tone} $height={height} {...radio} {...rest}>
       {colour && <Dot $tone={colour} />}
@@ -50,7 +50,7 @@ export function Choice({ label, hint, value, colour, selected, icon, height = ta
         )}
       </Fill>
       {value && <Text style={{ flexShrink: 0 }}>{value}</Text>}
-      {endIcon && <Icon name={endIcon} tone={tone} />}
+      {endIcon && <Icon name={endIcon} tone={selected === false ? 'line' : tone} />}
     </Frame>
   );
 }

@@ -8,6 +8,7 @@ const BELL = 'M6 17v-6a6 6 0 0 1 12 0v6M4 17h16M10 20.5h4';
 
 const paths = {
   tick: 'M5 12.5l4.5 4.5L19 7.5',
+  circle: CIRCLE,
   question: `${CIRCLE}M9.5 9.5a2.5 2.5 0 1 1 3.7 2.2c-.8.4-1.2 1-1.2 1.8M12 16.8v.1`,
   warning: 'M12 4l9.5 16h-19zM12 10v4.5M12 17.3v.1',
   info: `${CIRCLE}M12 11v5.5M12 7.8v.1`,

@@ -36,7 +36,7 @@ export function PlaceChip({
 
 export function StatusPill(props: { icon: IconName; tone: Tone; children: string; testID?: string }) {
   return (
-    <Frame $border="card" testID={props.testID}>
+    <Frame $border="line" testID={props.testID}>
       <Icon name={props.icon} tone={props.tone} size={20} />
       <Text preset="strong" tone={props.tone}>
         {props.children}

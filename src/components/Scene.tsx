@@ -6,11 +6,16 @@ import { styled } from 'styled-components/native';
 import { space } from '../utils/theme/theme';
 import { column, Fill, Stack } from './layout';
 import { Sky } from './Sky';
+import { Stars } from './Stars';
 import { type House, Village } from './Village';
 
 const Ground = styled.View<{ $inset: number }>`
   padding: ${space.s}px 0 ${({ $inset }) => $inset + space.m}px;
   background-color: ${({ theme }) => theme.colours.ground};
+`;
+
+const Backdrop = styled(Fill)`
+  background-color: ${({ theme }) => theme.colours.skyTop};
 `;
 
 const Air = styled.View`
@@ -43,16 +48,20 @@ export function Scene({ top, children, houses = TWO_LIT_HOUSES, actions, pinned 
     </Ground>
   );
   return (
-    <Fill style={{ paddingTop: insets.top }}>
-      <Sky stars />
+    <Backdrop style={{ paddingTop: insets.top }}>
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <View style={column}>{top}</View>
-        <Air />
-        <Stack style={column}>{children}</Stack>
-        <Village houses={houses} />
+        <View style={{ flexGrow: 1 }}>
+          <Sky />
+          <View style={column}>{top}</View>
+          <Air>
+            <Stars count={8} clearance={space.m} />
+          </Air>
+          <Stack style={column}>{children}</Stack>
+          <Village houses={houses} />
+        </View>
         {!pinned && ground}
       </ScrollView>
       {pinned && ground}
-    </Fill>
+    </Backdrop>
   );
 }

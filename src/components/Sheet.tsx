@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, children, actions }: Props) {
     <Scrim behavior="padding" style={{ paddingTop: insets.top + space.m }}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Panel rise={space.xl} style={{ paddingBottom: insets.bottom + space.m }}>
-        <Row>
+        <Row style={{ marginRight: -space.s }}>
           <Fill>
             <Text preset="action" role="heading">
               {title}

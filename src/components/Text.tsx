@@ -7,6 +7,8 @@ type Preset = keyof typeof typePresets;
 
 const Styled = styled.Text<{ $preset: Preset; $tone: Tone; $centred: boolean }>`
   flex-shrink: 1;
+  min-width: 0;
+  max-width: 100%;
   color: ${({ theme, $tone }) => theme.colours[$tone]};
   font-size: ${({ $preset }) => typePresets[$preset].size}px;
   line-height: ${({ $preset }) => typePresets[$preset].line}px;

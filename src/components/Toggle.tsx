@@ -9,7 +9,7 @@ const Track = styled.View<{ $on: boolean }>`
   padding: 3px;
   border-radius: 99px;
   align-items: ${({ $on }) => ($on ? 'flex-end' : 'flex-start')};
-  background-color: ${({ theme, $on }) => ($on ? theme.colours.armed : theme.colours.line)};
+  background-color: ${({ theme, $on }) => ($on ? theme.colours.soft : theme.colours.line)};
 `;
 
 const Line = styled(Touchable)`

@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 
 import type { ContextColour } from '../utils/planning/types';
 import { maxContentWidth } from '../utils/theme/theme';
+import { Stars } from './Stars';
 
 /** The drawing's own units. Its origin is the middle of its bottom edge. */
 const WIDTH = 390;
@@ -35,7 +36,7 @@ function Building({ house, index, x }: { house: House; index: number; x: number 
         strokeWidth={4}
         strokeLinejoin="round"
       />
-      <Rect x={-9} y={-32} width={18} height={18} rx={3} fill={colour} opacity={house.lit ? 1 : 0.2} />
+      <Rect x={-9} y={-32} width={18} height={18} rx={3} fill={colour} opacity={house.lit ? 1 : 0.28} />
       <Path d="M0-32V-14M-9-23H9" stroke={colours.ground} strokeWidth={1.6} />
     </G>
   );
@@ -73,6 +74,7 @@ export const Village = memo(function Village({
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={{ flexGrow: 1, minHeight }}
     >
+      {height > HEIGHT && <Stars count={14} clearance={100} />}
       {width > 0 && (
         <Svg width={width} height={height + 1} style={StyleSheet.absoluteFill}>
           <G transform={`translate(${width / 2} ${height}) scale(${scale})`}>

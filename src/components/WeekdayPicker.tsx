@@ -1,16 +1,19 @@
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { shortWeekdayName } from '../utils/format/rules';
 import { weekdayName } from '../utils/planning/days';
 import { WEEKDAYS } from '../utils/planning/types';
+import { space, target } from '../utils/theme/theme';
 import { FIELD_RADIUS } from './Input';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const Day = styled(Touchable)<{ $on: boolean }>`
-  flex-grow: 1;
-  max-width: 72px;
+const Face = styled.View<{ $on: boolean }>`
+  min-height: ${target.least}px;
+  margin: 2px;
+  justify-content: center;
   border-radius: ${FIELD_RADIUS}px;
   background-color: ${({ theme, $on }) => ($on ? theme.colours.soft : theme.colours.card)};
 `;
@@ -22,24 +25,28 @@ export function WeekdayPicker({
   chosen: number[];
   onChange: (weekdays: number[]) => void;
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width - 2 * space.m >= 7 * target.least * fontScale;
   return (
-    <Row $wrap style={{ gap: 3 }}>
+    <Row $wrap style={{ gap: 0 }}>
       {WEEKDAYS.map((weekday) => {
         const on = chosen.includes(weekday);
         return (
-          <Day
+          <Touchable
             key={weekday}
-            $on={on}
             role="checkbox"
             aria-checked={on}
             aria-label={weekdayName(weekday)}
-            testID={`rule-weekday-${weekday}`}
             onPress={() => onChange(WEEKDAYS.filter((day) => (day === weekday ? !on : chosen.includes(day))))}
+            style={{ width: fitsOneRow ? '14.28%' : '25%' }}
+            testID={`rule-weekday-${weekday}`}
           >
-            <Text preset="caption" tone={on ? 'onFill' : 'text'} centred>
-              {shortWeekdayName(weekday)}
-            </Text>
-          </Day>
+            <Face $on={on}>
+              <Text preset="caption" tone={on ? 'onFill' : 'text'} centred>
+                {shortWeekdayName(weekday)}
+              </Text>
+            </Face>
+          </Touchable>
         );
       })}
     </Row>

@@ -19,7 +19,7 @@ function Content() {
   if (onboardingDone) return <Navigator startAtContexts={isNewUser} />;
   if (failure) return <FailureView failure={failure} />;
   // Loading is sky only, never a remembered Armed.
-  return onboardingDone === false ? <OnboardingScreen /> : <Sky stars />;
+  return onboardingDone === false ? <OnboardingScreen /> : <Sky />;
 }
 
 export function Root() {

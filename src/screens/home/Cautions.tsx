@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { Note, Text } from '../../components';
+import { Note } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
@@ -44,19 +44,5 @@ export function Cautions() {
           </Note>
         ))}
     </>
-  );
-}
-
-/** Both sentences take the same room, so that the tap that allows sound moves no button. */
-export function PreviewCaption() {
-  const muted = useSnapshot(({ hindrances }) => hindrances.includes('soundBlocked'));
-  if (Platform.OS !== 'web') return null;
-  return (
-    <Text preset="caption" tone="soft" centred>
-      {'This preview rings only while its tab is open.\n'}
-      <Text preset="caption" tone={muted ? 'answer' : 'soft'}>
-        {muted ? 'Tap anywhere to allow its sound.' : 'Its sound is on.'}
-      </Text>
-    </Text>
   );
 }

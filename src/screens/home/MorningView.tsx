@@ -1,24 +1,20 @@
-import { useMemo } from 'react';
-
 import { ErrorText, Scene } from '../../components';
+import { useHouses } from '../../hooks/useHouses';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { AnswerButtons } from './AnswerButtons';
-import { Cautions, PreviewCaption } from './Cautions';
+import { Cautions } from './Cautions';
 import { HomeMenu } from './HomeMenu';
 import { MorningActions } from './MorningActions';
 import { MorningSummary } from './MorningSummary';
 import { NotArmedBanner } from './NotArmedBanner';
+import { PreviewCaption } from './PreviewCaption';
 
 export function MorningView({ morning }: { morning: HomeMorning }) {
-  const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const cannotArm = useSnapshot(
     ({ permission, alarmError }) => permission !== 'granted' || alarmError !== null,
   );
-  const houses = useMemo(
-    () => contexts.map(({ id, colour }) => ({ colour, lit: id === morning.contextId })),
-    [contexts, morning.contextId],
-  );
+  const houses = useHouses();
   const notArmed = morning.status === 'notArmed';
   return (
     <Scene top={<HomeMenu />} houses={houses} actions={<Actions key={morning.date} morning={morning} />}>

@@ -9,11 +9,7 @@ export function NotArmedBanner({ titleTestID }: { titleTestID?: string }) {
       return ['This build has no system alarm. Install the full app to be woken.', 'Retry', retry];
     }
     if (permission === 'denied') {
-      return [
-        'Alarms are turned off for this app, so it cannot wake you.',
-        'Open settings',
-        () => openSettings('alarms'),
-      ];
+      return ['Alarms are turned off for this app.', 'Open settings', () => openSettings('alarms')];
     }
     if (permission === 'undetermined')
       return ['The app needs your permission to wake you.', 'Allow alarms', allowAlarms];

@@ -42,7 +42,7 @@ export function OverrideScreen({ navigation, route }: ScreenProps<'Override'>) {
         </>
       }
     >
-      <Text tone="soft">{`For ${shortDate(date)} only. Your rules stay as they are.`}</Text>
+      <Text tone="soft">{`For ${shortDate(date)} only.`}</Text>
       <Stack $gap="s" role="radiogroup" aria-label="Place">
         {contexts.map((option) => (
           <Choice

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { BigTime, PlaceChip, RingCard, Scene, Spoken, StatusPill } from '../../components';
+import { useHouses } from '../../hooks/useHouses';
 import type { Ring } from '../../hooks/useRing';
 import { formatTime } from '../../utils/planning/time';
+import { PreviewCaption } from './PreviewCaption';
 
 /** `menu` is offered only during a snooze: while it rings, there are just two things to do. */
 export function RingView({ ring, menu }: { ring: Ring; menu?: ReactNode }) {
@@ -12,7 +14,7 @@ export function RingView({ ring, menu }: { ring: Ring; menu?: ReactNode }) {
     <Scene
       pinned
       top={snoozedText && menu}
-      houses={place ? [{ colour: place.colour, lit: true }] : []}
+      houses={useHouses()}
       actions={
         <RingCard
           snoozeMinutes={ring.snoozeMinutes}
@@ -37,6 +39,7 @@ export function RingView({ ring, menu }: { ring: Ring; menu?: ReactNode }) {
         <BigTime minutes={minutes} hour12={hour12} testID="home-time" />
         {place && <PlaceChip {...place} testID="home-context" />}
       </Spoken>
+      {snoozedText && <PreviewCaption />}
     </Scene>
   );
 }

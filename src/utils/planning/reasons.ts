@@ -1,9 +1,9 @@
 import { weekdayName } from './days';
 import type { Rule } from './types';
 
-export const NO_RULE = 'No rule covers this morning';
-export const PLACE_DELETED = 'The place for this morning was deleted';
-export const SKIPPED = 'You skipped this morning';
+export const NO_RULE = 'No rule covers this date';
+export const PLACE_DELETED = 'The place for this date was deleted';
+export const SKIPPED = 'You skipped this alarm';
 export const ANSWERED_NO_ALARM = 'You answered: no alarm';
 
 /** "Weekdays", "Weekends" or "All mornings", where the days are exactly that. */

@@ -9,7 +9,7 @@ export const bands = {
     text: '#E3D3BC',
     soft: '#B0A596',
     line: '#34364F',
-    hill: '#0E1022',
+    hill: '#191B38',
     ground: '#07080F',
   },
   dawn: {
@@ -19,7 +19,7 @@ export const bands = {
     text: '#F6E6D4',
     soft: '#D2BFB6',
     line: '#453A52',
-    hill: '#2C1C30',
+    hill: '#332033',
     ground: '#120E1C',
   },
   day: {
