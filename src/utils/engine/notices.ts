@@ -58,7 +58,9 @@ export async function updateNotifications(
   // A notice about a plan that no longer holds would be a quiet lie on the lock screen.
   if (morningChanged || statusOf(morning, phone.alarm) === 'notArmed') await notifier.dismiss();
   const news = newsOf(morning, phone);
-  if (!news || sentNotices.includes(news.key)) return;
+  // A question that comes back after an answer or a rule is a new question.
+  const askedAnew = morningChanged && morning.kind === 'ask';
+  if (!news || (sentNotices.includes(news.key) && !askedAnew)) return;
   if (morning.kind === 'ask' || settings.notificationsOn) await notifier.show(news.notice);
   await saveSentNotice(db, morning.date, news.key);
 }

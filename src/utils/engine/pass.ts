@@ -6,7 +6,7 @@ import { planMornings } from '../planning/planMorning';
 import { type FieldErrors, MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
 import { saveAlarmEvents, saveFinished } from '../storage/history';
-import { expireBefore, loadStored, type Morning, saveProgress, type Stored } from '../storage/stored';
+import { loadStored, type Morning, saveProgress, type Stored } from '../storage/stored';
 import { type Command, judge } from './commands';
 import { updateNotifications } from './notices';
 import type { Device } from './ports';
@@ -32,12 +32,7 @@ function catchUp(stored: Stored, phone: Reading) {
 
   async function write(db: Database) {
     if (journal.length > 0) await saveAlarmEvents(db, journal);
-    if (progress && finished.length > 0) {
-      await saveFinished(db, finished);
-      // The morning just finished keeps its decisions, in case its date comes twice.
-      const { date } = progress.open;
-      await expireBefore(db, addDays(date < phone.now.date ? date : phone.now.date, -1));
-    }
+    if (finished.length > 0) await saveFinished(db, finished);
     await saveProgress(db, progress, journalMark);
   }
   const changed = journal.length > 0 || !equal(progress, stored.progress);
