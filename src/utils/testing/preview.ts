@@ -1,0 +1,51 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { resolve } from 'node:path';
+
+import { type BrowserContextOptions, chromium } from 'playwright-core';
+import sirv from 'sirv';
+
+import { Visitor } from './visitor';
+
+const OFFLINE_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+];
+
+/** Serves the exported app on localhost and opens it in the Chromium on PATH. */
+export async function startPreview() {
+  const server = createServer(sirv(resolve(__dirname, '../../../dist'))).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const browser = await chromium.launch({ executablePath, args: OFFLINE_FLAGS });
+
+  return {
+    /** A fresh install whose clock starts at this instant. With none, the clock is the real one. */
+    async visit(time: string | null, options: BrowserContextOptions = {}) {
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        timezoneId: 'Europe/London',
+        permissions: ['notifications'],
+        ...options,
+      });
+      context.setDefaultTimeout(10_000);
+      if (time) await context.clock.install({ time });
+      const visitor = new Visitor(await context.newPage(), url);
+      await visitor.watch();
+      return visitor;
+    },
+    closeVisits: () => Promise.all(browser.contexts().map((context) => context.close())),
+    async close() {
+      await browser.close();
+      server.close();
+    },
+  };
+}

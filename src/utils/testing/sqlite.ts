@@ -1,0 +1,52 @@
+import { rmSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+
+import type { Database, SqlValue } from '../storage/database';
+
+/** Real SQLite behind expo-sqlite's calls, in a file or in memory that outlives a connection. */
+export class SqliteDisk {
+  private handle: Sqlite.Database | null = null;
+
+  constructor(private readonly file = ':memory:') {}
+
+  get raw() {
+    return (this.handle ??= new Sqlite(this.file));
+  }
+
+  /** What the next process finds after a crash: an open transaction is rolled back. */
+  release() {
+    if (this.handle?.inTransaction) this.handle.exec('ROLLBACK');
+    if (this.file === ':memory:') return;
+    this.handle?.close();
+    this.handle = null;
+  }
+
+  erase() {
+    this.handle?.close();
+    this.handle = null;
+    if (this.file !== ':memory:') rmSync(this.file, { force: true });
+  }
+
+  /** `step` runs each statement, and may decline to. */
+  connect(step: <T>(work: () => T) => Promise<T> = async (work) => work()): Database {
+    const execAsync = (sql: string) => step(() => void this.raw.exec(sql));
+    return {
+      execAsync,
+      runAsync: (sql, params) => step(() => this.raw.prepare(sql).run(params)),
+      getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+        step(() => this.raw.prepare(sql).all(params) as Row[]),
+      async withTransactionAsync(work) {
+        try {
+          await execAsync('BEGIN');
+          await work();
+          await execAsync('COMMIT');
+        } catch (error) {
+          await execAsync('ROLLBACK');
+          throw error;
+        }
+      },
+      closeAsync: async () => this.release(),
+    };
+  }
+}

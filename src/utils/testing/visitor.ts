@@ -1,0 +1,141 @@
+import type { Page } from 'playwright-core';
+
+import type { Ledger } from '../../../plugins/system-alarm/logic/ledger';
+import type { RuleType } from '../planning/types';
+
+interface RuleFields {
+  places?: string[];
+  weekdays?: number[];
+  anchor?: string;
+  start?: string;
+  end?: string;
+}
+
+/** Someone using the preview, through its screens alone. */
+export class Visitor {
+  readonly notifications: { title: string; body: string; silent: boolean }[] = [];
+  /** Uncaught errors, console errors and requests to other hosts. */
+  readonly faults: string[] = [];
+
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  /** Listens in on notifications and sound, without standing in for either. */
+  async watch() {
+    const { page } = this;
+    page.on('pageerror', (error) => this.faults.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && this.faults.push(message.text()));
+    page.on('request', (request) => request.url().includes(this.url) || this.faults.push(request.url()));
+    await page.exposeFunction('notified', (notice: Visitor['notifications'][0]) =>
+      this.notifications.push(notice),
+    );
+    await page.addInitScript(`
+      window.Notification = class extends Notification {
+        constructor(title, options) { super(title, options); notified({ title, body: options.body, silent: options.silent }); }
+      };
+      window.playing = new Set();
+      window.AudioBufferSourceNode = class extends AudioBufferSourceNode {
+        start() { super.start(); playing.add(this); }
+        stop() { super.stop(); playing.delete(this); }
+      };`);
+    await page.goto(this.url);
+  }
+
+  find = (testID: string) => this.page.getByTestId(testID);
+  text = (testID: string) => this.find(testID).innerText();
+  press = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true }).click();
+
+  async tap(...testIDs: string[]) {
+    for (const testID of testIDs) await this.find(testID).click();
+  }
+
+  /** Waits for the words, anywhere on screen or in one element. */
+  sees = (words: string | RegExp, testID?: string) =>
+    (testID ? this.find(testID).filter({ hasText: words }) : this.page.getByText(words))
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+
+  hears = (sound: boolean) =>
+    this.page.waitForFunction(
+      `${sound} === [...playing].some((source) => source.context.state === 'running' &&
+        source.buffer.getChannelData(0).some((sample) => sample > 0.2))`,
+    );
+
+  /** Lets time pass as for a laptop that slept: each timer that is due fires once. */
+  async waitUntil(time: string) {
+    await this.page.clock.fastForward(Date.parse(time) - (await this.page.evaluate<number>('Date.now()')));
+  }
+
+  /** What the browser's alarm module holds. */
+  async systemAlarm() {
+    const stored = await this.page.evaluate<string | null>('localStorage.getItem("system-alarm.ledger")');
+    const armed = stored ? (JSON.parse(stored) as Ledger).armed : null;
+    return armed && new Date(armed.at).toISOString().replace(':00.000', '');
+  }
+
+  /** Closes the app, replaces its database file, and opens it again. */
+  async overwriteDatabase(bytes: Buffer) {
+    await this.page.goto(`${this.url}metadata.json`);
+    await this.page.waitForTimeout(500);
+    // The browser's SQLite keeps a 4096-byte header of its own in front of each file.
+    await this.page.evaluate(`(async () => {
+      const data = Uint8Array.from(atob('${bytes.toString('base64')}'), (byte) => byte.charCodeAt(0));
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const handle of folder.values()) {
+        if ((await handle.getFile()).size <= 4096) continue;
+        const file = await handle.createWritable({ keepExistingData: true });
+        await file.truncate(4096);
+        await file.write({ type: 'write', position: 4096, data });
+        await file.close();
+      }
+    })()`);
+    await this.page.goto(this.url);
+  }
+
+  async onboard() {
+    for (const step of ['Continue', 'Allow alarms', 'Allow notifications']) {
+      await this.find('onboarding-continue').filter({ hasText: step }).click();
+    }
+    await this.find('context-add').waitFor();
+  }
+
+  async addPlace(name: string, wake: string) {
+    await this.tap('context-add');
+    await this.find('context-name').fill(name);
+    await this.find('context-wake').fill(wake);
+    await this.tap('context-save');
+    await this.find('context-save').waitFor({ state: 'detached' });
+  }
+
+  async fillRule(type: RuleType, { places = [], weekdays = [], ...dates }: RuleFields) {
+    await this.tap(`rule-type-${type}`, ...places.map((name) => `rule-context-${name}`));
+    await this.tap(...weekdays.map((weekday) => `rule-weekday-${weekday}`));
+    for (const [field, date] of Object.entries(dates)) await this.find(`rule-${field}`).fill(date);
+  }
+
+  async addRule(type: RuleType, fields: RuleFields) {
+    await this.tap('rule-add');
+    await this.fillRule(type, fields);
+    await this.tap('rule-save');
+    await this.find('rule-save').waitFor({ state: 'detached' });
+  }
+
+  /** Onboards, adds a place at 07:00 and one at 06:15, and ends on Home. */
+  async setUpPlaces(first = 'A', second = 'B') {
+    await this.onboard();
+    await this.addPlace(first, '07:00');
+    await this.addPlace(second, '06:15');
+    await this.tap('contexts-done');
+  }
+
+  /** The same, with Monday to Friday at the second place. */
+  async setUpWeekdays(first = 'A', second = 'B') {
+    await this.setUpPlaces(first, second);
+    await this.tap('home-rules');
+    await this.addRule('weekdays', { places: [second], weekdays: [1, 2, 3, 4, 5] });
+    await this.tap('rules-done');
+  }
+}
