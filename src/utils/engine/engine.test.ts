@@ -2,8 +2,9 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { decide, onWeekdays, setUpPhone } from '../testing/examples';
+import { decide, onWeekdays } from '../testing/examples';
 import { home, news, pending } from '../testing/glance';
+import { setUpPhone } from '../testing/setUpPhone';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
 let folder;

@@ -1,5 +1,6 @@
-import { A, B, decide, onWeekdays, setUpPhone } from '../testing/examples';
+import { A, B, decide, onWeekdays } from '../testing/examples';
 import { home, news, pending } from '../testing/glance';
+import { setUpPhone } from '../testing/setUpPhone';
 
 const TUESDAY = '2027-02-09';
 const READY = 'Tomorrow is ready (soundless)';

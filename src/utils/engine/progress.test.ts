@@ -1,5 +1,6 @@
-import { A, B, decide, everyDay, onWeekdays, place, setUpPhone } from '../testing/examples';
+import { A, B, decide, everyDay, onWeekdays, place } from '../testing/examples';
 import { history, home, news, pending, rings } from '../testing/glance';
+import { setUpPhone } from '../testing/setUpPhone';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
 const TUESDAY = '2027-02-09';

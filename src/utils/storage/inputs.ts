@@ -29,14 +29,11 @@ export const saveRules = (db: Database, rules: Rule[]) =>
 
 export const deleteRule = (db: Database, id: string) => db.runAsync('DELETE FROM rules WHERE id = ?', [id]);
 
-/** Old decisions are cleared here and not by the clock, which can be wrong. The day before may come twice. */
-export async function saveDecision(db: Database, { date, source, contextId, wakeMinutes }: Decision) {
-  await db.runAsync("DELETE FROM decisions WHERE date < date(?, '-1 day')", [date]);
-  await db.runAsync(
+export const saveDecision = (db: Database, { date, source, contextId, wakeMinutes }: Decision) =>
+  db.runAsync(
     'INSERT OR REPLACE INTO decisions (date, source, context_id, wake_minutes) VALUES (?, ?, ?, ?)',
     [date, source, contextId, wakeMinutes],
   );
-}
 
 export const deleteDecision = (db: Database, date: string, source: DecisionSource) =>
   db.runAsync('DELETE FROM decisions WHERE date = ? AND source = ?', [date, source]);

@@ -28,6 +28,10 @@ export const MIGRATIONS = [
      wake_minutes INTEGER,
      PRIMARY KEY (date, source)
    ) WITHOUT ROWID;
+   -- Cleared by the next one and not by the clock, which can be wrong. The day before may come twice.
+   CREATE TRIGGER clear_old_decisions AFTER INSERT ON decisions BEGIN
+     DELETE FROM decisions WHERE date < date(NEW.date, '-1 day');
+   END;
    CREATE TABLE app_state (
      id INTEGER PRIMARY KEY CHECK (id = 1),
      notifications_on INTEGER NOT NULL DEFAULT 1,
@@ -41,6 +45,9 @@ export const MIGRATIONS = [
      key TEXT NOT NULL,
      PRIMARY KEY (date, key)
    ) WITHOUT ROWID;
+   CREATE TRIGGER clear_old_notices AFTER INSERT ON sent_notices BEGIN
+     DELETE FROM sent_notices WHERE date < date(NEW.date, '-1 day');
+   END;
    CREATE TABLE alarm_events (
      id INTEGER PRIMARY KEY,
      date TEXT NOT NULL,

@@ -69,8 +69,5 @@ export const saveProgress = (db: Database, progress: Progress | null, journalMar
     journalMark,
   ]);
 
-/** Also forgets notices for mornings that cannot come again. */
-export async function saveSentNotice(db: Database, date: string, key: string) {
-  await db.runAsync("DELETE FROM sent_notices WHERE date < date(?, '-1 day')", [date]);
-  await db.runAsync('INSERT OR IGNORE INTO sent_notices (date, key) VALUES (?, ?)', [date, key]);
-}
+export const saveSentNotice = (db: Database, date: string, key: string) =>
+  db.runAsync('INSERT OR IGNORE INTO sent_notices (date, key) VALUES (?, ?)', [date, key]);

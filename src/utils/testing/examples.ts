@@ -1,6 +1,5 @@
 import type { Command } from '../engine/commands';
 import type { Context, DecisionSource, Rule } from '../planning/types';
-import { Phone, type PhoneOptions } from './phone';
 
 /** A context whose id is its name. */
 export const place = (name: string, defaultWake: number, more: Partial<Context> = {}): Context => ({
@@ -46,27 +45,3 @@ export const decide = (
   contextId: string | null = null,
   wakeMinutes: number | null = null,
 ): Command => ({ type: 'decide', decision: { date, source, contextId, wakeMinutes } });
-
-interface SetUp extends PhoneOptions {
-  contexts?: Context[];
-  rules?: Rule[];
-}
-
-/** A phone on which someone has just set the app up, with the notifications from doing so cleared. */
-export async function setUpPhone(
-  time: string,
-  { contexts = [A, B], rules = [everyDay('B')], ...options }: SetUp = {},
-) {
-  const phone = new Phone(time, options);
-  const commands: Command[] = [
-    { type: 'changeSettings', change: { onboardingDone: true } },
-    ...contexts.map((context) => ({ type: 'saveContext', context }) as const),
-    ...rules.map((each) => ({ type: 'saveRule', rule: each }) as const),
-  ];
-  for (const command of commands) {
-    const result = await phone.submit(command);
-    if (!result?.ok) throw new Error(`Set-up was refused: ${JSON.stringify(result)}`);
-  }
-  phone.system.delivered.length = 0;
-  return phone;
-}

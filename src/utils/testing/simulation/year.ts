@@ -4,8 +4,9 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 
 import { MINUTE } from '../../../../plugins/system-alarm/logic/clock';
 import type { Command } from '../../engine/commands';
-import { decide, setUpPhone } from '../examples';
+import { decide } from '../examples';
 import type { Phone, PhoneOptions } from '../phone';
+import { setUpPhone } from '../setUpPhone';
 import type { Person } from './people';
 import { type Wish, Wishes } from './wishes';
 

@@ -1,0 +1,68 @@
+import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { A, alternating, B, between, inOrder, onWeekdays } from '../testing/examples';
+import { history, home, pending } from '../testing/glance';
+import { Phone } from '../testing/phone';
+import { SqliteDisk } from '../testing/sqlite';
+import { formatVersion, migrate, MIGRATIONS } from './migrations';
+
+const FIXTURES = join(__dirname, 'fixtures');
+let folder;
+
+beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'migrations-'))));
+afterEach(() => rmSync(folder, { recursive: true }));
+
+function copyOf(fixture) {
+  copyFileSync(join(FIXTURES, fixture), join(folder, fixture));
+  return join(folder, fixture);
+}
+
+test('every format has a fixture, and migrates to the schema of a new install', async () => {
+  const schemaOf = async (disk) => {
+    await migrate(disk.connect(), await formatVersion(disk.connect()));
+    return disk.raw.prepare('SELECT sql FROM sqlite_schema ORDER BY name').all();
+  };
+  const fixtures = readdirSync(FIXTURES);
+  expect(fixtures).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}.db`));
+  for (const fixture of fixtures) {
+    expect(await schemaOf(new SqliteDisk(copyOf(fixture)))).toEqual(await schemaOf(new SqliteDisk()));
+  }
+});
+
+test('a database of format 1 opens whole', async () => {
+  const phone = new Phone('2027-02-14 22:00', { file: copyOf('format-1.db') });
+  const snapshot = await phone.open();
+  expect(snapshot.settings).toEqual({ notificationsOn: false, onboardingDone: true });
+  expect(snapshot.contexts).toEqual([
+    { ...A, weekdayWake: { 6: 540, 7: 'off' } },
+    { ...B, name: 'Käthe’s 🏠' },
+  ]);
+  expect(snapshot.rules).toEqual(
+    inOrder(
+      { ...between(null, '2027-03-01', '2027-03-07'), id: 'holiday' },
+      { ...alternating(['B', 'A'], '2027-02-06', [1, 2, 3, 4, 7]), id: 'weeks' },
+      { ...onWeekdays('A', [6]), id: 'saturdays', enabled: false },
+    ),
+  );
+  expect([home(phone), pending(phone)]).toEqual(['2027-02-15 06:40 Käthe’s 🏠 armed', ['2027-02-15T06:40Z']]);
+  expect(await history(phone)).toEqual([
+    '2027-02-14 A auto noAlarm',
+    '2027-02-13 auto notArmed',
+    '2027-02-12 07:00 A prompt rang',
+    '2027-02-11 06:15 Käthe’s 🏠 auto missed',
+    '2027-02-10 05:30 C override rang',
+    '2027-02-09 06:15 Käthe’s 🏠 skip skipped',
+    '2027-02-08 06:15 Käthe’s 🏠 auto rang ×1',
+  ]);
+  phone.kill();
+});
+
+test('a migration that fails leaves nothing half done', async () => {
+  const disk = new SqliteDisk();
+  disk.raw.exec('CREATE TABLE history (in_the_way)');
+  await expect(migrate(disk.connect(), 0)).rejects.toThrow('already exists');
+  expect(disk.raw.prepare('SELECT name FROM sqlite_schema').pluck().all()).toEqual(['history']);
+  expect(await formatVersion(disk.connect())).toBe(0);
+});
