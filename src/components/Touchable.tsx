@@ -1,4 +1,4 @@
-import { type Ref, useId, useState } from 'react';
+import { type Ref, useId, useMemo, useState } from 'react';
 import {
   Animated,
   type GestureResponderEvent,
@@ -15,6 +15,7 @@ import { target } from '../utils/theme/theme';
 import { animateTo } from './motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const THUMB_SIZED = { minHeight: target.least, minWidth: target.least, justifyContent: 'center' } as const;
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_POINTS = 24;
 
@@ -42,8 +43,14 @@ export function Touchable({ onPress, onPressIn, style, disabled, ...rest }: Touc
   const control = useId();
   const [pressed] = useState(() => new Animated.Value(0));
   const show = (value: number) => animateTo(pressed, value, reduceMotion ? 0 : 100).start();
-  const between = (resting: number, held: number) =>
-    pressed.interpolate({ inputRange: [0, 1], outputRange: [resting, held] });
+  const feedback = useMemo(() => {
+    const between = (resting: number, held: number) =>
+      pressed.interpolate({ inputRange: [0, 1], outputRange: [resting, held] });
+    return {
+      opacity: between(disabled ? 0.45 : 1, 0.7),
+      transform: [{ scale: between(1, reduceMotion ? 1 : 0.98) }],
+    };
+  }, [pressed, disabled, reduceMotion]);
   return (
     <AnimatedPressable
       role="button"
@@ -55,14 +62,7 @@ export function Touchable({ onPress, onPressIn, style, disabled, ...rest }: Touc
         onPressIn?.(event);
       }}
       onPressOut={() => show(0)}
-      style={[
-        { minHeight: target.least, minWidth: target.least, justifyContent: 'center' },
-        style,
-        {
-          opacity: between(disabled ? 0.45 : 1, 0.7),
-          transform: [{ scale: between(1, reduceMotion ? 1 : 0.98) }],
-        },
-      ]}
+      style={[THUMB_SIZED, style, feedback]}
     />
   );
 }

@@ -6,10 +6,12 @@ import type { FieldErrors } from '../utils/planning/validation';
 import { haptics } from './haptics';
 import { useEngine } from './useEngine';
 
+const NO_ERRORS: FieldErrors = {};
+
 /** Sends commands to the engine and keeps the reasons for a refusal. Each call tells if it was saved. */
 export function useSubmit() {
   const engine = useEngine();
-  const [errors, setErrors] = useState<FieldErrors>({});
+  const [errors, setErrors] = useState(NO_ERRORS);
   const running = useRef(new Set<string>());
 
   async function once(key: string, run: () => Promise<Result>) {
@@ -17,7 +19,7 @@ export function useSubmit() {
     running.current.add(key);
     const result = await run();
     running.current.delete(key);
-    setErrors(result.ok ? {} : result.errors);
+    setErrors(result.ok ? NO_ERRORS : result.errors);
     return result.ok ? result.snapshot : null;
   }
 
@@ -25,7 +27,9 @@ export function useSubmit() {
     errors,
     clearErrors: (...fields: string[]) =>
       setErrors((old) =>
-        Object.fromEntries(Object.entries(old).filter(([field]) => !fields.includes(field))),
+        old === NO_ERRORS
+          ? old
+          : Object.fromEntries(Object.entries(old).filter(([field]) => !fields.includes(field))),
       ),
     async submit(command: Command) {
       const snapshot = await once(JSON.stringify(command), () => engine.submit(command));

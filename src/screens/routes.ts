@@ -1,10 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Plan } from '../utils/planning/types';
+
 export type Routes = {
   Home: undefined;
   /** The ringing card, over a screen that is not Home. */
   Ring: undefined;
-  Override: { date: string };
+  /** The morning as it was when the sheet opened. */
+  Override: Pick<Plan, 'date' | 'contextId' | 'wakeMinutes'>;
   Contexts: undefined;
   ContextEditor: { id?: string };
   Rules: undefined;

@@ -10,7 +10,8 @@ import { formatWake } from '../../utils/planning/time';
 import { target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
-export function AnswerButtons({ morning: { date }, submit }: { morning: HomeMorning; submit: Submit }) {
+export function AnswerButtons({ morning, submit }: { morning: HomeMorning; submit: Submit }) {
+  const { date } = morning;
   const navigation = useNavigation<Navigation>();
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
@@ -39,7 +40,7 @@ export function AnswerButtons({ morning: { date }, submit }: { morning: HomeMorn
         <Button
           label="Other time"
           kind="plain"
-          onPress={() => navigation.navigate('Override', { date })}
+          onPress={() => navigation.navigate('Override', morning)}
           testID="home-override"
         />
       </Row>

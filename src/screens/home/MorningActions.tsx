@@ -21,7 +21,7 @@ export function MorningActions({ morning, submit }: { morning: HomeMorning; subm
   };
   const override = {
     label: 'Override',
-    onPress: () => navigation.navigate('Override', { date }),
+    onPress: () => navigation.navigate('Override', morning),
     testID: 'home-override',
   };
 

@@ -11,20 +11,23 @@ import { formatWake } from '../../utils/planning/time';
 import type { ScreenProps } from '../routes';
 
 export function OverrideScreen({ navigation, route }: ScreenProps<'Override'>) {
-  const { date } = route.params;
-  const { contexts, morning, now, hour12 } = useSnapshot((snapshot) => snapshot);
+  const opened = route.params;
+  const { date } = opened;
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const name = useSnapshot(({ now }) => morningName(date, now.date));
   const { submit, errors, clearErrors } = useSubmit();
-  const [opened] = useState(morning);
+
   const [pickedId, setPickedId] = useState<string | null>(null);
   const [typed, setTyped] = useState<number | null>(null);
 
   const weekday = weekdayOf(dayNumber(date));
-  const contextId = pickedId ?? opened?.contextId ?? null;
+  const contextId = pickedId ?? opened.contextId;
   const context = contexts.find(({ id }) => id === contextId);
   const usual = context && wakeOn(context, weekday);
   // The time follows the place until the user sets one.
-  const current = pickedId === null ? opened?.wakeMinutes : null;
-  const wakeMinutes = typed ?? (current === usual ? null : (current ?? null));
+  const current = pickedId === null ? opened.wakeMinutes : null;
+  const wakeMinutes = typed ?? (current === usual ? null : current);
 
   async function save() {
     const decision = { date, source: 'override', contextId, wakeMinutes } as const;
@@ -33,7 +36,7 @@ export function OverrideScreen({ navigation, route }: ScreenProps<'Override'>) {
 
   return (
     <Sheet
-      title={`Change ${morningName(date, now.date)}`}
+      title={`Change ${name}`}
       onClose={navigation.goBack}
       actions={
         <>

@@ -44,6 +44,8 @@ export function createEngine(device: Device, audience: Audience) {
       // SQLite takes a file cut down to nothing for a new one. An alarm that outlived it tells them apart.
       if (version === 0 && (await readPhone(device)).alarm) throw new StorageError('unreadable');
       await migrate(db, version);
+      // As safe as the default, without creating and deleting a file for every commit.
+      await db.execAsync('PRAGMA journal_mode = TRUNCATE');
     } catch (error) {
       await db.closeAsync();
       throw error;
