@@ -1,8 +1,12 @@
+import { createContext, use, useEffect } from 'react';
 import { Modal } from 'react-native';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+/** While true, open questions withdraw. A dialog would otherwise cover Stop and Snooze. */
+export const Interrupted = createContext(false);
 
 interface Props {
   title: string;
@@ -15,6 +19,12 @@ interface Props {
 
 /** A question before something is lost. `Alert.alert` would do nothing in a browser. */
 export function Confirm({ title, detail, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel }: Props) {
+  const interrupted = use(Interrupted);
+  useEffect(() => {
+    if (interrupted) onCancel();
+  }, [interrupted, onCancel]);
+  if (interrupted) return null;
+
   function confirm() {
     onCancel();
     onConfirm();

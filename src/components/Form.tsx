@@ -17,10 +17,8 @@ export function Form({ children }: { children: ReactNode }) {
   const reveal = useCallback((field: View) => {
     if (revealing.current || !content.current) return;
     revealing.current = true;
-    field.measureLayout(content.current, (_x, y) => {
-      revealing.current = false;
-      scroller.current?.scrollTo({ y: y - space.m });
-    });
+    setTimeout(() => (revealing.current = false));
+    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.m }));
   }, []);
   return (
     <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={pageContent}>

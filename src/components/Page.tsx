@@ -35,7 +35,11 @@ export function Page({ title, onBack, children, footer }: Props) {
   return (
     <Fill style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : insets.bottom }}>
       <Sky />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={Math.min(0, space.m - insets.bottom)}
+        style={{ flex: 1 }}
+      >
         <View style={column}>
           <Header $gap="xs">
             <IconButton icon="back" label="Back" onPress={onBack} />

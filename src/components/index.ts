@@ -3,7 +3,7 @@ export { BigTime } from './BigTime';
 export { Button, IconButton } from './Button';
 export { Choice } from './Choice';
 export { ColourPicker } from './ColourPicker';
-export { Confirm, ConfirmDiscard } from './Confirm';
+export { Confirm, ConfirmDiscard, Interrupted } from './Confirm';
 export { Field, Form } from './Form';
 export { Icon, type IconName } from './Icon';
 export { Input } from './Input';

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
-import { Sky } from '../components';
+import { Interrupted, Sky } from '../components';
 import { useKeepFresh } from '../hooks/useKeepFresh';
+import { useIsRinging } from '../hooks/useRing';
 import { useSkyTheme } from '../hooks/useSkyTheme';
 import { useAppState, useFailure } from '../hooks/useSnapshot';
 import { FailureView } from './home/FailureView';
@@ -27,7 +28,9 @@ export function Root() {
   return (
     <ThemeProvider theme={useSkyTheme()}>
       <StatusBar barStyle="light-content" />
-      <Content />
+      <Interrupted value={useIsRinging()}>
+        <Content />
+      </Interrupted>
     </ThemeProvider>
   );
 }
