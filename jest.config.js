@@ -1,8 +1,19 @@
 const inNode = {
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   roots: ['<rootDir>/src', '<rootDir>/plugins'],
 };
+
+// The screens as a phone loads them: React Native's own components, not the browser's.
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))',
+  ],
+});
 
 module.exports = {
   projects: [
@@ -12,6 +23,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.(browser|toolchain)\\.test\\.ts$'],
     },
+    ...['ios', 'android'].map(onPhone),
     { ...inNode, displayName: 'browser', testMatch: ['**/*.browser.test.ts'] },
     { ...inNode, displayName: 'toolchain', testMatch: ['**/*.toolchain.test.ts'] },
   ],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { alternating, between, everyDay, inOrder, onWeekdays } from '../testing/examples';
 import { addDays, dayNumber, weekdayOf } from './days';
