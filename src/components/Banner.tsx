@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Card, Row } from './layout';
-import { FadeIn } from './motion';
+import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 
 const Red = styled(Card)`

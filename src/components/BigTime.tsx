@@ -2,7 +2,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 
 import { timeParts } from '../utils/planning/time';
 import { space, typePresets } from '../utils/theme/theme';
-import { FadeIn } from './motion';
+import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 
 /** In ems of a wide system font: "00:00", and the smaller " AM". */

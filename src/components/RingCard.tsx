@@ -6,7 +6,8 @@ import { radius, target } from '../utils/theme/theme';
 import { Button } from './Button';
 import { focusOn } from './focusOn';
 import { Card, Stack } from './layout';
-import { animateTo, FadeIn } from './motion';
+import { FadeIn } from './FadeIn';
+import { animateTo } from './motion';
 import { Text } from './Text';
 
 const BREATH_MS = 2400;

@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { maxContentWidth, space } from '../utils/theme/theme';
 import { IconButton } from './Button';
 import { Fill, Row, Stack } from './layout';
-import { FadeIn } from './motion';
+import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 
 const Scrim = styled(KeyboardAvoidingView)`

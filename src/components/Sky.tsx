@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { bands } from '../utils/theme/theme';
-import { FadeIn } from './motion';
+import { FadeIn } from './FadeIn';
 
 const CROSSFADE_MS = 1200;
 

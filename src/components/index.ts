@@ -10,7 +10,7 @@ export { Input } from './Input';
 export { Intro } from './Intro';
 export { Card, Dot, Fill, Row, Stack } from './layout';
 export { MorningsPreview } from './MorningsPreview';
-export { FadeIn } from './motion';
+export { FadeIn } from './FadeIn';
 export { ErrorText, Note, Remark } from './Note';
 export { Page, pageContent } from './Page';
 export { Picker } from './Picker';

@@ -95,8 +95,8 @@ export interface PassResult {
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
 export async function runPass(db: Database, device: Device, command?: Command): Promise<PassResult> {
-  let phone = await readPhone(device);
-  const before = await loadStored(db);
+  const [before, reading] = await Promise.all([loadStored(db), readPhone(device)]);
+  let phone = reading;
   const { stored, errors } = await commit(db, device, before, phone, command);
   const open = stored.progress?.open;
   let refusal: AlarmErrorCode | null = null;
