@@ -1,20 +1,11 @@
-import { type Ref, useId, useMemo, useState } from 'react';
-import {
-  Animated,
-  type GestureResponderEvent,
-  Platform,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useId } from 'react';
+import { type GestureResponderEvent, Platform } from 'react-native';
 
 import { target } from '../utils/theme/theme';
-import { animateTo } from './motion';
+import type { PressSurfaceProps } from './motion';
+import { PressSurface } from './PressSurface';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const DISABLED = { opacity: 0.45 };
 const THUMB_SIZED = { minHeight: target.least, minWidth: target.least, justifyContent: 'center' } as const;
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_POINTS = 24;
@@ -31,38 +22,19 @@ function isStrayTap(control: string, { nativeEvent }: GestureResponderEvent): bo
   return quick && Math.hypot(tap.x - before.x, tap.y - before.y) < DOUBLE_TAP_POINTS;
 }
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressSurfaceProps, 'onPress'> {
   onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
 }
 
 /** The base of every control: large enough for a thumb, and it shows the press. */
-export function Touchable({ onPress, onPressIn, style, disabled, ...rest }: TouchableProps) {
-  const { reduceMotion } = useTheme();
+export function Touchable({ onPress, style, ...rest }: TouchableProps) {
   const control = useId();
-  const [pressed] = useState(() => new Animated.Value(0));
-  const show = (value: number) => animateTo(pressed, value, reduceMotion ? 0 : 100).start();
-  const feedback = useMemo(() => {
-    const between = (resting: number, held: number) =>
-      pressed.interpolate({ inputRange: [0, 1], outputRange: [resting, held] });
-    return {
-      opacity: between(disabled ? 0.45 : 1, 0.7),
-      transform: [{ scale: between(1, reduceMotion ? 1 : 0.98) }],
-    };
-  }, [pressed, disabled, reduceMotion]);
   return (
-    <AnimatedPressable
+    <PressSurface
       role="button"
       {...rest}
-      disabled={disabled}
       onPress={(event) => isStrayTap(control, event) || onPress?.()}
-      onPressIn={(event) => {
-        show(1);
-        onPressIn?.(event);
-      }}
-      onPressOut={() => show(0)}
-      style={[THUMB_SIZED, style, feedback]}
+      style={[THUMB_SIZED, style, rest.disabled && DISABLED]}
     />
   );
 }

@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
-import { Animated, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  Animated,
+  Platform,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 export const FADE_MS = 200;
+export const PRESS = { ms: 100, opacity: 0.7, scale: 0.98 };
 
 export const animateTo = (value: Animated.Value, toValue: number, duration: number) =>
   Animated.timing(value, { toValue, duration, useNativeDriver: Platform.OS !== 'web' });
@@ -12,4 +20,9 @@ export interface FadeInProps {
   rise?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+export interface PressSurfaceProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }

@@ -1,30 +1,22 @@
-import { useState } from 'react';
-
-import { Button, Confirm, ErrorText, Stack } from '../components';
+import { ConfirmedButton, ErrorText, Stack } from '../components';
 import { useSubmit } from '../hooks/useSubmit';
 
 export function DeleteAllData() {
   const { deleteAllData, errors } = useSubmit();
-  const [asking, setAsking] = useState(false);
   return (
     <Stack $gap="s">
-      <Button
+      <ConfirmedButton
         label="Delete all data"
-        kind="plain"
-        tone="failed"
-        onPress={() => setAsking(true)}
+        question={{
+          title: 'Delete all data?',
+          detail:
+            'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.',
+          confirmLabel: 'Delete everything',
+        }}
+        onPress={deleteAllData}
         testID="delete-all"
       />
       <ErrorText message={errors.form} />
-      {asking && (
-        <Confirm
-          title="Delete all data?"
-          detail="This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone."
-          confirmLabel="Delete everything"
-          onConfirm={deleteAllData}
-          onCancel={() => setAsking(false)}
-        />
-      )}
     </Stack>
   );
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import {
   Button,
   ColourPicker,
-  Confirm,
   ConfirmDiscard,
+  ConfirmedButton,
   ErrorText,
   Field,
   Form,
@@ -29,13 +28,17 @@ const newContext = (others: Context[]): Context => ({
   createdAt: new Date().toISOString(),
 });
 
+const deleteQuestion = ({ name }: Context) => ({
+  title: `Delete ${name}?`,
+  detail: 'On mornings that pointed to it, the app will ask you where you wake up. History keeps its name.',
+  confirmLabel: 'Delete',
+});
+
 export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextEditor'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const saved = contexts.find(({ id }) => id === route.params.id);
   const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newContext(contexts));
-  const [askingToDelete, setAskingToDelete] = useState(false);
-  const remove = () => finish({ type: 'deleteContext', id: draft.id });
 
   return (
     <Page
@@ -88,25 +91,15 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
           }
         />
         {saved && (
-          <Button
+          <ConfirmedButton
             label="Delete this place"
-            kind="plain"
-            tone="failed"
             // With too few places there is nothing to confirm: the engine's refusal is the message.
-            onPress={() => (canDeleteContext(contexts) ? setAskingToDelete(true) : remove())}
+            question={canDeleteContext(contexts) ? deleteQuestion(saved) : null}
+            onPress={() => finish({ type: 'deleteContext', id: saved.id })}
             testID="context-delete"
           />
         )}
       </Form>
-      {askingToDelete && (
-        <Confirm
-          title={`Delete ${saved?.name}?`}
-          detail="On mornings that pointed to it, the app will ask you where you wake up. History keeps its name."
-          confirmLabel="Delete"
-          onConfirm={remove}
-          onCancel={() => setAskingToDelete(false)}
-        />
-      )}
       {discarding && <ConfirmDiscard {...discarding} />}
     </Page>
   );

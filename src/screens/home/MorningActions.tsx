@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { Button, Confirm, Row } from '../../components';
+import { Button, ConfirmedButton, Row } from '../../components';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { morningName, shortDate } from '../../utils/format/dates';
@@ -13,7 +12,6 @@ export function MorningActions({ morning, submit }: { morning: HomeMorning; subm
   const navigation = useNavigation<Navigation>();
   const { date, source, kind } = morning;
   const name = useSnapshot(({ now }) => morningName(date, now.date));
-  const [askingToSkip, setAskingToSkip] = useState(false);
   const undo = source !== 'auto' && {
     label: UNDO_LABELS[source],
     onPress: () => submit({ type: 'undo', date, source }),
@@ -38,26 +36,22 @@ export function MorningActions({ morning, submit }: { morning: HomeMorning; subm
       <Button kind="outlined" {...override} />
       <Row $wrap style={{ gap: 0, justifyContent: 'space-evenly' }}>
         {undo && <Button kind="plain" {...undo} style={{ paddingHorizontal: 8 }} />}
-        <Button
+        <ConfirmedButton
           label={`Skip ${name}`}
-          kind="plain"
-          onPress={() => setAskingToSkip(true)}
+          tone="soft"
+          question={{
+            title: `Skip ${name}?`,
+            detail: `No alarm will ring on ${shortDate(date)}. Later mornings stay as planned.`,
+            confirmLabel: 'Skip the alarm',
+            cancelLabel: 'Keep the alarm',
+          }}
+          onPress={() =>
+            submit({ type: 'decide', decision: { date, source: 'skip', contextId: null, wakeMinutes: null } })
+          }
           style={{ paddingHorizontal: 8 }}
           testID="home-skip"
         />
       </Row>
-      {askingToSkip && (
-        <Confirm
-          title={`Skip ${name}?`}
-          detail={`No alarm will ring on ${shortDate(date)}. Later mornings stay as planned.`}
-          confirmLabel="Skip the alarm"
-          cancelLabel="Keep the alarm"
-          onConfirm={() =>
-            submit({ type: 'decide', decision: { date, source: 'skip', contextId: null, wakeMinutes: null } })
-          }
-          onCancel={() => setAskingToSkip(false)}
-        />
-      )}
     </>
   );
 }

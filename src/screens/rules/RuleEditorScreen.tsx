@@ -1,12 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import {
   Button,
   Card,
   Choice,
-  Confirm,
   ConfirmDiscard,
+  ConfirmedButton,
   ErrorText,
   Form,
   MorningsPreview,
@@ -49,7 +48,6 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
   const from = useFirstMorning();
   const saved = inputs.rules.find(({ id }) => id === route.params.id);
   const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newRule(from));
-  const [askingToDelete, setAskingToDelete] = useState(false);
 
   // Only alternating weeks use more than the first place, but a look at another type forgets none.
   const rule =
@@ -100,25 +98,19 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
             <Card>
               <Toggle label="Use this rule" on={rule.enabled} onChange={(enabled) => change({ enabled })} />
             </Card>
-            <Button
+            <ConfirmedButton
               label="Delete this rule"
-              kind="plain"
-              tone="failed"
-              onPress={() => setAskingToDelete(true)}
+              question={{
+                title: 'Delete this rule?',
+                detail: 'Its mornings go to the next rule that matches. If none does, the app asks.',
+                confirmLabel: 'Delete',
+              }}
+              onPress={() => finish({ type: 'deleteRule', id: rule.id })}
               testID="rule-delete"
             />
           </Stack>
         )}
       </Form>
-      {askingToDelete && (
-        <Confirm
-          title="Delete this rule?"
-          detail="Its mornings go to the next rule that matches. If none does, the app asks."
-          confirmLabel="Delete"
-          onConfirm={() => finish({ type: 'deleteRule', id: rule.id })}
-          onCancel={() => setAskingToDelete(false)}
-        />
-      )}
       {discarding && <ConfirmDiscard {...discarding} />}
     </Page>
   );

@@ -3,7 +3,10 @@ import { startPreview } from './preview';
 
 async function main() {
   const preview = await startPreview();
-  const user = await preview.visit('2027-02-08T22:30:00Z', { deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
+  const user = await preview.visit('2027-02-08T22:30:00Z', {
+    deviceScaleFactor: 1.5,
+    reducedMotion: 'reduce',
+  });
   async function shoot(name: string, testID: string) {
     await user.find(testID).first().waitFor();
     await user.page.waitForTimeout(400);
@@ -12,7 +15,11 @@ async function main() {
 
   await user.setUpPlaces('Home', 'Kids');
   await user.tap('home-rules');
-  await user.addRule('alternatingWeeks', { places: ['Kids', 'Home'], weekdays: [1, 2, 3, 4, 5], anchor: '2027-02-06' });
+  await user.addRule('alternatingWeeks', {
+    places: ['Kids', 'Home'],
+    weekdays: [1, 2, 3, 4, 5],
+    anchor: '2027-02-06',
+  });
   await user.addRule('weekdays', { places: ['Home'], weekdays: [7] });
   await shoot('rules', 'rule-card');
   await user.tap('rules-done');
