@@ -38,7 +38,7 @@ describe('"Tomorrow is ready"', () => {
     await phone.submit({ type: 'changeSettings', change: { notificationsOn: false } });
     await phone.submit(decide('override', '2027-02-12', 'A'));
     await phone.waitUntil('2027-02-12 20:00');
-    expect(news(phone)).toEqual(['Alarm missed', `${QUESTION} (soundless)`, QUESTION]);
+    expect(news(phone)).toEqual(['Missed alarm', `${QUESTION} (soundless)`, QUESTION]);
   });
 });
 

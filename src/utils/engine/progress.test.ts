@@ -201,7 +201,7 @@ describe('an alarm that could not ring', () => {
   test('is missed after that, and the user is told', async () => {
     const phone = await setUpPhone(MONDAY_NIGHT);
     phone.switchOffUntil('2027-02-09 07:16');
-    expect([rings(phone), news(phone)]).toEqual([[], ['Alarm missed']]);
+    expect([rings(phone), news(phone)]).toEqual([[], ['Missed alarm']]);
     expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto missed']);
     expect(phone.state.snapshot.missed).toMatchObject({ date: TUESDAY, minutes: 375 });
   });
@@ -212,7 +212,7 @@ describe('an alarm that could not ring', () => {
     await phone.waitUntil('2027-02-09 06:45');
     expect([phone.system.sounding, news(phone), pending(phone)]).toEqual([
       null,
-      ['Alarm missed'],
+      ['Missed alarm'],
       ['2027-02-10T06:15Z'],
     ]);
     expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto missed']);

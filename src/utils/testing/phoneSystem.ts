@@ -89,7 +89,7 @@ export class PhoneSystem {
     else if (this.make === 'android' && this.sounding?.entry.date !== ring.entry.date) this.sound(ring.entry);
     if (this.make === 'android') this.givesUpAt = giveUpAt(ledger);
     for (const { kind, date } of news) {
-      if (kind === 'missed') this.tell('Alarm missed', date);
+      if (kind === 'missed') this.tell('Missed alarm', date);
       if (kind === 'armFailed') this.tell('Alarm not armed', date);
     }
     this.warnings = warnings(ledger, this.clock()).filter(({ at, date }) =>

@@ -177,7 +177,7 @@ class Year {
       (notice) =>
         notice.at > since && (wish === 'undecided' ? notice.body.includes(written) : notice.date === date),
     );
-    const warned = notices.some(({ at, title }) => at < dueAt && title !== 'Alarm missed');
+    const warned = notices.some(({ at, title }) => at < dueAt && title !== 'Missed alarm');
     this.count('mornings');
     this.ringsByDate.set(date, ring !== undefined);
     if (others.length > 0) this.faults.push(`${date}: double alarm`);
