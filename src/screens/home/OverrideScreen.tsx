@@ -57,6 +57,7 @@ export function OverrideScreen({ navigation, route }: ScreenProps<'Override'>) {
             onPress={() => {
               haptics.choose();
               setPickedId(option.id);
+              if (Number.isNaN(typed)) setTyped(null);
               clearErrors('time');
             }}
             testID={`override-context-${option.name}`}
