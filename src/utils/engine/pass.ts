@@ -14,7 +14,7 @@ import { advance, withPlace } from './progress';
 import { errorCode, type Reading, readPhone } from './reading';
 import { type Snapshot, statusOf } from './snapshot';
 
-export const MORNINGS_AHEAD = 28;
+const MORNINGS_AHEAD = 28;
 const LABEL_WITHOUT_PLACE = 'Wake up';
 
 const markOf = ({ id, at }: JournalEntry) => `${id} ${at}`;

@@ -6,7 +6,7 @@ import { type Context, type Rule, WEEKDAYS } from './types';
 
 export const MIN_CONTEXTS = 2;
 export const MAX_CONTEXTS = 3;
-export const MAX_NAME_LENGTH = 24;
+const MAX_NAME_LENGTH = 24;
 export const MAX_RULES = 200;
 export const MAX_CYCLE_WEEKS = 8;
 /** Room for 24 of the longest emoji. Beyond it a name is refused without being counted. */
