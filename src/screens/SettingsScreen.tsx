@@ -21,8 +21,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               testID="settings-notifications"
             />
             <Text preset="caption" tone="soft">
-              A soundless note when an alarm is set or changed. Questions, warnings and the alarm itself
-              always reach you.
+              A soundless note when an alarm is set or changed. This switch leaves questions, warnings and the
+              alarm itself on.
             </Text>
           </Card>
         </Field>
