@@ -6,7 +6,7 @@ import { formatVersion, migrate } from '../storage/migrations';
 import type { Command } from './commands';
 import { runPass } from './pass';
 import type { Device } from './ports';
-import { readPhone } from './reading';
+import { errorCode, readPhone } from './reading';
 import type { Failure, Snapshot } from './snapshot';
 
 export { HISTORY_PAGE_SIZE, type HistoryRow } from '../storage/history';
@@ -113,8 +113,8 @@ export function createEngine(device: Device, audience: Audience) {
     deleteAllData: () =>
       enqueue(async (): Promise<Result> => {
         try {
-          await device.alarm.cancel().catch((error: { code?: string }) => {
-            if (error.code !== 'ERR_ALARM_UNAVAILABLE') throw error;
+          await device.alarm.cancel().catch((error: unknown) => {
+            if (errorCode(error) !== 'ERR_ALARM_UNAVAILABLE') throw error;
           });
           await device.notifier.clear();
           await disconnect();

@@ -95,7 +95,7 @@ export interface PassResult {
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
 export async function runPass(db: Database, device: Device, command?: Command): Promise<PassResult> {
-  const [before, reading] = await Promise.all([loadStored(db), readPhone(device)]);
+  const [before, reading] = await Promise.all([loadStored(db), readPhone(device, { withJournal: true })]);
   let phone = reading;
   const { stored, errors } = await commit(db, device, before, phone, command);
   const open = stored.progress?.open;

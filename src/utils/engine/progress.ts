@@ -22,13 +22,15 @@ export function withPlace(plan: Plan, { contexts }: PlanInputs): Morning {
   return { ...plan, place: context ? { name: context.name, colour: context.colour } : null };
 }
 
+const morningOn = (date: string, inputs: PlanInputs) => withPlace(planMorning(date, inputs), inputs);
+
 export const isOver = (plan: Plan, { contexts }: PlanInputs, phone: Reading) =>
   phone.instantOf(plan.date, closingMinutes(plan, contexts)) <= phone.now.epochMs;
 
 /** A fresh plan for the date, unless that would disturb a ring or push its alarm into the past. */
-function currentPlan(date: string, last: Morning | undefined, inputs: PlanInputs, phone: Reading): Morning {
-  const fresh = withPlace(planMorning(date, inputs), inputs);
-  if (last?.date !== date || last.kind !== 'alarm') return fresh;
+function currentPlan(date: string, last: Morning, inputs: PlanInputs, phone: Reading): Morning {
+  const fresh = morningOn(date, inputs);
+  if (last.date !== date || last.kind !== 'alarm') return fresh;
   if (isSounding(phone, date)) return last;
   if (fresh.kind === 'off' || !isOver(fresh, inputs, phone)) return fresh;
   const wakeMinutes = phone.alarm?.date === date ? phone.alarm.minutes : last.wakeMinutes;
@@ -44,9 +46,7 @@ function record(morning: Morning, ending: JournalEntry | undefined, inputs: Plan
   const decisions = inputs.decisions.filter(({ source }) => source !== 'skip');
   // History shows what a skipped morning would have been.
   const { wakeMinutes, place } =
-    morning.source === 'skip'
-      ? withPlace(planMorning(morning.date, { ...inputs, decisions }), inputs)
-      : morning;
+    morning.source === 'skip' ? morningOn(morning.date, { ...inputs, decisions }) : morning;
   return {
     date: morning.date,
     wakeMinutes: ending?.minutes ?? wakeMinutes,
@@ -60,11 +60,11 @@ function record(morning: Morning, ending: JournalEntry | undefined, inputs: Plan
 
 /** Planning begins with today only while today's morning is still ahead. */
 function firstProgress(inputs: PlanInputs, phone: Reading): Progress {
-  const today = planMorning(phone.now.date, inputs);
+  const today = morningOn(phone.now.date, inputs);
   const isOpen = phone.alarm?.date === today.date || !isOver(today, inputs, phone);
-  const open = isOpen ? today : planMorning(addDays(today.date, 1), inputs);
+
   return {
-    open: withPlace(open, inputs),
+    open: isOpen ? today : morningOn(addDays(today.date, 1), inputs),
     previous: isOpen ? null : { at: phone.now.epochMs, offsetMinutes: phone.now.offsetMinutes },
     missed: null,
   };
@@ -73,10 +73,8 @@ function firstProgress(inputs: PlanInputs, phone: Reading): Progress {
 function reopenRepeatedDate(progress: Progress, inputs: PlanInputs, phone: Reading): Progress {
   const { open, previous } = progress;
   if (!previous || !dateComesAgain(previous.offsetMinutes, phone.now.offsetMinutes)) return progress;
-  const again = planMorning(addDays(open.date, -1), inputs);
-  return isOver(again, inputs, phone)
-    ? progress
-    : { ...progress, open: withPlace(again, inputs), previous: null };
+  const again = morningOn(addDays(open.date, -1), inputs);
+  return isOver(again, inputs, phone) ? progress : { ...progress, open: again, previous: null };
 }
 
 /** Finishes every morning that is over, by the journal's word or else by the clock. */
@@ -96,24 +94,24 @@ export function advance(
   );
   const finished = [...endings.values()]
     .filter(({ date }) => date < start.open.date)
-    .map((ending) => record(currentPlan(ending.date, undefined, inputs, phone), ending, inputs, phone));
+    .map((ending) => record(morningOn(ending.date, inputs), ending, inputs, phone));
 
   const earliest = addDays(phone.now.date, -LONGEST_BACKFILL_DAYS);
-  const laterEndings = (date: string) => [...endings.keys()].filter((ended) => ended > date).sort();
+  const lastEnded = [...endings.keys()].sort().at(-1) ?? '';
   let { previous, missed } = start;
   let date = start.open.date;
   for (;;) {
     const ending = endings.get(date);
     const open =
       ending && date === start.open.date ? start.open : currentPlan(date, start.open, inputs, phone);
-    const [nextEnding] = laterEndings(date);
-    if (!ending && !nextEnding && (phone.alarm?.date === date || !isOver(open, inputs, phone))) {
+    const journalGoesOn = date < lastEnded;
+    if (!ending && !journalGoesOn && (phone.alarm?.date === date || !isOver(open, inputs, phone))) {
       return { progress: reopenRepeatedDate({ open, previous, missed }, inputs, phone), finished };
     }
     finished.push(record(open, ending, inputs, phone));
     previous = { at: ending?.at ?? now, offsetMinutes: (ending ?? phone.now).offsetMinutes };
     if (ending?.kind === 'missed') missed = { date, minutes: ending.minutes, at: ending.at };
     date = addDays(date, 1);
-    if (!nextEnding && date < earliest) date = earliest;
+    if (!journalGoesOn && date < earliest) date = earliest;
   }
 }

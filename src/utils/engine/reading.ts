@@ -3,6 +3,7 @@ import type { Device } from './ports';
 
 /** What the phone says at one moment. */
 export interface Reading extends AlarmState {
+  /** Empty unless asked for. */
   journal: JournalEntry[];
   /** Why the alarm module did not answer. The alarm is then unknown, and never shown as armed. */
   error: AlarmErrorCode | null;
@@ -13,11 +14,11 @@ export interface Reading extends AlarmState {
 export const errorCode = (error: unknown): AlarmErrorCode =>
   (error as { code?: AlarmErrorCode } | null)?.code ?? 'ERR_ALARM_REFUSED';
 
-export async function readPhone({ alarm, clock }: Device): Promise<Reading> {
+export async function readPhone({ alarm, clock }: Device, { withJournal = false } = {}): Promise<Reading> {
   let answer: AlarmState & Pick<Reading, 'journal' | 'error'>;
   try {
     // In this order, a morning that the state no longer holds has its ending in the journal.
-    answer = { ...(await alarm.state()), journal: await alarm.readJournal(), error: null };
+    answer = { ...(await alarm.state()), journal: withJournal ? await alarm.readJournal() : [], error: null };
   } catch (error) {
     answer = { now: clock.now(), alarm: null, hindrances: [], journal: [], error: errorCode(error) };
   }
