@@ -1,16 +1,23 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { target, type Tone } from '../utils/theme/theme';
+import type { Tone } from '../utils/theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Card, Row } from './layout';
 import { Text } from './Text';
 
+interface RemarkProps {
+  icon: IconName;
+  tone: Tone;
+  role?: 'alert';
+  children: string;
+}
+
 /** An icon and a short line, as for a status: never colour alone. */
-export function Remark({ icon, tone, children }: { icon: IconName; tone: Tone; children: string }) {
+export function Remark({ icon, tone, role, children }: RemarkProps) {
   return (
-    <Row>
+    <Row role={role}>
       <Icon name={icon} tone={tone} size={18} />
       <Text preset="caption" tone={tone}>
         {children}
@@ -25,12 +32,9 @@ export function ErrorText({ message }: { message: string | undefined }) {
   }, [message]);
   if (!message) return null;
   return (
-    <Row role="alert">
-      <Icon name="warning" tone="failed" size={18} />
-      <Text preset="caption" tone="failed">
-        {message}
-      </Text>
-    </Row>
+    <Remark role="alert" icon="warning" tone="failed">
+      {message}
+    </Remark>
   );
 }
 
@@ -47,7 +51,7 @@ export function Note({
       <Remark icon="warning" tone="answer">
         {children}
       </Remark>
-      {action && <Button kind="outlined" tone="answer" height={target.home} {...action} />}
+      {action && <Button kind="outlined" tone="answer" {...action} />}
     </Card>
   );
 }

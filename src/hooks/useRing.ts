@@ -3,15 +3,14 @@ import { SNOOZE_MINUTES } from '../../plugins/system-alarm/logic/ledger';
 import { modulo } from '../utils/planning/days';
 import { haptics } from './haptics';
 import { useEngine } from './useEngine';
-import { useAppState } from './useSnapshot';
+import { phoneReport, useAppState } from './useSnapshot';
 
-export const useIsRinging = () =>
-  useAppState(({ failure, snapshot }) => (failure ?? snapshot)?.alarm?.status === 'ringing');
+export const useIsRinging = () => useAppState((state) => phoneReport(state)?.alarm?.status === 'ringing');
 
-/** The alarm that is ringing or snoozed, if any. It is known even when the database has failed. */
+/** The alarm that is ringing or snoozed, if any.  */
 export function useRing() {
   const engine = useEngine();
-  const report = useAppState(({ failure, snapshot }) => failure ?? snapshot);
+  const report = useAppState(phoneReport);
   const morning = useAppState(({ snapshot }) => snapshot?.morning);
   if (!report?.alarm || report.alarm.status === 'armed') return null;
   const { alarm, now, hour12 } = report;

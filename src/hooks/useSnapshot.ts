@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import type { Snapshot } from '../utils/engine/snapshot';
 import type { AppState } from '../utils/store/store';
 
-export type { Failure, Snapshot } from '../utils/engine/snapshot';
+export type { Failure } from '../utils/engine/snapshot';
 
 export type HomeMorning = NonNullable<Snapshot['morning']>;
 
@@ -15,6 +15,9 @@ export const useSnapshot = <Part>(select: (snapshot: Snapshot) => Part) =>
     if (!snapshot) throw new Error('useSnapshot was called before the first pass');
     return select(snapshot);
   }, shallowEqual);
+
+/** The phone's latest word, which is known even when the database has failed. */
+export const phoneReport = ({ failure, snapshot }: AppState) => failure ?? snapshot;
 
 export const useFailure = () => useAppState(({ failure }) => failure);
 

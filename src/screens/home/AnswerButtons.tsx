@@ -4,7 +4,7 @@ import { Button, Choice, Row } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
-import { dayNumber, weekdayOf } from '../../utils/planning/days';
+import { weekdayOfDate } from '../../utils/planning/days';
 import { wakeOn } from '../../utils/planning/planMorning';
 import { formatWake } from '../../utils/planning/time';
 import { target } from '../../utils/theme/theme';
@@ -29,7 +29,7 @@ export function AnswerButtons({ morning, submit }: { morning: HomeMorning; submi
           key={context.id}
           label={context.name}
           colour={context.colour}
-          value={formatWake(wakeOn(context, weekdayOf(dayNumber(date))), hour12)}
+          value={formatWake(wakeOn(context, weekdayOfDate(date)), hour12)}
           height={target.answer}
           onPress={() => answer(context.id)}
           testID={`answer-${context.name}`}

@@ -5,7 +5,7 @@ import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { morningName, shortDate } from '../../utils/format/dates';
-import { dayNumber, weekdayOf } from '../../utils/planning/days';
+import { weekdayOfDate } from '../../utils/planning/days';
 import { wakeOn } from '../../utils/planning/planMorning';
 import { formatWake } from '../../utils/planning/time';
 import type { ScreenProps } from '../routes';
@@ -21,7 +21,7 @@ export function OverrideScreen({ navigation, route }: ScreenProps<'Override'>) {
   const [pickedId, setPickedId] = useState<string | null>(null);
   const [typed, setTyped] = useState<number | null>(null);
 
-  const weekday = weekdayOf(dayNumber(date));
+  const weekday = weekdayOfDate(date);
   const contextId = pickedId ?? opened.contextId;
   const context = contexts.find(({ id }) => id === contextId);
   const usual = context && wakeOn(context, weekday);

@@ -1,5 +1,5 @@
 import { Field, Picker, WeekdayPicker } from '../../components';
-import { dayNumber, weekdayName, weekdayOf } from '../../utils/planning/days';
+import { weekdayName, weekdayOfDate } from '../../utils/planning/days';
 import type { Rule } from '../../utils/planning/types';
 import type { FieldErrors } from '../../utils/planning/validation';
 
@@ -42,7 +42,7 @@ export function RuleDates({ rule, errors, onChange }: Props) {
     ];
   }
   const turningDay = rule.anchorDate
-    ? `every ${weekdayName(weekdayOf(dayNumber(rule.anchorDate)))}`
+    ? `every ${weekdayName(weekdayOfDate(rule.anchorDate))}`
     : 'on its weekday';
   return (
     <>

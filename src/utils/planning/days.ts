@@ -12,6 +12,8 @@ export const modulo = (value: number, size: number) => ((value % size) + size) %
 /** 1 is Monday. */
 export const weekdayOf = (day: number) => modulo(day + 3, 7) + 1;
 
+export const weekdayOfDate = (date: string) => weekdayOf(dayNumber(date));
+
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 export const weekdayName = (weekday: number) => WEEKDAY_NAMES[weekday - 1] ?? '';

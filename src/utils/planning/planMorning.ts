@@ -1,4 +1,4 @@
-import { dateOf, dayNumber, weekdayOf } from './days';
+import { dateOf, dayNumber, weekdayOf, weekdayOfDate } from './days';
 import * as reasons from './reasons';
 import { contextIdOn, firstMatchingRule } from './rules';
 import { formatTime } from './time';
@@ -102,7 +102,7 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
 /** When a morning is over if nothing rings: its wake time, or else the day's latest, or else noon. */
 export function closingMinutes(plan: Plan, contexts: Context[]): number {
   if (plan.kind === 'alarm') return plan.wakeMinutes;
-  const weekday = weekdayOf(dayNumber(plan.date));
+  const weekday = weekdayOfDate(plan.date);
   const wakes = contexts.map((context) => wakeOn(context, weekday)).filter((wake) => wake !== 'off');
   return wakes.length > 0 ? Math.max(...wakes) : NOON;
 }
