@@ -2,9 +2,10 @@ import { formatTime } from '../planning/time';
 import { countdown, dateSpan, dayLabel, mondayOf, nearDate } from './dates';
 
 test('the day label says which morning is meant', () => {
-  expect(dayLabel('2027-02-09', '2027-02-08')).toBe('Tomorrow, Tuesday');
-  expect(dayLabel('2027-02-09', '2027-02-09')).toBe('This morning, Tuesday');
-  expect(dayLabel('2027-02-09', '2027-02-07')).toBe('Tuesday 9 February');
+  expect(dayLabel({ date: '2027-02-09' }, '2027-02-08')).toBe('Tomorrow, Tuesday');
+  expect(dayLabel({ date: '2027-02-09' }, '2027-02-09')).toBe('This morning, Tuesday');
+  expect(dayLabel({ date: '2027-02-09', wakeMinutes: 960 }, '2027-02-09')).toBe('Today, Tuesday');
+  expect(dayLabel({ date: '2027-02-09' }, '2027-02-07')).toBe('Tuesday 9 February');
 });
 
 test('a weekday stands alone only within the week', () => {

@@ -8,21 +8,28 @@ const write = (date: string, pattern: string) => moment.utc(date).format(pattern
 export const shortWeekday = (date: string) => write(date, 'ddd');
 export const shortDate = (date: string) => write(date, 'ddd D MMM');
 export const fullDate = (date: string) => write(date, 'ddd D MMM YYYY');
+export const longDate = (date: string) => write(date, 'dddd D MMMM');
+export const monthName = (date: string) => write(date, 'MMMM');
 export const dayOfMonth = (date: string) => write(date, 'D');
 
-/** "this morning", "tomorrow", or a weekday after travel has put the morning further off. */
-export function morningName(date: string, today: string): string {
+interface Dated {
+  date: string;
+  wakeMinutes?: number | null;
+}
+
+/** "this morning", "today" for an alarm after noon, "tomorrow", or a weekday for one further off. */
+export function morningName({ date, wakeMinutes }: Dated, today: string): string {
   const ahead = dayNumber(date) - dayNumber(today);
-  if (ahead <= 0) return 'this morning';
+  if (ahead <= 0) return (wakeMinutes ?? 0) < 12 * 60 ? 'this morning' : 'today';
   return ahead === 1 ? 'tomorrow' : write(date, 'dddd');
 }
 
 export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-export function dayLabel(date: string, today: string): string {
-  const name = capitalise(morningName(date, today));
-  const weekday = write(date, 'dddd');
-  return name === weekday ? write(date, 'dddd D MMMM') : `${name}, ${weekday}`;
+export function dayLabel(morning: Dated, today: string): string {
+  const name = capitalise(morningName(morning, today));
+  const weekday = write(morning.date, 'dddd');
+  return name === weekday ? longDate(morning.date) : `${name}, ${weekday}`;
 }
 
 /** A weekday alone is only clear within the coming week. */

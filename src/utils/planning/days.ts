@@ -17,3 +17,28 @@ export const weekdayOfDate = (date: string) => weekdayOf(dayNumber(date));
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 export const weekdayName = (weekday: number) => WEEKDAY_NAMES[weekday - 1] ?? '';
+
+export const shortWeekdayName = (weekday: number) => weekdayName(weekday).slice(0, 3);
+
+export const weekdayBefore = (weekday: number) => modulo(weekday - 2, 7) + 1;
+export const weekdayAfter = (weekday: number) => (weekday % 7) + 1;
+
+export const dayOfMonthOf = (day: number) => new Date(day * DAY_MS).getUTCDate();
+
+export const yearOf = (day: number) => new Date(day * DAY_MS).getUTCFullYear();
+
+/** A day past the end of its month runs into the next. */
+export const dayIn = (year: number, month: number, day: number) => Date.UTC(year, month - 1, day) / DAY_MS;
+
+/** A week belongs to the year of its Thursday. */
+export function isoWeekOf(day: number): number {
+  const thursday = day - weekdayOf(day) + 4;
+  return Math.floor((thursday - dayIn(yearOf(thursday), 1, 1)) / 7) + 1;
+}
+
+export const daysBetween = (from: string, to: string) => dayNumber(to) - dayNumber(from);
+
+export function isRealDate(date: string): boolean {
+  const day = dayNumber(date);
+  return Number.isInteger(day) && dateOf(day) === date;
+}

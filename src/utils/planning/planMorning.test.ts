@@ -8,13 +8,17 @@ import {
   between,
   everyDay,
   inOrder,
+  onBreak,
+  otherwise,
+  rule,
   onWeekdays,
-  place,
+  context,
   TWO_TWO_THREE,
   WEEK_ON_WEEK_OFF,
 } from '../testing/examples';
 import { addDays } from './days';
-import { closingMinutes, planMorning, planMornings } from './planMorning';
+import { planMorning, planMornings } from './planMorning';
+import { closingMinutes } from './plans';
 
 const TUESDAY = '2027-02-09';
 const inputs = (rules, more = {}) => ({ contexts: [A, B], rules, decisions: [], ...more });
@@ -22,6 +26,7 @@ const letters = (from, count, rules) =>
   planMornings(from, count, inputs(rules))
     .map(({ contextId }) => contextId ?? '?')
     .join('');
+const cycle = (places, anchorDate) => rule({ type: 'cycle', contextIds: [...places], anchorDate });
 const decided = (source, contextId, wakeMinutes, rules = [everyDay('B')], more = {}) =>
   planMorning(
     TUESDAY,
@@ -42,8 +47,8 @@ describe('rules', () => {
   });
 
   test('any cycle agrees with rrule, before its anchor too', () => {
-    const cycle = fc.array(fc.constantFrom('A', 'B'), { minLength: 2, maxLength: 8 });
-    const property = fc.property(cycle, fc.integer({ min: 0, max: 4000 }), (contextIds, offset) => {
+    const weeks = fc.array(fc.constantFrom('A', 'B'), { minLength: 2, maxLength: 8 });
+    const property = fc.property(weeks, fc.integer({ min: 0, max: 4000 }), (contextIds, offset) => {
       const start = addDays('2020-01-01', offset);
       const anchor = addDays(start, 2 * 7 * contextIds.length);
       contextIds.forEach((contextId, week) => {
@@ -91,19 +96,139 @@ describe('rules', () => {
       { 2: null, 3: 500 },
       { kind: 'alarm', wakeMinutes: 375 },
     ],
-    [{ 2: 'off' }, { kind: 'off', wakeMinutes: null, reason: 'No alarm on Tuesdays at B' }],
+    [{ 2: 'off' }, { kind: 'off', wakeMinutes: null, reason: 'Tuesdays are off' }],
   ])('weekday times %j', (weekdayWake, expected) => {
     const contexts = [A, { ...B, weekdayWake }];
     expect(planMorning(TUESDAY, inputs([everyDay('B')], { contexts }))).toMatchObject(expected);
   });
 
   test.each([
-    [onWeekdays('B'), 'Weekdays are at B'],
-    [onWeekdays('B', [2, 6]), 'Tuesdays are at B'],
-    [alternating(['B', 'A'], TUESDAY), 'Alternating weeks: B'],
-    [between('B', TUESDAY, TUESDAY), 'Date range: B'],
-  ])('gives its reason (%#)', (rule, reason) => {
-    expect(planMorning(TUESDAY, inputs([rule])).reason).toBe(reason);
+    [onWeekdays('B'), 'Your usual Tuesday'],
+    [cycle('ABBAAABBAABBBA', TUESDAY), 'Your 2-2-3 pattern'],
+    [cycle('ABB', TUESDAY), 'Your 3-night pattern'],
+    [otherwise('B'), 'Your usual place'],
+    [alternating(['B', 'A'], TUESDAY), 'Your alternating weeks'],
+    [between('B', TUESDAY, TUESDAY), 'One of your date ranges'],
+  ])('gives its reason (%#)', (each, reason) => {
+    expect(planMorning(TUESDAY, inputs([each])).reason).toBe(reason);
+  });
+});
+
+describe('the other kinds', () => {
+  const christmas = (repeat) => ({ ...between('B', '2026-12-24', '2026-12-26'), repeat });
+
+  test('a cycle gives each morning its place, before its anchor too', () => {
+    expect(letters('2027-02-06', 10, [cycle('ABB', TUESDAY)])).toBe('ABBABBABBA');
+  });
+
+  test('a weekend counts by its Friday', () => {
+    const rules = [
+      rule({ type: 'monthlyWeekends', contextIds: ['B'], ordinals: [1, 3, 5], weekdays: [6, 7, 1] }),
+    ];
+    const atB = [...letters('2027-01-01', 59, rules)].flatMap((at, day) =>
+      at === 'B' ? addDays('2027-01-01', day).slice(5) : [],
+    );
+    expect(atB.join(' ')).toBe(
+      '01-02 01-03 01-04 01-16 01-17 01-18 01-30 01-31 02-01 02-06 02-07 02-08 02-20 02-21 02-22',
+    );
+  });
+
+  test('week 53 and week 1 are both odd', () => {
+    const rules = [rule({ type: 'weekParity', contextIds: ['A', 'B'], handoverWeekday: 1 })];
+    expect(letters('2026-12-28', 16, rules)).toBe(`B${'A'.repeat(14)}B`);
+  });
+
+  test('`otherwise` is last, wherever it stands', () => {
+    expect(letters('2027-02-08', 7, inOrder(otherwise('A'), onWeekdays('B')))).toBe('BBBBBAA');
+  });
+
+  test('a repeating rule keeps to its start and end', () => {
+    expect(letters('2027-02-08', 5, [{ ...everyDay('A'), startDate: TUESDAY, endDate: '2027-02-11' }])).toBe(
+      '?AAA?',
+    );
+  });
+
+  test.each([
+    ['evenYears', '?B?B'],
+    ['oddYears', '??B?'],
+    ['yearly', '?BBB'],
+  ])('a range that repeats in %s', (repeat, years) => {
+    expect(
+      [2025, 2026, 2027, 2028].map((year) => letters(`${year}-12-25`, 1, [christmas(repeat)])).join(''),
+    ).toBe(years);
+  });
+
+  test('a range over New Year counts by the year of its start', () => {
+    const rules = [{ ...between('B', '2026-12-31', '2027-01-01'), repeat: 'evenYears' }];
+    expect([letters('2027-12-30', 4, rules), letters('2028-12-30', 4, rules)]).toEqual(['????', '?BB?']);
+  });
+
+  test('29 February exists only in leap years', () => {
+    const yearly = (first, last) => [{ ...between('B', first, last), repeat: 'yearly' }];
+    expect(letters('2029-02-27', 4, yearly('2028-02-29', '2028-02-29'))).toBe('????');
+    expect(letters('2029-02-27', 4, yearly('2028-02-28', '2028-02-29'))).toBe('?B??');
+    expect(letters('2029-02-27', 4, yearly('2028-02-29', '2028-03-01'))).toBe('??B?');
+    expect(letters('2032-02-28', 3, yearly('2028-02-29', '2028-02-29'))).toBe('?B?');
+  });
+
+  test('a year planned at once is the same as each of its mornings alone', () => {
+    const date = fc.nat(400).map((days) => addDays(TUESDAY, days));
+    const anyRule = fc.oneof(
+      fc
+        .tuple(fc.stringMatching(/^[AB]{2,20}$/), date)
+        .map(([places, anchor]) => ({ ...cycle(places, anchor), startDate: anchor })),
+      fc
+        .tuple(date, fc.subarray([1, 2, 3, 6]))
+        .map(([anchor, days]) => ({ ...alternating(['A', 'B', 'B'], anchor, days), endDate: anchor })),
+      fc.tuple(date, fc.nat(30)).map(([start, days]) => onBreak(days, start, addDays(start, days))),
+      fc.constantFrom(onWeekdays('A', [3]), otherwise('B'), christmas('oddYears')),
+    );
+    const property = fc.property(fc.array(anyRule, { maxLength: 5 }), (rules) => {
+      const given = inputs(inOrder(...rules));
+      const alone = Array.from({ length: 366 }, (_, day) => planMorning(addDays(TUESDAY, day), given));
+      expect(planMornings(TUESDAY, 366, given)).toEqual(alone);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
+  });
+});
+
+describe('a break', () => {
+  const contexts = [{ ...A, weekdayWake: { 7: 'off' } }, B];
+  const holidays = onBreak(510, '2028-12-18', '2028-12-31');
+  const week = (rules, decisions = []) =>
+    planMornings('2028-12-23', 5, { contexts, rules: inOrder(...rules), decisions }).map(
+      ({ kind, contextId, wakeMinutes }) => `${contextId} ${wakeMinutes ?? kind}`,
+    );
+
+  test('gives the time wherever it stands, and the other rules give the place', () => {
+    const rules = [between('B', '2028-12-25', '2028-12-26'), everyDay('A'), holidays];
+    expect(week(rules)).toEqual(['A 510', 'A off', 'B 510', 'B 510', 'A 510']);
+  });
+
+  test('needs no answer, and the higher of two wins', () => {
+    const rules = [onBreak('off', '2028-12-25', '2028-12-25'), holidays];
+    expect(week(rules)).toEqual(['null 510', 'null 510', 'null off', 'null 510', 'null 510']);
+  });
+
+  test('keeps its time when only the place is changed, and its name out of the reason', () => {
+    const decisions = [{ date: '2028-12-23', source: 'override', contextId: 'B', wakeMinutes: null }];
+    expect(week([everyDay('A'), holidays], decisions)[0]).toBe('B 510');
+    expect(planMorning('2028-12-23', inputs([{ ...holidays, name: 'Clinic' }])).reason).toBe(
+      'You are on a break',
+    );
+  });
+});
+
+test.each([
+  ['earliest', null, 375],
+  [{ contextId: 'A' }, 'A', 420],
+  [{ contextId: 'deleted' }, null, 375],
+  ['off', null, null],
+])('a question that goes unanswered can ring all the same: %j', (unanswered, contextId, wakeMinutes) => {
+  expect(planMorning(TUESDAY, inputs([], { unanswered }))).toMatchObject({
+    kind: 'ask',
+    contextId,
+    wakeMinutes,
   });
 });
 
@@ -133,7 +258,7 @@ describe('decisions', () => {
 
   test('the reason follows a 12-hour phone and fits 80 characters', () => {
     const name = 'W'.repeat(24);
-    const { reason } = decided('override', name, 725, [], { contexts: [place(name, 0)], hour12: true });
+    const { reason } = decided('override', name, 725, [], { contexts: [context(name, 0)], hour12: true });
     expect(reason).toBe(`You changed this: ${name} at 12:05 PM`);
     expect(reason.length).toBeLessThanOrEqual(80);
   });
@@ -142,7 +267,7 @@ describe('decisions', () => {
 test('a morning without an alarm closes at the latest wake time, or at noon', () => {
   const unanswered = planMorning(TUESDAY, inputs([]));
   const off = (context) => ({ ...context, weekdayWake: { 2: 'off' } });
-  expect(closingMinutes(unanswered, [A, B])).toBe(420);
-  expect(closingMinutes(unanswered, [off(A), B])).toBe(375);
-  expect(closingMinutes(unanswered, [off(A), off(B)])).toBe(720);
+  expect(closingMinutes(unanswered, 2, [A, B])).toBe(420);
+  expect(closingMinutes(unanswered, 2, [off(A), B])).toBe(375);
+  expect(closingMinutes(unanswered, 2, [off(A), off(B)])).toBe(720);
 });

@@ -1,108 +1,106 @@
-import { dateOf, dayNumber, weekdayOf, weekdayOfDate } from './days';
+import { dayNumber, weekdayOf } from './days';
+import { breakWake, kindOf } from './kinds';
+import type { Span } from './kinds/kind';
+import { layersOf, paint } from './paint';
+import { contextIdOf, strength, wakeAt, wakeOn, wakesOn } from './plans';
 import * as reasons from './reasons';
-import { contextIdOn, firstMatchingRule } from './rules';
 import { formatTime } from './time';
-import {
-  type Context,
-  type Decision,
-  DECISION_SOURCES,
-  type Plan,
-  type PlanInputs,
-  type PlanSource,
-  type Wake,
-} from './types';
+import type { ClockGap, Decision, Plan, PlanInputs, PlanSource, Rule, Wake } from './types';
 
-const NOON = 12 * 60;
+const contextOf = ({ contexts }: PlanInputs, contextId: string | null | undefined) =>
+  contexts.find(({ id }) => id === contextId);
 
-export const wakeOn = (context: Context, weekday: number): Wake =>
-  context.weekdayWake[weekday] ?? context.defaultWake;
+const settled = (source: PlanSource, contextId: string | null, wake: Wake, reason: string): Plan =>
+  wake === 'off'
+    ? { kind: 'off', source, contextId, wakeMinutes: null, reason }
+    : { kind: 'alarm', source, contextId, wakeMinutes: wake, reason };
 
-export const strength = ({ source }: Pick<Decision, 'source'>) => DECISION_SOURCES.indexOf(source);
-
-function strongestDecision(decisions: Decision[], date: string): Decision | undefined {
-  let strongest: Decision | undefined;
-  for (const decision of decisions) {
-    if (decision.date === date && (!strongest || strength(decision) >= strength(strongest)))
-      strongest = decision;
-  }
-  return strongest;
+function question(reason: string, weekday: number, inputs: PlanInputs): Plan {
+  const { unanswered = 'off', contexts } = inputs;
+  const context = typeof unanswered === 'object' ? contextOf(inputs, unanswered.contextId) : undefined;
+  // A context that has since been deleted must not turn a promised alarm into silence.
+  const wakes = unanswered === 'off' ? [] : wakesOn(context ? [context] : contexts, weekday);
+  const wakeMinutes = wakes.length > 0 ? Math.min(...wakes) : null;
+  const contextId = wakeMinutes === null ? null : (context?.id ?? null);
+  return { kind: 'ask', source: 'auto', contextId, wakeMinutes, reason };
 }
 
-const ask = (date: string, reason: string): Plan => ({
-  date,
-  kind: 'ask',
-  source: 'auto',
-  contextId: null,
-  wakeMinutes: null,
-  reason,
-});
-
-function settled(
-  date: string,
-  source: PlanSource,
-  contextId: string | null,
-  wake: Wake,
-  reason: string,
-): Plan {
-  return wake === 'off'
-    ? { date, kind: 'off', source, contextId, wakeMinutes: null, reason }
-    : { date, kind: 'alarm', source, contextId, wakeMinutes: wake, reason };
-}
-
-function planByRules(date: string, day: number, { contexts, rules }: PlanInputs): Plan {
-  const weekday = weekdayOf(day);
-  const rule = firstMatchingRule(rules, date, weekday);
-  if (!rule) return ask(date, reasons.NO_RULE);
-  const contextId = contextIdOn(rule, day);
-  const context = contexts.find(({ id }) => id === contextId);
-  if (!context) return ask(date, reasons.PLACE_DELETED);
+function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
+  const context = contextOf(inputs, rule.contextIds[position]);
+  if (!context) return question(reasons.CONTEXT_DELETED, weekday, inputs);
   const wake = wakeOn(context, weekday);
-  const reason =
-    wake === 'off'
-      ? reasons.dayOffReason(context.name, weekday)
-      : reasons.ruleReason(rule, context.name, weekday);
-  return settled(date, 'auto', context.id, wake, reason);
+  const reason = wake === 'off' ? reasons.dayOffReason(weekday) : kindOf(rule).reason(rule, weekday);
+  return settled('auto', context.id, wake, reason);
 }
 
-function planByDecision(decision: Decision, day: number, inputs: PlanInputs): Plan {
-  const { date, source, wakeMinutes } = decision;
-  if (source === 'skip') return settled(date, source, null, 'off', reasons.SKIPPED);
-  if (source === 'prompt' && decision.contextId === null && wakeMinutes === null) {
-    return settled(date, source, null, 'off', reasons.ANSWERED_NO_ALARM);
+/** A break needs no answer. Without a context, it is off where every context would be. */
+function onBreak(plan: Plan, inBreak: Plan['inBreak'] & object, weekday: number, inputs: PlanInputs): Plan {
+  const context = contextOf(inputs, contextIdOf(plan));
+  const isDayOff = wakesOn(context ? [context] : inputs.contexts, weekday).length === 0;
+  const wake = isDayOff ? 'off' : inBreak.wake;
+  const reason = wake === inBreak.wake ? reasons.IN_BREAK : reasons.dayOffReason(weekday);
+  return { ...settled('auto', context?.id ?? null, wake, reason), inBreak };
+}
+
+function moved(wake: number, gap: ClockGap | undefined): number {
+  return gap && wake >= gap.start && wake < gap.start + gap.length ? (wake + gap.length) % 1440 : wake;
+}
+
+function byDecision(decision: Decision, beneath: Plan, weekday: number, inputs: PlanInputs): Plan {
+  const { source, wakeMinutes } = decision;
+  if (source === 'skip') return settled(source, null, 'off', reasons.SKIPPED);
+  const isTimeOnly = decision.contextId === null && wakeMinutes !== null;
+  if (source === 'prompt' && decision.contextId === null && !isTimeOnly) {
+    return settled(source, null, 'off', reasons.ANSWERED_NO_ALARM);
   }
-  const timeOnly = decision.contextId === null && wakeMinutes !== null;
-  const contextId = timeOnly ? planByRules(date, day, inputs).contextId : decision.contextId;
-  const context = inputs.contexts.find(({ id }) => id === contextId);
-  const wake = wakeMinutes ?? (context && wakeOn(context, weekdayOf(day)));
-  if (wake === undefined) return ask(date, reasons.PLACE_DELETED);
-  const time = wake === 'off' ? null : formatTime(wake, inputs.hour12);
-  return settled(
-    date,
-    source,
-    context?.id ?? null,
-    wake,
-    reasons.decisionReason(source, context?.name, time),
-  );
+  const context = contextOf(inputs, isTimeOnly ? contextIdOf(beneath) : decision.contextId);
+  const wake = wakeMinutes ?? (context && wakeAt(context, weekday, beneath));
+  if (wake === undefined)
+    return beneath.inBreak ? beneath : question(reasons.CONTEXT_DELETED, weekday, inputs);
+  const gap = inputs.clockGaps?.find(({ date }) => date === decision.date);
+  const time = wake === 'off' ? null : formatTime(moved(wake, gap), inputs.hour12);
+  return settled(source, context?.id ?? null, wake, reasons.decisionReason(source, context?.name, time));
 }
 
-function planDay(date: string, day: number, inputs: PlanInputs): Plan {
-  const decision = strongestDecision(inputs.decisions, date);
-  return decision ? planByDecision(decision, day, inputs) : planByRules(date, day, inputs);
-}
-
-export const planMorning = (date: string, inputs: PlanInputs): Plan => planDay(date, dayNumber(date), inputs);
-
+/** The plans of `count` mornings in a row. */
 export function planMornings(from: string, count: number, inputs: PlanInputs): Plan[] {
   const first = dayNumber(from);
-  const plans: Plan[] = [];
-  for (let day = first; day < first + count; day++) plans.push(planDay(dateOf(day), day, inputs));
+  const span: Span = [first, first + count - 1];
+  const { placing, breaks } = layersOf(inputs.rules);
+  const painted = paint(placing, span, (rule, position, day) =>
+    byRule(rule, position, weekdayOf(day), inputs),
+  );
+
+  const uncovered: Plan[] = [];
+  for (let index = painted.indexOf(undefined); index !== -1; index = painted.indexOf(undefined, index + 1)) {
+    painted[index] = uncovered[index % 7] ??= question(reasons.NO_RULE, weekdayOf(first + index), inputs);
+  }
+  const plans = painted as Plan[];
+
+  function revise(day: number, change: (plan: Plan, weekday: number) => Plan) {
+    const plan = plans[day - first];
+    if (plan) plans[day - first] = change(plan, weekdayOf(day));
+  }
+  if (breaks.length > 0) {
+    paint(breaks, span, (rule) => ({ id: rule.id, wake: breakWake(rule) ?? 'off' })).forEach(
+      (inBreak, index) =>
+        inBreak && revise(first + index, (plan, weekday) => onBreak(plan, inBreak, weekday, inputs)),
+    );
+  }
+  const decisions = inputs.decisions.filter(({ date }) => (count === 1 ? date === from : date >= from));
+  for (const decision of decisions.sort((a, b) => strength(a) - strength(b))) {
+    revise(dayNumber(decision.date), (beneath, weekday) => ({
+      ...byDecision(decision, beneath, weekday, inputs),
+      inBreak: beneath.inBreak,
+      beneath,
+    }));
+  }
+  for (const gap of inputs.clockGaps ?? []) {
+    revise(dayNumber(gap.date), (plan) =>
+      plan.wakeMinutes === null ? plan : { ...plan, movedTo: moved(plan.wakeMinutes, gap) },
+    );
+  }
   return plans;
 }
 
-/** When a morning is over if nothing rings: its wake time, or else the day's latest, or else noon. */
-export function closingMinutes(plan: Plan, contexts: Context[]): number {
-  if (plan.kind === 'alarm') return plan.wakeMinutes;
-  const weekday = weekdayOfDate(plan.date);
-  const wakes = contexts.map((context) => wakeOn(context, weekday)).filter((wake) => wake !== 'off');
-  return wakes.length > 0 ? Math.max(...wakes) : NOON;
-}
+export const planMorning = (date: string, inputs: PlanInputs) => planMornings(date, 1, inputs)[0] as Plan;

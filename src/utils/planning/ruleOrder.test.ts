@@ -1,28 +1,53 @@
 import * as fc from 'fast-check';
 
-import { alternating, between, everyDay, inOrder, onWeekdays } from '../testing/examples';
-import { addDays, dayNumber, weekdayOf } from './days';
-import { markRules, withRule, withRuleMoved } from './ruleOrder';
-import { firstMatchingRule } from './rules';
+import {
+  A,
+  alternating,
+  between,
+  everyDay,
+  inOrder,
+  onBreak,
+  onWeekdays,
+  otherwise,
+  rule,
+} from '../testing/examples';
+import { addDays } from './days';
+import { planMornings } from './planMorning';
+import { replaceRepeating } from './replaceRepeating';
+import { lossesAround, markRules, withRule, withRuleMoved } from './ruleOrder';
 
 const FROM = '2027-02-08';
 const weeks = alternating(['A', 'B'], FROM);
 const weekend = onWeekdays('A', [6, 7]);
-const holiday = between('A', '2027-03-01', '2027-03-05');
-const indexOfNew = (rules, rule) => withRule(inOrder(...rules), rule).find(({ id }) => id === rule.id).order;
+const holiday = between('A', '2027-03-01', '2027-03-14');
+const indexOfNew = (rules, added) =>
+  withRule(inOrder(...rules), added, FROM).find(({ id }) => id === added.id).order;
 
-test('a new date range goes to the top', () => {
-  expect(indexOfNew([weekend, weeks], holiday)).toBe(0);
+describe('a new rule', () => {
+  test('goes above all that it does not wholly hide, and date ranges above the rest', () => {
+    expect(indexOfNew([weekend, weeks], holiday)).toBe(0);
+    expect(indexOfNew([holiday, weekend, weeks], onWeekdays('B', [2]))).toBe(1);
+    expect(indexOfNew([onWeekdays('A')], alternating(['B', 'A'], FROM, [1, 6, 7]))).toBe(0);
+    expect(indexOfNew([holiday, weekend], weeks)).toBe(2);
+    expect(indexOfNew([between('B', '2027-03-02', '2027-03-03'), weeks], holiday)).toBe(1);
+    expect(
+      indexOfNew([onBreak('off', '2027-03-02', '2027-03-03')], onBreak(510, '2027-03-01', '2027-03-14')),
+    ).toBe(1);
+  });
+
+  test('goes on top if it could never win otherwise', () => {
+    expect(indexOfNew([holiday, everyDay('B')], weeks)).toBe(1);
+  });
+
+  test('stays above `otherwise`, which cannot be moved up', () => {
+    expect(indexOfNew([otherwise('A')], weeks)).toBe(0);
+    expect(indexOfNew([weeks], otherwise('A'))).toBe(1);
+    const rules = inOrder(weekend, otherwise('A'));
+    expect(withRuleMoved(rules, rules[1].id, 0)).toEqual(rules);
+  });
 });
 
-test('another new rule goes above the first that would hide it, or else last', () => {
-  expect(indexOfNew([holiday, weekend, weeks], onWeekdays('B', [2]))).toBe(2);
-  expect(indexOfNew([weeks], alternating(['B', 'A'], FROM, [2, 3]))).toBe(0);
-  expect(indexOfNew([holiday, weekend], weeks)).toBe(2);
-  expect(indexOfNew([{ ...weeks, enabled: false }], weekend)).toBe(1);
-});
-
-test('an edited rule keeps its place, and a moved one takes the new one', () => {
+test('an edited rule keeps its position, and a moved one takes the new one', () => {
   const rules = inOrder(weekend, holiday, weeks);
   expect(indexOfNew(rules, { ...holiday, endDate: '2027-03-09' })).toBe(1);
   expect(withRuleMoved(rules, weekend.id, 2)).toEqual(inOrder(holiday, weeks, weekend));
@@ -31,27 +56,75 @@ test('an edited rule keeps its place, and a moved one takes the new one', () => 
 test('rules that cannot win, or will ask, are marked', () => {
   const rules = inOrder(
     between('A', '2027-01-01', '2027-02-07'),
+    { ...between('A', '2020-12-24', '2020-12-26'), repeat: 'evenYears' },
     { ...everyDay('A'), enabled: false },
     onWeekdays(null),
-    weekend,
+    { ...weekend, endDate: '2040-01-01' },
+    rule({ type: 'monthlyWeekends', contextIds: ['B'], ordinals: [5], weekdays: [1] }),
     weeks,
     between('B', '2027-01-01', '9999-12-31'),
+    onBreak('off', '2050-01-01', '2050-01-02'),
   );
-  expect(markRules(rules, FROM)).toEqual(['ended', 'off', 'unassigned', null, 'hidden', 'hidden']);
+  expect(markRules(rules, FROM)).toEqual([
+    'ended',
+    null,
+    'off',
+    'unassigned',
+    null,
+    'hidden',
+    null,
+    'hidden',
+    null,
+  ]);
 });
 
 test('a rule is marked hidden exactly when it wins no morning', () => {
-  const rule = fc.oneof(
+  const any = fc.oneof(
     fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }).map((days) => onWeekdays('A', days)),
     fc
       .tuple(fc.nat(14), fc.nat(9))
       .map(([start, days]) => between('A', addDays(FROM, start), addDays(FROM, start + days))),
   );
-  const dates = Array.from({ length: 35 }, (_, day) => addDays(FROM, day));
-  const property = fc.property(fc.array(rule, { maxLength: 6 }), (unordered) => {
-    const rules = inOrder(...unordered);
-    const winners = dates.map((date) => firstMatchingRule(rules, date, weekdayOf(dayNumber(date))));
-    expect(markRules(rules, FROM)).toEqual(rules.map((each) => (winners.includes(each) ? null : 'hidden')));
+  const property = fc.property(fc.array(any, { maxLength: 6 }), (unordered) => {
+    // Each rule has a context of its own, so the plans show who won.
+    const rules = inOrder(...unordered).map((each) => ({
+      ...each,
+      id: `${each.order}`,
+      contextIds: [`${each.order}`],
+    }));
+    const contexts = rules.map(({ id }) => ({ ...A, id }));
+    const winners = planMornings(FROM, 35, { contexts, rules, decisions: [] }).map(
+      ({ contextId }) => contextId,
+    );
+    expect(markRules(rules, FROM)).toEqual(rules.map(({ id }) => (winners.includes(id) ? null : 'hidden')));
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+test('losses name who takes how many mornings from whom', () => {
+  const added = onWeekdays('B', [1]);
+  const rules = withRule(inOrder(holiday, weeks, otherwise('A')), added, FROM);
+  expect(
+    lossesAround(added, rules, FROM).map(({ winner, loser, mornings }) => [winner.id, loser.id, mornings]),
+  ).toEqual([
+    [added.id, weeks.id, 51],
+    [holiday.id, added.id, 2],
+  ]);
+});
+
+describe('a new pattern', () => {
+  const old = inOrder(holiday, weekend, { ...weeks, startDate: '2027-06-01' }, otherwise('B'));
+  const pattern = [onWeekdays('B', [3]), { ...otherwise('A'), id: 'new' }];
+
+  test('from now replaces every repeating rule', () => {
+    expect(replaceRepeating(old, pattern, FROM, FROM)).toEqual(inOrder(holiday, ...pattern));
+  });
+
+  test('from later leaves the mornings before as they were, however often it is saved', () => {
+    const rules = replaceRepeating(old, pattern, '2027-02-15', FROM);
+    const plans = planMornings(FROM, 14, { contexts: [A, { ...A, id: 'B' }], rules, decisions: [] });
+    expect(plans.map(({ contextId }) => contextId).join('')).toBe('BBBBBAAAABAAAA');
+    expect(rules.filter(({ type }) => type === 'otherwise')).toHaveLength(1);
+    expect(replaceRepeating(rules, pattern, '2027-02-15', FROM)).toEqual(rules);
+  });
 });

@@ -1,28 +1,66 @@
-import { dayNumber, weekdayOf } from './days';
-import { weekdaysOf } from './rules';
-import type { Rule } from './types';
+// Which rule wins which morning, and so where a new one goes and which can never win.
+import { dayNumber } from './days';
+import { kindOf } from './kinds';
+import type { Span } from './kinds/kind';
+import { layersOf, paint } from './paint';
+import { MORNINGS_AHEAD, type Rule } from './types';
 
-const renumber = (rules: Rule[]) => rules.map((rule, order) => ({ ...rule, order }));
+/** Long enough for even years, leap days and every way that weekends fall in a month. */
+const SAMPLE_DAYS = 4 * 366;
 
-const hides = (above: Rule, rule: Rule) =>
-  above.enabled &&
-  above.type !== 'dateRange' &&
-  weekdaysOf(rule).every((weekday) => weekdaysOf(above).includes(weekday));
-
-function placeFor(rules: Rule[], rule: Rule): number {
-  if (rule.type === 'dateRange') return 0;
-  const hider = rules.findIndex((above) => hides(above, rule));
-  return hider === -1 ? rules.length : hider;
+/** Rules begin and end only on their dates, so the years after each date stand for all the rest. */
+function sampleSpans(rules: Rule[], from: string): Span[] {
+  const dates = rules.flatMap(({ startDate, endDate }) => [startDate ?? from, endDate ?? from]);
+  const spans: Span[] = [];
+  for (const day of [from, ...dates.filter((date) => date > from).sort()].map(dayNumber)) {
+    const last = spans.at(-1);
+    if (last && day <= last[1]) last[1] = day + SAMPLE_DAYS;
+    else spans.push([day, day + SAMPLE_DAYS]);
+  }
+  return spans;
 }
 
-const insertAt = (rules: Rule[], index: number, rule: Rule) =>
-  renumber([...rules.slice(0, index), rule, ...rules.slice(index)]);
+/** For each day of the span: the id of the rule that gives its place, and of the break that it lies in. */
+function winnersIn(rules: Rule[], span: Span) {
+  const { placing, breaks } = layersOf(rules);
+  return [placing, breaks].map((layer) => paint(layer, span, ({ id }) => id));
+}
 
-/** The list with this rule saved: an edited one keeps its place, a new one goes where it can win. */
-export function withRule(rules: Rule[], rule: Rule): Rule[] {
+const winningIds = (rules: Rule[], spans: Span[]) =>
+  new Set(spans.flatMap((span) => winnersIn(rules, span).flatMap((layer) => [...new Set(layer)])));
+
+const isLast = (rule: Rule) => kindOf(rule).tier === 'last';
+
+/** Numbers the list as it stands, with `otherwise` at its end. */
+export const renumbered = (rules: Rule[]) =>
+  [...rules.filter((rule) => !isLast(rule)), ...rules.filter(isLast)].map((rule, order) => ({
+    ...rule,
+    order,
+  }));
+
+const insertAt = (rules: Rule[], index: number, rule: Rule) =>
+  renumbered([...rules.slice(0, index), rule, ...rules.slice(index)]);
+
+/** As high as it can go without wholly hiding another, unless it could then never win. */
+function withNewRule(rules: Rule[], rule: Rule, from: string): Rule[] {
+  const { tier } = kindOf(rule);
+  const leadingRanges = [...rules, null].findIndex((each) => !each || kindOf(each).tier !== 'range');
+  const onTop = insertAt(rules, tier === 'range' ? 0 : leadingRanges, rule);
+  const spans = sampleSpans(onTop, from);
+  const [before, after] = [winningIds(rules, spans), winningIds(onTop, spans)];
+  const lastHidden = rules.findLastIndex(
+    (each) => kindOf(each).tier === tier && before.has(each.id) && !after.has(each.id),
+  );
+  if (lastHidden === -1) return onTop;
+  const lower = insertAt(rules, lastHidden + 1, rule);
+  return winningIds(lower, spans).has(rule.id) ? lower : onTop;
+}
+
+/** The list with this rule saved. An edited one keeps its position, unless it has become another tier. */
+export function withRule(rules: Rule[], rule: Rule, from: string): Rule[] {
   const others = rules.filter(({ id }) => id !== rule.id);
-  const index = rules.findIndex(({ id }) => id === rule.id);
-  return insertAt(others, index === -1 ? placeFor(rules, rule) : index, rule);
+  const index = rules.findIndex((old) => old.id === rule.id && kindOf(old).tier === kindOf(rule).tier);
+  return index === -1 ? withNewRule(others, rule, from) : insertAt(others, index, rule);
 }
 
 export function withRuleMoved(rules: Rule[], id: string, index: number): Rule[] {
@@ -33,39 +71,46 @@ export function withRuleMoved(rules: Rule[], id: string, index: number): Rule[] 
 
 export type RuleMark = 'off' | 'ended' | 'hidden' | 'unassigned';
 
-interface Span {
-  start: number;
-  end: number;
-}
-
-function isCovered({ start, end }: Span, weekdays: Set<number>, spans: Span[]): boolean {
-  let day = start;
-  while (weekdays.size < 7 && day <= end) {
-    const cover = spans.find((span) => span.start <= day && day <= span.end);
-    if (!cover && !weekdays.has(weekdayOf(day))) return false;
-    day = (cover?.end ?? day) + 1;
-  }
-  return true;
-}
+export const hasEnded = (rule: Rule, from: string) =>
+  Boolean(rule.endDate && rule.endDate < from) && !('repeat' in rule && rule.repeat);
 
 /** Why each rule, in list order, can never win from this morning on or will ask; null if it is sound. */
 export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
-  const takenWeekdays = new Set<number>();
-  const takenSpans: Span[] = [];
+  const winning = winningIds(rules, sampleSpans(rules, from));
   return rules.map((rule) => {
+    if (hasEnded(rule, from)) return 'ended';
     if (!rule.enabled) return 'off';
-    let hidden: boolean;
-    if (rule.type === 'dateRange') {
-      const start = Math.max(dayNumber(rule.startDate ?? from), dayNumber(from));
-      const span = { start, end: dayNumber(rule.endDate ?? from) };
-      if (span.end < span.start) return 'ended';
-      hidden = isCovered(span, takenWeekdays, takenSpans);
-      takenSpans.push(span);
-    } else {
-      hidden = weekdaysOf(rule).every((weekday) => takenWeekdays.has(weekday));
-      weekdaysOf(rule).forEach((weekday) => takenWeekdays.add(weekday));
-    }
-    if (hidden) return 'hidden';
+    if (!winning.has(rule.id)) return 'hidden';
     return rule.contextIds.includes(null) ? 'unassigned' : null;
   });
+}
+
+export interface Loss {
+  loser: Rule;
+  winner: Rule;
+  mornings: number;
+}
+
+/** The mornings of its first year that this rule of the list takes from others, and loses to them. */
+export function lossesAround(rule: Rule, rules: Rule[], from: string): Loss[] {
+  const first = dayNumber(rule.startDate && rule.startDate > from ? rule.startDate : from);
+  const span: Span = [first, first + MORNINGS_AHEAD - 1];
+  const others = rules.filter(({ id }) => id !== rule.id);
+  const [alone, without, together] = [
+    winnersIn([rule], span),
+    winnersIn(others, span),
+    winnersIn(rules, span),
+  ];
+  const losses = new Map<string, Loss>();
+  alone.forEach((layer, depth) =>
+    layer.forEach((covered, day) => {
+      const otherId = without[depth]?.[day];
+      const other = covered && others.find(({ id }) => id === otherId);
+      // Taking what is left over is all that `otherwise` is for.
+      if (!other || isLast(other) || isLast(rule)) return;
+      const [winner, loser] = together[depth]?.[day] === rule.id ? [rule, other] : [other, rule];
+      losses.set(other.id, { winner, loser, mornings: (losses.get(other.id)?.mornings ?? 0) + 1 });
+    }),
+  );
+  return [...losses.values()];
 }

@@ -15,3 +15,8 @@ export function formatTime(minutes: number, hour12 = false): string {
 
 export const formatWake = (wake: Wake, hour12 = false) =>
   wake === 'off' ? 'no alarm' : formatTime(wake, hour12);
+
+/** A time field that is empty or half typed holds NaN. */
+export const isTimeOfDay = (minutes: number) => Number.isInteger(minutes) && minutes >= 0 && minutes < 1440;
+
+export const ENTER_A_TIME = 'Enter a wake time.';

@@ -5,6 +5,9 @@ export type ContextColour = (typeof CONTEXT_COLOURS)[number];
 /** 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
+/** How many mornings are planned, from the one that Home shows. */
+export const MORNINGS_AHEAD = 366;
+
 /** Minutes after midnight, or no alarm. */
 export type Wake = number | 'off';
 
@@ -18,20 +21,57 @@ export interface Context {
   createdAt: string;
 }
 
-export type RuleType = 'alternatingWeeks' | 'weekdays' | 'dateRange';
-
 /** Dates (YYYY-MM-DD) and weekdays name the morning, not the night before. */
-export interface Rule {
+interface RuleBase {
   id: string;
   order: number;
-  type: RuleType;
-  /** One per week of the cycle, or just one. Null where the context was deleted. */
-  contextIds: (string | null)[];
-  anchorDate: string | null;
-  weekdays: number[] | null;
-  startDate: string | null;
-  endDate: string | null;
   enabled: boolean;
+  /** Null where the context was deleted. */
+  contextIds: (string | null)[];
+  /** Without a start, a rule also runs backwards. Both ends are included. */
+  startDate?: string | null;
+  endDate?: string | null;
+}
+
+export const RANGE_REPEATS = ['yearly', 'evenYears', 'oddYears'] as const;
+export type RangeRepeat = (typeof RANGE_REPEATS)[number];
+
+/** What each kind of rule adds. `kinds/index.ts` says what each does. */
+interface RuleFields {
+  /** A context for each week from the anchor. With no weekdays it covers them all. */
+  alternatingWeeks: { anchorDate: string; weekdays?: number[] | null };
+  weekdays: { weekdays: number[] };
+  /** A context for each morning from the anchor. */
+  cycle: { anchorDate: string };
+  /** A weekend counts by its Friday's place in the month. Its weekdays are among 5, 6, 7 and 1. */
+  monthlyWeekends: { ordinals: number[]; weekdays: number[] };
+  /** The contexts for odd and even ISO weeks. The handover weekday names a stay's first night. */
+  weekParity: { handoverWeekday: number };
+  /** With a `wake` it is a break, and then needs no context. */
+  dateRange: {
+    startDate: string;
+    endDate: string;
+    wake?: Wake | null;
+    name?: string | null;
+    repeat?: RangeRepeat | null;
+  };
+  otherwise: unknown;
+}
+
+export type RuleType = keyof RuleFields;
+export type RuleOf<Type extends RuleType> = RuleBase & { type: Type } & RuleFields[Type];
+export type Rule = { [Type in RuleType]: RuleOf<Type> }[RuleType];
+
+/** A rule as the editor holds it: any field may be missing, or left over from another kind. */
+export interface RuleDraft extends RuleBase {
+  type: RuleType;
+  anchorDate?: string | null;
+  weekdays?: number[] | null;
+  ordinals?: number[] | null;
+  handoverWeekday?: number | null;
+  wake?: Wake | null;
+  name?: string | null;
+  repeat?: RangeRepeat | null;
 }
 
 /** Weakest first. Undoing a decision uncovers the one beneath it. */
@@ -46,18 +86,43 @@ export interface Decision {
   wakeMinutes: number | null;
 }
 
+/** What rings on a morning whose question goes unanswered. */
+export type Unanswered = 'off' | 'earliest' | { contextId: string };
+
+/** The local minutes that a date loses when the clocks go forward. */
+export interface ClockGap {
+  date: string;
+  start: number;
+  length: number;
+}
+
 export interface PlanInputs {
   contexts: Context[];
   rules: Rule[];
   decisions: Decision[];
+  unanswered?: Unanswered;
+  clockGaps?: ClockGap[];
   /** Writes times in reasons as 6:15 AM. */
   hour12?: boolean;
 }
 
 export type PlanSource = 'auto' | DecisionSource;
 
-export type Plan = { date: string; source: PlanSource; contextId: string | null; reason: string } & (
-  | { kind: 'alarm'; wakeMinutes: number }
-  | { kind: 'off'; wakeMinutes: null }
-  | { kind: 'ask'; wakeMinutes: null }
-);
+/** What a morning should do. Mornings that do the same share one object, so it has no date. */
+export interface Plan {
+  kind: 'alarm' | 'off' | 'ask';
+  source: PlanSource;
+  contextId: string | null;
+  /** Null for no alarm. A morning that asks has a time if it rings even without an answer. */
+  wakeMinutes: number | null;
+  reason: string;
+  /** When it really rings, where the wake time falls in a clock gap. */
+  movedTo?: number;
+  /** The break that the morning lies in. */
+  inBreak?: { id: string; wake: Wake };
+  /** For a decided morning: the plan that Undo would uncover. */
+  beneath?: Plan;
+}
+
+/** A message for each field that is wrong. `form` is about the whole. */
+export type FieldErrors = Partial<Record<string, string>>;

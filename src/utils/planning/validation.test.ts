@@ -1,17 +1,21 @@
-import { A, alternating, B, between, onWeekdays, place } from '../testing/examples';
-import { cleanName, cleanRule, validateContext, validateRule } from './validation';
+import { A, alternating, B, between, onBreak, onWeekdays, otherwise, context } from '../testing/examples';
+import { cleanName } from './names';
+import { cleanRule, validateContext, validateRule } from './validation';
 
 const nameError = (name, others = []) =>
   validateContext(
-    { ...place('new', 420), name },
-    others.map((other) => place(other, 420)),
+    { ...context('new', 420), name },
+    others.map((other) => context(other, 420)),
   ).name;
 const ruleErrors = (rule, rules = []) => validateRule(rule, { contexts: [A, B], rules });
 
 describe('names', () => {
-  test.each(['', '   ', '\u00a0\u3000', '\u200b', '\n\t'])('%j is empty', (name) => {
-    expect(nameError(name)).toBe('Enter a name for this place.');
-  });
+  test.each(['', '   ', '\u00a0\u3000', '\u200b', '\n\t', '\u2800', '\u115f', '\u034f', '\u3164 \u0301'])(
+    '%j is empty',
+    (name) => {
+      expect(nameError(name)).toBe('Enter a name for this place.');
+    },
+  );
 
   test.each(['a', '家', '👨‍👩‍👧‍👦', '🇸🇪', 'e\u0301', 'कि'])('%s counts as one character', (character) => {
     expect(nameError(` ${character.repeat(24)} `)).toBeUndefined();
@@ -43,8 +47,8 @@ describe('names', () => {
 });
 
 test('times must be times of day, and there is no fourth place', () => {
-  const wrong = place('D', NaN, { weekdayWake: { 1: 1440, 2: 'off', 3: 0, 4: null } });
-  expect(Object.keys(validateContext(wrong, [A, B, place('C', 0)]))).toEqual([
+  const wrong = context('D', NaN, { weekdayWake: { 1: 1440, 2: 'off', 3: 0, 4: null } });
+  expect(Object.keys(validateContext(wrong, [A, B, context('C', 0)]))).toEqual([
     'form',
     'defaultWake',
     'weekday1',
@@ -60,11 +64,36 @@ describe('rules', () => {
     [onWeekdays(null), { contextIds: expect.stringContaining('deleted') }],
     [alternating(['A', 'A'], '2027-01-09'), { contextIds: expect.stringContaining('two different places') }],
     [alternating([...'ABABABABA'], '2027-01-09'), { contextIds: expect.stringContaining('at most 8 weeks') }],
-    [alternating(['A', 'B'], null), { anchorDate: 'Choose the first morning of week 1.' }],
+    [alternating(['A', 'B'], null), { anchorDate: 'Choose the handover: the first morning of week 1.' }],
     [alternating(['A', 'B'], '0027-01-09'), { anchorDate: expect.stringContaining('four-digit year') }],
     [between('A', '2027-02-29', '2027-03-01'), { startDate: expect.stringContaining('real date') }],
     [between('A', '2027-03-02', '2027-03-01'), { endDate: 'The end cannot be before the start.' }],
     [between('A', '2027-03-01', '2027-03-01'), {}],
+    [
+      { ...onWeekdays('A'), startDate: '2027-03-02', endDate: '2027-03-01' },
+      { endDate: 'The end cannot be before the start.' },
+    ],
+    [
+      { ...between('A', '2027-03-01', '2028-03-01'), repeat: 'yearly' },
+      { endDate: expect.stringContaining('at most a year') },
+    ],
+    [onBreak('off', '2027-03-01', '2027-03-10'), {}],
+    [
+      { ...onBreak(NaN, '2027-03-01', '2027-03-10'), name: 'x'.repeat(25) },
+      { wake: 'Enter a wake time.', name: expect.stringContaining('24') },
+    ],
+    [
+      { type: 'cycle', contextIds: Array(57).fill('A'), anchorDate: '2027-03-01' },
+      { contextIds: expect.stringContaining('2 to 56') },
+    ],
+    [
+      { type: 'monthlyWeekends', contextIds: ['A'], ordinals: [], weekdays: [2] },
+      { ordinals: expect.any(String), weekdays: expect.any(String) },
+    ],
+    [
+      { type: 'weekParity', contextIds: ['A', 'A'] },
+      { contextIds: expect.any(String), handoverWeekday: expect.any(String) },
+    ],
   ])('each fault is named beside its field (%#)', (rule, expected) => {
     expect(ruleErrors(rule)).toEqual(expected);
   });
@@ -73,6 +102,11 @@ describe('rules', () => {
     const rules = Array.from({ length: 200 }, (_, id) => ({ ...onWeekdays('A'), id: String(id) }));
     expect(ruleErrors(onWeekdays('B'), rules).form).toContain('limit of 200 rules');
     expect(ruleErrors(rules[7], rules)).toEqual({});
+  });
+
+  test('there is only one rule for all other mornings', () => {
+    expect(ruleErrors(otherwise('B'), [otherwise('A')]).form).toContain('already have');
+    expect(ruleErrors(otherwise('A'), [otherwise('A')])).toEqual({});
   });
 
   test('fields of other types are dropped', () => {

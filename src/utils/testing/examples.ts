@@ -1,8 +1,8 @@
 import type { Command } from '../engine/commands';
-import type { Context, DecisionSource, Rule } from '../planning/types';
+import type { Context, DecisionSource, Rule, Wake } from '../planning/types';
 
 /** A context whose id is its name. */
-export const place = (name: string, defaultWake: number, more: Partial<Context> = {}): Context => ({
+export const context = (name: string, defaultWake: number, more: Partial<Context> = {}): Context => ({
   id: name,
   name,
   defaultWake,
@@ -12,27 +12,34 @@ export const place = (name: string, defaultWake: number, more: Partial<Context> 
   ...more,
 });
 
-export const A = place('A', 7 * 60);
-export const B = place('B', 6 * 60 + 15, { colour: 'sky' });
+export const A = context('A', 7 * 60);
+export const B = context('B', 6 * 60 + 15, { colour: 'sky' });
 
-function rule(fields: Pick<Rule, 'type' | 'contextIds'> & Partial<Rule>): Rule {
-  const unset = { anchorDate: null, weekdays: null, startDate: null, endDate: null };
-  return { id: JSON.stringify(fields), order: 0, enabled: true, ...unset, ...fields };
-}
+type Fields<Each> = Each extends unknown ? Omit<Each, 'id' | 'order' | 'enabled'> : never;
+
+/** A rule whose id is its fields. */
+export const rule = (fields: Fields<Rule>): Rule => ({
+  id: JSON.stringify(fields),
+  order: 0,
+  enabled: true,
+  ...fields,
+});
 
 export const onWeekdays = (contextId: string | null, weekdays = [1, 2, 3, 4, 5]) =>
   rule({ type: 'weekdays', contextIds: [contextId], weekdays });
 
 export const everyDay = (contextId: string) => onWeekdays(contextId, [1, 2, 3, 4, 5, 6, 7]);
 
-export const alternating = (
-  contextIds: Rule['contextIds'],
-  anchorDate: string,
-  weekdays: number[] | null = null,
-) => rule({ type: 'alternatingWeeks', contextIds, anchorDate, weekdays });
+export const alternating = (contextIds: Rule['contextIds'], anchorDate: string, weekdays?: number[]) =>
+  rule({ type: 'alternatingWeeks', contextIds, anchorDate, ...(weekdays && { weekdays }) });
 
-export const between = (contextId: string, startDate: string, endDate: string) =>
+export const between = (contextId: string | null, startDate: string, endDate: string) =>
   rule({ type: 'dateRange', contextIds: [contextId], startDate, endDate });
+
+export const onBreak = (wake: Wake, startDate: string, endDate: string) =>
+  rule({ type: 'dateRange', contextIds: [], startDate, endDate, wake });
+
+export const otherwise = (contextId: string) => rule({ type: 'otherwise', contextIds: [contextId] });
 
 export const inOrder = (...rules: Rule[]) => rules.map((each, order) => ({ ...each, order }));
 

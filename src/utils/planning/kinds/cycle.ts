@@ -1,0 +1,54 @@
+import { dayNumber, modulo } from '../days';
+import { betweenItsDates, dateError, type Kind } from './kind';
+
+export const MIN_CYCLE_DAYS = 2;
+export const MAX_CYCLE_DAYS = 56;
+
+/** The cycles that have a name, by the nights of each stay in turn. */
+const NAMES = new Map([
+  ['2 2 3 2 2 3', '2-2-3'],
+  ['2 2 5 5', '2-2-5-5'],
+  ['3 4 4 3', '3-4-4-3'],
+  ['7 7', 'week on, week off'],
+  ['2 12', 'every other weekend'],
+  ['3 11', 'every other weekend'],
+]);
+
+function nameOf(contextIds: (string | null)[]): string | undefined {
+  const starts = contextIds.flatMap((id, index) => (id === contextIds.at(index - 1) ? [] : [index]));
+  const stays = starts.map((start, index) =>
+    modulo((starts[index + 1] ?? starts[0] ?? 0) - start, contextIds.length),
+  );
+  return stays
+    .map((_, turn) => NAMES.get([...stays.slice(turn), ...stays.slice(0, turn)].join(' ')))
+    .find(Boolean);
+}
+
+// Asked for each weekday of each pass, and a saved rule's list never changes.
+const known = new WeakMap<object, string>();
+
+function patternName(contextIds: (string | null)[]): string {
+  if (!known.has(contextIds)) known.set(contextIds, nameOf(contextIds) ?? `${contextIds.length}-night`);
+  return known.get(contextIds) ?? '';
+}
+
+export const cycle: Kind<'cycle'> = {
+  name: 'A cycle of nights',
+  tier: 'repeating',
+  spans: betweenItsDates,
+  matcher({ anchorDate, contextIds }) {
+    const anchor = dayNumber(anchorDate);
+    return (day) => modulo(day - anchor, contextIds.length);
+  },
+  period: ({ contextIds: { length } }) => Math.max(7, length % 7 === 0 ? length : 7 * length),
+  validate: ({ anchorDate, contextIds: { length } }) => ({
+    contextIds:
+      length >= MIN_CYCLE_DAYS && length <= MAX_CYCLE_DAYS
+        ? undefined
+        : `A cycle has ${MIN_CYCLE_DAYS} to ${MAX_CYCLE_DAYS} nights, each with a place.`,
+    anchorDate: dateError(anchorDate, 'Choose the first morning of the cycle.'),
+  }),
+  clean: ({ anchorDate }) => ({ anchorDate: anchorDate ?? '' }),
+  describe: ({ contextIds }) => `Your ${patternName(contextIds)} pattern`,
+  reason: ({ contextIds }) => `Your ${patternName(contextIds)} pattern`,
+};

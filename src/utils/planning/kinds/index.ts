@@ -1,0 +1,24 @@
+import type { Rule, RuleType, Wake } from '../types';
+import { alternatingWeeks } from './alternatingWeeks';
+import { cycle } from './cycle';
+import { dateRange } from './dateRange';
+import type { Kind } from './kind';
+import { monthlyWeekends } from './monthlyWeekends';
+import { otherwise } from './otherwise';
+import { weekdays } from './weekdays';
+import { weekParity } from './weekParity';
+
+const KINDS: { [Type in RuleType]: Kind<Type> } = {
+  alternatingWeeks,
+  weekdays,
+  cycle,
+  monthlyWeekends,
+  weekParity,
+  dateRange,
+  otherwise,
+};
+
+export const kindOf = <Type extends RuleType>({ type }: { type: Type }): Kind<Type> => KINDS[type];
+
+/** What rings during the rule if it is a break, or else null. */
+export const breakWake = (rule: Rule): Wake | null => ('wake' in rule ? (rule.wake ?? null) : null);

@@ -1,0 +1,13 @@
+import { betweenItsDates, type Kind, oneContextError } from './kind';
+
+export const otherwise: Kind<'otherwise'> = {
+  name: 'All other mornings',
+  tier: 'last',
+  spans: betweenItsDates,
+  matcher: () => () => 0,
+  period: () => 7,
+  validate: (draft) => ({ contextIds: oneContextError(draft) }),
+  clean: () => ({}),
+  describe: () => 'All other mornings',
+  reason: () => 'Your usual place',
+};

@@ -1,0 +1,39 @@
+// Questions that anyone may ask of a plan.
+import { type Context, type Decision, DECISION_SOURCES, type Plan, type Wake } from './types';
+
+const NOON = 12 * 60;
+
+export const wakeOn = (context: Context, weekday: number): Wake =>
+  context.weekdayWake[weekday] ?? context.defaultWake;
+
+export const wakesOn = (contexts: Context[], weekday: number) =>
+  contexts.map((context) => wakeOn(context, weekday)).filter((wake) => wake !== 'off');
+
+/** What rings at a context, given the break that the morning may lie in. A weekday that is off stays off. */
+export function wakeAt(context: Context, weekday: number, { inBreak }: Pick<Plan, 'inBreak'>): Wake {
+  const own = wakeOn(context, weekday);
+  return inBreak && own !== 'off' ? inBreak.wake : own;
+}
+
+export const strength = ({ source }: Pick<Decision, 'source'>) => DECISION_SOURCES.indexOf(source);
+
+/** The plan with a skip taken off: where the morning is, and what it would have done. */
+export const unskipped = (plan: Plan): Plan => (plan.source === 'skip' && plan.beneath ? plan.beneath : plan);
+
+/** What the rules alone give. */
+export const usualPlan = (plan: Plan): Plan => (plan.beneath ? usualPlan(plan.beneath) : plan);
+
+/** Where the morning starts. A question's context is only what rings if it goes unanswered. */
+export function contextIdOf(plan: Plan): string | null {
+  const { kind, contextId } = unskipped(plan);
+  return kind === 'ask' ? null : contextId;
+}
+
+/** The time that really rings. */
+export const ringMinutes = (plan: Pick<Plan, 'movedTo' | 'wakeMinutes'>) => plan.movedTo ?? plan.wakeMinutes;
+
+/** When a morning is over if nothing rings: its wake time, skipped or not, or else the day's latest, or noon. */
+export function closingMinutes(plan: Plan, weekday: number, contexts: Context[]): number {
+  const wakes = wakesOn(contexts, weekday);
+  return unskipped(plan).wakeMinutes ?? (wakes.length > 0 ? Math.max(...wakes) : NOON);
+}

@@ -1,0 +1,27 @@
+import { addDays } from './days';
+import { kindOf } from './kinds';
+import { renumbered } from './ruleOrder';
+import { type Rule, WEEKDAYS } from './types';
+
+/** There can be only one `otherwise`, so one that is ending becomes a rule for every weekday. */
+function endingBefore(rule: Rule, date: string): Rule {
+  if (rule.endDate && rule.endDate < date && kindOf(rule).tier !== 'last') return rule;
+  const endDate = rule.endDate && rule.endDate < date ? rule.endDate : addDays(date, -1);
+  return kindOf(rule).tier === 'last'
+    ? { ...rule, type: 'weekdays', weekdays: [...WEEKDAYS], endDate }
+    : { ...rule, endDate };
+}
+
+/**
+ * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges stay.
+ * From the `first` morning that is still to come, the old rules have nothing left to do and go.
+ */
+export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, first: string): Rule[] {
+  const isLater = from > first;
+  const staying = rules.flatMap((rule) => {
+    if (kindOf(rule).tier === 'range') return rule;
+    const isSpent = !isLater || (rule.startDate ?? '') >= from || pattern.some(({ id }) => id === rule.id);
+    return isSpent ? [] : endingBefore(rule, from);
+  });
+  return renumbered([...staying, ...pattern.map((rule) => (isLater ? { ...rule, startDate: from } : rule))]);
+}
