@@ -2,24 +2,24 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const utils = (...names) => names.map((name) => `src/utils/${name}`);
+const DRAWING = utils('theme', 'format', 'planning', 'patterns');
+const FEATURES = utils('outputs', 'calendars', 'subscription', 'backup', 'glance');
+const BELOW_FEATURES = [...utils('engine', 'storage', 'format', 'planning'), 'plugins'];
+
 // Each folder, and the others that it may import from.
 const mayImport = {
-  'src/screens': ['src/components', 'src/hooks', 'src/utils/theme', 'src/utils/format', 'src/utils/planning'],
-  'src/components': ['src/utils/theme', 'src/utils/format', 'src/utils/planning'],
-  'src/hooks': [
-    'src/utils/store',
-    'src/utils/engine',
-    'src/utils/theme',
-    'src/utils/format',
-    'src/utils/planning',
-    'plugins',
-  ],
-  'src/utils/store': ['src/utils/engine', 'plugins'],
-  'src/utils/device': ['src/utils/engine', 'src/utils/storage', 'plugins'],
-  'src/utils/engine': ['src/utils/storage', 'src/utils/format', 'src/utils/planning', 'plugins'],
-  'src/utils/storage': ['src/utils/planning'],
-  'src/utils/format': ['src/utils/planning'],
-  'src/utils/theme': ['src/utils/planning'],
+  'src/screens': ['src/components', 'src/hooks', ...DRAWING],
+  'src/components': DRAWING,
+  'src/hooks': [...utils('store', 'engine'), ...FEATURES, ...DRAWING, 'plugins'],
+  'src/utils/device': [...utils('store'), ...FEATURES, ...BELOW_FEATURES],
+  'src/utils/store': [...FEATURES, ...utils('engine'), 'plugins'],
+  ...Object.fromEntries(FEATURES.map((feature) => [feature, [...utils('outputs'), ...BELOW_FEATURES]])),
+  'src/utils/engine': BELOW_FEATURES,
+  'src/utils/storage': utils('planning'),
+  'src/utils/patterns': utils('format', 'planning'),
+  'src/utils/format': utils('planning'),
+  'src/utils/theme': utils('planning'),
   'src/utils/planning': [],
   plugins: [],
 };
@@ -29,10 +29,20 @@ const zones = Object.entries(mayImport).map(([target, allowed]) => ({
   from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),
 }));
 
+/** A plugin has one public entry, and `testing` for the app's tests. */
+const pluginEntries = (allowed) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ regex: `plugins/[^/]+/${allowed}`, message: 'Import the plugin by its folder.' }] },
+  ],
+});
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', '.cache'] },
   expo,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  { files: ['src/**', '*.{ts,tsx}'], rules: pluginEntries('') },
+  { files: ['src/utils/testing/**', 'src/**/*.test.{ts,tsx}'], rules: pluginEntries('(?!testing$)') },
   { files: ['*.config.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.test.{ts,tsx}'],

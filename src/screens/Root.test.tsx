@@ -9,7 +9,7 @@ import { Provider } from 'react-redux';
 import { systemAlarm } from '../../plugins/system-alarm';
 import { EngineContext } from '../hooks/useEngine';
 import { createApp } from '../utils/store/store';
-import { pending } from '../utils/testing/glance';
+import { pending } from '../utils/testing/views';
 import { Phone } from '../utils/testing/phone';
 import { setUpPhone } from '../utils/testing/setUpPhone';
 import { Root } from './Root';

@@ -1,14 +1,13 @@
-import { instantOf, localTime, runtimeClock } from '../../../plugins/system-alarm/logic/clock';
+import { localTime, runtimeClock } from '../../../plugins/system-alarm';
 import type { DeviceClock } from '../engine/ports';
 import { hour12 } from './hour12';
 
 export const clock: DeviceClock = {
   now: () => localTime(runtimeClock()),
   hour12,
-  instantOf(date, minutes, now) {
+  offsetsAround(now) {
     const { offsetAt } = runtimeClock();
     // Hermes keeps the old zone after travel. Until it restarts, the phone's offset is all that is known.
-    const zoneIsCurrent = offsetAt(now.epochMs) === now.offsetMinutes;
-    return instantOf(date, minutes, zoneIsCurrent ? offsetAt : () => now.offsetMinutes);
+    return offsetAt(now.epochMs) === now.offsetMinutes ? offsetAt : () => now.offsetMinutes;
   },
 };

@@ -1,44 +1,60 @@
 import { notifier } from './notifier';
 
-// The phone's notification centre: it keeps what is waiting and what is shown.
+// The phone's notification centre: it keeps what is waiting, what is shown and the last press.
 jest.mock('expo-notifications', () => {
-  const [waiting, shown] = [new Map(), new Map()];
+  const waiting = new Map(
+    ['question-1000', 'alarm-evening-2027-02-09'].map((id) => [id, { identifier: id }]),
+  );
+  const shown = new Map();
+  const presses = { last: null, listener: null };
   return {
     waiting,
     shown,
-    AndroidImportance: { LOW: 4, HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
+    presses,
+    AndroidImportance: { LOW: 4 },
     setNotificationHandler() {},
     setNotificationChannelAsync: async () => null,
-    scheduleNotificationAsync: async (request) =>
-      (request.trigger.date ? waiting : shown).set(request.identifier, request),
+    deleteNotificationChannelAsync: async () => {},
+    scheduleNotificationAsync: async (request) => shown.set(request.identifier, request),
     getAllScheduledNotificationsAsync: async () => [...waiting.values()],
-    getPresentedNotificationsAsync: async () => [...shown.values()].map((request) => ({ request })),
     cancelScheduledNotificationAsync: async (id) => waiting.delete(id),
     dismissNotificationAsync: async (id) => shown.delete(id),
+    getLastNotificationResponse: () => presses.last,
+    clearLastNotificationResponse: () => (presses.last = null),
+    addNotificationResponseReceivedListener: (listener) => (presses.listener = listener),
   };
 });
 
-const { waiting, shown } = jest.requireMock('expo-notifications');
-const reminder = (at) => ({ title: 'Tomorrow needs your answer', body: '', sound: true, at });
+const { waiting, shown, presses } = jest.requireMock('expo-notifications');
+const press = (actionIdentifier, identifier) => ({
+  actionIdentifier,
+  notification: { request: { identifier } },
+});
 
-test("reminders are brought up to date without touching the unchanged ones or the alarm module's", async () => {
-  waiting.set('alarm-warning', { identifier: 'alarm-warning' });
-  await notifier.remind([reminder(1000), reminder(2000)]);
-  const unchanged = waiting.get('question-2000');
-  await notifier.remind([reminder(2000), reminder(3000)]);
-  expect([...waiting.keys()]).toEqual(['alarm-warning', 'question-2000', 'question-3000']);
-  expect(waiting.get('question-2000')).toBe(unchanged);
-  expect(unchanged.trigger).toEqual({ type: 'date', date: 2000, channelId: 'questions' });
+test("the first release's waiting questions are removed, and the alarm module's stay", () => {
+  expect([...waiting.keys()]).toEqual(['alarm-evening-2027-02-09']);
 });
 
 test("a notice replaces the one before, and dismissing leaves the alarm module's", async () => {
   shown.set('alarm-missed', { identifier: 'alarm-missed' });
-  await notifier.show(reminder(0));
-  await notifier.show({ title: 'Tomorrow is ready', body: '06:15 · B', sound: false });
+  await notifier.show({ title: 'Tomorrow is ready', body: '07:00 · A' });
+  await notifier.show({ title: 'Tomorrow is ready', body: '06:15 · B' });
   expect([...shown.values()].slice(1)).toMatchObject([
-    { content: { sound: false }, trigger: { channelId: 'quiet' } },
+    { content: { body: '06:15 · B', sound: false }, trigger: { channelId: 'quiet' } },
   ]);
   await notifier.dismiss();
   expect([...shown.keys()]).toEqual(['alarm-missed']);
+});
+
+test('the press that launched the app is handed on once, as are later ones, but no plain tap', () => {
+  const listener = jest.fn();
+  presses.last = press('alarm-answer-flat', 'alarm-evening-2027-02-09');
+  notifier.onAnswer(listener);
+  notifier.onAnswer(listener);
+  presses.listener(press('expo.modules.notifications.actions.DEFAULT', 'alarm-evening-2027-02-10'));
+  presses.listener(press('alarm-answer-kids', 'alarm-evening-2027-02-10'));
+  expect(listener.mock.calls.flat()).toEqual([
+    { date: '2027-02-09', contextId: 'flat' },
+    { date: '2027-02-10', contextId: 'kids' },
+  ]);
 });

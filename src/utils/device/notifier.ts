@@ -1,10 +1,10 @@
 import * as Notifications from 'expo-notifications';
 
-import type { Notice, Notifier } from '../engine/ports';
+import { ANSWER_ID_PREFIX, EVENING_ID_PREFIX } from '../../../plugins/system-alarm';
+import type { Notifier } from '../outputs/readyNotice';
 
 const MORNING_ID = 'morning';
-/** Tells our requests from the alarm module's, which share the same list on iOS. */
-const REMINDER_PREFIX = 'question-';
+const CHANNEL_ID = 'quiet';
 
 Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => ({
@@ -15,60 +15,48 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let channels: Promise<unknown> | undefined;
+/** The first release scheduled the evening questions itself, and they would now come twice. */
+async function removeOldQuestions() {
+  const waiting = await Notifications.getAllScheduledNotificationsAsync();
+  const old = waiting.filter(({ identifier }) => identifier.startsWith('question-'));
+  await Promise.all(old.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)));
+  await Notifications.deleteNotificationChannelAsync('questions');
+}
+removeOldQuestions().catch(console.warn);
 
 /** On Android a notification's sound belongs to its channel. */
-const createChannels = () =>
-  (channels ??= Promise.all([
-    Notifications.setNotificationChannelAsync('quiet', {
-      name: 'Plan updates',
-      importance: Notifications.AndroidImportance.LOW,
-    }),
-    Notifications.setNotificationChannelAsync('questions', {
-      name: 'Evening questions',
-      importance: Notifications.AndroidImportance.HIGH,
-    }),
-  ]));
-
-async function post(identifier: string, { title, body, sound }: Notice, at?: number) {
-  await createChannels();
-  const channelId = sound ? 'questions' : 'quiet';
-  await Notifications.scheduleNotificationAsync({
-    identifier,
-    content: { title, body, sound },
-    trigger: at
-      ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
-      : { channelId },
+const createChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Plan updates',
+    importance: Notifications.AndroidImportance.LOW,
   });
-}
-
-const isReminder = (id: string) => id.startsWith(REMINDER_PREFIX);
 
 export const notifier: Notifier = {
   async requestPermission() {
-    await createChannels();
+    await createChannel();
     await Notifications.requestPermissionsAsync();
   },
-  show: (notice) => post(MORNING_ID, notice),
-  async dismiss() {
-    const shown = (await Notifications.getPresentedNotificationsAsync()).map(
-      ({ request }) => request.identifier,
-    );
-    const ours = shown.filter((id) => id === MORNING_ID || isReminder(id));
-    await Promise.all(ours.map((id) => Notifications.dismissNotificationAsync(id)));
+  async show(notice) {
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: MORNING_ID,
+      content: { ...notice, sound: false },
+      trigger: { channelId: CHANNEL_ID },
+    });
   },
-  async remind(reminders) {
-    const wanted = new Map(reminders.map((reminder) => [REMINDER_PREFIX + reminder.at, reminder]));
-    const waiting = (await Notifications.getAllScheduledNotificationsAsync()).map(
-      ({ identifier }) => identifier,
-    );
-    const unwanted = waiting.filter((id) => isReminder(id) && !wanted.has(id));
-    const missing = [...wanted].filter(([id]) => !waiting.includes(id));
-    await Promise.all(unwanted.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
-    await Promise.all(missing.map(([id, reminder]) => post(id, reminder, reminder.at)));
-  },
-  async clear() {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await Notifications.dismissAllNotificationsAsync();
+  dismiss: () => Notifications.dismissNotificationAsync(MORNING_ID),
+  // Only an iPhone brings the press here. Android's alarm module takes it without the app.
+  onAnswer(listener) {
+    function pass(response: Notifications.NotificationResponse | null) {
+      if (!response?.actionIdentifier.startsWith(ANSWER_ID_PREFIX)) return;
+      Notifications.clearLastNotificationResponse();
+      listener({
+        date: response.notification.request.identifier.slice(EVENING_ID_PREFIX.length),
+        contextId: response.actionIdentifier.slice(ANSWER_ID_PREFIX.length),
+      });
+    }
+    // The press that launched the app came before there was a listener.
+    pass(Notifications.getLastNotificationResponse());
+    Notifications.addNotificationResponseReceivedListener(pass);
   },
 };

@@ -1,27 +1,14 @@
-// expo-notifications cannot show or schedule local notifications in a browser.
-import { notify } from '../../../plugins/system-alarm/browser/notify';
-import { DAY } from '../../../plugins/system-alarm/logic/clock';
-import type { Notice, Notifier } from '../engine/ports';
+// expo-notifications cannot show local notifications in a browser.
+import { showBrowserNotice } from '../../../plugins/system-alarm';
+import type { Notifier } from '../outputs/readyNotice';
 
 let shown: Notification | undefined;
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-async function show({ title, body, sound }: Notice) {
-  shown = notify('morning', title, body, sound);
-}
 
 export const notifier: Notifier = {
   // Not awaited: a browser may leave its prompt unanswered for good.
   requestPermission: async () => void globalThis.Notification?.requestPermission(),
-  show,
+  show: async ({ title, body }) => void (shown = showBrowserNotice('morning', title, body, false)),
   dismiss: async () => shown?.close(),
-  // An open tab plans again every minute, so only the nearest reminder needs a timer.
-  async remind([next]) {
-    clearTimeout(timer);
-    if (next && next.at - Date.now() < DAY) timer = setTimeout(() => show(next), next.at - Date.now());
-  },
-  async clear() {
-    clearTimeout(timer);
-    shown?.close();
-  },
+  // A page's notifications have no buttons.
+  onAnswer() {},
 };

@@ -1,34 +1,41 @@
-import type { Hindrance } from '../../../plugins/system-alarm/contract';
-import type { FieldErrors } from '../planning/validation';
-import { type Database, StorageError } from '../storage/database';
+import type { AlarmErrorCode, Hindrance, MorningId } from '../../../plugins/system-alarm';
+import { addDays } from '../planning/days';
+import type { FieldErrors } from '../planning/types';
+import { StorageError } from '../storage/database';
 import { loadHistoryPage } from '../storage/history';
-import { formatVersion, migrate } from '../storage/migrations';
+import type { PhoneState } from '../storage/schema';
+import { savePhoneState } from '../storage/stored';
 import type { Command } from './commands';
-import { runPass } from './pass';
-import type { Device } from './ports';
-import { errorCode, readPhone } from './reading';
-import type { Failure, Snapshot } from './snapshot';
+import { createConnection } from './connection';
+import { createPass, NOT_SAVED } from './pass';
+import { errorCode, readPhone } from './phoneStatus';
+import type { EngineDevice } from './ports';
+import { type Failure, phoneReport, type Snapshot } from './snapshot';
+import { FREE_HISTORY_DAYS } from './unlocked';
 
-export { HISTORY_PAGE_SIZE, type HistoryRow } from '../storage/history';
+export { HISTORY_PAGE_SIZE } from '../storage/history';
+export { EARLIEST_EVENING, type HistoryRow, LATEST_EVENING } from '../storage/schema';
 
 export type Result = { ok: true; snapshot: Snapshot } | { ok: false; errors: FieldErrors };
 
-export interface Audience {
+/** Is told how each pass ended. */
+export interface PassListener {
   published(snapshot: Snapshot): void;
   failed(failure: Failure): void;
 }
 
-const NOT_SAVED: Result = {
-  ok: false,
-  errors: { form: 'That could not be saved. Check that the phone has free space, then try again.' },
-};
-const NOT_DELETED: Result = { ok: false, errors: { form: 'Not everything could be deleted. Try again.' } };
+const refusal = (form: string): Result => ({ ok: false, errors: { form } });
+const BUG = 'That was not saved, because of a fault in the app. Your data and your alarm are as they were.';
 
 /** The only writer: one connection, one queue, one pass at a time. */
-export function createEngine(device: Device, audience: Audience) {
-  let connection: Database | null = null;
+export function createEngine(device: EngineDevice, listener: PassListener) {
+  const connection = createConnection(device);
+  const runPass = createPass(device);
   let queue: Promise<unknown> = Promise.resolve();
   let waitingRefresh: Promise<Snapshot | null> | null = null;
+  let latest: Snapshot | null = null;
+  /** From the deletion of the data until a pass succeeds. */
+  let isDeleted = false;
 
   function enqueue<T>(job: () => Promise<T>): Promise<T> {
     const done = queue.then(job);
@@ -36,32 +43,10 @@ export function createEngine(device: Device, audience: Audience) {
     return done;
   }
 
-  async function database(): Promise<Database> {
-    if (connection) return connection;
-    const db = await device.openDatabase();
-    try {
-      const version = await formatVersion(db);
-      // SQLite takes a file cut down to nothing for a new one. An alarm that outlived it tells them apart.
-      if (version === 0 && (await readPhone(device)).alarm) throw new StorageError('unreadable');
-      await migrate(db, version);
-      // As safe as the default, without creating and deleting a file for every commit.
-      await db.execAsync('PRAGMA journal_mode = TRUNCATE');
-    } catch (error) {
-      await db.closeAsync();
-      throw error;
-    }
-    return (connection = db);
-  }
-
-  async function disconnect() {
-    const db = connection;
-    connection = null;
-    await db?.closeAsync().catch(() => {});
-  }
-
   async function pass(command?: Command) {
-    const result = await runPass(await database(), device, command);
-    audience.published(result.snapshot);
+    const result = await runPass(await connection.get(), command);
+    isDeleted = false;
+    listener.published((latest = result.snapshot));
     return result;
   }
 
@@ -69,19 +54,15 @@ export function createEngine(device: Device, audience: Audience) {
     try {
       return (await pass()).snapshot;
     } catch (error) {
-      await disconnect();
-      const { now, hour12, alarm } = await readPhone(device);
-      audience.failed({
-        now,
-        hour12,
-        alarm,
-        problem: error instanceof StorageError ? error.problem : 'unreadable',
-      });
+      await connection.close();
+      const problem = error instanceof StorageError ? (isDeleted ? 'deleted' : error.problem) : 'unexpected';
+      if (problem === 'unexpected') console.error(error);
+      listener.failed({ ...phoneReport(await readPhone(device)), problem });
       return null;
     }
   }
 
-  /** Refreshes that pile up behind a running pass share one. Null when the database failed. */
+  /** Refreshes that pile up behind a running pass share one. Null when it failed. */
   const refresh = () =>
     (waitingRefresh ??= enqueue(() => {
       waitingRefresh = null;
@@ -96,18 +77,41 @@ export function createEngine(device: Device, audience: Audience) {
   return {
     refresh,
     stop: () => tellPhone(device.alarm.stop()),
-    snooze: () => tellPhone(device.alarm.snooze()),
+    /** Gives the reason if it was refused. */
+    async snooze(): Promise<AlarmErrorCode | null> {
+      const refused = await device.alarm.snooze().then(() => null, errorCode);
+      await refresh();
+      return refused;
+    },
+    finishEarly: (date: string) => tellPhone(device.alarm.finishEarly(date)),
+    undoFinishEarly: (date: string) => tellPhone(device.alarm.undoFinishEarly(date)),
     requestAlarmPermission: () => tellPhone(device.alarm.requestPermission()),
-    requestNotificationPermission: () => tellPhone(device.notifier.requestPermission()),
     openSettings: (topic: 'alarms' | Hindrance) => tellPhone(device.alarm.openSettings(topic)),
 
     submit: (command: Command) =>
       enqueue(async (): Promise<Result> => {
         const { snapshot, errors } = await pass(command);
         return errors ? { ok: false, errors } : { ok: true, snapshot };
-      }).catch(() => NOT_SAVED),
+      }).catch((error: unknown) => {
+        if (error instanceof StorageError) return refusal(NOT_SAVED);
+        console.error(error);
+        return refusal(BUG);
+      }),
 
-    history: (before: string) => enqueue(async () => loadHistoryPage(await database(), before)),
+    /** Saves something that no plan depends on, without a pass. */
+    remember: (change: Partial<Pick<PhoneState, 'announced'>>) =>
+      enqueue(async () => savePhoneState(await connection.get(), change)),
+
+    /** A page of the mornings before this one, or else before the open one. */
+    history: (before?: MorningId) =>
+      enqueue(async () => {
+        if (!latest?.morning) return [];
+        const { setUp } = latest.settings;
+        // While the clock reads earlier than set-up, it may be set-up whose clock was wrong.
+        const since = setUp && setUp.at <= latest.now.epochMs ? setUp.date : '';
+        const free = latest.unlocked.wholeHistory ? '' : addDays(latest.now.date, 1 - FREE_HISTORY_DAYS);
+        return loadHistoryPage(await connection.get(), before ?? latest.morning, since > free ? since : free);
+      }),
 
     /** The alarm goes first: dying half-way then leaves data that arms it again, not an alarm with no owner. */
     deleteAllData: () =>
@@ -116,14 +120,17 @@ export function createEngine(device: Device, audience: Audience) {
           await device.alarm.cancel().catch((error: unknown) => {
             if (errorCode(error) !== 'ERR_ALARM_UNAVAILABLE') throw error;
           });
-          await device.notifier.clear();
-          await disconnect();
+          await connection.close();
           await device.deleteDatabase();
-          return { ok: true, snapshot: (await pass()).snapshot };
+          isDeleted = true;
         } catch {
           await passOrFail();
-          return NOT_DELETED;
+          return refusal('Nothing could be deleted. Try again.');
         }
+        const snapshot = await passOrFail();
+        return snapshot
+          ? { ok: true, snapshot }
+          : refusal('Your data is deleted, but the app could not start afresh.');
       }),
   };
 }

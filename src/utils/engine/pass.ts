@@ -1,91 +1,18 @@
-import equal from 'fast-deep-equal';
-
-import type { AlarmErrorCode, JournalEntry } from '../../../plugins/system-alarm/contract';
-import { addDays } from '../planning/days';
-import { planMornings } from '../planning/planMorning';
-import { type FieldErrors, MIN_CONTEXTS } from '../planning/validation';
-import type { Database } from '../storage/database';
-import { saveAlarmEvents, saveFinished } from '../storage/history';
-import { loadStored, type Morning, saveProgress, type Stored } from '../storage/stored';
+import type { AlarmErrorCode } from '../../../plugins/system-alarm';
+import type { FieldErrors } from '../planning/types';
+import { type Database, StorageError } from '../storage/database';
+import { createStoredReader, type Stored } from '../storage/stored';
+import { catchUp } from './catchUp';
 import { type Command, judge } from './commands';
-import { updateNotifications } from './notices';
-import type { Device } from './ports';
-import { advance, withPlace } from './progress';
-import { errorCode, type Reading, readPhone } from './reading';
-import { type Snapshot, statusOf } from './snapshot';
+import { lastDateToArm } from './manualArming';
+import { isOver, morningOn, planInputs } from './mornings';
+import { errorCode, type PhoneStatus, readPhone } from './phoneStatus';
+import type { EngineDevice } from './ports';
+import { phoneReport, type Snapshot, statusOf } from './snapshot';
+import { unlocked } from './unlocked';
+import { createYearPlanner, type Year } from './year';
 
-const MORNINGS_AHEAD = 28;
-const LABEL_WITHOUT_PLACE = 'Wake up';
-
-const markOf = ({ id, at }: JournalEntry) => `${id} ${at}`;
-
-/** The stored state once the journal is copied and past mornings are finished, and the write for it. */
-function catchUp(stored: Stored, phone: Reading) {
-  const copiedThrough = phone.journal.findIndex((entry) => markOf(entry) === stored.journalMark);
-  const journal = phone.journal.slice(copiedThrough + 1);
-  const newest = journal.at(-1);
-  const journalMark = newest ? markOf(newest) : stored.journalMark;
-  const { progress, finished } =
-    stored.contexts.length < MIN_CONTEXTS
-      ? { progress: null, finished: [] }
-      : advance(stored.progress, journal, { ...stored, hour12: phone.hour12 }, phone);
-
-  async function write(db: Database) {
-    if (journal.length > 0) await saveAlarmEvents(db, journal);
-    if (finished.length > 0) await saveFinished(db, finished);
-    await saveProgress(db, progress, journalMark);
-  }
-  const changed = journal.length > 0 || !equal(progress, stored.progress);
-  return { stored: { ...stored, progress, journalMark }, write: changed ? write : null };
-}
-
-/**
- * Past mornings are finished before the input is judged, so that an edit can neither rewrite them
- * nor bring one back.
- */
-async function commit(db: Database, device: Device, before: Stored, phone: Reading, command?: Command) {
-  const caughtUp = catchUp(before, phone);
-  const verdict = command && judge(command, caughtUp.stored, phone);
-  const writeInput = verdict && 'write' in verdict ? verdict.write : null;
-  let { stored } = caughtUp;
-  if (caughtUp.write || writeInput) {
-    await db.withTransactionAsync(async () => {
-      await caughtUp.write?.(db);
-      if (!writeInput) return;
-      await writeInput(db);
-      const edited = catchUp(await loadStored(db), phone);
-      await edited.write?.(db);
-      stored = edited.stored;
-    });
-  }
-  const newest = phone.journal.at(-1);
-  // If this fails, the journal mark keeps the entries from being copied twice.
-  if (newest) await device.alarm.acknowledge(newest.id).catch(() => {});
-  return { stored, errors: verdict && 'errors' in verdict ? verdict.errors : null };
-}
-
-function planAhead(open: Morning, stored: Stored): [Morning, ...Morning[]] {
-  const later = planMornings(addDays(open.date, 1), MORNINGS_AHEAD - 1, stored);
-  return [open, ...later.map((plan) => withPlace(plan, stored))];
-}
-
-async function arm({ alarm }: Device, mornings: [Morning, ...Morning[]]): Promise<AlarmErrorCode | null> {
-  const entries = mornings
-    .filter((morning) => morning.kind === 'alarm')
-    .map(({ date, wakeMinutes, place }) => ({
-      date,
-      minutes: wakeMinutes,
-      label: place?.name ?? LABEL_WITHOUT_PLACE,
-    }));
-  return alarm.schedule(entries, addDays(mornings[0].date, MORNINGS_AHEAD - 1)).then(() => null, errorCode);
-}
-
-const essence = (morning?: Morning) => [
-  morning?.date,
-  morning?.kind,
-  morning?.wakeMinutes,
-  morning?.contextId,
-];
+export const NOT_SAVED = 'That could not be saved. Check that the phone has free space, then try again.';
 
 export interface PassResult {
   snapshot: Snapshot;
@@ -93,38 +20,90 @@ export interface PassResult {
   errors: FieldErrors | null;
 }
 
+const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
+  phone.finished.find((each) => each.how === 'upEarly' && !isOver(morningOn(each, stored, phone), phone))
+    ?.date ?? null;
+
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
-export async function runPass(db: Database, device: Device, command?: Command): Promise<PassResult> {
-  const [before, reading] = await Promise.all([loadStored(db), readPhone(device, { withJournal: true })]);
-  let phone = reading;
-  const { stored, errors } = await commit(db, device, before, phone, command);
-  const open = stored.progress?.open;
-  let refusal: AlarmErrorCode | null = null;
-  let notified = true;
-  if (open) {
-    const mornings = planAhead(open, stored);
-    refusal = await arm(device, mornings);
-    phone = await readPhone(device);
-    const changed = !equal(essence(before.progress?.open), essence(open));
-    await updateNotifications(db, device.notifier, stored, mornings, phone, changed).catch(() => {
-      notified = false;
-    });
+export function createPass(device: EngineDevice) {
+  const loadStored = createStoredReader();
+  const planYear = createYearPlanner();
+  let canSave = true;
+
+  /**
+   * Past mornings are finished before the input is judged, so that an edit cannot rewrite them. If
+   * nothing can be written, the pass goes on from memory, and the journal waits for the next.
+   */
+  async function commit(db: Database, phone: PhoneStatus, command?: Command) {
+    const caughtUp = catchUp(await loadStored(db, phone.now.date), phone);
+    const verdict = command && judge(command, caughtUp.stored, phone);
+    const writeInput = verdict && 'write' in verdict ? verdict.write : null;
+    const errors = verdict && 'errors' in verdict ? verdict.errors : null;
+    let { stored } = caughtUp;
+    try {
+      if (caughtUp.write || writeInput) {
+        await db.withTransactionAsync(async () => {
+          await caughtUp.write?.(db);
+          if (!writeInput) return;
+          await writeInput(db);
+          const edited = catchUp(await loadStored(db, phone.now.date), phone, true);
+          await edited.write?.(db);
+          stored = edited.stored;
+        });
+        canSave = true;
+      }
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+      canSave = false;
+      return { stored: caughtUp.stored, errors: writeInput ? { form: NOT_SAVED } : errors };
+    }
+    const newest = phone.journal.at(-1);
+    // If this fails, the journal mark keeps the entries from being copied twice.
+    if (newest) await device.alarm.acknowledge(newest.id).catch(() => {});
+    return { stored, errors };
   }
-  const { contexts, rules, decisions, settings } = stored;
-  const { now, hour12, alarm, hindrances } = phone;
-  const snapshot: Snapshot = {
-    contexts,
-    rules,
-    decisions,
-    settings,
-    now,
-    hour12,
-    alarm,
-    morning: open ? { ...open, status: statusOf(open, alarm) } : null,
-    missed: stored.progress?.missed ?? null,
-    permission: await device.alarm.permissionStatus().catch(() => 'undetermined' as const),
-    alarmError: refusal ?? phone.error,
-    hindrances: notified ? hindrances : [...hindrances, 'notificationsFailed'],
+
+  /** Gives the module the list, or takes its list away, unless it already has the right one. */
+  async function reconcile(year: Year | null, armThrough: string | null, phone: PhoneStatus) {
+    const isRight = year
+      ? phone.list?.key === year.fingerprint && phone.list.armThrough === armThrough
+      : !phone.list && !phone.alarm;
+    if (isRight) return { phone, refusal: null };
+    const call = year
+      ? device.alarm.schedule({ ...year.list, key: year.fingerprint, armThrough })
+      : device.alarm.cancel();
+    const refusal = await call.then(() => null, errorCode);
+    return { phone: await readPhone(device), refusal };
+  }
+
+  return async function runPass(db: Database, command?: Command): Promise<PassResult> {
+    const before = await readPhone(device, { withJournal: true });
+    const { stored, errors } = await commit(db, before, command);
+    const { contexts, rules, settings, phoneState } = stored;
+    const { progress, onboardingDone, announced, entitlement } = phoneState;
+    const standing = { hasStore: device.hasStore, earlyUser: settings.earlyUser, entitlement };
+    const features = unlocked(standing, before.now.epochMs);
+    const year = progress && planYear(stored, progress, before);
+    const armThrough =
+      year && !features.backgroundArming ? lastDateToArm(year, progress, before, device.isInUse()) : null;
+    const [{ phone, refusal }, permission] = await Promise.all([
+      reconcile(year, armThrough, before),
+      device.alarm.permissionStatus().catch(() => 'undetermined' as const),
+    ]);
+    const wantsAlarm = year?.plans.some(({ wakeMinutes }) => wakeMinutes !== null);
+    const unarmed: AlarmErrorCode | null = wantsAlarm && !phone.alarm ? 'ERR_ALARM_REFUSED' : null;
+    const snapshot: Snapshot = {
+      ...phoneReport(phone),
+      ...{ contexts, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
+      unlocked: features,
+      morning: progress && { ...progress.open, status: statusOf(progress.open, phone.alarm) },
+      plans: year?.plans ?? [],
+      inputs: year?.inputs ?? { ...planInputs(stored, [], phone), decisions: [] },
+      upEarly: progress && upEarlyDate(stored, phone),
+      missed: phone.missed,
+      alarmError: refusal ?? phone.error ?? unarmed,
+      hindrances: phone.hindrances,
+    };
+    return { snapshot, errors };
   };
-  return { snapshot, errors };
 }

@@ -1,40 +1,22 @@
-import type { LocalTime, SystemAlarm } from '../../../plugins/system-alarm/contract';
+import type { Clock, LocalTime, SystemAlarm } from '../../../plugins/system-alarm';
 import type { Database } from '../storage/database';
-
-export interface Notice {
-  title: string;
-  body: string;
-  sound: boolean;
-}
-
-export interface Reminder extends Notice {
-  at: number;
-}
-
-export interface Notifier {
-  requestPermission(): Promise<void>;
-  /** Shows the notice about Home's morning, in place of the one before. */
-  show(notice: Notice): Promise<void>;
-  /** Takes that notice, and reminders already delivered, off the screen. */
-  dismiss(): Promise<void>;
-  /** Makes these the only reminders waiting. */
-  remind(reminders: Reminder[]): Promise<void>;
-  /** Removes every notification, shown or waiting. */
-  clear(): Promise<void>;
-}
 
 export interface DeviceClock {
   /** Only for when the alarm module does not answer. */
   now(): LocalTime;
-  instantOf(date: string, minutes: number, now: LocalTime): number;
+  /** The rules of the zone in which the phone says that it is. */
+  offsetsAround(now: LocalTime): Clock['offsetAt'];
   hour12(): boolean;
 }
 
 /** All that the engine needs from a phone. */
-export interface Device {
+export interface EngineDevice {
   alarm: SystemAlarm;
-  notifier: Notifier;
   clock: DeviceClock;
+  /** False for a build without a store key. */
+  hasStore: boolean;
+  /** Whether someone has the app in front of them. */
+  isInUse(): boolean;
   openDatabase(): Promise<Database>;
   deleteDatabase(): Promise<void>;
 }

@@ -1,45 +1,76 @@
 import type {
   AlarmErrorCode,
+  AlarmState,
   HeldAlarm,
   Hindrance,
   LocalTime,
   Permission,
-} from '../../../plugins/system-alarm/contract';
-import type { Context, Decision, Rule } from '../planning/types';
+} from '../../../plugins/system-alarm';
+import type { Plan } from '../planning/types';
 import type { StorageProblem } from '../storage/database';
-import type { Morning, Progress, Settings } from '../storage/stored';
+import type { Morning, PhoneState } from '../storage/schema';
+import type { Records } from '../storage/stored';
+import { isSameMorning, type PhoneStatus } from './phoneStatus';
+import type { Unlocked } from './unlocked';
+import type { Year } from './year';
 
 export type MorningStatus = 'armed' | 'notArmed' | 'needsAnswer' | 'off';
+
+export interface ShownAlarm extends HeldAlarm {
+  /** The morning's time as it really rings. */
+  shownMinutes: number;
+  /** The local time of `at`, which for a snooze is when it ends. */
+  atMinutes: number;
+}
 
 /** What the phone reported at the end of a pass. */
 export interface PhoneReport {
   now: LocalTime;
   hour12: boolean;
-  alarm: HeldAlarm | null;
+  alarm: ShownAlarm | null;
 }
 
 /** All that the screens draw. */
-export interface Snapshot extends PhoneReport {
-  contexts: Context[];
-  rules: Rule[];
-  decisions: Decision[];
-  settings: Settings;
+export interface Snapshot extends PhoneReport, Omit<Records, 'decisions'> {
+  onboardingDone: boolean;
+  announced: PhoneState['announced'];
+  entitlement: PhoneState['entitlement'];
+  unlocked: Unlocked;
   /** The earliest unfinished morning. Null with fewer than two contexts. */
   morning: (Morning & { status: MorningStatus }) | null;
-  missed: Progress['missed'];
+  /** A year of plans, from that morning on. */
+  plans: Plan[];
+  inputs: Year['inputs'];
+  /** The date of a morning that ended with "I'm up", while that can still be undone. */
+  upEarly: string | null;
+  missed: AlarmState['missed'];
   permission: Permission;
   /** Why the alarm module could not do as asked. */
   alarmError: AlarmErrorCode | null;
-  hindrances: (Hindrance | 'notificationsFailed')[];
+  hindrances: Hindrance[];
+  /** False while the database can be read but not written. */
+  canSave: boolean;
 }
 
-/** The database is out of reach, so only the alarm module's word is known. */
+/** No pass could be made, so only the alarm module's word is known. `unexpected` is a bug. */
 export interface Failure extends PhoneReport {
-  problem: StorageProblem;
+  problem: StorageProblem | 'unexpected' | 'deleted';
 }
 
-/** Armed is the alarm module's word for this very date and time, never a stored one. */
+export function phoneReport({ now, hour12, alarm, instantOf, localTimeAt }: PhoneStatus): PhoneReport {
+  const shown = alarm && {
+    ...alarm,
+    shownMinutes: localTimeAt(instantOf(alarm.date, alarm.minutes)).minutes,
+    atMinutes: localTimeAt(alarm.at).minutes,
+  };
+  return { now, hour12, alarm: shown };
+}
+
+/** Armed is the alarm module's word for this very morning and time, never a stored one. */
+export const isHeld = (morning: Morning, alarm: HeldAlarm | null) =>
+  isSameMorning(alarm, morning) && alarm?.minutes === morning.wakeMinutes;
+
 export function statusOf(morning: Morning, alarm: HeldAlarm | null): MorningStatus {
   if (morning.kind !== 'alarm') return morning.kind === 'ask' ? 'needsAnswer' : 'off';
-  return alarm?.date === morning.date && alarm.minutes === morning.wakeMinutes ? 'armed' : 'notArmed';
+  return isHeld(morning, alarm) ? 'armed' : 'notArmed';
 }

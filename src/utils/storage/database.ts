@@ -9,12 +9,46 @@ export interface Database {
   closeAsync(): Promise<void>;
 }
 
-export type StorageProblem = 'unreadable' | 'newerVersion' | 'openElsewhere';
+export type StorageProblem = 'unreadable' | 'unwritable' | 'newerVersion' | 'openElsewhere';
 
+/** The file or the disk is at fault. Any other error is a bug. */
 export class StorageError extends Error {
-  constructor(readonly problem: StorageProblem) {
-    super(`The database cannot be used: ${problem}`);
+  constructor(
+    readonly problem: StorageProblem,
+    cause?: unknown,
+  ) {
+    super(`The database cannot be used: ${problem}`, { cause });
   }
+}
+
+/** SQLite's words for a statement that is wrong in itself. */
+const OUR_MISTAKE = /syntax error|constraint failed|datatype mismatch|misuse|parameter|within a transaction/i;
+
+export const blaming = (problem: StorageProblem) => (error: unknown) => {
+  throw error instanceof StorageError || OUR_MISTAKE.test(String(error))
+    ? error
+    : new StorageError(problem, error);
+};
+
+/** The same database, failing with a `StorageError` wherever the file or the disk is to blame. */
+export function withStorageErrors(db: Database): Database {
+  const execAsync = (sql: string) => db.execAsync(sql).catch(blaming('unwritable'));
+  return {
+    execAsync,
+    runAsync: (sql, params) => db.runAsync(sql, params).catch(blaming('unwritable')),
+    getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+      db.getAllAsync<Row>(sql, params).catch(blaming('unreadable')),
+    async withTransactionAsync(work) {
+      let failure: { error: unknown } | undefined;
+      const watched = () => work().catch((error: unknown) => Promise.reject((failure = { error }).error));
+      // The work's own error stands, also when SQLite has already rolled back and says so.
+      await db.withTransactionAsync(watched).catch((error: unknown) => {
+        if (failure) throw failure.error;
+        blaming('unwritable')(error);
+      });
+    },
+    closeAsync: () => db.closeAsync(),
+  };
 }
 
 /** SQL for these fields of each object in a bound JSON array, so that any number of rows is one call. */

@@ -1,5 +1,6 @@
-import type { Context, Decision, DecisionSource, Rule } from '../planning/types';
+import type { Context, Rule } from '../planning/types';
 import { type Database, fromJsonRows } from './database';
+import type { StoredDecision } from './schema';
 
 export const saveContext = (db: Database, context: Context) =>
   db.runAsync(
@@ -19,21 +20,23 @@ export const saveContext = (db: Database, context: Context) =>
 export const deleteContext = (db: Database, id: string) =>
   db.runAsync('DELETE FROM contexts WHERE id = ?', [id]);
 
-export const saveRules = (db: Database, rules: Rule[]) =>
+/** Makes these the only rules. */
+export async function replaceRules(db: Database, rules: Rule[]) {
+  await db.execAsync('DELETE FROM rules');
+  await db.runAsync(`INSERT INTO rules (id, position, fields) ${fromJsonRows('id', 'order', 'fields')}`, [
+    JSON.stringify(rules.map(({ id, order, ...fields }) => ({ id, order, fields }))),
+  ]);
+}
+
+export const saveDecisions = (db: Database, decisions: StoredDecision[]) =>
   db.runAsync(
-    `INSERT OR REPLACE INTO rules
-       (id, position, type, context_ids, anchor_date, weekdays, start_date, end_date, enabled)
-     ${fromJsonRows('id', 'order', 'type', 'contextIds', 'anchorDate', 'weekdays', 'startDate', 'endDate', 'enabled')}`,
-    [JSON.stringify(rules)],
+    `INSERT OR REPLACE INTO decisions (date, turn, source, context_id, wake_minutes, swap)
+     ${fromJsonRows('date', 'turn', 'source', 'contextId', 'wakeMinutes', 'swap')}`,
+    [JSON.stringify(decisions)],
   );
 
-export const deleteRule = (db: Database, id: string) => db.runAsync('DELETE FROM rules WHERE id = ?', [id]);
-
-export const saveDecision = (db: Database, { date, source, contextId, wakeMinutes }: Decision) =>
+export const deleteDecisions = (db: Database, decisions: StoredDecision[]) =>
   db.runAsync(
-    'INSERT OR REPLACE INTO decisions (date, source, context_id, wake_minutes) VALUES (?, ?, ?, ?)',
-    [date, source, contextId, wakeMinutes],
+    `DELETE FROM decisions WHERE (date, turn, source) IN (${fromJsonRows('date', 'turn', 'source')})`,
+    [JSON.stringify(decisions)],
   );
-
-export const deleteDecision = (db: Database, date: string, source: DecisionSource) =>
-  db.runAsync('DELETE FROM decisions WHERE date = ? AND source = ?', [date, source]);

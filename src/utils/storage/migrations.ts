@@ -64,6 +64,77 @@ export const MIGRATIONS = [
      outcome TEXT NOT NULL,
      finished_at INTEGER NOT NULL
    ) WITHOUT ROWID;`,
+
+  `DROP TRIGGER clear_old_decisions;
+   ALTER TABLE rules RENAME TO old_rules;
+   ALTER TABLE decisions RENAME TO old_decisions;
+   ALTER TABLE history RENAME TO old_history;
+   CREATE TABLE rules (
+     id TEXT PRIMARY KEY,
+     position INTEGER NOT NULL,
+     fields TEXT NOT NULL
+   );
+   CREATE TABLE decisions (
+     date TEXT NOT NULL,
+     turn INTEGER NOT NULL,
+     source TEXT NOT NULL,
+     context_id TEXT,
+     wake_minutes INTEGER,
+     swap TEXT,
+     PRIMARY KEY (date, turn, source)
+   ) WITHOUT ROWID;
+   CREATE TABLE history (
+     date TEXT NOT NULL,
+     turn INTEGER NOT NULL,
+     wake_minutes INTEGER,
+     context_name TEXT,
+     context_colour TEXT,
+     source TEXT,
+     outcome TEXT NOT NULL,
+     snoozes INTEGER NOT NULL,
+     witnessed INTEGER NOT NULL,
+     seen_at INTEGER NOT NULL,
+     finished_at INTEGER NOT NULL,
+     PRIMARY KEY (date, turn)
+   ) WITHOUT ROWID;
+   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+   CREATE TABLE phone_state (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+
+   -- A patch leaves out the fields that are null.
+   INSERT INTO rules SELECT id, position, json_patch('{}', json_object(
+     'type', type, 'enabled', json(iif(enabled, 'true', 'false')), 'contextIds', json(context_ids),
+     'anchorDate', anchor_date, 'weekdays', json(weekdays), 'startDate', start_date, 'endDate', end_date))
+   FROM old_rules;
+   INSERT INTO decisions SELECT date, 0, source, context_id, wake_minutes, NULL FROM old_decisions;
+   INSERT INTO history SELECT date, 0, wake_minutes, context_name, context_colour,
+     iif(outcome = 'notArmed' AND wake_minutes IS NULL, NULL, source), outcome,
+     (SELECT count(*) FROM alarm_events e WHERE e.date = old_history.date AND kind = 'snoozed'),
+     outcome = 'rang' OR EXISTS (SELECT 1 FROM alarm_events e WHERE e.date = old_history.date AND kind = 'rang'),
+     iif(date >= (SELECT progress ->> '$.open.date' FROM app_state), 0, finished_at - 86400000), finished_at
+   FROM old_history;
+   INSERT INTO settings SELECT 'notificationsOn', 'false' FROM app_state WHERE NOT notifications_on;
+   INSERT INTO settings SELECT 'earlyUser', 'true' WHERE EXISTS (SELECT 1 FROM contexts);
+   INSERT INTO settings SELECT 'setUp', json_object('date', min(date), 'at', (unixepoch(min(date)) - 86400) * 1000)
+   FROM (SELECT date FROM old_history UNION ALL SELECT progress ->> '$.open.date' FROM app_state)
+   HAVING min(date) IS NOT NULL;
+   INSERT INTO phone_state SELECT 'onboardingDone', 'true' FROM app_state WHERE onboarding_done;
+   INSERT INTO phone_state SELECT 'journalMark', json_quote(journal_mark) FROM app_state WHERE journal_mark NOT NULL;
+   INSERT INTO phone_state SELECT 'progress', json_object(
+     'open', json_set(json_remove(progress -> '$.open', '$.place'), '$.turn', 0,
+       '$.kept', json(iif(progress ->> '$.open.reason' LIKE 'Alarm kept%', 'true', 'false')),
+       '$.context', progress -> '$.open.place', '$.shownMinutes', progress ->> '$.open.wakeMinutes',
+       '$.closingMinutes', coalesce(progress ->> '$.open.wakeMinutes', 720)),
+     'seen', json_object('at', coalesce(progress ->> '$.previous.at', 0),
+       'offsetMinutes', coalesce(progress ->> '$.previous.offsetMinutes', 0)),
+     'openDates', json_array(progress ->> '$.open.date'),
+     'snoozes', (SELECT count(*) FROM alarm_events WHERE date = progress ->> '$.open.date' AND kind = 'snoozed'))
+   FROM app_state WHERE progress NOT NULL;
+   DROP TABLE old_rules;
+   DROP TABLE old_decisions;
+   DROP TABLE old_history;
+   DROP TABLE app_state;
+   DROP TABLE sent_notices;
+   DROP INDEX alarm_events_by_date;`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

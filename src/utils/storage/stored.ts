@@ -1,73 +1,82 @@
-import type { Context, ContextColour, Decision, Plan, Rule } from '../planning/types';
-import { type Database, StorageError } from './database';
+import type { GenericSchema } from 'valibot';
 
-export interface Settings {
-  notificationsOn: boolean;
-  onboardingDone: boolean;
-}
+import type { Context, Rule } from '../planning/types';
+import { type Database, fromJsonRows, StorageError } from './database';
+import {
+  ContextsSchema,
+  DecisionsSchema,
+  parseStored,
+  type PhoneState,
+  PhoneStateSchema,
+  RulesSchema,
+  type Settings,
+  SettingsSchema,
+  type StoredDecision,
+} from './schema';
 
-/** A plan that carries its place's name and colour, so that it outlives a change to the place. */
-export type Morning = Plan & { place: { name: string; colour: ContextColour } | null };
-
-export interface Progress {
-  /** The earliest unfinished morning, as it was last planned. */
-  open: Morning;
-  /** When, and at which UTC offset, the morning before it finished. */
-  previous: { at: number; offsetMinutes: number } | null;
-  /** The latest missed alarm, which Home mentions for a while. */
-  missed: { date: string; minutes: number; at: number } | null;
+/** The user's own records, as far as planning needs them. */
+export interface Records {
+  contexts: Context[];
+  rules: Rule[];
+  decisions: StoredDecision[];
+  settings: Settings;
 }
 
 /** All that a pass reads. None of it grows with the years. */
-export interface Stored {
-  contexts: Context[];
-  rules: Rule[];
-  decisions: Decision[];
-  settings: Settings;
-  /** Null until there are two contexts. */
-  progress: Progress | null;
-  /** Names the last journal entry copied, in case the app died before acknowledging it. */
-  journalMark: string | null;
-  sentNotices: string[];
+export interface Stored extends Records {
+  phoneState: PhoneState;
 }
 
 // One statement, because each costs several trips to the database's thread.
 const SELECT_STORED = `
-  SELECT json_object(
-    'contexts', (SELECT json_group_array(json_object(
+  SELECT
+    (SELECT json_group_array(json_object(
       'id', id, 'name', name, 'defaultWake', default_wake, 'weekdayWake', json(weekday_wake),
-      'colour', colour, 'createdAt', created_at) ORDER BY rowid) FROM contexts),
-    'rules', (SELECT json_group_array(json_object(
-      'id', id, 'order', position, 'type', type, 'contextIds', json(context_ids),
-      'anchorDate', anchor_date, 'weekdays', json(weekdays), 'startDate', start_date,
-      'endDate', end_date, 'enabled', json(iif(enabled, 'true', 'false'))) ORDER BY position) FROM rules),
-    'decisions', (SELECT json_group_array(json_object(
-      'date', date, 'source', source, 'contextId', context_id, 'wakeMinutes', wake_minutes)) FROM decisions),
-    'settings', json_object(
-      'notificationsOn', json(iif(notifications_on, 'true', 'false')),
-      'onboardingDone', json(iif(onboarding_done, 'true', 'false'))),
-    'progress', json(progress),
-    'journalMark', journal_mark,
-    'sentNotices', (SELECT json_group_array(key) FROM sent_notices)
-  ) AS stored FROM app_state`;
+      'colour', colour, 'createdAt', created_at) ORDER BY rowid) FROM contexts) AS contexts,
+    (SELECT json_group_array(json_set(fields, '$.id', id, '$.order', position) ORDER BY position) FROM rules) AS rules,
+    (SELECT json_group_array(json_object(
+      'date', date, 'turn', turn, 'source', source, 'contextId', context_id, 'wakeMinutes', wake_minutes,
+      'swap', json(swap))) FROM decisions WHERE date >= (
+        SELECT date(min(date), '-1 day') FROM (SELECT ? AS date UNION ALL
+          SELECT dates.value FROM phone_state, json_each(phone_state.value, '$.openDates') AS dates
+          WHERE name = 'progress'))) AS decisions,
+    (SELECT json_group_object(name, json(value)) FROM settings) AS settings,
+    (SELECT json_group_object(name, json(value)) FROM phone_state) AS phoneState`;
 
-export async function loadStored(db: Database): Promise<Stored> {
-  const [row] = await db.getAllAsync<{ stored: string }>(SELECT_STORED, []);
-  if (!row) throw new StorageError('unreadable');
-  return JSON.parse(row.stored) as Stored;
+/** Text that has not changed is not parsed again, and gives the very same objects. */
+function remembering<Output>(schema: GenericSchema<unknown, Output>) {
+  let last: { text: string; value: Output } | undefined;
+  return (text: string) => {
+    if (last?.text !== text) last = { text, value: parseStored(schema, JSON.parse(text)) };
+    return last.value;
+  };
 }
 
-export const saveSettings = (db: Database, { notificationsOn, onboardingDone }: Settings) =>
-  db.runAsync('UPDATE app_state SET notifications_on = ?, onboarding_done = ?', [
-    Number(notificationsOn),
-    Number(onboardingDone),
+export function createStoredReader() {
+  const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
+  const [decisions, settings] = [remembering(DecisionsSchema), remembering(SettingsSchema)];
+  const phoneState = remembering(PhoneStateSchema);
+
+  /** Decisions are never pruned, since the clock can be wrong. They are read from the day before any open date. */
+  return async function loadStored(db: Database, today: string): Promise<Stored> {
+    const [row] = await db.getAllAsync<Record<keyof Stored, string>>(SELECT_STORED, [today]);
+    if (!row) throw new StorageError('unreadable');
+    return {
+      contexts: contexts(row.contexts),
+      rules: rules(row.rules),
+      decisions: decisions(row.decisions),
+      settings: settings(row.settings),
+      phoneState: phoneState(row.phoneState),
+    };
+  };
+}
+
+const saveNamed = (db: Database, table: 'settings' | 'phone_state', values: object) =>
+  db.runAsync(`INSERT OR REPLACE INTO ${table} (name, value) ${fromJsonRows('name', 'json')}`, [
+    JSON.stringify(Object.entries(values).map(([name, value]) => ({ name, json: JSON.stringify(value) }))),
   ]);
 
-export const saveProgress = (db: Database, progress: Progress | null, journalMark: string | null) =>
-  db.runAsync('UPDATE app_state SET progress = ?, journal_mark = ?', [
-    progress && JSON.stringify(progress),
-    journalMark,
-  ]);
+export const saveSettings = (db: Database, change: Partial<Settings>) => saveNamed(db, 'settings', change);
 
-export const saveSentNotice = (db: Database, date: string, key: string) =>
-  db.runAsync('INSERT OR IGNORE INTO sent_notices (date, key) VALUES (?, ?)', [date, key]);
+export const savePhoneState = (db: Database, change: Partial<PhoneState>) =>
+  saveNamed(db, 'phone_state', change);

@@ -1,16 +1,17 @@
 import moment from 'moment-timezone';
 
-import type { SystemAlarm } from '../../../plugins/system-alarm/contract';
-import { instantOf, localTime } from '../../../plugins/system-alarm/logic/clock';
+import { localTime, type SystemAlarm } from '../../../plugins/system-alarm';
+import { FakeAndroid, FakeIphone, type Make } from '../../../plugins/system-alarm/testing';
 import type { Command } from '../engine/commands';
-import type { Device, Notice } from '../engine/ports';
-import { createApp } from '../store/store';
-import { type Make, PhoneSystem } from './phoneSystem';
+import type { Notifier } from '../outputs/readyNotice';
+import { type App, createApp, type Device } from '../store/app';
 import { SqliteDisk } from './sqlite';
 
 export interface PhoneOptions {
   zone?: string;
   make?: Make;
+  /** Without a store there is nothing to buy, and all is unlocked. */
+  hasStore?: boolean;
   /** A database file. Without one, the database is in memory. */
   file?: string;
   /** Changes what the app is given, to make a part of the phone or the app misbehave. */
@@ -19,14 +20,17 @@ export interface PhoneOptions {
 
 /** The real engine, store and SQLite on a phone that keeps state, can refuse, and can kill the app. */
 export class Phone {
-  readonly system: PhoneSystem;
+  readonly system: FakeAndroid | FakeIphone;
   readonly disk: SqliteDisk;
   hour12 = false;
+  /** False while the app runs only in the background. */
+  isInUse = true;
   /** The notice about Home's morning that is on screen. */
-  shown: Notice | null = null;
+  shown: { title: string; body: string } | null = null;
+  private answerListener?: Parameters<Notifier['onAnswer']>[0];
   /** Each statement, alarm call and notification call is a step. The app dies when they run out. */
   stepsLeft = Infinity;
-  private process: { app: ReturnType<typeof createApp>; died: Promise<null>; end(): void } | null = null;
+  private process: { app: App; died: Promise<null>; end(): void } | null = null;
 
   /** Times are local to the phone's zone, as "2027-02-08 22:00", unless they name an offset. */
   constructor(
@@ -34,7 +38,7 @@ export class Phone {
     private readonly options: PhoneOptions = {},
   ) {
     const { zone = 'Europe/London', make = 'android', file } = options;
-    this.system = new PhoneSystem(moment.tz(time, zone).valueOf(), zone, make);
+    this.system = new (make === 'android' ? FakeAndroid : FakeIphone)(moment.tz(time, zone).valueOf(), zone);
     this.disk = new SqliteDisk(file);
   }
 
@@ -60,7 +64,7 @@ export class Phone {
       state: () => step(module.state),
       readJournal: () => step(module.readJournal),
       acknowledge: (id) => step(() => module.acknowledge(id)),
-      schedule: (entries, plannedThrough) => step(() => module.schedule(entries, plannedThrough)),
+      schedule: (list) => step(() => module.schedule(list)),
       cancel: () => step(module.cancel),
       addListener(event, listener) {
         const subscription = module.addListener(event, listener);
@@ -70,20 +74,24 @@ export class Phone {
     };
     const device: Device = {
       alarm,
+      hasStore: this.options.hasStore ?? false,
+      isInUse: () => this.isInUse,
       openDatabase: () => step(() => disk.connect(step)),
       deleteDatabase: () => step(() => disk.erase()),
       clock: {
         now: () => localTime(system.clock()),
-        instantOf: (date, minutes) => instantOf(date, minutes, system.clock().offsetAt),
+        offsetsAround: () => system.clock().offsetAt,
         hour12: () => this.hour12,
       },
       notifier: {
         requestPermission: async () => void (system.hindrances = []),
         show: (notice) =>
-          step(() => void system.delivered.push({ ...(this.shown = notice), at: system.now })),
+          step(() => {
+            this.shown = notice;
+            system.delivered.push({ ...notice, tag: 'morning', date: '', sound: false, at: system.now });
+          }),
         dismiss: () => step(() => void (this.shown = null)),
-        remind: (reminders) => step(() => void (system.reminders = reminders)),
-        clear: () => step(() => void ((this.shown = null), (system.reminders = []))),
+        onAnswer: (listener) => void (this.answerListener = listener),
       },
     };
     return { device: this.options.tamper?.(device) ?? device, died, end };
@@ -118,7 +126,8 @@ export class Phone {
   private async settled<T>(work: Promise<T>): Promise<T | null> {
     const { app, died } = this.running;
     const result = await Promise.race([work, died]);
-    await Promise.race([app.engine.refresh(), died]);
+    // The second lets the outputs of the first finish.
+    for (let passes = 0; passes < 2; passes++) await Promise.race([app.engine.refresh(), died]);
     return result;
   }
 
@@ -142,14 +151,14 @@ export class Phone {
     if (this.process) await this.open();
   }
 
-  setClock(time: string) {
+  setClock(time: string | number) {
     this.system.now = this.instant(time);
-    this.system.wakeModule();
+    this.system.timeChanged();
   }
 
   travelTo(zone: string) {
     this.system.zone = zone;
-    this.system.wakeModule();
+    this.system.timeChanged();
   }
 
   switchOffUntil(time: string | number) {
@@ -159,11 +168,20 @@ export class Phone {
 
   /** A button on the lock screen, which needs no JavaScript. */
   press(button: 'stop' | 'snooze') {
-    this.system.module.handle({ type: button });
+    this.system.press(button);
+  }
+
+  /** A button on the question. Android needs no app for it, and an iPhone opens the app. */
+  async answerNotification(date: string, contextId: string) {
+    if (this.system instanceof FakeAndroid) return this.system.answer(date, contextId);
+    const opening = this.open();
+    await this.answerListener?.({ date, contextId });
+    await opening;
+    await this.open();
   }
 
   /** An iPhone can end a ring without running the app's Stop. */
   silence() {
-    this.system.sounding = null;
+    if (this.system instanceof FakeIphone) this.system.silence();
   }
 }

@@ -15,7 +15,7 @@ export async function setUpPhone(
 ) {
   const phone = new Phone(time, options);
   const commands: Command[] = [
-    { type: 'changeSettings', change: { onboardingDone: true } },
+    { type: 'finishOnboarding' },
     ...contexts.map((context) => ({ type: 'saveContext', context }) as const),
     ...rules.map((each) => ({ type: 'saveRule', rule: each }) as const),
   ];

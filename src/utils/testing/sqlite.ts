@@ -6,6 +6,8 @@ import type { Database, SqlValue } from '../storage/database';
 
 /** Real SQLite behind expo-sqlite's calls, in a file or in memory that outlives a connection. */
 export class SqliteDisk {
+  /** Every write fails, as on a full disk. */
+  isFull = false;
   private handle: Sqlite.Database | null = null;
 
   constructor(private readonly file = ':memory:') {}
@@ -30,10 +32,16 @@ export class SqliteDisk {
 
   /** `step` runs each statement, and may decline to. */
   connect(step: <T>(work: () => T) => Promise<T> = async (work) => work()): Database {
-    const execAsync = (sql: string) => step(() => void this.raw.exec(sql));
+    const writing = <T>(sql: string, work: () => T) =>
+      step(() => {
+        if (this.isFull && /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)/.test(sql))
+          throw new Error('database or disk is full');
+        return work();
+      });
+    const execAsync = (sql: string) => writing(sql, () => void this.raw.exec(sql));
     return {
       execAsync,
-      runAsync: (sql, params) => step(() => this.raw.prepare(sql).run(params)),
+      runAsync: (sql, params) => writing(sql, () => this.raw.prepare(sql).run(params)),
       getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
         step(() => this.raw.prepare(sql).all(params) as Row[]),
       async withTransactionAsync(work) {

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import type { Ledger } from '../../../plugins/system-alarm/logic/ledger';
+import type { Ledger } from '../../../plugins/system-alarm/testing';
 import type { RuleType } from '../planning/types';
 
 interface RuleFields {

@@ -10,7 +10,12 @@ const timeOf = (minutes: number | null) => minutes !== null && formatTime(minute
 export function home({ state }: Phone) {
   const morning = state.snapshot?.morning;
   return morning
-    ? words(morning.date, timeOf(morning.wakeMinutes), morning.place?.name, morning.status)
+    ? words(
+        morning.date,
+        morning.wakeMinutes !== null && timeOf(morning.shownMinutes),
+        morning.source !== 'skip' && morning.context?.name,
+        morning.status,
+      )
     : null;
 }
 
@@ -24,8 +29,8 @@ export const news = ({ system }: Phone) =>
 
 /** The newest page, as "2027-02-09 06:15 B auto rang ×1". */
 export async function history(phone: Phone) {
-  const snapshot = await phone.open();
-  const rows = await phone.engine.history(snapshot?.morning?.date ?? '');
+  await phone.open();
+  const rows = await phone.engine.history();
   return rows.map((row) =>
     words(
       row.date,

@@ -1,0 +1,67 @@
+import type { JournalEntry } from '../../../plugins/system-alarm';
+import { MIN_CONTEXTS } from '../planning/validation';
+import type { Database } from '../storage/database';
+import { doubtRings, saveAlarmEvents, saveFinished } from '../storage/history';
+import { deleteDecisions, saveDecisions } from '../storage/inputs';
+import type { StoredDecision } from '../storage/schema';
+import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
+import { isSameMorning, type PhoneStatus } from './phoneStatus';
+import { advance } from './timeline';
+
+export type Write = (db: Database) => Promise<unknown>;
+
+const markOf = ({ id, at }: JournalEntry) => `${id} ${at}`;
+
+/** A notification's button answers without the app, and its answer replaces whatever made the morning ask. */
+function takeAnswers(decisions: StoredDecision[], journal: JournalEntry[]) {
+  const answers = journal.flatMap(({ date, turn, answerId }): StoredDecision[] =>
+    answerId ? [{ date, turn, source: 'prompt', contextId: answerId, wakeMinutes: null, swap: null }] : [],
+  );
+  if (answers.length === 0) return { decisions, write: null };
+  const replaced = decisions.filter((old) => answers.some((answer) => isSameMorning(old, answer)));
+  const write: Write = (db) => deleteDecisions(db, replaced).then(() => saveDecisions(db, answers));
+  return { decisions: [...decisions.filter((old) => !replaced.includes(old)), ...answers], write };
+}
+
+/** The stored state once the journal is copied and past mornings are finished, and the write for it. */
+export function catchUp(
+  stored: Stored,
+  phone: PhoneStatus,
+  edited = false,
+): { stored: Stored; write: Write | null } {
+  const { phoneState, settings } = stored;
+  const copiedThrough = phone.journal.findIndex((entry) => markOf(entry) === phoneState.journalMark);
+  const journal = phone.journal.slice(copiedThrough + 1);
+  const newest = journal.at(-1);
+  const journalMark = newest ? markOf(newest) : phoneState.journalMark;
+  const answers = takeAnswers(stored.decisions, journal);
+  const { decisions } = answers;
+  const { progress, finished, setUp } =
+    stored.contexts.length < MIN_CONTEXTS
+      ? { progress: null, finished: [], setUp: settings.setUp }
+      : advance(phoneState.progress, journal, { ...stored, decisions }, phone, edited);
+  if (!newest && progress === phoneState.progress) return { stored, write: null };
+
+  const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');
+  const stillUp = (row: (typeof finished)[number]) =>
+    row.outcome !== 'upEarly' ||
+    journal.findLast((entry) => isSameMorning(entry, row) && entry.kind.startsWith('upEarly'))?.kind ===
+      'upEarly';
+  async function write(db: Database) {
+    await answers.write?.(db);
+    if (newest) await saveAlarmEvents(db, journal);
+    if (undone.length > 0) await doubtRings(db, undone);
+    if (finished.length > 0) await saveFinished(db, finished.filter(stillUp));
+    if (setUp !== settings.setUp) await saveSettings(db, { setUp });
+    await savePhoneState(db, { progress, journalMark });
+  }
+  return {
+    stored: {
+      ...stored,
+      decisions,
+      settings: setUp === settings.setUp ? settings : { ...settings, setUp },
+      phoneState: { ...phoneState, progress, journalMark },
+    },
+    write,
+  };
+}

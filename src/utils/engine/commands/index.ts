@@ -1,0 +1,75 @@
+import { renumbered, withRuleMoved } from '../../planning/ruleOrder';
+import type { Context, Decision, DecisionSource, RuleDraft } from '../../planning/types';
+import type { Entitlement, Settings } from '../../storage/schema';
+import { savePhoneState, type Stored } from '../../storage/stored';
+import type { PhoneStatus } from '../phoneStatus';
+import { judgeAlarmToday, judgeDecision, judgeSwap, judgeUndo } from './decisions';
+import {
+  havingRules,
+  judgeContext,
+  judgeDeleteContext,
+  judgePattern,
+  judgeRule,
+  judgeSettings,
+} from './records';
+import type { Verdict } from './verdict';
+
+/** Every command can be repeated, so a double tap changes nothing the second time. */
+export type Command =
+  | { type: 'saveContext'; context: Context }
+  | { type: 'deleteContext'; id: string }
+  | { type: 'saveRule'; rule: RuleDraft }
+  | { type: 'switchRule'; id: string; enabled: boolean }
+  | { type: 'deleteRule'; id: string }
+  | { type: 'moveRule'; id: string; index: number }
+  /** These rules take the place of the repeating ones, from this morning on. */
+  | { type: 'choosePattern'; rules: RuleDraft[]; from: string }
+  | { type: 'decide'; decision: Decision }
+  | { type: 'alarmToday'; date: string; contextId: string | null; wakeMinutes: number }
+  | { type: 'swap'; dates: [string, string] }
+  | { type: 'undo'; date: string; source: DecisionSource }
+  | { type: 'putBack'; date: string }
+  | { type: 'changeSettings'; change: Partial<Settings> }
+  | { type: 'noteEntitlement'; entitlement: Omit<Entitlement, 'heardAt'> }
+  | { type: 'finishOnboarding' };
+
+/** Refuses a command with its reasons, or gives the write that carries it out. */
+export function judge(command: Command, stored: Stored, phone: PhoneStatus): Verdict {
+  const { rules } = stored;
+  switch (command.type) {
+    case 'saveContext':
+      return judgeContext(command.context, stored);
+    case 'deleteContext':
+      return judgeDeleteContext(command.id, stored);
+    case 'saveRule':
+      return judgeRule(command.rule, stored, phone);
+    case 'switchRule':
+      return havingRules(
+        rules.map((rule) => (rule.id === command.id ? { ...rule, enabled: command.enabled } : rule)),
+      );
+    case 'deleteRule':
+      return havingRules(renumbered(rules.filter(({ id }) => id !== command.id)));
+    case 'moveRule':
+      return havingRules(withRuleMoved(rules, command.id, command.index));
+    case 'choosePattern':
+      return judgePattern(command.rules, command.from, stored, phone);
+    case 'decide':
+      return judgeDecision(command.decision, stored, phone);
+    case 'alarmToday':
+      return judgeAlarmToday({ ...command, source: 'override' }, stored, phone);
+    case 'swap':
+      return judgeSwap(command.dates, stored, phone);
+    case 'undo':
+      return judgeUndo(command.date, command.source, stored, phone);
+    case 'putBack':
+      return judgeUndo(command.date, null, stored, phone);
+    case 'changeSettings':
+      return judgeSettings(command.change, phone);
+    case 'noteEntitlement': {
+      const entitlement = { ...command.entitlement, heardAt: phone.now.epochMs };
+      return { write: (db) => savePhoneState(db, { entitlement }) };
+    }
+    case 'finishOnboarding':
+      return { write: (db) => savePhoneState(db, { onboardingDone: true }) };
+  }
+}

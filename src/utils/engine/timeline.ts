@@ -1,0 +1,230 @@
+// Which morning is open, and what became of those before it.
+import equal from 'fast-deep-equal';
+
+import {
+  DAY,
+  type Ending,
+  type JournalEntry,
+  LONGEST_ABSENCE_DAYS,
+  MINUTE,
+  type MorningId,
+} from '../../../plugins/system-alarm';
+import { addDays, daysBetween } from '../planning/days';
+import { ALARM_KEPT } from '../planning/reasons';
+import type { FinishedMorning } from '../storage/history';
+import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
+import type { Records } from '../storage/stored';
+import { closesAt, currentTurn, isOver, morningOn } from './mornings';
+import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
+
+const OPEN_DATES_KEPT = 8;
+/** A ring this shortly before set-up shows that it was the clock at set-up that was wrong. */
+const DOUBT_SET_UP_WITHIN = 30 * DAY;
+
+const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = {
+  stopped: { outcome: 'rang', witnessed: true },
+  upEarly: { outcome: 'upEarly', witnessed: true },
+  gaveUp: { outcome: 'missed', witnessed: true },
+  missed: { outcome: 'missed', witnessed: false },
+  unknown: { outcome: 'unknown', witnessed: false },
+};
+
+const isEnding = (kind: JournalEntry['kind']): kind is Ending => kind in ENDINGS;
+const wallTime = ({ at, offsetMinutes }: Progress['seen']) => at + offsetMinutes * MINUTE;
+
+/** Walks from the morning that was open to the one that is now. It changes nothing outside itself. */
+class Timeline {
+  readonly finished: FinishedMorning[] = [];
+  setUp: Settings['setUp'];
+  /** Every date before this one is finished. */
+  private cursor: string;
+  /** Each time the clock was read, since it last went back. */
+  private looks: number[];
+  /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
+  private leaptTo = -Infinity;
+  private snoozes: number;
+
+  constructor(
+    private readonly before: Progress,
+    private readonly records: Records,
+    private readonly phone: PhoneStatus,
+  ) {
+    this.setUp = records.settings.setUp;
+    this.cursor = before.open.date;
+    this.looks = [before.seen.at];
+    this.snoozes = before.snoozes;
+  }
+
+  private fresh = (date: string) =>
+    morningOn(currentTurn(date, this.records, this.phone), this.records, this.phone);
+
+  private record(morning: Morning, end: Pick<FinishedMorning, 'outcome' | 'witnessed' | 'finishedAt'>) {
+    const { date, turn, kind, source, context, shownMinutes } = morning;
+    const closing = closesAt(morning, this.phone);
+    const seenAt = this.looks.findLast((at) => at < closing) ?? this.looks[0] ?? 0;
+    return {
+      ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, ...end },
+      contextName: context?.name ?? null,
+      contextColour: context?.colour ?? null,
+      source: kind === 'ask' ? null : source,
+    } satisfies FinishedMorning;
+  }
+
+  private silentOutcome({ kind, source, wakeMinutes }: Morning): HistoryRow['outcome'] {
+    if (kind === 'off') return source === 'skip' ? 'skipped' : 'noAlarm';
+    return wakeMinutes !== null && this.phone.error === 'ERR_ALARM_UNREADABLE' ? 'unknown' : 'notArmed';
+  }
+
+  /** Records a morning that the journal has no word of. `closing` is its time as planned now. */
+  private conclude(morning: Morning, at: number, closing = closesAt(morning, this.phone)) {
+    const { open } = this.before;
+    const isBeforeSetUp = this.setUp !== null && closing <= this.setUp.at && this.setUp.at <= at;
+    // The turn that was open has been taken back, and the one beneath it was finished before.
+    const wasFinished = morning.date === open.date && morning.turn < open.turn;
+    const hasRung = morning.wakeMinutes !== null && isSpent(this.phone, morning);
+    if (isBeforeSetUp || closing <= this.leaptTo || wasFinished || hasRung) return;
+    const outcome = this.silentOutcome(morning);
+    this.finished.push(this.record(morning, { outcome, witnessed: false, finishedAt: at }));
+  }
+
+  private isBeforeLastLook = (at: number) => at < (this.looks.at(-1) ?? 0);
+
+  private latestOpenDateUpTo = (date: string) =>
+    this.before.openDates.reduce((latest, each) => (each <= date && each > latest ? each : latest), '');
+
+  private passTo(date: string, at: number) {
+    const isTooFar = () => !(daysBetween(this.cursor, date) <= LONGEST_ABSENCE_DAYS);
+    if (isTooFar()) this.cursor = this.latestOpenDateUpTo(date);
+    if (isTooFar()) [this.cursor, this.leaptTo] = [date, at];
+    for (; this.cursor < date; this.cursor = addDays(this.cursor, 1)) {
+      const { open } = this.before;
+      this.conclude(open.kept && open.date === this.cursor ? open : this.fresh(this.cursor), at);
+    }
+  }
+
+  /** After a clock that ran ahead. Mornings that really went by meanwhile are filled in, and replace nothing. */
+  private goBackTo(date: string, at: number) {
+    this.looks = [0];
+    if (date >= this.cursor) return;
+    this.cursor = this.latestOpenDateUpTo(date);
+    this.passTo(date, at);
+  }
+
+  /** Each entry is a look at the clock, as a pass is. */
+  replay(entry: JournalEntry) {
+    const { date, kind, at } = entry;
+    if (this.isBeforeLastLook(at)) {
+      const today = this.phone.localTimeAt(at).date;
+      this.goBackTo(closesAt(this.fresh(today), this.phone) <= at ? addDays(today, 1) : today, at);
+    }
+    if (kind === 'snoozed') this.snoozes += 1;
+    if (isEnding(kind)) {
+      const { open } = this.before;
+      const isAsOpen =
+        isSameMorning(open, entry) && open.wakeMinutes !== null && (open.kept || open.kind !== 'ask');
+      const morning = isAsOpen ? open : morningOn(entry, this.records, this.phone);
+      this.passTo(date, at);
+      const row = this.record(morning, { ...ENDINGS[kind], finishedAt: at });
+      this.finished.push({ ...row, wakeMinutes: entry.minutes, snoozes: this.snoozes });
+      this.snoozes = 0;
+      if (this.cursor === date) this.cursor = addDays(date, 1);
+      if (row.witnessed && this.setUp && at < this.setUp.at && this.setUp.at - at < DOUBT_SET_UP_WITHIN) {
+        this.setUp = null;
+      }
+    }
+    this.looks.push(at);
+  }
+
+  /** A finished morning that is ahead again, by an edit, by travel or by the clock being put right. */
+  private reopened(): string | undefined {
+    const { phone, before } = this;
+    const today = phone.now.date;
+    const wentBack = wallTime({ ...phone.now, at: phone.now.epochMs }) < wallTime(before.seen);
+    for (let date = today; date < this.cursor; date = addDays(date, 1)) {
+      const morning = this.fresh(date);
+      if (isSpent(phone, morning) || isOver(morning, phone)) continue;
+      if (date > today || wentBack || comesAgain(phone, { date, turn: morning.turn - 1 })) return date;
+      // An edit brings today back only with an alarm, and only if the module can say that it has not rung.
+      if (morning.wakeMinutes !== null && phone.error === null) return date;
+    }
+    return undefined;
+  }
+
+  /** The alarm that an edit would otherwise push into the past. */
+  private keptAlarm(fresh: Morning, edited: boolean): Morning | null {
+    const { open } = this.before;
+    const { alarm } = this.phone;
+    const held = isSameMorning(alarm, fresh) ? alarm?.minutes : undefined;
+    const minutes = held ?? (edited || open.kept ? open.wakeMinutes : null);
+    if (fresh.kind === 'off' || minutes === null || minutes === fresh.wakeMinutes) return null;
+    const shownMinutes = this.phone.localTimeAt(this.phone.instantOf(fresh.date, minutes)).minutes;
+    const times = { wakeMinutes: minutes, shownMinutes, closingMinutes: minutes };
+    return { ...open, ...times, kind: 'alarm', reason: ALARM_KEPT, kept: true };
+  }
+
+  /** Finishes every morning that is over by the clock, and gives the first that is not. */
+  settle(edited: boolean): Morning {
+    const { phone, before } = this;
+    const now = phone.now.epochMs;
+    const again = this.reopened();
+    if (again && this.isBeforeLastLook(now)) this.goBackTo(again, now);
+    else if (again) this.cursor = again;
+    const yesterday = addDays(phone.now.date, -1);
+    const isRingingOn = phone.alarm?.date === yesterday && this.cursor <= yesterday;
+    this.passTo(isRingingOn ? yesterday : phone.now.date, now);
+
+    for (; ; this.cursor = addDays(this.cursor, 1)) {
+      const fresh = this.fresh(this.cursor);
+      const wasOpen = isSameMorning(before.open, fresh);
+      if (isSounding(phone, fresh)) return wasOpen && before.open.wakeMinutes !== null ? before.open : fresh;
+      if (!isSpent(phone, fresh) && !isOver(fresh, phone)) return fresh;
+      const kept = wasOpen && !isSpent(phone, fresh) ? this.keptAlarm(fresh, edited) : null;
+      if (kept && !isOver(kept, phone)) return kept;
+      // An edit that gives a silent morning no time still ahead does not change what History says of it.
+      const asItWas = edited && wasOpen && before.open.wakeMinutes === null ? before.open : fresh;
+      this.conclude(kept ?? asItWas, now, closesAt(kept ?? fresh, phone));
+    }
+  }
+
+  progressAt(open: Morning, hadNews: boolean): Progress {
+    const { before, snoozes } = this;
+    const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
+    const openDates = [...new Set([open.date, ...before.openDates])].slice(0, OPEN_DATES_KEPT);
+    const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
+    // The same object, so that a pass that finds nothing new writes nothing.
+    return isSame && seen.offsetMinutes === before.seen.offsetMinutes
+      ? before
+      : { open, seen, openDates, snoozes };
+  }
+}
+
+export interface Advance {
+  progress: Progress;
+  finished: FinishedMorning[];
+  setUp: Settings['setUp'];
+}
+
+/** Planning begins with today, if its morning is still ahead. */
+function begin(records: Records, phone: PhoneStatus): Omit<Advance, 'finished'> {
+  const { date, epochMs: at, offsetMinutes } = phone.now;
+  const today: MorningId = currentTurn(date, records, phone);
+  const open = morningOn(today, records, phone);
+  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0 };
+  return { progress, setUp: records.settings.setUp ?? { date, at } };
+}
+
+/** Follows the journal and then the clock. `edited` says that the records have changed since `stored`. */
+export function advance(
+  stored: Progress | null,
+  journal: JournalEntry[],
+  records: Records,
+  phone: PhoneStatus,
+  edited: boolean,
+): Advance {
+  const start = stored ? { progress: stored, setUp: records.settings.setUp } : begin(records, phone);
+  const settings = { ...records.settings, setUp: start.setUp };
+  const timeline = new Timeline(start.progress, { ...records, settings }, phone);
+  for (const entry of journal) timeline.replay(entry);
+  const progress = timeline.progressAt(timeline.settle(edited), journal.length > 0 || !stored);
+  return { progress, finished: timeline.finished, setUp: timeline.setUp };
+}

@@ -1,0 +1,123 @@
+// The coming year: as plans for the screens, and as the list for the alarm module.
+import type { AlarmList, ListedMorning, Wish } from '../../../plugins/system-alarm';
+import { addDays, dateOf, dayNumber } from '../planning/days';
+import type { Span } from '../planning/kinds/kind';
+import { planMornings } from '../planning/planMorning';
+import { usualPlan, wakeOn } from '../planning/plans';
+import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } from '../planning/types';
+import type { Morning, Progress, StoredDecision } from '../storage/schema';
+import type { Records } from '../storage/stored';
+import { clockGaps } from './clockGaps';
+import { currentTurn, planInputs, planOn } from './mornings';
+import type { PhoneStatus } from './phoneStatus';
+
+const LABEL_WITHOUT_CONTEXT = 'Wake up';
+
+export interface Year {
+  /** What the planner was given, so that a preview can plan with a change to it. */
+  inputs: PlanInputs & { decisions: StoredDecision[] };
+  /** From the open morning on. */
+  plans: Plan[];
+  list: Omit<AlarmList, 'key' | 'armThrough'>;
+  /** Changes whenever the list does. */
+  fingerprint: string;
+}
+
+function wishOf({ kind, wakeMinutes, contextId }: Plan, contexts: Context[]): Wish {
+  const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
+  return kind === 'ask' ? { minutes: wakeMinutes, label, asks: 'aloud' } : { minutes: wakeMinutes, label };
+}
+
+/**
+ * A year from the eve of each date that was lately open. Usually these are days apart. After a wrong
+ * clock they are not, and nobody can say which was right, so the module gets them all.
+ */
+function spansFrom(openDates: string[]): Span[] {
+  const spans: Span[] = [];
+  for (const day of [...openDates].sort().map(dayNumber)) {
+    const last = spans.at(-1);
+    if (last && day - 1 <= last[1] + 1) last[1] = day + MORNINGS_AHEAD - 1;
+    else spans.push([day - 1, day + MORNINGS_AHEAD - 1]);
+  }
+  return spans;
+}
+
+/** Two 32-bit FNV-style hashes, so that a changed list is never taken for the old one. */
+function fingerprintOf(text: string): string {
+  let [first, second] = [0x811c9dc5, text.length];
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    first = Math.imul(first ^ code, 0x01000193);
+    second = Math.imul(second ^ code, 0x5bd1e995) ^ (second >>> 15);
+  }
+  return `${(first >>> 0).toString(36)}.${(second >>> 0).toString(36)}`;
+}
+
+/** The open morning's plan, or the alarm that it holds on to in spite of its plan. */
+function openPlan(open: Morning, records: Records, phone: PhoneStatus): Plan {
+  const plan = planOn(open, records, phone);
+  if (plan.wakeMinutes === open.wakeMinutes && plan.contextId === open.contextId) return plan;
+  const { kind, source, contextId, wakeMinutes, reason, shownMinutes } = open;
+  return { ...plan, kind, source, contextId, wakeMinutes, reason, movedTo: shownMinutes ?? undefined };
+}
+
+function planYear(records: Records, { open, openDates }: Progress, phone: PhoneStatus): Year {
+  const { contexts, settings } = records;
+  const turns = new Map<string, number>();
+  for (const { date, turn } of records.decisions) turns.set(date, Math.max(turn, turns.get(date) ?? 0));
+  // The module turns a date that comes twice into its next turn by itself.
+  const decided = records.decisions.filter(({ date, turn }) => turn === turns.get(date));
+  const inputs = planInputs(records, decided, phone);
+  const first = openPlan(open, records, phone);
+
+  const wishes = new Map<Plan, Wish>();
+  const wish = (plan: Plan) =>
+    wishes.get(plan) ?? (wishes.set(plan, wishOf(plan, contexts)).get(plan) as Wish);
+  const mornings: ListedMorning[] = [];
+  let plans: Plan[] = [];
+  for (const [from, to] of spansFrom(openDates)) {
+    const planned = planMornings(dateOf(from), to - from + 1, inputs);
+    planned.forEach((plan, index) => {
+      const date = dateOf(from + index);
+      const morning: ListedMorning = { date, turn: turns.get(date) ?? 0, ...wish(plan) };
+      if (date === open.date) plans = [first, ...planned.slice(index + 1, index + MORNINGS_AHEAD)];
+      if (date === open.date && (open.kept || open.turn === morning.turn)) {
+        Object.assign(morning, { turn: open.turn, asks: undefined }, wish(first));
+        morning.label = open.wakeMinutes === null ? morning.label : (open.context?.name ?? morning.label);
+      }
+      if (plan.beneath) morning.usual = wish(usualPlan(plan));
+      mornings.push(morning);
+    });
+  }
+  const answers = contexts.map((context) => ({
+    id: context.id,
+    label: context.name,
+    minutes: WEEKDAYS.map((weekday) => wakeOn(context, weekday)).map((wake) =>
+      wake === 'off' ? null : wake,
+    ),
+  }));
+  const list = { mornings, homeDate: open.date, eveningMinutes: settings.eveningMinutes, answers };
+  const shown = decided.filter(
+    ({ date, turn }) => date > addDays(open.date, 1) || turn === currentTurn(date, records, phone).turn,
+  );
+  return {
+    inputs: { ...inputs, decisions: shown },
+    plans,
+    list,
+    fingerprint: fingerprintOf(JSON.stringify(list)),
+  };
+}
+
+/** Plans again only when something that the plan depends on is no longer the very same object or value. */
+export function createYearPlanner() {
+  let last: { sources: unknown[]; year: Year } | undefined;
+  return (records: Records, progress: Progress, phone: PhoneStatus): Year => {
+    const { contexts, rules, decisions, settings } = records;
+    const position = JSON.stringify([progress.open, progress.openDates]);
+    const sources = [contexts, rules, decisions, settings, position, phone.hour12, clockGaps(phone)];
+    if (!last || last.sources.some((source, index) => source !== sources[index])) {
+      last = { sources, year: planYear(records, progress, phone) };
+    }
+    return last.year;
+  };
+}

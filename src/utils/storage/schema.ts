@@ -1,0 +1,177 @@
+// The shape of all that is read from the database. A restored file is outside input, so nothing is cast.
+import * as v from 'valibot';
+
+import { isRealDate } from '../planning/days';
+import {
+  type Context,
+  CONTEXT_COLOURS,
+  DECISION_SOURCES,
+  RANGE_REPEATS,
+  type Rule,
+  type RuleOf,
+  type RuleType,
+} from '../planning/types';
+import { StorageError } from './database';
+
+const between = (least: number, most: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+
+const date = v.pipe(v.string(), v.check(isRealDate));
+const minutes = between(0, 1439);
+const count = between(0, Number.MAX_SAFE_INTEGER);
+const wake = v.union([minutes, v.literal('off')]);
+const weekday = between(1, 7);
+const colour = v.picklist(CONTEXT_COLOURS);
+const planSource = v.picklist(['auto', ...DECISION_SOURCES]);
+const choice = { contextId: v.nullable(v.string()), wakeMinutes: v.nullable(minutes) };
+
+export const ContextsSchema = v.array(
+  v.object({
+    id: v.string(),
+    name: v.string(),
+    defaultWake: minutes,
+    weekdayWake: v.record(v.string(), v.nullable(wake)),
+    colour,
+    createdAt: v.string(),
+  }),
+) satisfies v.GenericSchema<unknown, Context[]>;
+
+const rule = <Type extends RuleType, Fields extends v.ObjectEntries>(type: Type, fields: Fields) =>
+  v.object({
+    type: v.literal(type),
+    id: v.string(),
+    order: count,
+    enabled: v.boolean(),
+    contextIds: v.array(v.nullable(v.string())),
+    startDate: v.nullish(date),
+    endDate: v.nullish(date),
+    ...fields,
+  });
+
+const RULES = {
+  alternatingWeeks: rule('alternatingWeeks', { anchorDate: date, weekdays: v.nullish(v.array(weekday)) }),
+  weekdays: rule('weekdays', { weekdays: v.array(weekday) }),
+  cycle: rule('cycle', { anchorDate: date }),
+  monthlyWeekends: rule('monthlyWeekends', { ordinals: v.array(between(1, 5)), weekdays: v.array(weekday) }),
+  weekParity: rule('weekParity', { handoverWeekday: weekday }),
+  dateRange: rule('dateRange', {
+    startDate: date,
+    endDate: date,
+    wake: v.nullish(wake),
+    name: v.nullish(v.string()),
+    repeat: v.nullish(v.picklist(RANGE_REPEATS)),
+  }),
+  otherwise: rule('otherwise', {}),
+} satisfies { [Type in RuleType]: v.GenericSchema<unknown, RuleOf<Type>> };
+
+export const RulesSchema: v.GenericSchema<unknown, Rule[]> = v.array(v.variant('type', Object.values(RULES)));
+
+export const DecisionsSchema = v.array(
+  v.object({
+    date,
+    /** Which of the date's mornings it is about. Only the latest turn is still planned. */
+    turn: count,
+    source: v.picklist(DECISION_SOURCES),
+    ...choice,
+    /** For half of a swap: the other date, and the override that it replaced. */
+    swap: v.nullable(v.object({ date, replaced: v.nullable(v.object(choice)) })),
+  }),
+);
+export type StoredDecision = v.InferOutput<typeof DecisionsSchema>[number];
+
+export const EARLIEST_EVENING = 17 * 60;
+export const LATEST_EVENING = 23 * 60 + 30;
+
+export const SettingsSchema = v.object({
+  notificationsOn: v.optional(v.boolean(), true),
+  eveningMinutes: v.optional(between(EARLIEST_EVENING, LATEST_EVENING), 20 * 60),
+  unanswered: v.optional(
+    v.union([v.picklist(['off', 'earliest']), v.object({ contextId: v.string() })]),
+    'off',
+  ),
+  /** Set up before there was a subscription, and so keeps what was free then. */
+  earlyUser: v.optional(v.boolean(), false),
+  /** When planning began. History lists nothing from before. */
+  setUp: v.optional(v.nullable(v.object({ date, at: v.number() })), null),
+});
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+const MorningSchema = v.object({
+  date,
+  turn: count,
+  kind: v.picklist(['alarm', 'off', 'ask']),
+  source: planSource,
+  ...choice,
+  reason: v.string(),
+  /** As it is called and coloured now, so that the morning outlives a change to it. Skipped mornings have it too. */
+  context: v.nullable(v.object({ name: v.string(), colour })),
+  /** The time that really rings, or that would have but for a skip. */
+  shownMinutes: v.nullable(minutes),
+  /** When it is over if nothing rings. */
+  closingMinutes: minutes,
+  /** An edit would have moved its alarm into the past, so it stays as it was. */
+  kept: v.boolean(),
+});
+/** A plan with its date, and all that History needs of it. */
+export type Morning = v.InferOutput<typeof MorningSchema>;
+
+const ProgressSchema = v.object({
+  /** The earliest unfinished morning, as it was last planned. */
+  open: MorningSchema,
+  /** The clock when this last changed. */
+  seen: v.object({ at: v.number(), offsetMinutes: v.number() }),
+  /** The last few dates that were open, newest first. Any of them may be the one that a right clock gave. */
+  openDates: v.array(date),
+  /** Of the ring that has not yet ended. */
+  snoozes: count,
+});
+export type Progress = v.InferOutput<typeof ProgressSchema>;
+
+const EntitlementSchema = v.object({
+  active: v.boolean(),
+  trial: v.boolean(),
+  willRenew: v.boolean(),
+  hasBillingIssue: v.boolean(),
+  expiresAt: v.nullable(v.number()),
+  managementUrl: v.nullable(v.string()),
+  /** When the store answered: by its own clock, and by the phone's. */
+  lastCheckedAt: v.number(),
+  heardAt: v.number(),
+});
+/** The store's last word on the subscription. */
+export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
+
+/** This phone's own state. It can all be worked out again, so what cannot be read is dropped. */
+export const PhoneStateSchema = v.object({
+  onboardingDone: v.fallback(v.boolean(), false),
+  /** Null until there are two contexts. */
+  progress: v.fallback(v.nullable(ProgressSchema), null),
+  /** Names the last journal entry copied, in case the app died before acknowledging it. */
+  journalMark: v.fallback(v.nullable(v.string()), null),
+  /** Null until the store has answered. */
+  entitlement: v.fallback(v.nullable(EntitlementSchema), null),
+  /** Names the alarm that "Tomorrow is ready" last stood for. */
+  announced: v.fallback(v.nullable(v.string()), null),
+});
+export type PhoneState = v.InferOutput<typeof PhoneStateSchema>;
+
+export const HistorySchema = v.array(
+  v.object({
+    date,
+    turn: count,
+    wakeMinutes: v.nullable(minutes),
+    contextName: v.nullable(v.string()),
+    contextColour: v.nullable(colour),
+    /** Null for a question that nobody answered. */
+    source: v.nullable(planSource),
+    outcome: v.picklist(['rang', 'upEarly', 'missed', 'unknown', 'skipped', 'noAlarm', 'notArmed']),
+    snoozes: count,
+  }),
+);
+export type HistoryRow = v.InferOutput<typeof HistorySchema>[number];
+
+export function parseStored<Output>(schema: v.GenericSchema<unknown, Output>, value: unknown): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (!result.success) throw new StorageError('unreadable', result.issues[0].message);
+  return result.output;
+}
