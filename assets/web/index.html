@@ -20,6 +20,13 @@
       #root {
         display: flex;
       }
+      /* The time stands alone. A phone's browser opens its picker on a tap anyway. */
+      .large-time::-webkit-calendar-picker-indicator {
+        display: none;
+      }
+      .large-time::-webkit-datetime-edit-ampm-field {
+        zoom: 0.36;
+      }
     </style>
   </head>
   <body>

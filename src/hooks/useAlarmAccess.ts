@@ -1,17 +1,17 @@
-import type { Hindrance } from '../../plugins/system-alarm/contract';
+import type { Hindrance } from '../../plugins/system-alarm';
 import { haptics } from './haptics';
-import { useEngine } from './useEngine';
+import { useApp } from './useApp';
 import { useSnapshot } from './useSnapshot';
 
 /** What the system allows, and the ways to put it right. */
 export function useAlarmAccess() {
-  const engine = useEngine();
+  const { engine, requestNotificationPermission } = useApp();
   return {
     permission: useSnapshot(({ permission }) => permission),
     alarmError: useSnapshot(({ alarmError }) => alarmError),
     hindrances: useSnapshot(({ hindrances }) => hindrances),
     allowAlarms: () => engine.requestAlarmPermission().then(haptics.arming),
-    allowNotifications: engine.requestNotificationPermission,
+    allowNotifications: requestNotificationPermission,
     openSettings: (topic: 'alarms' | Hindrance) => void engine.openSettings(topic),
     retry: () => void engine.refresh().then(haptics.arming),
   };

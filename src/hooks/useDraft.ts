@@ -8,7 +8,7 @@ import { useSubmit } from './useSubmit';
 /** An editor's working copy. It closes the editor once saved, and asks before a change is thrown away. */
 export function useDraft<Draft extends object>(create: () => Draft) {
   const navigation = useNavigation();
-  const { submit, errors, clearErrors } = useSubmit();
+  const { submit, errors, refuse, clearErrors } = useSubmit();
   const [original] = useState(create);
   const [draft, setDraft] = useState(original);
   const [done, setDone] = useState(false);
@@ -22,6 +22,7 @@ export function useDraft<Draft extends object>(create: () => Draft) {
   return {
     draft,
     errors,
+    refuse,
     change(fields: Partial<Draft>, ...mended: string[]) {
       setDraft((old) => ({ ...old, ...fields }));
       clearErrors('form', ...Object.keys(fields), ...mended);

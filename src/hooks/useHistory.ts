@@ -1,33 +1,35 @@
 import { useEffect, useState } from 'react';
 
 import { HISTORY_PAGE_SIZE, type HistoryRow } from '../utils/engine/engine';
-import { useEngine } from './useEngine';
-import { useFirstMorning } from './useSnapshot';
+import { useEngine } from './useApp';
+import { useSnapshot } from './useSnapshot';
 
 export type { HistoryRow };
 
 /** Past mornings, newest first, a page at a time. */
 export function useHistory() {
   const engine = useEngine();
-  const firstMorning = useFirstMorning();
+  const reach = useSnapshot(
+    ({ morning, unlocked }) => `${morning?.date} ${morning?.turn} ${unlocked.wholeHistory}`,
+  );
   const [rows, setRows] = useState<HistoryRow[]>([]);
-  const [older, setOlder] = useState<{ before: string } | null>(null);
+  const [older, setOlder] = useState<{ than?: HistoryRow } | null>(null);
   const [status, setStatus] = useState<'loading' | 'more' | 'complete' | 'failed'>('loading');
 
   // A morning that finishes while the list is open belongs at its top, so the list starts again.
-  const [listedFrom, setListedFrom] = useState(firstMorning);
-  if (listedFrom !== firstMorning) {
-    setListedFrom(firstMorning);
+  const [listedReach, setListedReach] = useState(reach);
+  if (listedReach !== reach) {
+    setListedReach(reach);
     setOlder(null);
   }
 
   useEffect(() => {
     let current = true;
-    const before = older?.before ?? firstMorning;
-    engine.history(before).then(
+    const than = older?.than;
+    engine.history(than).then(
       (page) => {
         if (!current) return;
-        setRows((shown) => [...(older ? shown.filter(({ date }) => date >= before) : []), ...page]);
+        setRows((shown) => [...shown.slice(0, than ? shown.indexOf(than) + 1 : 0), ...page]);
         setStatus(page.length < HISTORY_PAGE_SIZE ? 'complete' : 'more');
       },
       () => current && setStatus('failed'),
@@ -35,12 +37,12 @@ export function useHistory() {
     return () => {
       current = false;
     };
-  }, [engine, firstMorning, older]);
+  }, [engine, reach, older]);
 
   function loadMore() {
     if (status === 'loading' || status === 'complete') return;
     setStatus('loading');
-    setOlder({ before: rows.at(-1)?.date ?? firstMorning });
+    setOlder({ than: rows.at(-1) });
   }
 
   return { rows, status, loadMore };

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE } from '../../plugins/system-alarm/logic/clock';
-import { useEngine } from './useEngine';
+import { MINUTE } from '../../plugins/system-alarm';
+import { useEngine } from './useApp';
 
 /** Runs a pass at launch, on each return to the foreground, and as each minute turns. */
 export function useKeepFresh() {

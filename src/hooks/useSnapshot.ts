@@ -24,5 +24,4 @@ export const useFailure = () => useAppState(({ failure }) => failure);
 /** The date that Home shows, where previews start. */
 export const useFirstMorning = () => useSnapshot(({ morning, now }) => morning?.date ?? now.date);
 
-export const usePlanInputs = () =>
-  useSnapshot(({ contexts, rules, decisions, hour12 }) => ({ contexts, rules, decisions, hour12 }));
+export const usePlanInputs = () => useSnapshot(({ inputs }) => inputs);

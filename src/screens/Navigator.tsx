@@ -6,16 +6,18 @@ import { useTheme } from 'styled-components/native';
 
 import { useIsRinging } from '../hooks/useRing';
 import { fixedColours } from '../utils/theme/theme';
+import { ChangeSheet } from './change/ChangeSheet';
 import { ContextEditorScreen } from './contexts/ContextEditorScreen';
 import { ContextsScreen } from './contexts/ContextsScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
-import { OverrideScreen } from './home/OverrideScreen';
-import { RingScreen } from './home/RingScreen';
+import { MonthScreen } from './month/MonthScreen';
+import { PatternsScreen } from './patterns/PatternsScreen';
+import { RingScreen } from './ring/RingScreen';
 import type { Routes } from './routes';
 import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: fixedColours.base } };
@@ -44,6 +46,8 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Contexts" component={ContextsScreen} />
         <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
+        <Stack.Screen name="Month" component={MonthScreen} />
+        <Stack.Screen name="Patterns" component={PatternsScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
@@ -51,7 +55,7 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Group
           screenOptions={{ presentation: 'transparentModal', animation: reduceMotion ? 'none' : 'fade' }}
         >
-          <Stack.Screen name="Override" component={OverrideScreen} />
+          <Stack.Screen name="Change" component={ChangeSheet} />
           <Stack.Screen name="Ring" component={RingScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -7,8 +7,9 @@ import { AppState, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { systemAlarm } from '../../plugins/system-alarm';
-import { EngineContext } from '../hooks/useEngine';
-import { createApp } from '../utils/store/store';
+import { AppContext } from '../hooks/useApp';
+import * as cells from '../utils/format/cells';
+import { createApp } from '../utils/store/app';
 import { pending } from '../utils/testing/views';
 import { Phone } from '../utils/testing/phone';
 import { setUpPhone } from '../utils/testing/setUpPhone';
@@ -35,12 +36,12 @@ const settle = (work = () => {}) =>
 
 async function launch(phone, overrides = {}) {
   phone.kill();
-  const { store, engine } = createApp({ ...phone.createDevice().device, ...overrides });
+  const app = createApp({ ...phone.createDevice().device, ...overrides });
   render(
-    <Provider store={store}>
-      <EngineContext value={engine}>
+    <Provider store={app.store}>
+      <AppContext value={app}>
         <Root />
-      </EngineContext>
+      </AppContext>
     </Provider>,
   );
   await settle();
@@ -84,7 +85,10 @@ test('a new user sets up a rotation with the native pickers, and is woken', asyn
     await pick('context-wake', `2027-01-01T${wake}Z`);
     await tap('context-save');
   }
-  await tap('contexts-done', 'home-rules', 'rule-add', 'rule-context-A', 'rule-context-B');
+  await tap('contexts-done', 'pattern-skip', 'home-rules', 'rule-add', 'rule-type-alternatingWeeks');
+  await tap('rule-context-A', 'rule-context-B');
+  // An iPhone shows its picker once the empty field has been tapped.
+  if (Platform.OS === 'ios') await tap('rule-anchor');
   await pick('rule-anchor', '2027-01-30T00:00Z');
   await tap('rule-save', 'rules-done');
   expect(screen.getByTestId('home-status')).toHaveTextContent('Armed, in 8 h 15 min');
@@ -116,7 +120,8 @@ test('a return to the foreground repairs a lost alarm and shows what would mute 
   const phone = await setUpPhone(MONDAY_NIGHT, { make });
   const openSettings = jest.fn(async () => {});
   await launch(phone, { alarm: { ...phone.system.module, openSettings } });
-  Object.assign(phone.system, { pending: [], hindrances: ['doNotDisturb'] });
+  Object.assign(phone.system, { hindrances: ['doNotDisturb'] });
+  phone.system.loseAlarms();
   await settle(() => AppState.addEventListener.mock.calls.at(-1)[1]('active'));
   await waitFor(() => expect(pending(phone)).toEqual(['2027-02-09T06:15Z']));
   expect(screen.getByText('Do Not Disturb is set to silence alarms.')).toBeOnTheScreen();
@@ -128,4 +133,56 @@ test('without the native half, Home says that the alarm is not armed', async () 
   await launch(await setUpPhone(MONDAY_NIGHT, { make }), { alarm: systemAlarm });
   expect(screen.getByTestId('home-status')).toHaveTextContent('Alarm not armed');
   expect(screen.getByText(/This build has no system alarm/)).toBeOnTheScreen();
+});
+
+test('a pattern, the month and the change sheet work with the phone’s own controls', async () => {
+  const phone = await setUpPhone(MONDAY_NIGHT, { make, rules: [] });
+  await launch(phone);
+  await tap('home-rules', 'rules-pattern', 'pattern-twoTwoThree', 'pattern-first-B', 'pattern-save');
+  await tap('home-month', 'day-2027-02-11');
+  await pick('override-time', '2027-01-01T04:30Z');
+  await tap('override-save');
+  expect(screen.getByTestId('day-2027-02-11')).toHaveAccessibleName(
+    'Thursday 11 February, A, 04:30, changed',
+  );
+});
+
+test('a restricted battery is named on Home', async () => {
+  const phone = await setUpPhone(MONDAY_NIGHT, { make });
+  phone.system.hindrances = ['batteryRestricted'];
+  await launch(phone);
+  expect(screen.getByText(/Battery use is restricted/)).toBeOnTheScreen();
+});
+
+test('a button for a morning that is over says that it changed nothing', async () => {
+  let answer;
+  const phone = await setUpPhone(MONDAY_NIGHT, { make });
+  await launch(phone, {
+    notifier: { ...phone.createDevice().device.notifier, onAnswer: (listener) => (answer = listener) },
+  });
+  await settle(() => answer({ date: '2027-02-08', contextId: 'A' }));
+  expect(screen.getByText('Your answer changed nothing. That morning is already over.')).toBeOnTheScreen();
+  await press(screen.getByText('OK'));
+  expect(screen.queryByText(/changed nothing/)).toBeNull();
+});
+
+test('a screen that throws offers no deletion, and keeps Stop and Snooze', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await setUpPhone(MONDAY_NIGHT, { make });
+  await launch(phone);
+  const broken = jest.spyOn(cells, 'cellWords').mockImplementation(() => null.words);
+  await tap('home-month');
+  expect([screen.queryAllByText('The app has a fault').length, screen.queryByTestId('delete-all')]).toEqual([
+    1,
+    null,
+  ]);
+  await settle(async () => {
+    await phone.waitUntil('2027-02-09 06:15');
+    phone.system.module.announce();
+  });
+  await tap('ringing-snooze', 'ringing-stop');
+  broken.mockRestore();
+  await tap('failure-retry');
+  expect(screen.getByTestId('home-day')).toHaveTextContent('Tomorrow, Wednesday');
+  logged.mockRestore();
 });

@@ -2,23 +2,23 @@ import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
-import { Interrupted, Sky } from '../components';
+import { ErrorBoundary, Interrupted, Sky } from '../components';
 import { useKeepFresh } from '../hooks/useKeepFresh';
 import { useIsRinging } from '../hooks/useRing';
 import { useSkyTheme } from '../hooks/useSkyTheme';
 import { useAppState, useFailure } from '../hooks/useSnapshot';
-import { FailureView } from './home/FailureView';
+import { FailureView } from './failure/FailureView';
 import { Navigator } from './Navigator';
-import { OnboardingScreen } from './OnboardingScreen';
+import { OnboardingScreen } from './onboarding/OnboardingScreen';
 
 function Content() {
   const failure = useFailure();
-  const onboardingDone = useAppState(({ snapshot }) => snapshot?.settings.onboardingDone);
+  const onboardingDone = useAppState(({ snapshot }) => snapshot?.onboardingDone);
   const [isNewUser, setIsNewUser] = useState(false);
   if (onboardingDone === false && !isNewUser) setIsNewUser(true);
 
-  if (onboardingDone) return <Navigator startAtContexts={isNewUser} />;
-  if (failure) return <FailureView failure={failure} />;
+  if (onboardingDone && failure?.problem !== 'deleted') return <Navigator startAtContexts={isNewUser} />;
+  if (failure) return <FailureView problem={failure.problem} />;
   // Loading is sky only, never a remembered Armed.
   return onboardingDone === false ? <OnboardingScreen /> : <Sky />;
 }
@@ -29,7 +29,9 @@ export function Root() {
     <ThemeProvider theme={useSkyTheme()}>
       <StatusBar barStyle="light-content" />
       <Interrupted value={useIsRinging()}>
-        <Content />
+        <ErrorBoundary fallback={(retry) => <FailureView problem="unexpected" onRetry={retry} />}>
+          <Content />
+        </ErrorBoundary>
       </Interrupted>
     </ThemeProvider>
   );

@@ -1,17 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Plan } from '../utils/planning/types';
-
 export type Routes = {
   Home: undefined;
   /** The ringing card, over a screen that is not Home. */
   Ring: undefined;
-  /** The morning as it was when the sheet opened. */
-  Override: Pick<Plan, 'date' | 'contextId' | 'wakeMinutes'>;
+  /** The change sheet, for one morning. */
+  Change: { date: string };
+  Month: undefined;
   Contexts: undefined;
   ContextEditor: { id?: string };
+  Patterns: undefined;
   Rules: undefined;
-  RuleEditor: { id?: string };
+  RuleEditor: { id?: string; isBreak?: boolean };
   History: undefined;
   Settings: undefined;
 };

@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import {
   Button,
+  Chip,
+  Chips,
   ColourPicker,
   ConfirmDiscard,
   ConfirmedButton,
@@ -10,7 +12,7 @@ import {
   Form,
   Input,
   Page,
-  TimePicker,
+  WakeDial,
 } from '../../components';
 import { useDraft } from '../../hooks/useDraft';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -18,6 +20,8 @@ import { type Context, CONTEXT_COLOURS } from '../../utils/planning/types';
 import { canDeleteContext } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
 import { WeekdayWakes } from './WeekdayWakes';
+
+const SUGGESTED_NAMES = ['With the kids', 'On my own', 'Partner’s'];
 
 const newContext = (others: Context[]): Context => ({
   id: randomUUID(),
@@ -62,15 +66,23 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             placeholder="Home, Kids, Studio…"
             value={draft.name}
             invalid={Boolean(errors.name)}
-            autoFocus={!route.params.id}
             autoCorrect={false}
             returnKeyType="done"
             onChangeText={(name) => change({ name })}
             testID="context-name"
           />
+          {draft.name === '' && (
+            <Chips label="Suggested names" role="group">
+              {SUGGESTED_NAMES.filter((name) => contexts.every((other) => other.name !== name)).map(
+                (name) => (
+                  <Chip key={name} label={name} onPress={() => change({ name })} />
+                ),
+              )}
+            </Chips>
+          )}
         </Field>
         <Field label="Usual wake time" error={errors.defaultWake}>
-          <TimePicker
+          <WakeDial
             label="Usual wake time"
             minutes={draft.defaultWake}
             hour12={hour12}
@@ -78,9 +90,6 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             onChange={(defaultWake) => change({ defaultWake })}
             testID="context-wake"
           />
-        </Field>
-        <Field label="Colour">
-          <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>
         <WeekdayWakes
           context={draft}
@@ -90,6 +99,9 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             change({ weekdayWake: { ...draft.weekdayWake, [weekday]: wake } }, `weekday${weekday}`)
           }
         />
+        <Field label="Colour">
+          <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
+        </Field>
         {saved && (
           <ConfirmedButton
             label="Delete this place"

@@ -1,8 +1,9 @@
-import { Button, Choice, Form, Page, Stack, Text } from '../../components';
+import { useState } from 'react';
+
+import { Button, Choice, Form, Page, Remark, Stack, Text } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { shortWeekdayName } from '../../utils/format/rules';
-import { formatTime, formatWake } from '../../utils/planning/time';
-import { type Context, WEEKDAYS } from '../../utils/planning/types';
+import { exceptionsInWords } from '../../utils/format/contexts';
+import { formatTime } from '../../utils/planning/time';
 import { MAX_CONTEXTS, MIN_CONTEXTS } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
 
@@ -13,27 +14,20 @@ const GUIDANCE = [
   'Tap a place to change it. Three is the most.',
 ];
 
-function exceptions({ weekdayWake }: Context, hour12: boolean): string | undefined {
-  const days = WEEKDAYS.flatMap((weekday) => {
-    const wake = weekdayWake[weekday] ?? null;
-    return wake === null ? [] : `${shortWeekdayName(weekday)} ${formatWake(wake, hour12)}`;
-  });
-  return days.join(' · ') || undefined;
-}
-
 export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const enough = contexts.length >= MIN_CONTEXTS;
+  const [isSettingUp] = useState(!enough);
   return (
     <Page
       title="Your places"
       onBack={navigation.goBack}
       footer={
         <Button
-          label="Done"
+          label={isSettingUp ? 'Next: your pattern' : 'Done'}
           disabled={!enough}
-          onPress={() => navigation.popTo('Home')}
+          onPress={() => (isSettingUp ? navigation.navigate('Patterns') : navigation.popTo('Home'))}
           testID="contexts-done"
         />
       }
@@ -45,7 +39,7 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
             <Choice
               key={context.id}
               label={context.name}
-              hint={exceptions(context, hour12)}
+              hint={exceptionsInWords(context, hour12) || undefined}
               colour={context.colour}
               value={formatTime(context.defaultWake, hour12)}
               icon="next"
@@ -63,6 +57,11 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
             testID="context-add"
           />
         </Stack>
+        {isSettingUp && (
+          <Remark icon="calendar" tone="soft">
+            Next you choose how your nights take turns, and the alarm is armed.
+          </Remark>
+        )}
       </Form>
     </Page>
   );

@@ -1,9 +1,18 @@
-import { Card, Field, Fill, Row, Text, TimePicker, Toggle } from '../../components';
-import { shortWeekdayName } from '../../utils/format/rules';
-import { weekdayName } from '../../utils/planning/days';
-import { wakeOn } from '../../utils/planning/planMorning';
-import { type Context, type Wake, WEEKDAYS } from '../../utils/planning/types';
-import type { FieldErrors } from '../../utils/planning/validation';
+import { useState } from 'react';
+
+import {
+  Button,
+  Field,
+  Fill,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  TimePicker,
+  WeekdayPicker,
+} from '../../components';
+import { shortWeekdayName, weekdayName } from '../../utils/planning/days';
+import { type Context, type FieldErrors, type Wake, WEEKDAYS } from '../../utils/planning/types';
 
 interface Props {
   context: Context;
@@ -13,50 +22,84 @@ interface Props {
   onChange: (weekday: number, wake: Wake | null) => void;
 }
 
-export function WeekdayWakes({ context, errors, hour12, onChange }: Props) {
+export function WeekdayWakes({ context: { weekdayWake, defaultWake }, errors, hour12, onChange }: Props) {
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
+  // A day that is switched off and on again gets its own time back.
+  const [beforeOff, setBeforeOff] = useState<Context['weekdayWake']>({});
+  const ringing = WEEKDAYS.filter((weekday) => weekdayWake[weekday] !== 'off');
+  const usual = ringing.filter((weekday) => typeof weekdayWake[weekday] !== 'number');
+
+  function toggle(weekday: number) {
+    const wake = weekdayWake[weekday] ?? null;
+    if (wake !== 'off') setBeforeOff({ ...beforeOff, [weekday]: wake });
+    onChange(weekday, wake === 'off' ? (beforeOff[weekday] ?? null) : 'off');
+  }
+
   return (
-    <Field label="Day by day" hint="Give a morning its own time, or switch it off for no alarm.">
-      <Card $gap="s">
-        {WEEKDAYS.map((weekday) => {
-          const wake = wakeOn(context, weekday);
-          const error = errors[`weekday${weekday}`];
-          return (
+    <Stack $gap="s">
+      <Field label="Mornings with an alarm">
+        <WeekdayPicker
+          label="Mornings with an alarm"
+          chosen={ringing}
+          onPress={toggle}
+          testID="context-weekday-on"
+        />
+      </Field>
+      {WEEKDAYS.map((weekday) => {
+        const wake = weekdayWake[weekday];
+        const error = errors[`weekday${weekday}`];
+        return (
+          typeof wake === 'number' && (
             <Field key={weekday} error={error}>
               <Row>
                 <Text aria-hidden style={{ minWidth: 42 }}>
                   {shortWeekdayName(weekday)}
                 </Text>
                 <Fill>
-                  {wake === 'off' ? (
-                    <Text tone="soft" style={{ paddingLeft: 13 }}>
-                      No alarm
-                    </Text>
-                  ) : (
-                    <TimePicker
-                      label={`Wake time on ${weekdayName(weekday)}`}
-                      minutes={wake}
-                      hour12={hour12}
-                      muted={wake === context.defaultWake}
-                      invalid={Boolean(error)}
-                      onChange={(minutes) =>
-                        onChange(weekday, minutes === context.defaultWake ? null : minutes)
-                      }
-                      testID={`context-weekday-wake-${weekday}`}
-                    />
-                  )}
+                  <TimePicker
+                    label={`Wake time on ${weekdayName(weekday)}`}
+                    minutes={wake}
+                    hour12={hour12}
+                    invalid={Boolean(error)}
+                    onChange={(minutes) => onChange(weekday, minutes)}
+                    testID={`context-weekday-wake-${weekday}`}
+                  />
                 </Fill>
-                <Toggle
-                  label={`Alarm on ${weekdayName(weekday)}`}
-                  hideLabel
-                  on={wake !== 'off'}
-                  onChange={(on) => onChange(weekday, on ? null : 'off')}
-                  testID={`context-weekday-on-${weekday}`}
+                <IconButton
+                  icon="close"
+                  label={`Usual time on ${weekdayName(weekday)}`}
+                  onPress={() => onChange(weekday, null)}
                 />
               </Row>
             </Field>
-          );
-        })}
-      </Card>
-    </Field>
+          )
+        );
+      })}
+      {isChoosingDay ? (
+        <Field label="Which morning differs?">
+          <WeekdayPicker
+            single
+            label="Which morning differs?"
+            weekdays={usual}
+            chosen={[]}
+            onPress={(weekday) => {
+              setIsChoosingDay(false);
+              onChange(weekday, defaultWake);
+            }}
+            testID="context-weekday-own"
+          />
+        </Field>
+      ) : (
+        usual.length > 0 && (
+          <Button
+            label="A different time on one day"
+            icon="plus"
+            kind="plain"
+            onPress={() => setIsChoosingDay(true)}
+            testID="context-own-time"
+          />
+        )
+      )}
+    </Stack>
   );
 }

@@ -34,7 +34,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     <Page title="History" onBack={navigation.goBack}>
       <SectionList
         sections={weeks}
-        keyExtractor={({ date }) => date}
+        keyExtractor={({ date, turn }) => `${date} ${turn}`}
         initialNumToRender={16}
         windowSize={7}
         stickySectionHeadersEnabled={false}

@@ -10,13 +10,14 @@ import { radius, space, type Tone } from '../../utils/theme/theme';
 
 const OUTCOMES: Record<HistoryRow['outcome'], [words: string, icon: IconName, tone: Tone]> = {
   rang: ['rang', 'tick', 'armed'],
+  upEarly: ['up early', 'sun', 'armed'],
   missed: ['missed', 'warning', 'failed'],
   notArmed: ['not armed', 'warning', 'failed'],
   unknown: ['unknown', 'question', 'answer'],
   skipped: ['skipped', 'bellOff', 'soft'],
   noAlarm: ['no alarm', 'bellOff', 'soft'],
 };
-const SOURCES: Record<HistoryRow['source'], string> = {
+const SOURCES: Record<NonNullable<HistoryRow['source']>, string> = {
   auto: 'auto',
   prompt: 'prompt',
   override: 'override',
@@ -31,6 +32,12 @@ const Frame = styled(Row)<{ $first: boolean; $last: boolean }>`
   border-bottom-left-radius: ${({ $last }) => ($last ? radius : 0)}px;
   border-bottom-right-radius: ${({ $last }) => ($last ? radius : 0)}px;
   background-color: ${({ theme }) => theme.colours.card};
+`;
+
+const Badge = styled.View`
+  padding: 0 ${space.s}px;
+  border-radius: ${space.s}px;
+  background-color: ${({ theme }) => theme.colours.line};
 `;
 
 function outcomeOf({ outcome, snoozes }: HistoryRow): (typeof OUTCOMES)['rang'] {
@@ -51,10 +58,9 @@ interface Props {
 export const PastMorning = memo(function PastMorning({ row, hour12, first, last }: Props) {
   const [words, icon, tone] = outcomeOf(row);
   const time = row.wakeMinutes === null ? null : formatTime(row.wakeMinutes, hour12);
-  const unanswered = row.outcome === 'notArmed' && time === null;
-  const place = row.contextName ?? (unanswered ? 'Not answered' : 'No place');
-  const source = SOURCES[row.source];
-  const spoken = [fullDate(row.date), time, place, source, words].filter(Boolean).join(', ');
+  const where = row.contextName ?? (row.source === null ? 'Not answered' : 'No place');
+  const source = row.source && SOURCES[row.source];
+  const spoken = [fullDate(row.date), time, where, source, words].filter(Boolean).join(', ');
   return (
     <Frame
       $gap="m"
@@ -76,7 +82,7 @@ export const PastMorning = memo(function PastMorning({ row, hour12, first, last 
       <Fill style={{ gap: 2 }}>
         <Row>
           <Text preset="strong" tone={row.contextColour ?? 'soft'} style={{ flexGrow: 1 }}>
-            {place}
+            {where}
           </Text>
           {time && <Text style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>{time}</Text>}
         </Row>
@@ -84,9 +90,11 @@ export const PastMorning = memo(function PastMorning({ row, hour12, first, last 
           <Remark icon={icon} tone={tone}>
             {words}
           </Remark>
-          <Text preset="caption" tone="soft">
-            {source}
-          </Text>
+          {source && row.source !== 'auto' && (
+            <Badge>
+              <Text preset="caption">{source}</Text>
+            </Badge>
+          )}
         </Row>
       </Fill>
     </Frame>

@@ -12,7 +12,7 @@ test('History is newest first, grouped by week, and loads older pages on scrolli
   await user.sees('5 – 11 Apr 2027');
   const row = (label) => user.page.getByLabel(label);
   expect(await user.find('history-row').first().getAttribute('aria-label')).toBe(
-    'Tue 20 Apr 2027, 06:15, B, auto, not armed',
+    'Tue 20 Apr 2027, 06:15, B, auto, missed',
   );
   expect(await row('Sun 18 Apr 2027, Not answered').count()).toBe(1);
   const oldest = row('Tue 9 Feb 2027, 06:15, B, auto, missed');

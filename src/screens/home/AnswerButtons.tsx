@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Choice, Row } from '../../components';
+import { Button, Row } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
-import { weekdayOfDate } from '../../utils/planning/days';
-import { wakeOn } from '../../utils/planning/planMorning';
-import { formatWake } from '../../utils/planning/time';
-import { target } from '../../utils/theme/theme';
+import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
-export function AnswerButtons({ morning, submit }: { morning: HomeMorning; submit: Submit }) {
-  const { date } = morning;
+const SHARING = { flexGrow: 1, flexBasis: 96, paddingHorizontal: space.s };
+const SLIM = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
+
+export function AnswerButtons({ morning: { date }, submit }: { morning: HomeMorning; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const hasRules = useSnapshot(({ rules }) => rules.length > 0);
 
   function answer(contextId: string | null) {
@@ -24,29 +22,31 @@ export function AnswerButtons({ morning, submit }: { morning: HomeMorning; submi
 
   return (
     <>
-      {contexts.map((context) => (
-        <Choice
-          key={context.id}
-          label={context.name}
-          colour={context.colour}
-          value={formatWake(wakeOn(context, weekdayOfDate(date)), hour12)}
-          height={target.answer}
-          onPress={() => answer(context.id)}
-          testID={`answer-${context.name}`}
-        />
-      ))}
+      <Row $wrap style={{ alignItems: 'stretch' }}>
+        {contexts.map(({ id, name, colour }) => (
+          <Button
+            key={id}
+            label={name}
+            tone={colour}
+            height={target.answer}
+            style={SHARING}
+            onPress={() => answer(id)}
+            testID={`answer-${name}`}
+          />
+        ))}
+      </Row>
       <Row $wrap style={{ gap: 0, justifyContent: 'space-evenly' }}>
-        <Button label="No alarm" kind="plain" onPress={() => answer(null)} testID="home-no-alarm" />
+        <Button label="No alarm" {...SLIM} onPress={() => answer(null)} testID="home-no-alarm" />
         <Button
           label="Other time"
-          kind="plain"
-          onPress={() => navigation.navigate('Override', morning)}
+          {...SLIM}
+          onPress={() => navigation.navigate('Change', { date })}
           testID="home-override"
         />
+        {!hasRules && (
+          <Button label="Add a pattern" {...SLIM} onPress={() => navigation.navigate('Patterns')} />
+        )}
       </Row>
-      {!hasRules && (
-        <Button label="Add your rotation" icon="repeat" onPress={() => navigation.navigate('Rules')} />
-      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { Note } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
+import { useAnswerRefusal } from '../../hooks/useAnswerRefusal';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
@@ -15,31 +16,35 @@ const HINDRANCES = {
   }),
   fullScreenDenied: 'Full-screen alerts are off, so the alarm cannot fill the lock screen.',
   doNotDisturb: 'Do Not Disturb is set to silence alarms.',
-  notificationsFailed: 'The evening questions could not be scheduled.',
+  batteryRestricted:
+    'Battery use is restricted for this app, so the alarm cannot ring. Under Battery, choose Unrestricted.',
 };
 
 /** What would hide or mute the alarm, and an alarm that was missed lately. */
 export function Cautions() {
-  const { hindrances, openSettings, retry } = useAlarmAccess();
+  const { hindrances, openSettings } = useAlarmAccess();
   const missed = useSnapshot(({ missed, now, hour12 }) =>
     missed && Math.abs(now.epochMs - missed.at) < MISSED_SHOWN_MS
       ? `The ${formatTime(missed.minutes, hour12)} alarm on ${shortDate(missed.date)} was missed.`
       : null,
   );
+  const canSave = useSnapshot((snapshot) => snapshot.canSave);
+  const refusal = useAnswerRefusal();
   return (
     <>
+      {refusal && (
+        <Note
+          action={{ label: 'OK', onPress: refusal.dismiss }}
+        >{`Your answer changed nothing. ${refusal.reason}`}</Note>
+      )}
+      {!canSave && (
+        <Note>Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.</Note>
+      )}
       {missed && <Note>{missed}</Note>}
       {hindrances
         .filter((hindrance) => hindrance !== 'soundBlocked')
         .map((hindrance) => (
-          <Note
-            key={hindrance}
-            action={
-              hindrance === 'notificationsFailed'
-                ? { label: 'Retry', onPress: retry }
-                : { label: 'Open settings', onPress: () => openSettings(hindrance) }
-            }
-          >
+          <Note key={hindrance} action={{ label: 'Open settings', onPress: () => openSettings(hindrance) }}>
             {HINDRANCES[hindrance]}
           </Note>
         ))}

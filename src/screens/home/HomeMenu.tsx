@@ -7,14 +7,15 @@ import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
 const ITEMS = [
-  { route: 'Contexts', label: 'Places', icon: 'house' },
+  { route: 'Month', label: 'Month', icon: 'calendar' },
   { route: 'Rules', label: 'Rules', icon: 'repeat' },
+  { route: 'Contexts', label: 'Places', icon: 'house' },
   { route: 'History', label: 'History', icon: 'clock' },
   { route: 'Settings', label: 'Settings', icon: 'sliders' },
 ] as const;
 
 const Item = styled(Touchable)`
-  min-width: 25%;
+  min-width: 20%;
   min-height: ${target.home}px;
   align-items: center;
   gap: 2px;
@@ -23,7 +24,7 @@ const Item = styled(Touchable)`
 export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { settingsOnly?: boolean }) {
   const navigation = useNavigation<Navigation>();
   return (
-    <Row $wrap style={{ gap: 0, justifyContent: 'flex-end', marginTop: space.s }}>
+    <Row $wrap role="navigation" style={{ gap: 0, justifyContent: 'center', marginHorizontal: -space.s }}>
       {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon }) => (
         <Item key={route} onPress={() => navigation.navigate(route)} testID={`home-${route.toLowerCase()}`}>
           <Icon name={icon} tone="soft" />

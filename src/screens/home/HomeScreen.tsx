@@ -1,30 +1,29 @@
 import { useNavigationState } from '@react-navigation/native';
 
 import { Button, Intro, Scene } from '../../components';
-import { useRing } from '../../hooks/useRing';
+import { useHasRing } from '../../hooks/useRing';
 import { useFailure, useSnapshot } from '../../hooks/useSnapshot';
-
+import { FailureView } from '../failure/FailureView';
+import { RingView } from '../ring/RingView';
 import type { ScreenProps } from '../routes';
-import { FailureView } from './FailureView';
 import { HomeMenu } from './HomeMenu';
 import { MorningView } from './MorningView';
 import { NotArmedBanner } from './NotArmedBanner';
-import { RingView } from './RingView';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const failure = useFailure();
-  const ring = useRing();
+  const hasRing = useHasRing();
   const morning = useSnapshot((snapshot) => snapshot.morning);
   const permission = useSnapshot((snapshot) => snapshot.permission);
   const ringIsShownAbove = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Ring'));
 
   if (ringIsShownAbove) return null;
-  if (failure) return <FailureView failure={failure} />;
-  if (ring) return <RingView ring={ring} menu={<HomeMenu />} />;
+  if (failure) return <FailureView problem={failure.problem} />;
+  if (hasRing) return <RingView menu={<HomeMenu />} />;
   if (morning) return <MorningView morning={morning} />;
   return (
     <Scene
-      top={<HomeMenu settingsOnly />}
+      pinned={<HomeMenu settingsOnly />}
       actions={
         <Button
           label="Set up your places"

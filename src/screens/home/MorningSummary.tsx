@@ -1,8 +1,25 @@
-import { BigTime, FadeIn, type IconName, PlaceChip, Spoken, StatusPill, Text } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  BigTime,
+  ContextName,
+  FadeIn,
+  type IconName,
+  Row,
+  Spoken,
+  StatusLine,
+  Text,
+  Touchable,
+} from '../../components';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { countdown, dayLabel, morningName, nearDate } from '../../utils/format/dates';
+import { offUntil } from '../../utils/format/outlook';
+import { NO_RULE } from '../../utils/planning/reasons';
 import { formatTime } from '../../utils/planning/time';
 import type { Tone } from '../../utils/theme/theme';
+import type { Navigation } from '../routes';
+
+const CENTRED_LINE = { maxWidth: '100%', justifyContent: 'center', rowGap: 0, columnGap: 12 } as const;
 
 function statusOf({ status, source }: HomeMorning): { words: string; icon: IconName; tone: Tone } {
   if (status === 'armed') return { words: 'Armed', icon: 'tick', tone: 'armed' };
@@ -13,57 +30,68 @@ function statusOf({ status, source }: HomeMorning): { words: string; icon: IconN
 
 /** When will it ring, and is that certain? */
 export function MorningSummary({ morning }: { morning: HomeMorning }) {
+  const navigation = useNavigation<Navigation>();
   const now = useSnapshot((snapshot) => snapshot.now);
   const alarm = useSnapshot((snapshot) => snapshot.alarm);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const breakLine = useSnapshot(({ plans }) => offUntil(morning.date, plans));
+  const { date, kind, status, shownMinutes } = morning;
   const { words, icon, tone } = statusOf(morning);
-  const day = dayLabel(morning.date, now.date);
-  const name = morningName(morning.date, now.date);
-  const headline =
-    morning.kind === 'alarm'
-      ? formatTime(morning.wakeMinutes, hour12)
-      : { ask: `Where does ${name} start?`, off: `No alarm ${name}` }[morning.kind];
-  const nextAlarm =
-    morning.status !== 'armed' && alarm
-      ? `Next alarm: ${nearDate(alarm.date, now.date)} ${formatTime(alarm.minutes, hour12)}`
-      : null;
-  const absence = [morning.kind === 'ask' && 'No alarm until you answer', nextAlarm]
-    .filter(Boolean)
-    .join('\n');
-  const summary = [day, headline, morning.place?.name].filter(Boolean).join(', ');
+  const day = dayLabel(morning, now.date);
+  const name = morningName(morning, now.date);
+  const time = kind === 'alarm' ? shownMinutes : null;
+  const silence = kind === 'ask' ? `Where does ${name} start?` : (breakLine ?? `No alarm ${name}`);
+  const headline = time === null ? silence : formatTime(time, hour12);
+  const context = kind === 'ask' ? null : morning.context;
+  // The question says as much.
+  const reason = morning.reason === NO_RULE ? null : morning.reason;
+
+  const ringsAt = alarm && status !== 'armed' ? formatTime(alarm.shownMinutes, hour12) : null;
+  const next =
+    alarm && alarm.date === date
+      ? ringsAt && `Rings at ${ringsAt} if you don’t answer`
+      : alarm && `Next alarm: ${nearDate(alarm.date, now.date)} ${ringsAt}`;
+  const outlook = next ?? (kind === 'ask' ? 'No alarm until you answer' : null);
+  const summary = [day, headline, context?.name].filter(Boolean).join(', ');
 
   return (
-    <Spoken label={[words, summary, morning.reason, absence].filter(Boolean).join('. ')}>
+    <Spoken label={[words, summary, reason, outlook].filter(Boolean).join('. ')}>
       <Text tone="soft" centred testID="home-day">
         {day}
       </Text>
-      {morning.kind === 'alarm' ? (
-        <BigTime minutes={morning.wakeMinutes} hour12={hour12} testID="home-time" />
-      ) : (
+      {time === null ? (
         <FadeIn key={headline} rise={8}>
           <Text preset="title" centred>
             {headline}
           </Text>
         </FadeIn>
+      ) : (
+        <Touchable aria-label={`Change ${headline}`} onPress={() => navigation.navigate('Change', { date })}>
+          <BigTime minutes={time} hour12={hour12} testID="home-time" />
+        </Touchable>
       )}
-      {morning.place && <PlaceChip {...morning.place} testID="home-context" />}
-      <Text preset="reason" centred testID="home-reason">
-        {morning.reason}
-      </Text>
-      {morning.status !== 'notArmed' && (
-        <FadeIn key={words}>
-          <StatusPill icon={icon} tone={tone} testID="home-status">
-            {morning.status === 'armed' && alarm
-              ? `${words}, in ${countdown(alarm.at - now.epochMs)}`
-              : words}
-          </StatusPill>
-        </FadeIn>
+      {reason && (
+        <Row $wrap style={CENTRED_LINE}>
+          {context && <ContextName large {...context} testID="home-context" />}
+          <Text preset="reason" centred testID="home-reason">
+            {reason}
+          </Text>
+        </Row>
       )}
-      {absence !== '' && (
-        <Text tone="soft" centred testID="home-next">
-          {absence}
-        </Text>
-      )}
+      <FadeIn key={words} style={{ maxWidth: '100%' }}>
+        <Row $wrap style={CENTRED_LINE}>
+          {status !== 'notArmed' && (
+            <StatusLine icon={icon} tone={tone} testID="home-status">
+              {status === 'armed' && alarm ? `${words}, in ${countdown(alarm.at - now.epochMs)}` : words}
+            </StatusLine>
+          )}
+          {outlook && (
+            <Text preset="caption" tone="soft" centred testID="home-next">
+              {outlook}
+            </Text>
+          )}
+        </Row>
+      </FadeIn>
     </Spoken>
   );
 }

@@ -1,40 +1,62 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
 import { ErrorText, Scene } from '../../components';
-import { useHouses } from '../../hooks/useHouses';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { AnswerButtons } from './AnswerButtons';
 import { Cautions } from './Cautions';
 import { HomeMenu } from './HomeMenu';
+import { Houses } from './Houses';
 import { MorningActions } from './MorningActions';
 import { MorningSummary } from './MorningSummary';
 import { NotArmedBanner } from './NotArmedBanner';
 import { PreviewCaption } from './PreviewCaption';
+import { WeekStrip } from './WeekStrip';
+
+/** On a shorter screen Home scrolls, and the buttons must not be what is out of view. */
+const ROOM_FOR_ALL = 700;
+
+// The same elements each time, so that a change of the morning does not draw them again.
+const MENU = <HomeMenu />;
+const CAPTION = <PreviewCaption />;
+const CAUTIONS = <Cautions />;
+const STRIP = <WeekStrip />;
 
 export function MorningView({ morning }: { morning: HomeMorning }) {
   const cannotArm = useSnapshot(
     ({ permission, alarmError }) => permission !== 'granted' || alarmError !== null,
   );
-  const houses = useHouses();
+  const { submit, errors, clearErrors } = useSubmit();
+  // A refusal is about the morning as it was, so it goes with any change.
+  const [shown, setShown] = useState(morning);
+  if (shown !== morning) {
+    setShown(morning);
+    clearErrors();
+  }
+
   const notArmed = morning.status === 'notArmed';
+  const Buttons = morning.status === 'needsAnswer' ? AnswerButtons : MorningActions;
+  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_ALL || morning.status === 'needsAnswer';
   return (
-    <Scene top={<HomeMenu />} houses={houses} actions={<Actions key={morning.date} morning={morning} />}>
+    <Scene
+      top={CAPTION}
+      village={<Houses morning={morning} submit={submit} />}
+      actions={
+        <>
+          {!buttonsFirst && STRIP}
+          <ErrorText message={errors.form ?? errors.time} />
+          <Buttons key={morning.date} morning={morning} submit={submit} />
+          {buttonsFirst && STRIP}
+        </>
+      }
+      pinned={MENU}
+    >
       <MorningSummary morning={morning} />
       {(notArmed || (cannotArm && morning.status !== 'armed')) && (
         <NotArmedBanner titleTestID={notArmed ? 'home-status' : undefined} />
       )}
-      <Cautions />
+      {CAUTIONS}
     </Scene>
-  );
-}
-
-function Actions({ morning }: { morning: HomeMorning }) {
-  const { submit, errors } = useSubmit();
-  const Buttons = morning.status === 'needsAnswer' ? AnswerButtons : MorningActions;
-  return (
-    <>
-      <ErrorText message={errors.form ?? errors.time} />
-      <Buttons morning={morning} submit={submit} />
-      <PreviewCaption />
-    </>
   );
 }

@@ -1,92 +1,85 @@
-import { View } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { styled } from 'styled-components/native';
 
-import { Dot, Icon, IconButton, Remark, Row, Text, Touchable } from '../../components';
-import { describeRule, RULE_MARKS, RULE_TYPE_NAMES } from '../../utils/format/rules';
+import { ContextName, Fill, Icon, IconButton, Remark, Row, Text, Toggle, Touchable } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
 import type { RuleMark } from '../../utils/planning/ruleOrder';
-import type { Context, Rule } from '../../utils/planning/types';
+import type { Rule } from '../../utils/planning/types';
 import { radius, space } from '../../utils/theme/theme';
 
 const Frame = styled.View`
-  flex-direction: row;
   margin-bottom: ${space.s}px;
+  padding: ${space.s}px 12px ${space.s}px ${space.m}px;
   border-radius: ${radius}px;
   background-color: ${({ theme }) => theme.colours.card};
 `;
 
-const Body = styled(Touchable)<{ $alone: boolean }>`
-  flex: 1;
-  gap: ${space.xs}px;
-  padding: 12px ${({ $alone }) => ($alone ? space.m : 0)}px;
-`;
+/** Otherwise a browser takes a finger's drag for a scroll. */
+const GRIP = { alignItems: 'center', ...(Platform.OS === 'web' && { touchAction: 'none' }) } as ViewStyle;
 
-interface Props {
-  rule: Rule;
-  contexts: Context[];
-  mark: RuleMark | null;
-  onEdit: () => void;
-  onMoveUp?: () => void;
-  onMoveDown?: () => void;
+interface Moves {
+  onUp?: () => void;
+  onDown?: () => void;
 }
 
-export function RuleCard({ rule, contexts, mark, onEdit, onMoveUp, onMoveDown }: Props) {
+function OrderControls({ name, onUp, onDown }: Moves & { name: string }) {
   const drag = useReorderableDrag();
-  const alone = !onMoveUp && !onMoveDown;
-  const title = RULE_TYPE_NAMES[rule.type];
-  const description = describeRule(rule);
+  return (
+    <Row style={{ gap: 0 }}>
+      <IconButton icon="up" label={`Move up: ${name}`} disabled={!onUp} onPress={onUp} />
+      <IconButton icon="down" label={`Move down: ${name}`} disabled={!onDown} onPress={onDown} />
+      {/* Screen readers and keyboards have the two arrows instead. */}
+      <Touchable aria-hidden tabIndex={-1} onPressIn={drag} style={GRIP} testID="rule-grip">
+        <Icon name="grip" tone="soft" />
+      </Touchable>
+    </Row>
+  );
+}
+
+interface Props extends Moves {
+  rule: Rule;
+  mark: RuleMark | null;
+  onEdit: () => void;
+  onSwitch: (enabled: boolean) => void;
+}
+
+export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) {
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const [title, detail] = [ruleTitle(rule), ruleDetail(rule, hour12)];
+  const name = [title, detail].filter(Boolean).join(', ');
   return (
     <Frame testID="rule-card">
-      {!alone && (
-        // Screen readers and keyboards have the two arrows instead.
-        <Touchable
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={drag}
-          style={{ alignItems: 'center' }}
-          testID="rule-grip"
-        >
-          <Icon name="grip" tone="soft" />
+      <Row>
+        <Touchable style={{ flex: 1 }} onPress={onEdit} testID="rule-edit">
+          <Text preset="strong" tone={rule.enabled ? 'text' : 'soft'}>
+            {title}
+          </Text>
+          {detail !== '' && (
+            <Text preset="caption" tone="soft">
+              {detail}
+            </Text>
+          )}
         </Touchable>
-      )}
-      <Body $alone={alone} onPress={onEdit} testID="rule-edit">
-        <Text preset="strong">{title}</Text>
-        <Text preset="caption" tone="soft">
-          {description}
-        </Text>
-        <Row $wrap style={{ rowGap: 0, columnGap: 12 }}>
-          {rule.contextIds.map((contextId, week) => {
-            const context = contexts.find(({ id }) => id === contextId);
-            const tone = context?.colour ?? 'soft';
-            return (
-              <Row key={week} style={{ maxWidth: '100%' }}>
-                <Dot $tone={tone} $size={8} />
-                <Text tone={tone}>{context?.name ?? 'Unassigned'}</Text>
-              </Row>
-            );
-          })}
-        </Row>
-        {mark && (
-          <Remark icon={mark === 'off' ? 'info' : 'warning'} tone={mark === 'off' ? 'soft' : 'answer'}>
-            {RULE_MARKS[mark]}
-          </Remark>
-        )}
-      </Body>
-      {!alone && (
-        <View style={{ justifyContent: 'center' }}>
-          <IconButton
-            icon="up"
-            label={`Move up: ${title}, ${description}`}
-            disabled={!onMoveUp}
-            onPress={onMoveUp}
-          />
-          <IconButton
-            icon="down"
-            label={`Move down: ${title}, ${description}`}
-            disabled={!onMoveDown}
-            onPress={onMoveDown}
-          />
-        </View>
+        <Toggle label={`Use: ${name}`} hideLabel on={rule.enabled} onChange={onSwitch} testID="rule-switch" />
+      </Row>
+      <Row>
+        <Fill>
+          <Row $wrap style={{ rowGap: 0, columnGap: 12, paddingBottom: space.xs }}>
+            {contexts.map(
+              (context) =>
+                rule.contextIds.includes(context.id) && <ContextName key={context.id} {...context} />,
+            )}
+          </Row>
+        </Fill>
+        {(onUp ?? onDown) && <OrderControls name={name} onUp={onUp} onDown={onDown} />}
+      </Row>
+      {mark && mark !== 'off' && mark !== 'ended' && (
+        <Remark icon="warning" tone="answer">
+          {RULE_MARKS[mark]}
+        </Remark>
       )}
     </Frame>
   );

@@ -1,53 +1,67 @@
-import { Field, Picker, WeekdayPicker } from '../../components';
-import { weekdayName, weekdayOfDate } from '../../utils/planning/days';
-import type { Rule } from '../../utils/planning/types';
-import type { FieldErrors } from '../../utils/planning/validation';
+import { Chip, Chips, DateField, Field, Fill, Row } from '../../components';
+import { useFirstMorning } from '../../hooks/useSnapshot';
+import { shortDate } from '../../utils/format/dates';
+import { isRealDate } from '../../utils/planning/days';
+import type { EditorDraft, FieldsProps } from './RuleFields';
 
-interface Props {
-  rule: Rule;
-  errors: FieldErrors;
-  onChange: (fields: Partial<Rule>, ...mended: string[]) => void;
-}
-
-/** The fields that say which mornings a rule covers. */
-export function RuleDates({ rule, errors, onChange }: Props) {
-  const dateField = (
-    field: 'anchorDate' | 'startDate' | 'endDate',
-    testID: string,
-    label: string,
-    hint?: string,
-  ) => (
-    <Field key={field} label={label} hint={hint} error={errors[field]}>
-      <Picker
-        mode="date"
+export function StartAndEnd({ draft, errors, change, required }: FieldsProps & { required?: boolean }) {
+  const field = (name: 'startDate' | 'endDate', label: string, testID: string) => (
+    <Fill style={{ flexBasis: 150 }}>
+      <DateField
         label={label}
-        value={rule[field] ?? ''}
-        invalid={Boolean(errors[field])}
-        onChange={(date) => onChange({ [field]: date || null }, 'endDate')}
+        date={draft[name]}
+        error={errors[name]}
+        onChange={(date) => change({ [name]: date }, 'endDate', 'start')}
         testID={testID}
       />
-    </Field>
+    </Fill>
   );
-  const weekdaysField = (label: string, hint?: string) => (
-    <Field label={label} hint={hint} error={errors.weekdays}>
-      <WeekdayPicker chosen={rule.weekdays ?? []} onChange={(weekdays) => onChange({ weekdays })} />
-    </Field>
+  return (
+    <Row $wrap style={{ alignItems: 'flex-start' }}>
+      {field('startDate', required ? 'First morning' : 'From (optional)', 'rule-start')}
+      {field('endDate', required ? 'Last morning' : 'Until (optional)', 'rule-end')}
+    </Row>
   );
+}
 
-  if (rule.type === 'weekdays') return weekdaysField('Mornings');
-  if (rule.type === 'dateRange') {
-    return [
-      dateField('startDate', 'rule-start', 'First morning'),
-      dateField('endDate', 'rule-end', 'Last morning'),
-    ];
-  }
-  const turningDay = rule.anchorDate
-    ? `every ${weekdayName(weekdayOfDate(rule.anchorDate))}`
-    : 'on its weekday';
+/** A rule runs backwards from its anchor too, which nobody expects of a date next month. */
+export const mustSayWhenItStarts = ({ anchorDate, startDate, startsNow }: EditorDraft, first: string) =>
+  Boolean(anchorDate && isRealDate(anchorDate) && anchorDate > first && !startDate && !startsNow);
+
+export function Anchor({ draft, errors, change, label }: FieldsProps & { label: string }) {
+  const first = useFirstMorning();
+  const { anchorDate, startDate, startsNow } = draft;
+  const startsThen = startDate === anchorDate;
+  const isAhead = anchorDate && isRealDate(anchorDate) && anchorDate > first;
   return (
     <>
-      {dateField('anchorDate', 'rule-anchor', 'First morning of week 1', `The weeks turn ${turningDay}.`)}
-      {weekdaysField('Only on some mornings', 'Leave them all off for the whole week.')}
+      <DateField
+        label={label}
+        date={anchorDate}
+        error={errors.anchorDate}
+        onChange={(date) =>
+          change({ anchorDate: date, startsNow: false, ...(startsThen && { startDate: null }) }, 'start')
+        }
+        testID="rule-anchor"
+      />
+      {isAhead && (!startDate || startsThen) && (
+        <Field label="When does the rule start?" error={errors.start}>
+          <Chips label="When does the rule start?">
+            <Chip
+              label={`Then, on ${shortDate(anchorDate)}`}
+              selected={startsThen}
+              onPress={() => change({ startDate: anchorDate, startsNow: false }, 'start')}
+              testID="rule-starts-then"
+            />
+            <Chip
+              label="Now"
+              selected={Boolean(startsNow)}
+              onPress={() => change({ startDate: null, startsNow: true }, 'start')}
+              testID="rule-starts-now"
+            />
+          </Chips>
+        </Field>
+      )}
     </>
   );
 }

@@ -1,114 +1,105 @@
 import { randomUUID } from 'expo-crypto';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Button,
-  Card,
-  Choice,
+  Chip,
+  Chips,
   ConfirmDiscard,
   ConfirmedButton,
   ErrorText,
   Form,
-  MorningsPreview,
-  Note,
   Page,
-  Remark,
-  Stack,
-  Toggle,
 } from '../../components';
 import { useDraft } from '../../hooks/useDraft';
-import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
-import { RULE_MARKS, RULE_TYPE_NAMES } from '../../utils/format/rules';
-import { markRules, withRule } from '../../utils/planning/ruleOrder';
-import type { Rule, RuleType } from '../../utils/planning/types';
-import { cleanRule, hasErrors, validateRule } from '../../utils/planning/validation';
+import { useIsTyping } from '../../hooks/useIsTyping';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { kindOf } from '../../utils/planning/kinds';
+import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
-import { RuleDates } from './RuleDates';
-import { RulePlaces } from './RulePlaces';
+import { mustSayWhenItStarts } from './RuleDates';
+import { type EditorDraft, RULE_FIELDS } from './RuleFields';
+import { RuleOutcome, RuleSummary } from './RuleOutcome';
 
-const TYPES: [RuleType, string][] = [
-  ['alternatingWeeks', 'Places take turns, week by week'],
-  ['weekdays', 'The same mornings every week'],
-  ['dateRange', 'A holiday or a one-off stay'],
-];
+const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
+/** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
+const PINS_PREVIEW_FROM = 640;
 
-const newRule = (firstMorning: string): Rule => ({
-  id: randomUUID(),
+const blank = (id: string, type: RuleType): EditorDraft => ({
+  id,
+  type,
   order: 0,
-  type: 'alternatingWeeks',
-  contextIds: [],
-  anchorDate: firstMorning,
-  weekdays: null,
-  startDate: firstMorning,
-  endDate: null,
   enabled: true,
+  contextIds: [],
 });
 
-export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'>) {
-  const inputs = usePlanInputs();
-  const from = useFirstMorning();
-  const saved = inputs.rules.find(({ id }) => id === route.params.id);
-  const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newRule(from));
+/** Another kind starts from its own empty fields, so that nothing out of view is saved. */
+const asKind = (draft: EditorDraft, type: RuleType): EditorDraft => ({
+  ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
+  ...blank(draft.id, type),
+  startDate: draft.startDate,
+  endDate: draft.endDate,
+});
 
-  // Only alternating weeks use more than the first place, but a look at another type forgets none.
-  const rule =
-    draft.type === 'alternatingWeeks' ? draft : { ...draft, contextIds: draft.contextIds.slice(0, 1) };
-  const isComplete = !hasErrors(validateRule(rule, inputs));
-  const rules = isComplete ? withRule(inputs.rules, cleanRule(rule)) : inputs.rules;
-  const mark = isComplete ? markRules(rules, from)[rules.findIndex(({ id }) => id === rule.id)] : null;
+export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
+  const first = useFirstMorning();
+  const saved = useSnapshot(({ rules }) => rules.find(({ id }) => id === params.id));
+  const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
+    if (saved) return { ...saved, startsNow: true };
+    return params.isBreak
+      ? { ...blank(randomUUID(), 'dateRange'), wake: 'off' }
+      : blank(randomUUID(), 'weekdays');
+  });
+  const { height, fontScale } = useWindowDimensions();
+  const pinsPreview = !useIsTyping() && height >= PINS_PREVIEW_FROM * fontScale;
+  const Fields = RULE_FIELDS[draft.type];
+  const outcome = <RuleOutcome draft={draft} />;
+
+  const save = () =>
+    mustSayWhenItStarts(draft, first)
+      ? refuse({ start: 'Choose whether it starts then or now.' })
+      : finish({ type: 'saveRule', rule: { ...draft, enabled: saved?.enabled ?? true } });
 
   return (
     <Page
-      title={route.params.id ? 'Edit rule' : 'New rule'}
+      title={params.id ? 'Edit rule' : params.isBreak ? 'Add a break' : 'New rule'}
       onBack={navigation.goBack}
       footer={
         <>
+          <RuleSummary draft={draft} />
+          {pinsPreview && outcome}
           <ErrorText message={errors.form} />
-          <Button label="Save" onPress={() => finish({ type: 'saveRule', rule })} testID="rule-save" />
+          <Button label="Save" onPress={save} testID="rule-save" />
         </>
       }
     >
-      <Form>
-        <Stack $gap="s" role="radiogroup" aria-label="Kind of rule">
-          {TYPES.map(([type, hint]) => (
-            <Choice
-              key={type}
-              label={RULE_TYPE_NAMES[type]}
-              hint={hint}
-              selected={type === rule.type}
-              onPress={() => change({ type }, ...Object.keys(errors))}
-              testID={`rule-type-${type}`}
-            />
-          ))}
-        </Stack>
-        <Remark icon="info" tone="soft">
-          Days and dates name the morning you wake up, not the night before. A Friday handover starts on
-          Saturday.
-        </Remark>
-        <RulePlaces
-          rule={rule}
-          contexts={inputs.contexts}
-          error={errors.contextIds}
-          onChange={(contextIds) => change({ contextIds })}
-        />
-        <RuleDates rule={rule} errors={errors} onChange={change} />
-        {mark && mark !== 'off' && <Note>{RULE_MARKS[mark]}</Note>}
-        <MorningsPreview from={from} inputs={{ ...inputs, rules }} />
+      <Form compact>
+        {!params.isBreak && (
+          <Chips label="Kind of rule" scrolls>
+            {TYPES.map((type) => (
+              <Chip
+                key={type}
+                label={kindOf({ type }).name}
+                selected={type === draft.type}
+                onPress={() => type !== draft.type && change(asKind(draft, type), ...Object.keys(errors))}
+                testID={`rule-type-${type}`}
+              />
+            ))}
+          </Chips>
+        )}
+        <Fields draft={draft} errors={errors} change={change} />
+        {!pinsPreview && outcome}
         {saved && (
-          <Stack $gap="s">
-            <Card>
-              <Toggle label="Use this rule" on={rule.enabled} onChange={(enabled) => change({ enabled })} />
-            </Card>
-            <ConfirmedButton
-              label="Delete this rule"
-              question={{
-                title: 'Delete this rule?',
-                detail: 'Its mornings go to the next rule that matches. If none does, the app asks.',
-                confirmLabel: 'Delete',
-              }}
-              onPress={() => finish({ type: 'deleteRule', id: rule.id })}
-              testID="rule-delete"
-            />
-          </Stack>
+          <ConfirmedButton
+            label="Delete this rule"
+            question={{
+              title: 'Delete this rule?',
+              detail: 'Its mornings go to the next rule that matches. If none does, the app asks.',
+              confirmLabel: 'Delete',
+            }}
+            onPress={() => finish({ type: 'deleteRule', id: draft.id })}
+            testID="rule-delete"
+          />
         )}
       </Form>
       {discarding && <ConfirmDiscard {...discarding} />}

@@ -1,46 +1,50 @@
 import { useMemo, useState } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 
-import {
-  Button,
-  ErrorText,
-  Fill,
-  MorningsPreview,
-  Page,
-  pageContent,
-  Row,
-  Stack,
-  Text,
-} from '../../components';
+import { Button, Choice, ErrorText, Fill, Page, pageContent, Row, Stack, Text } from '../../components';
 import { useDragGesture } from '../../hooks/useDragGesture';
-import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
-import { markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
+import { counted } from '../../utils/format/dates';
+import { kindOf } from '../../utils/planning/kinds';
+import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
 import { MAX_RULES, TOO_MANY_RULES } from '../../utils/planning/validation';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
+import { MorningsPreview } from './MorningsPreview';
 import { RuleCard } from './RuleCard';
 
+const isMovable = (rule: Rule | undefined) => rule !== undefined && kindOf(rule).tier !== 'last';
+
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
-  const inputs = usePlanInputs();
+  const saved = useSnapshot((snapshot) => snapshot.rules);
   const from = useFirstMorning();
-  const { submit, errors } = useSubmit();
+  const { submit, errors, refuse } = useSubmit();
   const panGesture = useDragGesture();
   // A dropped rule stays where it was dropped while the move is being saved.
   const [moving, setMoving] = useState<Rule[] | null>(null);
-  const [triedPastLimit, setTriedPastLimit] = useState(false);
-  const rules = moving ?? inputs.rules;
+  const [showsPast, setShowsPast] = useState(false);
+  const rules = moving ?? saved;
   const marks = useMemo(() => markRules(rules, from), [rules, from]);
-  const isFull = rules.length >= MAX_RULES;
+  const current = useMemo(() => rules.filter((rule) => !hasEnded(rule, from)), [rules, from]);
+  const past = rules.length - current.length;
+  const listed = useMemo(
+    () => (showsPast ? [...current, ...rules.filter((rule) => hasEnded(rule, from))] : current),
+    [showsPast, current, rules, from],
+  );
 
-  async function move(position: number, index: number) {
-    const id = rules[position]?.id;
-    if (!id) return;
-    setMoving(withRuleMoved(rules, id, index));
-    await submit({ type: 'moveRule', id, index });
+  async function move(position: number, to: number) {
+    const [rule, displaced] = [current[position], current[to] ?? current.at(-1)];
+    if (!rule || !displaced) return;
+    const index = rules.indexOf(displaced);
+    setMoving(withRuleMoved(rules, rule.id, index));
+    await submit({ type: 'moveRule', id: rule.id, index });
     setMoving(null);
   }
+
+  const mover = (position: number, to: number) =>
+    isMovable(current[position]) && isMovable(current[to]) ? () => move(position, to) : undefined;
 
   return (
     <Page
@@ -48,55 +52,71 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
       onBack={navigation.goBack}
       footer={
         <>
-          <ErrorText message={isFull && triedPastLimit ? TOO_MANY_RULES : errors.form} />
+          <ErrorText message={errors.form} />
           <Row>
             <Fill>
               <Button
                 label="Add rule"
                 icon="plus"
-                kind={rules.length > 0 ? 'outlined' : 'filled'}
-                onPress={() => (isFull ? setTriedPastLimit(true) : navigation.navigate('RuleEditor', {}))}
+                kind="quiet"
+                onPress={() =>
+                  rules.length >= MAX_RULES
+                    ? refuse({ form: TOO_MANY_RULES })
+                    : navigation.navigate('RuleEditor', {})
+                }
                 testID="rule-add"
               />
             </Fill>
             <Fill>
-              <Button
-                label="Done"
-                kind={rules.length > 0 ? 'filled' : 'outlined'}
-                onPress={() => navigation.popTo('Home')}
-                testID="rules-done"
-              />
+              <Button label="Done" onPress={() => navigation.popTo('Home')} testID="rules-done" />
             </Fill>
           </Row>
         </>
       }
     >
       <ReorderableList
-        data={rules}
+        data={listed}
         keyExtractor={({ id }) => id}
         panGesture={panGesture}
         onReorder={({ from: position, to }) => move(position, to)}
+        initialNumToRender={4}
         contentContainerStyle={pageContent}
         ListHeaderComponent={
-          <Text tone="soft" style={{ marginBottom: space.m }}>
-            {rules.length > 0
-              ? 'The first rule that matches a morning wins. If none does, the app asks.'
-              : 'Rules say where you wake up, such as week on, week off. Without one, the app asks every evening.'}
-          </Text>
+          <Stack style={{ marginBottom: space.s }}>
+            <MorningsPreview from={from} weeks={3} rules={rules} />
+            <Choice
+              label="Choose a pattern"
+              hint="Week on, week off, 2-2-3 and more"
+              icon="next"
+              onPress={() => navigation.navigate('Patterns')}
+              testID="rules-pattern"
+            />
+            <Text preset="caption" tone="soft">
+              {current.length > 0
+                ? 'The first rule that matches a morning wins. If none does, the app asks.'
+                : 'Without a rule, the app asks every evening.'}
+            </Text>
+          </Stack>
         }
         ListFooterComponent={
-          <Stack style={{ marginTop: space.m }}>
-            <MorningsPreview from={from} inputs={{ ...inputs, rules }} />
-          </Stack>
+          past > 0 ? (
+            <Button
+              label={`${showsPast ? 'Hide' : 'Show'} ${counted(past, 'past rule')}`}
+              icon={showsPast ? 'up' : 'down'}
+              kind="plain"
+              onPress={() => setShowsPast(!showsPast)}
+              testID="rules-past"
+            />
+          ) : null
         }
         renderItem={({ item, index }) => (
           <RuleCard
             rule={item}
-            contexts={inputs.contexts}
-            mark={marks[index] ?? null}
+            mark={marks[rules.indexOf(item)] ?? null}
             onEdit={() => navigation.navigate('RuleEditor', { id: item.id })}
-            onMoveUp={index > 0 ? () => move(index, index - 1) : undefined}
-            onMoveDown={index < rules.length - 1 ? () => move(index, index + 1) : undefined}
+            onSwitch={(enabled) => submit({ type: 'switchRule', id: item.id, enabled })}
+            onUp={mover(index, index - 1)}
+            onDown={mover(index, index + 1)}
           />
         )}
       />

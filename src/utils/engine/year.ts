@@ -15,7 +15,7 @@ const LABEL_WITHOUT_CONTEXT = 'Wake up';
 
 export interface Year {
   /** What the planner was given, so that a preview can plan with a change to it. */
-  inputs: PlanInputs & { decisions: StoredDecision[] };
+  inputs: Omit<PlanInputs, 'decisions'> & { decisions: StoredDecision[] };
   /** From the open morning on. */
   plans: Plan[];
   list: Omit<AlarmList, 'key' | 'armThrough'>;

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { dayNumber } from '../planning/days';
+import { addDays, dayNumber } from '../planning/days';
 
 // Read as UTC, a plain date cannot slip a day in any zone.
 const write = (date: string, pattern: string) => moment.utc(date).format(pattern);
@@ -48,5 +48,21 @@ export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').fo
 export function countdown(milliseconds: number): string {
   const minutes = Math.max(1, Math.ceil(milliseconds / 60_000));
   const hours = Math.floor(minutes / 60);
+  if (hours >= 48)
+    return [`${Math.floor(hours / 24)} days`, hours % 24 > 0 && `${hours % 24} h`].filter(Boolean).join(' ');
   return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`].filter(Boolean).join(' ');
 }
+
+/** Names both, because custody plans count nights and rules count mornings. */
+export const nightAndMorning = (date: string) =>
+  `${shortWeekday(addDays(date, -1))} night → ${shortDate(date)}`;
+
+/** The night before a morning, as "tonight", "Friday night" or "the night of Fri 22 Jan". */
+export function nightName(morning: string, today: string): string {
+  const night = addDays(morning, -1);
+  const ahead = dayNumber(night) - dayNumber(today);
+  if (ahead <= 0) return ahead === 0 ? 'tonight' : 'last night';
+  return ahead < 7 ? `${write(night, 'dddd')} night` : `the night of ${shortDate(night)}`;
+}
+
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,15 +1,8 @@
-import { addDays, weekdayName } from '../planning/days';
-import { weekdayGroup } from '../planning/reasons';
-import type { RuleMark } from '../planning/ruleOrder';
-import { weekdaysOf } from '../planning/rules';
-import type { Rule, RuleType } from '../planning/types';
-import { dateSpan, fullDate, shortDate, shortWeekday } from './dates';
-
-export const RULE_TYPE_NAMES: Record<RuleType, string> = {
-  alternatingWeeks: 'Alternating weeks',
-  weekdays: 'Fixed weekdays',
-  dateRange: 'Date range',
-};
+import { breakWake, kindOf } from '../planning/kinds';
+import type { Loss, RuleMark } from '../planning/ruleOrder';
+import { formatTime } from '../planning/time';
+import type { RangeRepeat, Rule } from '../planning/types';
+import { counted, dateSpan, fullDate } from './dates';
 
 export const RULE_MARKS: Record<RuleMark, string> = {
   off: 'Switched off',
@@ -18,17 +11,44 @@ export const RULE_MARKS: Record<RuleMark, string> = {
   unassigned: 'Its place was deleted, so the app will ask',
 };
 
-export const shortWeekdayName = (weekday: number) => weekdayName(weekday).slice(0, 3);
+export const REPEAT_NAMES: Record<RangeRepeat, string> = {
+  yearly: 'Every year',
+  evenYears: 'Even years',
+  oddYears: 'Odd years',
+};
 
-export function describeRule(rule: Rule): string {
-  if (rule.type === 'dateRange') return dateSpan(rule.startDate ?? '', rule.endDate ?? '');
-  const weekdays = weekdaysOf(rule);
-  const days = weekdayGroup(weekdays) ?? weekdays.map(shortWeekdayName).join(', ');
-  if (rule.type === 'weekdays') return days;
-  const from = `From ${fullDate(rule.anchorDate ?? '')}`;
-  return weekdays.length === 7 ? from : `${from} · ${days} only`;
+export const ruleTitle = (rule: Rule) => kindOf(rule).describe(rule);
+
+function datesOf({ startDate, endDate }: Rule) {
+  if (startDate && endDate) return dateSpan(startDate, endDate);
+  return startDate ? `From ${fullDate(startDate)}` : endDate && `Until ${fullDate(endDate)}`;
 }
 
-/** Names both, because custody plans count nights and rules count mornings. */
-export const nightAndMorning = (date: string) =>
-  `${shortWeekday(addDays(date, -1))} night → ${shortDate(date)}`;
+/** Its dates, how they repeat, and what rings if it is a break. */
+export function ruleDetail(rule: Rule, hour12: boolean): string {
+  const wake = breakWake(rule);
+  const alarm = wake === 'off' ? 'No alarm' : wake !== null && `Wake at ${formatTime(wake, hour12)}`;
+  const repeat = 'repeat' in rule && rule.repeat && REPEAT_NAMES[rule.repeat];
+  return [datesOf(rule), repeat, alarm].filter(Boolean).join(' · ');
+}
+
+const LOSSES_NAMED = 2;
+
+function named(rule: Rule) {
+  const dates = kindOf(rule).tier === 'range' ? `, ${datesOf(rule)}` : '';
+  return `“${ruleTitle(rule)}${dates}”`;
+}
+
+/** Which rule loses how many mornings of a year to which, from the side of the rule being edited. */
+export function lossesInWords(losses: Loss[], ruleId: string): string {
+  const sentences = [...losses]
+    .sort((a, b) => b.mornings - a.mornings)
+    .slice(0, LOSSES_NAMED)
+    .map(({ winner, loser, mornings }) =>
+      winner.id === ruleId
+        ? `Takes ${counted(mornings, 'morning')} from ${named(loser)}.`
+        : `Loses ${counted(mornings, 'morning')} to ${named(winner)}.`,
+    );
+  const more = losses.length - LOSSES_NAMED;
+  return [...sentences, more > 0 && `It meets ${counted(more, 'other rule')} too.`].filter(Boolean).join(' ');
+}

@@ -1,5 +1,5 @@
 // Which rule wins which morning, and so where a new one goes and which can never win.
-import { dayNumber } from './days';
+import { dateOf, dayNumber } from './days';
 import { kindOf } from './kinds';
 import type { Span } from './kinds/kind';
 import { layersOf, paint } from './paint';
@@ -85,6 +85,14 @@ export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
   });
 }
 
+/** The first morning from this one on that the rule covers, or this one if it covers none. */
+export function firstCovered(rule: Rule, from: string): string {
+  const start = dayNumber(rule.startDate && rule.startDate > from ? rule.startDate : from);
+  const layers = winnersIn([{ ...rule, enabled: true }], [start, start + SAMPLE_DAYS]);
+  const days = Math.max(...layers.map((layer) => layer.indexOf(rule.id)));
+  return days === -1 ? from : dateOf(start + days);
+}
+
 export interface Loss {
   loser: Rule;
   winner: Rule;
@@ -93,7 +101,7 @@ export interface Loss {
 
 /** The mornings of its first year that this rule of the list takes from others, and loses to them. */
 export function lossesAround(rule: Rule, rules: Rule[], from: string): Loss[] {
-  const first = dayNumber(rule.startDate && rule.startDate > from ? rule.startDate : from);
+  const first = dayNumber(firstCovered(rule, from));
   const span: Span = [first, first + MORNINGS_AHEAD - 1];
   const others = rules.filter(({ id }) => id !== rule.id);
   const [alone, without, together] = [

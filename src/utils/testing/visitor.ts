@@ -32,8 +32,14 @@ export class Visitor {
       this.notifications.push(notice),
     );
     await page.addInitScript(`
+      window.onScreen = new Map();
       window.Notification = class extends Notification {
-        constructor(title, options) { super(title, options); notified({ title, body: options.body, silent: options.silent }); }
+        constructor(title, options) {
+          super(title, options);
+          onScreen.set(options.tag, title);
+          notified({ title, body: options.body, silent: options.silent });
+        }
+        close() { super.close(); onScreen.delete(this.tag); }
       };
       window.playing = new Set();
       window.AudioBufferSourceNode = class extends AudioBufferSourceNode {
@@ -43,7 +49,7 @@ export class Visitor {
     await page.goto(this.url);
   }
 
-  find = (testID: string) => this.page.getByTestId(testID);
+  find = (testID: string | RegExp) => this.page.getByTestId(testID);
   text = (testID: string) => this.find(testID).innerText();
   press = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true }).click();
 
@@ -63,6 +69,24 @@ export class Visitor {
       `${sound} === [...playing].some((source) => source.context.state === 'running' &&
         source.buffer.getChannelData(0).some((sample) => sample > 0.2))`,
     );
+
+  /** Waits until these are the titles of the notifications that are open. */
+  hasOnScreen = (titles: string[]) =>
+    this.page.waitForFunction(
+      `[...onScreen.values()].sort().join() === ${JSON.stringify([...titles].sort().join())}`,
+    );
+
+  /** What a screen reader says of a morning in the strip or the month. */
+  morning = async (date: string) =>
+    (await this.find(`day-${date}`).getAttribute('aria-label'))?.replace(/ \(.*\)$/, '');
+
+  /** The places of the mornings in a preview, by their first letters. */
+  async previewed() {
+    const cells = await this.find(/^preview-/)
+      .filter({ visible: true })
+      .allInnerTexts();
+    return cells.map((text) => text.split('\n')[1]?.charAt(0)).join('');
+  }
 
   /** Lets time pass as for a laptop that slept: each timer that is due fires once. */
   async waitUntil(time: string) {
@@ -110,6 +134,14 @@ export class Visitor {
     await this.find('context-save').waitFor({ state: 'detached' });
   }
 
+  /** Gives Home's morning this time, where that cannot mean today. */
+  async override(time: string) {
+    await this.tap('home-override');
+    await this.find('override-time').fill(time);
+    await this.tap('override-save');
+    await this.find('override-save').waitFor({ state: 'detached' });
+  }
+
   async fillRule(type: RuleType, { places = [], weekdays = [], ...dates }: RuleFields) {
     await this.tap(`rule-type-${type}`, ...places.map((name) => `rule-context-${name}`));
     await this.tap(...weekdays.map((weekday) => `rule-weekday-${weekday}`));
@@ -128,7 +160,7 @@ export class Visitor {
     await this.onboard();
     await this.addPlace(first, '07:00');
     await this.addPlace(second, '06:15');
-    await this.tap('contexts-done');
+    await this.tap('contexts-done', 'pattern-skip');
   }
 
   /** The same, with Monday to Friday at the second place. */

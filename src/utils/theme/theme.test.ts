@@ -1,4 +1,4 @@
-import { bandAt, bands, fixedColours, placeColours } from './theme';
+import { bandAt, bands, contextColours, contextTints, fixedColours } from './theme';
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
 
@@ -24,7 +24,7 @@ function gradient({ skyTop, skyBottom }) {
 }
 
 const { armed, answer, failed, base, banner, onBanner, onFill } = fixedColours;
-const places = Object.values(placeColours);
+const places = Object.values(contextColours);
 
 describe.each(Object.entries(bands))('%s', (_name, band) => {
   const solids = [band.card, band.ground, base].map(channels);
@@ -37,6 +37,13 @@ describe.each(Object.entries(bands))('%s', (_name, band) => {
   test('place colours are readable on cards, and visible on the sky', () => {
     expect(worstContrast(places, solids)).toBeGreaterThanOrEqual(4.5);
     expect(worstContrast(places, gradient(band))).toBeGreaterThanOrEqual(3);
+  });
+
+  test('a morning of the grid can be read on its tint', () => {
+    for (const [name, colour] of Object.entries(contextColours)) {
+      const tint = channels(contextTints[name]);
+      expect(worstContrast([colour, band.text, band.soft], [tint])).toBeGreaterThanOrEqual(4.5);
+    }
   });
 
   test('labels are readable on filled buttons and the banner', () => {

@@ -52,13 +52,23 @@ export function bandAt(minutes: number): Band {
   return hour < 17 ? 'day' : 'dusk';
 }
 
-export const placeColours: Record<ContextColour, string> = {
+export const contextColours: Record<ContextColour, string> = {
   amber: '#F5AC32',
   lemon: '#F4EE9A',
   teal: '#66D9B8',
   sky: '#B4DEFF',
   iris: '#968EF5',
   rose: '#EE7896',
+};
+
+/** A dark ground for each, on which its own colour can still be read. */
+export const contextTints: Record<ContextColour, string> = {
+  amber: '#46300E',
+  lemon: '#393714',
+  teal: '#113A32',
+  sky: '#183352',
+  iris: '#25214F',
+  rose: '#451A29',
 };
 
 export const fixedColours = {
@@ -81,18 +91,21 @@ export const maxContentWidth = 480;
 /** A `maxScale` of 0 follows the system's text size all the way. */
 export const typePresets = {
   time: { size: 92, line: 100, weight: '400', maxScale: 1.2 },
+  dial: { size: 64, line: 80, weight: '400', maxScale: 1.2 },
   title: { size: 28, line: 34, weight: '600', maxScale: 2 },
+  context: { size: 19, line: 26, weight: '700', maxScale: 0 },
   action: { size: 24, line: 30, weight: '600', maxScale: 2 },
   reason: { size: 18, line: 26, weight: '400', maxScale: 0 },
   strong: { size: 17, line: 22, weight: '600', maxScale: 0 },
   body: { size: 17, line: 22, weight: '400', maxScale: 0 },
   caption: { size: 14, line: 20, weight: '400', maxScale: 0 },
+  label: { size: 15, line: 20, weight: '600', maxScale: 0 },
 } as const;
 
 export const themeFor = (band: Band, reduceMotion: boolean) => ({
   band,
   reduceMotion,
-  colours: { ...bands[band], ...fixedColours, ...placeColours },
+  colours: { ...bands[band], ...fixedColours, ...contextColours },
 });
 
 export type Theme = ReturnType<typeof themeFor>;

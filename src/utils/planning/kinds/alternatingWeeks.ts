@@ -12,7 +12,7 @@ function weeksError(contextIds: unknown[]) {
 }
 
 export const alternatingWeeks: Kind<'alternatingWeeks'> = {
-  name: 'Alternating weeks',
+  name: 'Alternating',
   tier: 'repeating',
   spans: betweenItsDates,
   matcher({ anchorDate, contextIds, weekdays }) {

@@ -33,7 +33,7 @@ function patternName(contextIds: (string | null)[]): string {
 }
 
 export const cycle: Kind<'cycle'> = {
-  name: 'A cycle of nights',
+  name: 'Cycle',
   tier: 'repeating',
   spans: betweenItsDates,
   matcher({ anchorDate, contextIds }) {

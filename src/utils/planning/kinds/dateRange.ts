@@ -33,7 +33,7 @@ function endError({ startDate, endDate, repeat }: RuleDraft) {
 }
 
 export const dateRange: Kind<'dateRange'> = {
-  name: 'Date range',
+  name: 'Dates or break',
   tier: 'range',
   spans: (rule, within) => (rule.repeat ? yearlySpans(rule, within) : betweenItsDates(rule, within)),
   matcher: () => () => 0,

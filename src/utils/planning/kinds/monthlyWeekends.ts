@@ -18,7 +18,7 @@ const weekendsInWords = (ordinals: number[]) =>
     .replace(/, (?=\w+$)/, ' and ')} weekends`;
 
 export const monthlyWeekends: Kind<'monthlyWeekends'> = {
-  name: 'Weekends of the month',
+  name: 'Monthly weekends',
   tier: 'repeating',
   spans: betweenItsDates,
   matcher:

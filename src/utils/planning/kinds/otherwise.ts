@@ -1,7 +1,7 @@
 import { betweenItsDates, type Kind, oneContextError } from './kind';
 
 export const otherwise: Kind<'otherwise'> = {
-  name: 'All other mornings',
+  name: 'All others',
   tier: 'last',
   spans: betweenItsDates,
   matcher: () => () => 0,

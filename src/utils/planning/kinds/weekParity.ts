@@ -9,7 +9,7 @@ export function weekOfStay(day: number, handoverWeekday: number): number {
 }
 
 export const weekParity: Kind<'weekParity'> = {
-  name: 'Odd and even weeks',
+  name: 'Odd and even',
   tier: 'repeating',
   spans: betweenItsDates,
   matcher: (rule) => (day) => 1 - (weekOfStay(day, rule.handoverWeekday) % 2),

@@ -2,7 +2,7 @@ import { weekdayName, weekdayOf } from '../days';
 import { betweenItsDates, inWeekOrder, type Kind, NO_MATCH, oneContextError, weekdaysInWords } from './kind';
 
 export const weekdays: Kind<'weekdays'> = {
-  name: 'Fixed weekdays',
+  name: 'Weekdays',
   tier: 'repeating',
   spans: betweenItsDates,
   matcher: (rule) => (day) => (rule.weekdays.includes(weekdayOf(day)) ? 0 : NO_MATCH),

@@ -1,0 +1,38 @@
+import { styled } from 'styled-components/native';
+
+import { capitalise } from '../../utils/format/dates';
+import { CONTEXT_COLOURS, type ContextColour } from '../../utils/planning/types';
+import { Icon } from '../layout/Icon';
+import { Dot, Row } from '../layout/boxes';
+import { Touchable } from '../controls/Touchable';
+
+const Swatch = styled(Dot)`
+  align-self: center;
+  align-items: center;
+  justify-content: center;
+`;
+
+interface Props {
+  chosen: ContextColour;
+  onChange: (colour: ContextColour) => void;
+}
+
+export function ColourPicker({ chosen, onChange }: Props) {
+  return (
+    <Row role="radiogroup" aria-label="Colour" style={{ gap: 0, justifyContent: 'space-between' }}>
+      {CONTEXT_COLOURS.map((colour) => (
+        <Touchable
+          key={colour}
+          role="radio"
+          aria-checked={colour === chosen}
+          aria-label={capitalise(colour)}
+          onPress={() => onChange(colour)}
+        >
+          <Swatch $tone={colour} $size={colour === chosen ? 44 : 34}>
+            {colour === chosen && <Icon name="tick" tone="onFill" />}
+          </Swatch>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}

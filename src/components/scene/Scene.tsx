@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { space } from '../../utils/theme/theme';
+import { column, Fill, Stack } from '../layout/boxes';
+import { Firmament } from './Firmament';
+import { Sky } from './Sky';
+import { Stars } from './Stars';
+import { Village } from './Village';
+
+const Ground = styled.View`
+  padding-top: ${space.s}px;
+  background-color: ${({ theme }) => theme.colours.ground};
+`;
+
+const Backdrop = styled(Fill)`
+  background-color: ${({ theme }) => theme.colours.skyTop};
+`;
+
+const Air = styled.View`
+  flex-grow: 0.6;
+  min-height: ${space.m}px;
+`;
+
+const TWO_LIT_HOUSES = (
+  <Village
+    houses={[
+      { id: 'first', colour: 'amber', lit: true },
+      { id: 'second', colour: 'sky', lit: true },
+    ]}
+  />
+);
+
+interface Props {
+  top?: ReactNode;
+  children: ReactNode;
+  village?: ReactNode;
+  /** On the ground, scrolling with the rest when text is large. */
+  actions?: ReactNode;
+  /** On the ground too, and always on screen. */
+  pinned?: ReactNode;
+}
+
+/** The layout of Home and its kin: words in the sky, houses on the horizon, actions on the ground. */
+export function Scene({ top, children, village = TWO_LIT_HOUSES, actions, pinned }: Props) {
+  const insets = useSafeAreaInsets();
+  const onGround = (content: ReactNode, isLast: boolean) => (
+    <Ground style={isLast && { paddingBottom: Math.max(insets.bottom, space.s) }}>
+      <Stack $gap="s" style={column}>
+        {content}
+      </Stack>
+    </Ground>
+  );
+  return (
+    <Backdrop style={{ paddingTop: insets.top }}>
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        <View style={{ flexGrow: 1 }}>
+          <Sky />
+          <View style={column}>{top}</View>
+          <Air>
+            <Stars count={8} clearance={space.m} />
+          </Air>
+          <Stack style={column}>{children}</Stack>
+          <Firmament />
+          {village}
+        </View>
+        {actions && onGround(actions, !pinned)}
+      </ScrollView>
+      {pinned && onGround(pinned, true)}
+    </Backdrop>
+  );
+}

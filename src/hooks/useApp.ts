@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import type { App } from '../utils/store/app';
+
+export const AppContext = createContext<App | null>(null);
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error('useApp needs an AppContext above it');
+  return app;
+}
+
+export const useEngine = () => useApp().engine;

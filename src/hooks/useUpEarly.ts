@@ -1,0 +1,21 @@
+import { MINUTE } from '../../plugins/system-alarm';
+import { haptics } from './haptics';
+import { useEngine } from './useApp';
+import { useSnapshot } from './useSnapshot';
+
+const OFFERED_WITHIN = 3 * 60 * MINUTE;
+
+/** "I'm up", and its Undo. Each is null while it is not on offer. */
+export function useUpEarly() {
+  const engine = useEngine();
+  const soon = useSnapshot(({ alarm, morning, now }) =>
+    alarm?.status === 'armed' && alarm.date === morning?.date && alarm.at - now.epochMs <= OFFERED_WITHIN
+      ? alarm.date
+      : null,
+  );
+  const finished = useSnapshot(({ upEarly }) => upEarly);
+  return {
+    getUp: soon === null ? null : () => (haptics.stop(), void engine.finishEarly(soon)),
+    undo: finished === null ? null : () => void engine.undoFinishEarly(finished).then(haptics.arming),
+  };
+}

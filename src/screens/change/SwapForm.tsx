@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { Button, DateField, ErrorText, MorningGrid, Sheet } from '../../components';
+import { useFirstWeekday } from '../../hooks/useFirstWeekday';
+import { useGridLook } from '../../hooks/useGridLook';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { useSubmit } from '../../hooks/useSubmit';
+import { daysIntoWeek } from '../../utils/format/cells';
+import { shortDate } from '../../utils/format/dates';
+import { addDays, daysBetween } from '../../utils/planning/days';
+
+const WEEKS = 3;
+
+export function SwapForm({ date, onBack, close }: { date: string; onBack: () => void; close: () => void }) {
+  const first = useFirstMorning();
+  const firstWeekday = useFirstWeekday();
+  const { submit, errors, refuse, clearErrors } = useSubmit();
+  const [other, setOther] = useState<string | null>(null);
+  // From the week before this morning's, as far as that is still to come.
+  const skipped = Math.max(0, daysBetween(first, date) - daysIntoWeek(date, firstWeekday) - 7);
+  const from = addDays(first, skipped);
+  const plans = useSnapshot((snapshot) =>
+    snapshot.plans.slice(skipped, skipped + WEEKS * 7 - daysIntoWeek(from, firstWeekday)),
+  );
+
+  function choose(picked: string | null) {
+    setOther(picked);
+    clearErrors();
+  }
+
+  async function save() {
+    if (!other) return refuse({ swap: 'Choose the morning to swap with.' });
+    if (await submit({ type: 'swap', dates: [date, other] })) close();
+  }
+
+  const look = useGridLook('mornings', 'swap', choose);
+  return (
+    <Sheet
+      title={`Swap ${shortDate(date)}`}
+      subtitle="The two mornings exchange places"
+      onClose={onBack}
+      actions={
+        <>
+          <ErrorText message={errors.form ?? errors.time ?? errors.swap} />
+          <Button
+            label={other && !errors.swap ? `Swap with ${shortDate(other)}` : 'Swap'}
+            onPress={save}
+            testID="override-save"
+          />
+        </>
+      }
+    >
+      <MorningGrid
+        from={from}
+        plans={plans}
+        firstWeekday={firstWeekday}
+        look={look}
+        selected={other ?? date}
+      />
+      <DateField label="With the morning of" date={other} onChange={choose} testID="swap-date" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { Button, Dot, ErrorText, FadeIn, Intro, Note, Row, Scene } from '../../components';
+import { useAlarmAccess } from '../../hooks/useAlarmAccess';
+import { useSubmit } from '../../hooks/useSubmit';
+import { NotArmedBanner } from '../home/NotArmedBanner';
+import { SleepingAppsNote } from '../settings/SleepingAppsNote';
+
+const STEPS = {
+  idea: {
+    title: 'One alarm, wherever you wake up',
+    text: 'Tell it your homes and how they take turns. It works out where tomorrow starts and sets the one right alarm.',
+    button: 'Continue',
+  },
+  alarms: {
+    title: 'A real alarm',
+    text: Platform.select({
+      web: 'On a phone it sets a system alarm. This preview rings in the browser, while its tab is open.',
+      default:
+        'It sets a system alarm, which rings in silent mode and with the app closed. That needs your permission.',
+    }),
+    button: 'Allow alarms',
+  },
+  notifications: {
+    title: 'When unsure, it asks',
+    text: 'If tomorrow is unclear or has no alarm, a notification tells you the evening before.',
+    button: 'Allow notifications',
+  },
+};
+type Step = keyof typeof STEPS;
+
+export function OnboardingScreen() {
+  const { permission, allowAlarms, allowNotifications } = useAlarmAccess();
+  const { submit, errors } = useSubmit();
+  const [reached, setReached] = useState<Step | 'alarmsAsked'>('idea');
+  // The blocking card lifts by itself once alarms are allowed in the system's settings.
+  const blocked = reached === 'alarmsAsked' && permission !== 'granted';
+  const step = reached === 'alarmsAsked' ? (blocked ? 'alarms' : 'notifications') : reached;
+
+  async function proceed() {
+    if (step === 'idea') return setReached('alarms');
+    if (blocked) return setReached('notifications');
+    if (step === 'alarms') return allowAlarms().then(() => setReached('alarmsAsked'));
+    await allowNotifications();
+    await submit({ type: 'finishOnboarding' });
+  }
+
+  return (
+    <Scene
+      actions={
+        <>
+          <ErrorText message={errors.form} />
+          <Row aria-hidden style={{ justifyContent: 'center', paddingBottom: 8 }}>
+            {Object.keys(STEPS).map((name) => (
+              <Dot key={name} $tone={name === step ? 'soft' : 'line'} $size={8} />
+            ))}
+          </Row>
+          <Button
+            key={`${step} ${blocked}`}
+            label={blocked ? 'Continue without an alarm' : STEPS[step].button}
+            kind={blocked ? 'plain' : 'filled'}
+            onPress={proceed}
+            testID="onboarding-continue"
+          />
+        </>
+      }
+    >
+      <FadeIn key={step} rise={8}>
+        <Intro title={STEPS[step].title}>{STEPS[step].text}</Intro>
+      </FadeIn>
+      {blocked && <NotArmedBanner />}
+      {step === 'alarms' && Platform.OS === 'ios' && (
+        <Note>
+          Do not hide this app or lock it with Face ID. Your iPhone would silence its alarms without telling
+          you.
+        </Note>
+      )}
+      {step === 'alarms' && <SleepingAppsNote />}
+    </Scene>
+  );
+}

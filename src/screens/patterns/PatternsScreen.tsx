@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { Button, Form, Page, Text } from '../../components';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { NO_PATTERN, type Pattern } from '../../utils/patterns';
+import { kindOf } from '../../utils/planning/kinds';
+import { hasEnded } from '../../utils/planning/ruleOrder';
+import type { ScreenProps } from '../routes';
+import { PatternCards } from './PatternCards';
+import { PatternForm } from './PatternForm';
+
+export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const first = useFirstMorning();
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  // As they were on arrival, so that the screen does not change under a save.
+  const [replaced] = useState(() =>
+    rules.filter((rule) => kindOf(rule).tier !== 'range' && !hasEnded(rule, first)),
+  );
+  const [pattern, setPattern] = useState<Pattern | null>(null);
+  const goHome = () => navigation.popTo('Home');
+
+  if (pattern)
+    return (
+      <PatternForm pattern={pattern} replaced={replaced} onBack={() => setPattern(null)} onSaved={goHome} />
+    );
+  return (
+    <Page
+      title="Your pattern"
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label="No pattern: ask me each evening"
+          kind="quiet"
+          onPress={() => (replaced.length > 0 ? setPattern(NO_PATTERN) : goHome())}
+          testID="pattern-skip"
+        />
+      }
+    >
+      <Form compact>
+        <Text tone="soft">
+          How do your nights go? Choose the closest. You can change any night, and add holidays, afterwards.
+        </Text>
+        <PatternCards contexts={contexts} onChoose={setPattern} />
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import { MorningGrid, Remark } from '../../components';
+import { useFirstWeekday } from '../../hooks/useFirstWeekday';
+import { useGridLook } from '../../hooks/useGridLook';
+import { useKeptPlan } from '../../hooks/useKeptPlan';
+import { usePlanInputs } from '../../hooks/useSnapshot';
+import { daysIntoWeek } from '../../utils/format/cells';
+import { monthName } from '../../utils/format/dates';
+import { planMornings } from '../../utils/planning/planMorning';
+import { ALARM_KEPT } from '../../utils/planning/reasons';
+import type { Rule } from '../../utils/planning/types';
+
+/** What these rules would make of the mornings from a date to the end of some weeks. */
+export function MorningsPreview({ from, weeks, rules }: { from: string; weeks: number; rules: Rule[] }) {
+  const inputs = usePlanInputs();
+  const firstWeekday = useFirstWeekday();
+  const look = useGridLook('mornings', 'preview');
+  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), { ...inputs, rules });
+  const kept = useKeptPlan(from, planned[0]);
+  return (
+    <>
+      <MorningGrid
+        title={`${monthName(from)} ${from.slice(0, 4)}`}
+        from={from}
+        plans={kept ? [kept, ...planned.slice(1)] : planned}
+        firstWeekday={firstWeekday}
+        look={look}
+      />
+      {kept && (
+        <Remark icon="info" tone="answer">
+          {ALARM_KEPT}
+        </Remark>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+// The editor's fields for each kind of rule.
+import type { ReactNode } from 'react';
+
+import { Chip, Chips, Field, WeekdayPicker } from '../../components';
+import { MAX_ALTERNATING_WEEKS } from '../../utils/planning/kinds/alternatingWeeks';
+import { MAX_CYCLE_DAYS } from '../../utils/planning/kinds/cycle';
+import { ordinalName, ORDINALS, WEEKEND_MORNINGS } from '../../utils/planning/kinds/monthlyWeekends';
+import type { FieldErrors, RuleDraft, RuleType } from '../../utils/planning/types';
+import { RangeFields } from './RangeFields';
+import { ContextSequence, OneContext } from './RuleContexts';
+import { Anchor, StartAndEnd } from './RuleDates';
+
+export interface EditorDraft extends RuleDraft {
+  /** The user has said that the rule holds before its anchor too. */
+  startsNow?: boolean;
+}
+
+export interface FieldsProps {
+  draft: EditorDraft;
+  errors: FieldErrors;
+  /** Also clears the errors of these fields, and of those named as `mended`. */
+  change: (fields: Partial<EditorDraft>, ...mended: string[]) => void;
+}
+
+const toggled = (chosen: number[] | null | undefined, value: number) =>
+  chosen?.includes(value) ? chosen.filter((each) => each !== value) : [...(chosen ?? []), value];
+
+function Mornings({
+  draft,
+  errors,
+  change,
+  label,
+  among,
+}: FieldsProps & { label: string; among?: number[] }) {
+  return (
+    <Field label={label} error={errors.weekdays}>
+      <WeekdayPicker
+        label={label}
+        weekdays={among}
+        chosen={draft.weekdays ?? []}
+        onPress={(weekday) => change({ weekdays: toggled(draft.weekdays, weekday) })}
+        testID="rule-weekday"
+      />
+    </Field>
+  );
+}
+
+function Ordinals({ draft: { ordinals }, errors, change }: FieldsProps) {
+  return (
+    <Field label="Weekends, counted by their Friday" error={errors.ordinals}>
+      <Chips label="Weekends" role="group">
+        {ORDINALS.map((ordinal) => (
+          <Chip
+            key={ordinal}
+            role="checkbox"
+            label={ordinalName(ordinal)}
+            selected={ordinals?.includes(ordinal) ?? false}
+            onPress={() => change({ ordinals: toggled(ordinals, ordinal) })}
+            testID={`rule-ordinal-${ordinal}`}
+          />
+        ))}
+      </Chips>
+    </Field>
+  );
+}
+
+function Handover({ draft: { handoverWeekday }, errors, change }: FieldsProps) {
+  const label = 'First night of each stay';
+  return (
+    <Field label={label} error={errors.handoverWeekday}>
+      <WeekdayPicker
+        single
+        label={label}
+        chosen={handoverWeekday ? [handoverWeekday] : []}
+        onPress={(weekday) => change({ handoverWeekday: weekday })}
+        testID="rule-weekday"
+      />
+    </Field>
+  );
+}
+
+const MORNINGS = 'Mornings (Saturday follows Friday night)';
+
+export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = {
+  weekdays: (props) => (
+    <>
+      <OneContext {...props} />
+      <Mornings {...props} label={MORNINGS} />
+      <StartAndEnd {...props} />
+    </>
+  ),
+  dateRange: RangeFields,
+  alternatingWeeks: (props) => (
+    <>
+      <ContextSequence {...props} most={MAX_ALTERNATING_WEEKS} stepName={(index) => `Week ${index + 1}`} />
+      <Anchor {...props} label="Handover: first morning of week 1" />
+      <Mornings {...props} label="Only on some mornings (optional)" />
+      <StartAndEnd {...props} />
+    </>
+  ),
+  cycle: (props) => (
+    <>
+      <ContextSequence {...props} most={MAX_CYCLE_DAYS} stepName={(index) => `Day ${index + 1}`} />
+      <Anchor {...props} label="The morning of day 1" />
+      <StartAndEnd {...props} />
+    </>
+  ),
+  monthlyWeekends: (props) => (
+    <>
+      <OneContext {...props} />
+      <Ordinals {...props} />
+      <Mornings {...props} label={MORNINGS} among={WEEKEND_MORNINGS} />
+      <StartAndEnd {...props} />
+    </>
+  ),
+  weekParity: (props) => (
+    <>
+      <ContextSequence {...props} most={2} stepName={(index) => (index === 0 ? 'Odd weeks' : 'Even weeks')} />
+      <Handover {...props} />
+      <StartAndEnd {...props} />
+    </>
+  ),
+  otherwise: (props) => (
+    <>
+      <OneContext {...props} />
+      <StartAndEnd {...props} />
+    </>
+  ),
+};

@@ -1,0 +1,53 @@
+import { Platform } from 'react-native';
+
+import { Card, Field, Form, Note, Page, Text, Toggle } from '../../components';
+import { useAlarmAccess } from '../../hooks/useAlarmAccess';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { useSubmit } from '../../hooks/useSubmit';
+import type { ScreenProps } from '../routes';
+import { DeleteAllData } from './DeleteAllData';
+import { EveningSettings } from './EveningSettings';
+import { SleepingAppsNote } from './SleepingAppsNote';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const notificationsOn = useSnapshot(({ settings }) => settings.notificationsOn);
+  const { hindrances, openSettings } = useAlarmAccess();
+  const { submit, errors } = useSubmit();
+  return (
+    <Page title="Settings" onBack={navigation.goBack}>
+      <Form>
+        <SleepingAppsNote />
+        <EveningSettings />
+        <Field label="Notifications" error={errors.form}>
+          <Card $gap="xs">
+            <Toggle
+              label="Tomorrow is ready"
+              on={notificationsOn}
+              onChange={(on) => submit({ type: 'changeSettings', change: { notificationsOn: on } })}
+              testID="settings-notifications"
+            />
+            <Text preset="caption" tone="soft">
+              A soundless note when an alarm is set or changed. This switch leaves questions, warnings and the
+              alarm itself on.
+            </Text>
+          </Card>
+          {hindrances.includes('notificationsDenied') && (
+            <Note action={{ label: 'Open settings', onPress: () => openSettings('notificationsDenied') }}>
+              The system blocks this app’s notifications, so none arrives, whatever this switch says.
+            </Note>
+          )}
+        </Field>
+        <Field label="Privacy">
+          <Card $gap="s">
+            <Text>{`Your places, rules and history stay ${Platform.OS === 'web' ? 'in this browser' : 'on this phone'}.`}</Text>
+            <Text preset="caption" tone="soft">
+              The app has no account and makes no network request. An iPhone’s own device backup includes the
+              app’s data. On Android, backup is off.
+            </Text>
+          </Card>
+        </Field>
+        <DeleteAllData />
+      </Form>
+    </Page>
+  );
+}

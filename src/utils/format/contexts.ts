@@ -1,0 +1,18 @@
+import { weekdaysInWords } from '../planning/kinds/kind';
+import { formatTime } from '../planning/time';
+import { type Context, type Wake, WEEKDAYS } from '../planning/types';
+
+/** The days that differ from the usual time, as "Fri 07:30 · Weekends off". */
+export function exceptionsInWords({ weekdayWake }: Context, hour12: boolean): string {
+  const days = new Map<Wake, number[]>();
+  for (const weekday of WEEKDAYS) {
+    const wake = weekdayWake[weekday] ?? null;
+    if (wake !== null) days.set(wake, [...(days.get(wake) ?? []), weekday]);
+  }
+  return [...days]
+    .map(
+      ([wake, weekdays]) =>
+        `${weekdaysInWords(weekdays)} ${wake === 'off' ? wake : formatTime(wake, hour12)}`,
+    )
+    .join(' · ');
+}
