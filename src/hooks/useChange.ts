@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { haptics } from './haptics';
-import { useFirstMorning, usePlanInputs, useSnapshot } from './useSnapshot';
+import { useFirstMorning, useSnapshot } from './useSnapshot';
 import { type Command, useSubmit } from './useSubmit';
 import { chosenSoFar, noAlarm, sourceFor } from '../utils/planning/changes';
 import { addDays, weekdayOfDate } from '../utils/planning/days';
 import { contextIdOf, ringMinutes, unskipped, wakeAt } from '../utils/planning/plans';
-import type { Plan } from '../utils/planning/types';
+import type { Plan, PlanInputs } from '../utils/planning/types';
 
 interface Edit {
   contextId?: string;
@@ -17,9 +17,8 @@ interface Edit {
 }
 
 /** What the change sheet shows and saves. It holds only what the user has touched. */
-export function useChange(date: string, plan: Plan) {
-  const { contexts, decisions } = usePlanInputs();
-  const now = useSnapshot((snapshot) => snapshot.now);
+export function useChange(date: string, plan: Plan, { contexts, decisions }: PlanInputs) {
+  const now = useSnapshot(({ now: { date: today, minutes } }) => ({ date: today, minutes }));
   const isHomesTomorrow = useFirstMorning() === date && date === addDays(now.date, 1);
   const { submit, errors, refuse, clearErrors } = useSubmit();
   const [edit, setEdit] = useState<Edit>({});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
@@ -37,7 +38,15 @@ const paths = {
 };
 export type IconName = keyof typeof paths;
 
-export function Icon({ name, tone = 'text', size = 22 }: { name: IconName; tone?: Tone; size?: number }) {
+export const Icon = memo(function Icon({
+  name,
+  tone = 'text',
+  size = 22,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}) {
   const stroke = useTheme().colours[tone];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
@@ -51,4 +60,4 @@ export function Icon({ name, tone = 'text', size = 22 }: { name: IconName; tone?
       />
     </Svg>
   );
-}
+});

@@ -21,15 +21,15 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     justifyContent: 'center',
   },
-  top: { fontSize: 14, lineHeight: 17, fontWeight: '600', textAlign: 'center' },
-  initials: { fontSize: 12, lineHeight: 15, fontWeight: '700', textAlign: 'center' },
-  bottom: { fontSize: 11, lineHeight: 14, textAlign: 'center', letterSpacing: -0.3 },
+  words: { fontSize: 14, lineHeight: 15.5, fontWeight: '600', textAlign: 'center' },
+  initials: { fontSize: 12, fontWeight: '700' },
+  bottom: { fontSize: 11, fontWeight: '400', letterSpacing: -0.3 },
   dot: { position: 'absolute', top: 2, right: 2, width: 5, height: 5, borderRadius: 3 },
 });
 
 /** A browser's voice control finds a button only by the words on it, so there they end its name. */
 const nameOf = ({ spoken, top, initials, bottom }: CellWords) =>
-  Platform.OS === 'web' ? `${spoken} (${[top, initials, bottom].filter(Boolean).join(' ')})` : spoken;
+  Platform.OS === 'web' ? `${spoken} · ${[top, initials, bottom].filter(Boolean).join(' ')}` : spoken;
 
 interface Props {
   date: string;
@@ -45,11 +45,6 @@ export const MorningCell = memo(function MorningCell({ date, words, selected, on
   const fill = colour ? contextTints[colour] : colours.ground;
   const ink = colour ? colours[colour] : asks ? colours.answer : colours.soft;
   const border = selected ? colours.text : asks ? colours.answer : colour ? fill : colours.line;
-  const line = (text: string, style: object, color: string) => (
-    <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[style, { color }]}>
-      {text}
-    </Text>
-  );
   const face = (
     <View
       style={[
@@ -57,9 +52,13 @@ export const MorningCell = memo(function MorningCell({ date, words, selected, on
         { backgroundColor: fill, borderColor: border, borderStyle: asks ? 'dashed' : 'solid' },
       ]}
     >
-      {line(words.top, styles.top, colours.text)}
-      {line(words.initials, styles.initials, ink)}
-      {words.bottom !== null && line(words.bottom, styles.bottom, words.rings ? colours.text : colours.soft)}
+      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.words, { color: colours.text }]}>
+        {`${words.top}\n`}
+        <Text style={[styles.initials, { color: ink }]}>{words.initials}</Text>
+        {words.bottom !== null && (
+          <Text style={[styles.bottom, !words.rings && { color: colours.soft }]}>{`\n${words.bottom}`}</Text>
+        )}
+      </Text>
       {words.isMarked && <View style={[styles.dot, { backgroundColor: colours.text }]} />}
     </View>
   );

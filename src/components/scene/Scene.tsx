@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { space } from '../../utils/theme/theme';
 import { column, Fill, Stack } from '../layout/boxes';
@@ -10,10 +10,19 @@ import { Sky } from './Sky';
 import { Stars } from './Stars';
 import { Village } from './Village';
 
-const Ground = styled.View`
-  padding-top: ${space.s}px;
-  background-color: ${({ theme }) => theme.colours.ground};
-`;
+const Ground = memo(function Ground({ isLast, children }: { isLast: boolean; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const backgroundColor = useTheme().colours.ground;
+  return (
+    <View
+      style={{ backgroundColor, paddingTop: space.s, paddingBottom: isLast ? Math.max(bottom, space.m) : 0 }}
+    >
+      <Stack $gap="s" style={column}>
+        {children}
+      </Stack>
+    </View>
+  );
+});
 
 const Backdrop = styled(Fill)`
   background-color: ${({ theme }) => theme.colours.skyTop};
@@ -46,13 +55,6 @@ interface Props {
 /** The layout of Home and its kin: words in the sky, houses on the horizon, actions on the ground. */
 export function Scene({ top, children, village = TWO_LIT_HOUSES, actions, pinned }: Props) {
   const insets = useSafeAreaInsets();
-  const onGround = (content: ReactNode, isLast: boolean) => (
-    <Ground style={isLast && { paddingBottom: Math.max(insets.bottom, space.s) }}>
-      <Stack $gap="s" style={column}>
-        {content}
-      </Stack>
-    </Ground>
-  );
   return (
     <Backdrop style={{ paddingTop: insets.top }}>
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
@@ -66,9 +68,9 @@ export function Scene({ top, children, village = TWO_LIT_HOUSES, actions, pinned
           <Firmament />
           {village}
         </View>
-        {actions && onGround(actions, !pinned)}
+        {actions && <Ground isLast={!pinned}>{actions}</Ground>}
       </ScrollView>
-      {pinned && onGround(pinned, true)}
+      {pinned && <Ground isLast>{pinned}</Ground>}
     </Backdrop>
   );
 }

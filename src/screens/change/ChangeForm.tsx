@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { Button, Chip, Chips, ErrorText, Field, Remark, Row, Sheet, Text, WakeDial } from '../../components';
 import { useChange } from '../../hooks/useChange';
-import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot, useSnapshotOnce } from '../../hooks/useSnapshot';
 import { outcomeWords } from '../../utils/format/cells';
 import { longDate, nightName, shortDate } from '../../utils/format/dates';
+import { daysBetween } from '../../utils/planning/days';
 import { contextIdOf, usualPlan } from '../../utils/planning/plans';
 import { ALARM_KEPT, NO_RULE } from '../../utils/planning/reasons';
 import type { Plan } from '../../utils/planning/types';
@@ -14,16 +15,20 @@ const LINK = { kind: 'plain', height: target.least, style: { paddingHorizontal: 
 
 interface Props {
   date: string;
-  plan: Plan;
   onSwap: () => void;
   close: () => void;
 }
 
-export function ChangeForm({ date, plan, onSwap, close }: Props) {
-  const { contexts, decisions, hour12 = false } = usePlanInputs();
+export function ChangeForm({ date, onSwap, close }: Props) {
+  // The morning as it was when the sheet opened, so that a save does not redraw what is about to close.
+  const { plan, inputs } = useSnapshotOnce(({ plans, morning, inputs: given }) => ({
+    plan: plans[daysBetween(morning?.date ?? date, date)] as Plan,
+    inputs: given,
+  }));
+  const { contexts, decisions, hour12 = false } = inputs;
   const today = useSnapshot(({ now }) => now.date);
   const first = useFirstMorning();
-  const change = useChange(date, plan);
+  const change = useChange(date, plan, inputs);
   const { errors } = change;
   const usual = usualPlan(plan);
   const usualName = contexts.find(({ id }) => id === contextIdOf(usual))?.name;

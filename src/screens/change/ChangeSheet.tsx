@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
 import type { ScreenProps } from '../routes';
 import { ChangeForm } from './ChangeForm';
@@ -22,13 +22,12 @@ export function ChangeSheet({
     params: { date },
   },
 }: ScreenProps<'Change'>) {
-  const first = useFirstMorning();
-  const plan = useSnapshot(({ plans }) => plans[daysBetween(first, date)]);
+  const isPlanned = useSnapshot(({ morning, plans }) => morning && daysBetween(morning.date, date) in plans);
   const [isSwapping, setIsSwapping] = useState(false);
   // A save can end the morning too, and then both would close the sheet.
   const close = () => navigation.isFocused() && navigation.goBack();
 
-  if (!plan) return <CloseSheet close={close} />;
+  if (!isPlanned) return <CloseSheet close={close} />;
   if (isSwapping) return <SwapForm date={date} onBack={() => setIsSwapping(false)} close={close} />;
-  return <ChangeForm date={date} plan={plan} onSwap={() => setIsSwapping(true)} close={close} />;
+  return <ChangeForm date={date} onSwap={() => setIsSwapping(true)} close={close} />;
 }

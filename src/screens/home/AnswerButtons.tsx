@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button, Row } from '../../components';
 import { haptics } from '../../hooks/haptics';
-import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
@@ -10,7 +10,7 @@ import type { Navigation } from '../routes';
 const SHARING = { flexGrow: 1, flexBasis: 96, paddingHorizontal: space.s };
 const SLIM = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
 
-export function AnswerButtons({ morning: { date }, submit }: { morning: HomeMorning; submit: Submit }) {
+export function AnswerButtons({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hasRules = useSnapshot(({ rules }) => rules.length > 0);

@@ -24,7 +24,11 @@ const Item = styled(Touchable)`
 export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { settingsOnly?: boolean }) {
   const navigation = useNavigation<Navigation>();
   return (
-    <Row $wrap role="navigation" style={{ gap: 0, justifyContent: 'center', marginHorizontal: -space.s }}>
+    <Row
+      $wrap
+      role="navigation"
+      style={{ gap: 0, justifyContent: 'center', marginHorizontal: -space.s, marginBottom: -space.s }}
+    >
       {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon }) => (
         <Item key={route} onPress={() => navigation.navigate(route)} testID={`home-${route.toLowerCase()}`}>
           <Icon name={icon} tone="soft" />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Village } from '../../components';
 import { haptics } from '../../hooks/haptics';
-import { type HomeMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { chosenSoFar, movedTo } from '../../utils/planning/changes';
 import { weekdayOfDate } from '../../utils/planning/days';
@@ -11,7 +11,7 @@ import { formatWake } from '../../utils/planning/time';
 import type { Navigation } from '../routes';
 
 /** A tap on a house moves Home's morning there. The lit one opens the change sheet. */
-export function Houses({ morning: { date }, submit }: { morning: HomeMorning; submit: Submit }) {
+export function Houses({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
   const { contexts, decisions, hour12 } = usePlanInputs();
   const plan = useSnapshot(({ plans }) => plans[0]);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { Button, ConfirmedButton, Row } from '../../components';
-import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { useUpEarly } from '../../hooks/useUpEarly';
 import { morningName, shortDate } from '../../utils/format/dates';
@@ -14,10 +15,17 @@ const BUTTON = {
   style: { flexGrow: 1, paddingHorizontal: space.s + space.xs },
 } as const;
 
-export function MorningActions({ morning, submit }: { morning: HomeMorning; submit: Submit }) {
+export const MorningActions = memo(function MorningActions({
+  date,
+  submit,
+}: {
+  date: string;
+  submit: Submit;
+}) {
   const navigation = useNavigation<Navigation>();
-  const { date, source, kind } = morning;
-  const name = useSnapshot(({ now }) => morningName(morning, now.date));
+  const source = useSnapshot(({ morning }) => morning?.source ?? 'auto');
+  const isOff = useSnapshot(({ morning }) => morning?.kind === 'off');
+  const name = useSnapshot(({ morning, now }) => morningName(morning ?? { date }, now.date));
   const upEarly = useUpEarly();
   const undo = source === 'auto' ? null : () => submit({ type: 'undo', date, source });
 
@@ -42,7 +50,7 @@ export function MorningActions({ morning, submit }: { morning: HomeMorning; subm
           onPress={() => navigation.navigate('Change', { date })}
           testID="home-override"
         />
-        {kind !== 'off' && (
+        {!isOff && (
           <ConfirmedButton
             {...BUTTON}
             label={undo ? 'Skip' : `Skip ${name}`}
@@ -68,4 +76,4 @@ export function MorningActions({ morning, submit }: { morning: HomeMorning; subm
       </Row>
     </>
   );
-}
+});

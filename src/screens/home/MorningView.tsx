@@ -41,12 +41,12 @@ export function MorningView({ morning }: { morning: HomeMorning }) {
   return (
     <Scene
       top={CAPTION}
-      village={<Houses morning={morning} submit={submit} />}
+      village={<Houses date={morning.date} submit={submit} />}
       actions={
         <>
           {!buttonsFirst && STRIP}
           <ErrorText message={errors.form ?? errors.time} />
-          <Buttons key={morning.date} morning={morning} submit={submit} />
+          <Buttons key={morning.date} date={morning.date} submit={submit} />
           {buttonsFirst && STRIP}
         </>
       }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Form, Page, Text } from '../../components';
-import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot, useSnapshotOnce } from '../../hooks/useSnapshot';
 import { NO_PATTERN, type Pattern } from '../../utils/patterns';
 import { kindOf } from '../../utils/planning/kinds';
 import { hasEnded } from '../../utils/planning/ruleOrder';
@@ -11,11 +11,8 @@ import { PatternForm } from './PatternForm';
 
 export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const first = useFirstMorning();
-  const rules = useSnapshot((snapshot) => snapshot.rules);
-  // As they were on arrival, so that the screen does not change under a save.
-  const [replaced] = useState(() =>
-    rules.filter((rule) => kindOf(rule).tier !== 'range' && !hasEnded(rule, first)),
+  const replaced = useSnapshotOnce(({ rules, morning, now }) =>
+    rules.filter((rule) => kindOf(rule).tier !== 'range' && !hasEnded(rule, morning?.date ?? now.date)),
   );
   const [pattern, setPattern] = useState<Pattern | null>(null);
   const goHome = () => navigation.popTo('Home');

@@ -29,13 +29,18 @@ export function createPass(device: EngineDevice) {
   const loadStored = createStoredReader();
   const planYear = createYearPlanner();
   let canSave = true;
+  let lastRead: { db: Database; today: string; stored: Stored } | null = null;
 
   /**
    * Past mornings are finished before the input is judged, so that an edit cannot rewrite them. If
    * nothing can be written, the pass goes on from memory, and the journal waits for the next.
    */
   async function commit(db: Database, phone: PhoneStatus, command?: Command) {
-    const caughtUp = catchUp(await loadStored(db, phone.now.date), phone);
+    const today = phone.now.date;
+    // Nobody else writes, so a tap starts from what the last pass left. A refresh reads the disk.
+    const known = command && lastRead?.db === db && lastRead.today === today ? lastRead.stored : null;
+    lastRead = null;
+    const caughtUp = catchUp(known ?? (await loadStored(db, today)), phone);
     const verdict = command && judge(command, caughtUp.stored, phone);
     const writeInput = verdict && 'write' in verdict ? verdict.write : null;
     const errors = verdict && 'errors' in verdict ? verdict.errors : null;
@@ -46,7 +51,7 @@ export function createPass(device: EngineDevice) {
           await caughtUp.write?.(db);
           if (!writeInput) return;
           await writeInput(db);
-          const edited = catchUp(await loadStored(db, phone.now.date), phone, true);
+          const edited = catchUp(await loadStored(db, today), phone, true);
           await edited.write?.(db);
           stored = edited.stored;
         });
@@ -57,6 +62,7 @@ export function createPass(device: EngineDevice) {
       canSave = false;
       return { stored: caughtUp.stored, errors: writeInput ? { form: NOT_SAVED } : errors };
     }
+    lastRead = { db, today, stored };
     const newest = phone.journal.at(-1);
     // If this fails, the journal mark keeps the entries from being copied twice.
     if (newest) await device.alarm.acknowledge(newest.id).catch(() => {});

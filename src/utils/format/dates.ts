@@ -3,7 +3,7 @@ import moment from 'moment';
 import { addDays, dayNumber } from '../planning/days';
 
 // Read as UTC, a plain date cannot slip a day in any zone.
-const write = (date: string, pattern: string) => moment.utc(date).format(pattern);
+const write = (date: string, pattern: string) => moment.utc(Date.parse(date)).format(pattern);
 
 export const shortWeekday = (date: string) => write(date, 'ddd');
 export const shortDate = (date: string) => write(date, 'ddd D MMM');

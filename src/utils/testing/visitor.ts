@@ -78,7 +78,7 @@ export class Visitor {
 
   /** What a screen reader says of a morning in the strip or the month. */
   morning = async (date: string) =>
-    (await this.find(`day-${date}`).getAttribute('aria-label'))?.replace(/ \(.*\)$/, '');
+    (await this.find(`day-${date}`).getAttribute('aria-label'))?.split(' · ')[0];
 
   /** The places of the mornings in a preview, by their first letters. */
   async previewed() {
