@@ -1,0 +1,3 @@
+export type { Face, Pairing } from '../../../plugins/watch';
+export { createGlance, type Glance, type GlanceStatus } from './glance';
+export { watchLines } from './watchLines';

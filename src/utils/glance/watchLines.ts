@@ -1,0 +1,6 @@
+import { clockAt, type Face, faceAt } from '../../../plugins/watch';
+import type { PhoneReport } from '../engine/snapshot';
+
+/** What a watch that holds this message shows, at the time of a snapshot. */
+export const watchLines = (message: string, { now, hour12 }: Pick<PhoneReport, 'now' | 'hour12'>): Face =>
+  faceAt(message, clockAt(now), hour12);
