@@ -10,7 +10,7 @@ import { createApp } from './src/utils/store/app';
 
 const app = createApp(device);
 // At module scope, because the system runs the task without drawing anything.
-defineTopUp(app.engine.refresh);
+defineTopUp(() => app.wake('background'));
 
 export default function App() {
   return (

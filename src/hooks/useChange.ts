@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { haptics } from './haptics';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 import { type Command, useSubmit } from './useSubmit';
 import { chosenSoFar, noAlarm, sourceFor } from '../utils/planning/changes';
-import { addDays, weekdayOfDate } from '../utils/planning/days';
+import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
 import { contextIdOf, ringMinutes, unskipped, wakeAt } from '../utils/planning/plans';
-import type { Plan, PlanInputs } from '../utils/planning/types';
+import type { Plan } from '../utils/planning/types';
 
 interface Edit {
   contextId?: string;
@@ -17,7 +18,17 @@ interface Edit {
 }
 
 /** What the change sheet shows and saves. It holds only what the user has touched. */
-export function useChange(date: string, plan: Plan, { contexts, decisions }: PlanInputs) {
+export function useChange(date: string) {
+  const isSaving = useRef(false);
+  // A save, or the end of the morning, closes the sheet. Neither needs to draw it again first.
+  const { plan, inputs } = useSnapshot(
+    ({ plans, morning, inputs: given }) => ({
+      plan: plans[daysBetween(morning?.date ?? date, date)] as Plan,
+      inputs: given,
+    }),
+    (old, fresh) => isSaving.current || !fresh.plan || shallowEqual(old, fresh),
+  );
+  const { contexts, decisions } = inputs;
   const now = useSnapshot(({ now: { date: today, minutes } }) => ({ date: today, minutes }));
   const isHomesTomorrow = useFirstMorning() === date && date === addDays(now.date, 1);
   const { submit, errors, refuse, clearErrors } = useSubmit();
@@ -39,6 +50,11 @@ export function useChange(date: string, plan: Plan, { contexts, decisions }: Pla
     clearErrors();
   }
 
+  async function send(chosenCommand: Command) {
+    isSaving.current = true;
+    return (isSaving.current = await submit(chosenCommand));
+  }
+
   /** Null when nothing has changed, so that the morning goes on following the rules. */
   function command(): Command | null {
     if (isOff) return plan.kind === 'off' ? null : { type: 'decide', decision: noAlarm(date, plan) };
@@ -53,8 +69,10 @@ export function useChange(date: string, plan: Plan, { contexts, decisions }: Pla
   }
 
   return {
+    plan,
+    inputs,
     errors,
-    submit,
+    putBack: () => send({ type: 'putBack', date }),
     contextId,
     minutes: typeof shown === 'number' ? shown : NaN,
     /** The place that was picked has no alarm on this weekday. */
@@ -76,7 +94,7 @@ export function useChange(date: string, plan: Plan, { contexts, decisions }: Pla
         return false;
       }
       const chosenCommand = command();
-      return chosenCommand === null || submit(chosenCommand);
+      return chosenCommand === null || send(chosenCommand);
     },
   };
 }

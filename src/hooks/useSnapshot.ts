@@ -16,8 +16,10 @@ function snapshotOf({ snapshot }: AppState): Snapshot {
 }
 
 /** For screens, which are drawn only once there is a snapshot. */
-export const useSnapshot = <Part>(select: (snapshot: Snapshot) => Part) =>
-  useAppState((state) => select(snapshotOf(state)), shallowEqual);
+export const useSnapshot = <Part>(
+  select: (snapshot: Snapshot) => Part,
+  isSame: (old: Part, fresh: Part) => boolean = shallowEqual,
+) => useAppState((state) => select(snapshotOf(state)), isSame);
 
 /** The part as it was when the screen opened. */
 export function useSnapshotOnce<Part>(select: (snapshot: Snapshot) => Part) {

@@ -4,13 +4,13 @@ import type { Command } from '../utils/engine/commands';
 import type { Result } from '../utils/engine/engine';
 import type { FieldErrors } from '../utils/planning/types';
 import { haptics } from './haptics';
-import { useEngine } from './useApp';
+import { useApp } from './useApp';
 
 const NO_ERRORS: FieldErrors = {};
 
 /** Sends commands to the engine and keeps the reasons for a refusal. Each call tells if it was saved. */
 export function useSubmit() {
-  const engine = useEngine();
+  const { engine, deleteAllData } = useApp();
   const [errors, setErrors] = useState(NO_ERRORS);
   const running = useRef(new Set<string>());
 
@@ -44,7 +44,7 @@ export function useSubmit() {
           ? NO_ERRORS
           : Object.fromEntries(Object.entries(old).filter(([field]) => !fields.includes(field))),
       ),
-    deleteAllData: () => once('deleteAllData', engine.deleteAllData),
+    deleteAllData: () => once('deleteAllData', deleteAllData),
   };
 }
 

@@ -1,11 +1,19 @@
-import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { useIsRinging } from '../hooks/useRing';
+import { useWidgetTap } from '../hooks/useWatch';
 import { fixedColours } from '../utils/theme/theme';
+import { BackupScreen } from './backup/BackupScreen';
+import { CalendarsScreen } from './calendars/CalendarsScreen';
 import { ChangeSheet } from './change/ChangeSheet';
 import { ContextEditorScreen } from './contexts/ContextEditorScreen';
 import { ContextsScreen } from './contexts/ContextsScreen';
@@ -18,6 +26,8 @@ import type { Routes } from './routes';
 import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { PaywallScreen } from './subscription/PaywallScreen';
+import { WatchScreen } from './watch/WatchScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: fixedColours.base } };
@@ -34,6 +44,8 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
     Keyboard.dismiss();
     navigation.navigate('Ring');
   }, [isRinging, navigation]);
+
+  useWidgetTap(useCallback(() => navigation.dispatch(StackActions.popTo('Home')), [navigation]));
 
   return (
     <NavigationContainer
@@ -52,6 +64,10 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Calendars" component={CalendarsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Watch" component={WatchScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Group
           screenOptions={{ presentation: 'transparentModal', animation: reduceMotion ? 'none' : 'fade' }}
         >

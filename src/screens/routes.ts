@@ -14,6 +14,11 @@ export type Routes = {
   RuleEditor: { id?: string; isBreak?: boolean };
   History: undefined;
   Settings: undefined;
+  Calendars: undefined;
+  Backup: undefined;
+  Watch: undefined;
+  /** The locked feature that was asked for, to which a purchase returns. */
+  Paywall: { wanted?: 'calendars' | 'watch' | 'wholeHistory' | 'backgroundArming' };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -21,7 +21,12 @@ export function Form({ children, compact }: { children: ReactNode; compact?: boo
     field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.m }));
   }, []);
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={pageContent}>
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageContent}
+    >
       <Stack ref={content} $gap={compact ? 'm' : 'l'} collapsable={false}>
         <Reveal value={reveal}>{children}</Reveal>
       </Stack>

@@ -2,13 +2,11 @@ import { View } from 'react-native';
 
 import { Button, Chip, Chips, ErrorText, Field, Remark, Row, Sheet, Text, WakeDial } from '../../components';
 import { useChange } from '../../hooks/useChange';
-import { useFirstMorning, useSnapshot, useSnapshotOnce } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { outcomeWords } from '../../utils/format/cells';
 import { longDate, nightName, shortDate } from '../../utils/format/dates';
-import { daysBetween } from '../../utils/planning/days';
 import { contextIdOf, usualPlan } from '../../utils/planning/plans';
 import { ALARM_KEPT, NO_RULE } from '../../utils/planning/reasons';
-import type { Plan } from '../../utils/planning/types';
 import { space, target } from '../../utils/theme/theme';
 
 const LINK = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
@@ -20,16 +18,11 @@ interface Props {
 }
 
 export function ChangeForm({ date, onSwap, close }: Props) {
-  // The morning as it was when the sheet opened, so that a save does not redraw what is about to close.
-  const { plan, inputs } = useSnapshotOnce(({ plans, morning, inputs: given }) => ({
-    plan: plans[daysBetween(morning?.date ?? date, date)] as Plan,
-    inputs: given,
-  }));
+  const change = useChange(date);
+  const { plan, inputs, errors } = change;
   const { contexts, decisions, hour12 = false } = inputs;
   const today = useSnapshot(({ now }) => now.date);
   const first = useFirstMorning();
-  const change = useChange(date, plan, inputs);
-  const { errors } = change;
   const usual = usualPlan(plan);
   const usualName = contexts.find(({ id }) => id === contextIdOf(usual))?.name;
   const usually =
@@ -125,7 +118,7 @@ export function ChangeForm({ date, onSwap, close }: Props) {
             {...LINK}
             label={isSwapped ? 'Put both back' : 'Put back'}
             icon="undo"
-            onPress={async () => (await change.submit({ type: 'putBack', date })) && close()}
+            onPress={async () => (await change.putBack()) && close()}
             testID="override-put-back"
           />
         )}

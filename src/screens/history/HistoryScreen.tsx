@@ -33,6 +33,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   return (
     <Page title="History" onBack={navigation.goBack}>
       <SectionList
+        tabIndex={0}
         sections={weeks}
         keyExtractor={({ date, turn }) => `${date} ${turn}`}
         initialNumToRender={16}

@@ -6,6 +6,8 @@ import { useAnswerRefusal } from '../../hooks/useAnswerRefusal';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
+import { CalendarNotes } from '../calendars/CalendarNotes';
+import { ManualArmingLine } from '../subscription/ManualArmingLine';
 
 const MISSED_SHOWN_MS = 12 * 3_600_000;
 
@@ -40,6 +42,8 @@ export function Cautions() {
       {!canSave && (
         <Note>Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.</Note>
       )}
+      <ManualArmingLine />
+      <CalendarNotes />
       {missed && <Note>{missed}</Note>}
       {hindrances
         .filter((hindrance) => hindrance !== 'soundBlocked')

@@ -1,10 +1,14 @@
 import { Platform } from 'react-native';
 
-import { Card, Field, Form, Note, Page, Text, Toggle } from '../../components';
+import { Card, Field, Form, Note, Page, Stack, Text, Toggle } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
+import { BackupRow } from '../backup/BackupRow';
+import { CalendarsRow } from '../calendars/CalendarsRow';
 import type { ScreenProps } from '../routes';
+import { SubscriptionRow } from '../subscription/SubscriptionRow';
+import { WatchRow } from '../watch/WatchRow';
 import { DeleteAllData } from './DeleteAllData';
 import { EveningSettings } from './EveningSettings';
 import { SleepingAppsNote } from './SleepingAppsNote';
@@ -17,6 +21,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Page title="Settings" onBack={navigation.goBack}>
       <Form>
         <SleepingAppsNote />
+        <Stack $gap="s">
+          <CalendarsRow />
+          <WatchRow />
+          <BackupRow />
+          <SubscriptionRow />
+        </Stack>
         <EveningSettings />
         <Field label="Notifications" error={errors.form}>
           <Card $gap="xs">

@@ -1,10 +1,14 @@
 import { AppState } from 'react-native';
 
 import { systemAlarm } from '../../../plugins/system-alarm';
+import { watch } from '../../../plugins/watch';
 import type { Device } from '../store/app';
+import { backup } from './backup';
+import { calendars } from './calendars';
 import { clock } from './clock';
 import { deleteDatabase, openDatabase } from './database';
 import { notifier } from './notifier';
+import { store } from './store';
 
 export const device: Device = {
   alarm: systemAlarm,
@@ -12,6 +16,9 @@ export const device: Device = {
   clock,
   openDatabase,
   deleteDatabase,
-  hasStore: false,
+  calendars,
+  store,
+  backup,
+  watch,
   isInUse: () => AppState.currentState === 'active',
 };

@@ -3,11 +3,11 @@ import type { MorningId } from '../../../plugins/system-alarm';
 import { weekdayOfDate } from '../planning/days';
 import { planMorning } from '../planning/planMorning';
 import { closingMinutes, contextIdOf, ringMinutes, unskipped } from '../planning/plans';
-import type { Plan, PlanInputs } from '../planning/types';
+import type { Plan } from '../planning/types';
 import type { Morning, StoredDecision } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { clockGaps } from './clockGaps';
 import { comesAgain, isSameMorning, type PhoneStatus } from './phoneStatus';
+import { planInputs } from './planInputs';
 
 /** The latest turn that the user has decided anything about. */
 export const decidedTurn = (date: string, decisions: StoredDecision[]) =>
@@ -22,19 +22,6 @@ export function currentTurn(date: string, { decisions }: Records, phone: PhoneSt
 
 export const decisionsOn = (morning: MorningId, { decisions }: Records) =>
   decisions.filter((decision) => isSameMorning(decision, morning));
-
-export const planInputs = (
-  records: Records,
-  decisions: StoredDecision[],
-  phone: PhoneStatus,
-): PlanInputs => ({
-  contexts: records.contexts,
-  rules: records.rules,
-  decisions,
-  unanswered: records.settings.unanswered,
-  clockGaps: clockGaps(phone),
-  hour12: phone.hour12,
-});
 
 export const planOn = (morning: MorningId, records: Records, phone: PhoneStatus): Plan =>
   planMorning(morning.date, planInputs(records, decisionsOn(morning, records), phone));

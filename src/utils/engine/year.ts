@@ -8,8 +8,9 @@ import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } fr
 import type { Morning, Progress, StoredDecision } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { clockGaps } from './clockGaps';
-import { currentTurn, planInputs, planOn } from './mornings';
+import { currentTurn, planOn } from './mornings';
 import type { PhoneStatus } from './phoneStatus';
+import { planInputs } from './planInputs';
 
 const LABEL_WITHOUT_CONTEXT = 'Wake up';
 

@@ -66,3 +66,13 @@ export function nightName(morning: string, today: string): string {
 }
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** How long before now, as "just now", "5 min ago" or "3 days ago". */
+export function ago(at: number, now: number): string {
+  const minutes = Math.floor((now - at) / 60_000);
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  return minutes < 24 * 60
+    ? `${Math.floor(minutes / 60)} h ago`
+    : `${counted(Math.floor(minutes / 1440), 'day')} ago`;
+}

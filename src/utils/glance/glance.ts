@@ -61,8 +61,7 @@ export function createGlance(port: WatchPort, onStatus: (status: GlanceStatus) =
   function show(onWidgets: string, onWatch: string, at: number) {
     [message, now] = [onWatch, at];
     report();
-    widgets.show(onWidgets);
-    watch.show(onWatch);
+    return Promise.all([widgets.show(onWidgets), watch.show(onWatch)]);
   }
 
   port.onPairingChange(checkPairing);
@@ -70,11 +69,11 @@ export function createGlance(port: WatchPort, onStatus: (status: GlanceStatus) =
   return {
     published(snapshot: Snapshot) {
       const next = messageOf(snapshot);
-      show(next, snapshot.unlocked.watch ? next : BLANK_MESSAGE, snapshot.now.epochMs);
+      return show(next, snapshot.unlocked.watch ? next : BLANK_MESSAGE, snapshot.now.epochMs);
     },
     /** After a pass that failed, the last message holds only while the module still has an alarm. */
     failed({ alarm, now: { epochMs } }: Failure) {
-      if (!alarm) show(BLANK_MESSAGE, BLANK_MESSAGE, epochMs);
+      if (!alarm) void show(BLANK_MESSAGE, BLANK_MESSAGE, epochMs);
     },
     checkPairing,
   };

@@ -1,3 +1,4 @@
 export type { Face, Pairing } from '../../../plugins/watch';
 export { createGlance, type Glance, type GlanceStatus } from './glance';
 export { watchLines } from './watchLines';
+export { WIDGET_LINK } from '../../../plugins/watch';

@@ -9,24 +9,24 @@ export function keepInStep(deliver: (message: string) => Promise<boolean>) {
   let held: string | null = null;
   let isDoubted = false;
 
-  const sync: () => void = latestWins<void>(async () => {
+  const sync: () => Promise<void> = latestWins<void>(async () => {
     const message = wanted;
     if (message === null || (message === held && !isDoubted)) return;
     [held, isDoubted] = [null, false];
     if (!(await deliver(message))) return;
     held = message;
-    sync();
+    void sync();
   });
 
   return {
     show(message: string) {
       wanted = message;
-      sync();
+      return sync();
     },
     /** For an output that may have lost what it held. */
     showAgain() {
       isDoubted = true;
-      sync();
+      void sync();
     },
   };
 }

@@ -1,4 +1,5 @@
-import { clockAt, type Face, faceAt } from '../../../plugins/watch';
+import { clockAt } from '../../../plugins/system-alarm';
+import { type Face, faceAt } from '../../../plugins/watch';
 import type { PhoneReport } from '../engine/snapshot';
 
 /** What a watch that holds this message shows, at the time of a snapshot. */

@@ -2,14 +2,14 @@ const TIMEOUT_MS = 10_000;
 
 /**
  * An output follows the passes without ever holding one up. It sends one value at a time, of those
- * that pile up only the latest, and gives up waiting for a call that hangs.
+ * that pile up only the latest, and gives up waiting for a call that hangs. Each call gives a
+ * promise for the time when nothing is left to send.
  */
 export function latestWins<Value>(send: (value: Value) => Promise<unknown>, timeoutMs = TIMEOUT_MS) {
   let waiting: { value: Value } | null = null;
-  let isSending = false;
+  let sending: Promise<void> | null = null;
 
   async function drain() {
-    isSending = true;
     while (waiting) {
       const { value } = waiting;
       waiting = null;
@@ -19,11 +19,11 @@ export function latestWins<Value>(send: (value: Value) => Promise<unknown>, time
       await Promise.race([send(value).catch(() => {}), timeout]);
       clearTimeout(timer);
     }
-    isSending = false;
+    sending = null;
   }
 
   return (value: Value) => {
     waiting = { value };
-    if (!isSending) void drain();
+    return (sending ??= Promise.resolve().then(drain));
   };
 }

@@ -84,6 +84,7 @@ export const LATEST_EVENING = 23 * 60 + 30;
 
 export const SettingsSchema = v.object({
   notificationsOn: v.optional(v.boolean(), true),
+  backupOn: v.optional(v.boolean(), false),
   eveningMinutes: v.optional(between(EARLIEST_EVENING, LATEST_EVENING), 20 * 60),
   unanswered: v.optional(
     v.union([v.picklist(['off', 'earliest']), v.object({ contextId: v.string() })]),

@@ -1,20 +1,17 @@
-import { configureStore, createAction } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, createAction } from '@reduxjs/toolkit';
 import equal from 'fast-deep-equal';
 
+import { backupReducer } from '../backup';
+import { calendarsReducer } from '../calendars';
 import type { Failure, Snapshot } from '../engine/snapshot';
-
-export interface AppState {
-  /** Null until the first pass. Kept through a failure, so that an open editor keeps what was typed. */
-  snapshot: Snapshot | null;
-  failure: Failure | null;
-  /** Why a notification's button changed nothing, until Home has said so. */
-  answerRefusal: string | null;
-}
+import type { GlanceStatus } from '../glance';
+import { subscriptionReducer } from '../subscription';
 
 export const passPublished = createAction<Snapshot>('pass/published');
 export const passFailed = createAction<Failure>('pass/failed');
 export const answerRefused = createAction<string>('answer/refused');
 export const answerRefusalRead = createAction('answer/refusalRead');
+export const glanceChanged = createAction<GlanceStatus>('glance/changed');
 
 /** Unchanged parts keep their identity, so the minute's refresh redraws only the countdown. */
 function shareUnchanged(old: Snapshot | null, fresh: Snapshot): Snapshot {
@@ -24,17 +21,25 @@ function shareUnchanged(old: Snapshot | null, fresh: Snapshot): Snapshot {
   return { ...fresh, ...Object.fromEntries(unchanged) };
 }
 
-const AT_LAUNCH: AppState = { snapshot: null, failure: null, answerRefusal: null };
+type Action = { type: string };
 
-function reducer(state = AT_LAUNCH, action: { type: string }): AppState {
-  if (passPublished.match(action)) {
-    return { ...state, snapshot: shareUnchanged(state.snapshot, action.payload), failure: null };
-  }
-  if (passFailed.match(action)) return { ...state, failure: action.payload };
-  if (answerRefused.match(action)) return { ...state, answerRefusal: action.payload };
-  if (answerRefusalRead.match(action)) return { ...state, answerRefusal: null };
-  return state;
-}
+const reducer = combineReducers({
+  /** Null until the first pass. Kept through a failure, so that an open editor keeps what was typed. */
+  snapshot: (old: Snapshot | null = null, action: Action) =>
+    passPublished.match(action) ? shareUnchanged(old, action.payload) : old,
+  failure: (old: Failure | null = null, action: Action) =>
+    passFailed.match(action) ? action.payload : passPublished.match(action) ? null : old,
+  /** Why a notification's button changed nothing, until Home has said so. */
+  answerRefusal: (old: string | null = null, action: Action) =>
+    answerRefused.match(action) ? action.payload : answerRefusalRead.match(action) ? null : old,
+  glance: (old: GlanceStatus | null = null, action: Action) =>
+    glanceChanged.match(action) ? action.payload : old,
+  calendars: calendarsReducer,
+  subscription: subscriptionReducer,
+  backup: backupReducer,
+});
+
+export type AppState = ReturnType<typeof reducer>;
 
 /** A disposable copy for drawing. The development checks would walk a year of plans at every pass. */
 export const createStore = () =>

@@ -2,9 +2,14 @@ import moment from 'moment-timezone';
 
 import { localTime, type SystemAlarm } from '../../../plugins/system-alarm';
 import { FakeAndroid, FakeIphone, type Make } from '../../../plugins/system-alarm/testing';
+import { FakeWatch } from '../../../plugins/watch/testing';
 import type { Command } from '../engine/commands';
+import type { Waking } from '../outputs/feature';
 import type { Notifier } from '../outputs/readyNotice';
 import { type App, createApp, type Device } from '../store/app';
+import { FakeCalendars } from './fakes/FakeCalendars';
+import { FakeCloud } from './fakes/FakeCloud';
+import { FakeStore } from './fakes/FakeStore';
 import { SqliteDisk } from './sqlite';
 
 export interface PhoneOptions {
@@ -22,6 +27,10 @@ export interface PhoneOptions {
 export class Phone {
   readonly system: FakeAndroid | FakeIphone;
   readonly disk: SqliteDisk;
+  readonly calendars: FakeCalendars;
+  readonly store: FakeStore;
+  readonly cloud: FakeCloud;
+  readonly watch = new FakeWatch();
   hour12 = false;
   /** False while the app runs only in the background. */
   isInUse = true;
@@ -40,6 +49,9 @@ export class Phone {
     const { zone = 'Europe/London', make = 'android', file } = options;
     this.system = new (make === 'android' ? FakeAndroid : FakeIphone)(moment.tz(time, zone).valueOf(), zone);
     this.disk = new SqliteDisk(file);
+    this.calendars = new FakeCalendars(this.system);
+    this.store = new FakeStore(this.system);
+    this.cloud = new FakeCloud(this.system);
   }
 
   /** What one life of the app's process is given. After `end`, its calls never return. */
@@ -74,7 +86,10 @@ export class Phone {
     };
     const device: Device = {
       alarm,
-      hasStore: this.options.hasStore ?? false,
+      calendars: this.calendars.ports(step),
+      store: this.options.hasStore ? this.store.port(step) : null,
+      backup: this.cloud.port(step),
+      watch: this.watch,
       isInUse: () => this.isInUse,
       openDatabase: () => step(() => disk.connect(step)),
       deleteDatabase: () => step(() => disk.erase()),
@@ -101,6 +116,10 @@ export class Phone {
     if (this.process) return this.process;
     const { device, died, end } = this.createDevice();
     return (this.process = { app: createApp(device), died, end });
+  }
+
+  get app() {
+    return this.running.app;
   }
 
   get engine() {
@@ -133,6 +152,13 @@ export class Phone {
 
   /** Launches the app, or brings it to the foreground. */
   open = () => this.settled(this.engine.refresh());
+
+  /** The same, with all that follows a launch or runs in the background task: the store, a sync, a snapshot. */
+  async wake(why: Waking = 'foreground') {
+    this.isInUse = why === 'foreground';
+    await this.settled(this.app.wake(why));
+    this.isInUse = true;
+  }
 
   submit = (command: Command) => this.settled(this.engine.submit(command));
 

@@ -1,8 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { resolve } from 'node:path';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 
 import { type BrowserContextOptions, chromium } from 'playwright-core';
 import sirv from 'sirv';
@@ -17,9 +19,29 @@ const OFFLINE_FLAGS = [
   '--no-first-run',
 ];
 
+const ROOT = resolve(__dirname, '../../..');
+
+/** A preview built with these settings in its environment. Gives its folder. */
+export function exportPreview(name: string, settings: Record<string, string>): string {
+  const folder = resolve(ROOT, '.cache/previews', name);
+  // Metro keeps the settings of an earlier build in its cache, so this one has a cache of its own.
+  const cache = mkdtempSync(join(tmpdir(), 'metro-'));
+  const env = { ...process.env, ...settings, NODE_ENV: 'production', TMPDIR: cache } as const;
+  try {
+    execFileSync('npm', ['run', 'export:web', '--', '--output-dir', folder], {
+      cwd: ROOT,
+      env,
+      stdio: 'pipe',
+    });
+  } finally {
+    rmSync(cache, { recursive: true });
+  }
+  return folder;
+}
+
 /** Serves the exported app on localhost and opens it in the Chromium on PATH. */
-export async function startPreview() {
-  const server = createServer(sirv(resolve(__dirname, '../../../dist'))).listen(0, '127.0.0.1');
+export async function startPreview(folder = resolve(ROOT, 'dist')) {
+  const server = createServer(sirv(folder)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
   const executablePath =

@@ -16,6 +16,8 @@ export class Visitor {
   readonly notifications: { title: string; body: string; silent: boolean }[] = [];
   /** Uncaught errors, console errors and requests to other hosts. */
   readonly faults: string[] = [];
+  /** The test's own loopback servers, which the page may call and which may fail it. */
+  readonly ownServers: string[] = [];
 
   constructor(
     readonly page: Page,
@@ -25,9 +27,18 @@ export class Visitor {
   /** Listens in on notifications and sound, without standing in for either. */
   async watch() {
     const { page } = this;
+    const isOwn = (url: string) => this.ownServers.some((server) => url.startsWith(server));
     page.on('pageerror', (error) => this.faults.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && this.faults.push(message.text()));
-    page.on('request', (request) => request.url().includes(this.url) || this.faults.push(request.url()));
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && (isOwn(message.location().url) || this.faults.push(message.text())),
+    );
+    page.on(
+      'request',
+      (request) =>
+        request.url().includes(this.url) || isOwn(request.url()) || this.faults.push(request.url()),
+    );
     await page.exposeFunction('notified', (notice: Visitor['notifications'][0]) =>
       this.notifications.push(notice),
     );

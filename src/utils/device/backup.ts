@@ -1,0 +1,3 @@
+import type { BackupPort } from '../backup';
+
+export const backup: BackupPort = {};

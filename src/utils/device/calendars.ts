@@ -1,0 +1,3 @@
+import type { CalendarPorts } from '../calendars';
+
+export const calendars: CalendarPorts = {};

@@ -1,0 +1,3 @@
+import type { StorePort } from '../subscription';
+
+export const store: StorePort | null = null;
