@@ -1,0 +1,54 @@
+import { planMornings } from '../planning/planMorning';
+import { A, alternating, B, context, everyDay, inOrder, onBreak, onWeekdays } from '../testing/examples';
+import { initialsOf } from './cells';
+import { exceptionsInWords } from './contexts';
+import { monthRows } from './monthRows';
+import { nextHandover, offUntil } from './outlook';
+
+const [TODAY, TUESDAY] = ['2027-02-08', '2027-02-09'];
+const plans = (...rules) =>
+  planMornings(TUESDAY, 366, { contexts: [A, B], rules: inOrder(...rules), decisions: [] });
+
+test.each([
+  [[alternating(['A', 'B'], '2027-02-06')], 'B from Friday night'],
+  [[alternating(['A', 'A', 'B'], '2027-02-06')], 'B from the night of Fri 19 Feb'],
+  [[onWeekdays('A'), onWeekdays('B', [7])], null],
+  [[everyDay('A')], null],
+])('the next handover is named in nights, unless a question comes first (%#)', (rules, line) => {
+  expect(nextHandover(TUESDAY, plans(...rules), [A, B], TODAY)).toBe(line);
+});
+
+test('only a break without an alarm is off until a date', () => {
+  expect(offUntil(TUESDAY, plans(onBreak('off', TUESDAY, '2027-02-14'), everyDay('A')))).toBe(
+    'Off until Mon 15 Feb',
+  );
+  expect(offUntil(TUESDAY, plans(onBreak(510, TUESDAY, '2027-02-14'), everyDay('A')))).toBeNull();
+});
+
+test('the months hold every morning once, and name their breaks', () => {
+  const rules = [{ ...onBreak('off', '2027-02-27', '2027-03-02'), name: 'Skiing' }];
+  const rows = monthRows(TUESDAY, plans(...rules), rules, 7);
+  const titles = rows.filter(({ title }) => title).map(({ title, breaks }) => [title, ...breaks].join(': '));
+  expect([...titles.slice(0, 3), titles.at(-1)]).toEqual([
+    'February: Skiing, 27 – 28 Feb',
+    'March: Skiing, 1 – 2 Mar',
+    'April',
+    'February 2028',
+  ]);
+  expect(rows.flatMap(({ week }) => week?.plans ?? []).filter(Boolean)).toHaveLength(366);
+  expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);
+});
+
+test.each([
+  [['With the kids', 'On my own', 'Partner’s'], 'Ki Ow Pa'],
+  [['Home', 'Hotel', 'Flat'], 'H1 H2 Fl'],
+  [['👨‍👩‍👧 home', 'บ้าน', 'my'], '👨‍👩‍👧h บ้า My'],
+])('initials tell %j apart', (names, initials) => {
+  expect(Object.values(initialsOf(names.map((name) => context(name, 0)))).join(' ')).toBe(initials);
+});
+
+test('a place’s other times are summed up', () => {
+  expect(exceptionsInWords({ ...A, weekdayWake: { 5: 450, 6: 'off', 7: 'off' } }, true)).toBe(
+    'Fri 7:30 AM · Weekends off',
+  );
+});
