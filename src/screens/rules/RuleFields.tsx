@@ -126,4 +126,5 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
       <StartAndEnd {...props} />
     </>
   ),
+  calendar: OneContext,
 };

@@ -2,6 +2,7 @@ import type { AlarmErrorCode } from '../../../plugins/system-alarm';
 import type { FieldErrors } from '../planning/types';
 import { type Database, StorageError } from '../storage/database';
 import { createStoredReader, type Stored } from '../storage/stored';
+import { afterChange, followTravel } from './calendars';
 import { catchUp } from './catchUp';
 import { type Command, judge } from './commands';
 import { lastDateToArm } from './manualArming';
@@ -27,10 +28,20 @@ const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
 export function createPass(device: EngineDevice) {
-  const loadStored = createStoredReader();
+  const readStored = createStoredReader();
   const planYear = createYearPlanner();
   let canSave = true;
   let lastRead: { db: Database; today: string; stored: Stored } | null = null;
+
+  const unlockedBy = (
+    { settings: { earlyUser }, phoneState: { entitlement } }: Stored,
+    { now }: PhoneStatus,
+  ) => unlocked({ hasStore: device.hasStore, earlyUser, entitlement }, now.epochMs);
+
+  async function load(db: Database, phone: PhoneStatus): Promise<Stored> {
+    const stored = await readStored(db, phone.now.date);
+    return { ...stored, isSyncLocked: unlockedBy(stored, phone).isConfirmedLocked };
+  }
 
   /**
    * Past mornings are finished before the input is judged, so that an edit cannot rewrite them. If
@@ -41,27 +52,35 @@ export function createPass(device: EngineDevice) {
     // Nobody else writes, so a tap starts from what the last pass left. A refresh reads the disk.
     const known = command && lastRead?.db === db && lastRead.today === today ? lastRead.stored : null;
     lastRead = null;
-    const caughtUp = catchUp(known ?? (await loadStored(db, today)), phone);
+    const caughtUp = catchUp(known ?? (await load(db, phone)), phone);
     const verdict = command && judge(command, caughtUp.stored, phone);
-    const writeInput = verdict && 'write' in verdict ? verdict.write : null;
+    const input = verdict && 'write' in verdict ? verdict : null;
+    const changes = [followTravel(caughtUp.stored, phone), input].filter((change) => change !== null);
     const errors = verdict && 'errors' in verdict ? verdict.errors : null;
     let { stored } = caughtUp;
     try {
-      if (caughtUp.write || writeInput) {
+      if (caughtUp.write || changes.length > 0) {
         await db.withTransactionAsync(async () => {
           await caughtUp.write?.(db);
-          if (!writeInput) return;
-          await writeInput(db);
-          const edited = catchUp(await loadStored(db, today), phone, true);
-          await edited.write?.(db);
-          stored = edited.stored;
+          for (const { write, spares } of changes) {
+            await write(db);
+            const changed = await afterChange(db, {
+              before: stored,
+              spares,
+              phone,
+              load: () => load(db, phone),
+            });
+            const edited = catchUp(changed, phone, true);
+            await edited.write?.(db);
+            stored = edited.stored;
+          }
         });
         canSave = true;
       }
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
       canSave = false;
-      return { stored: caughtUp.stored, errors: writeInput ? { form: NOT_SAVED } : errors };
+      return { stored: caughtUp.stored, errors: input ? { form: NOT_SAVED } : errors };
     }
     lastRead = { db, today, stored };
     const newest = phone.journal.at(-1);
@@ -86,10 +105,9 @@ export function createPass(device: EngineDevice) {
   return async function runPass(db: Database, command?: Command): Promise<PassResult> {
     const before = await readPhone(device, { withJournal: true });
     const { stored, errors } = await commit(db, before, command);
-    const { contexts, rules, settings, phoneState } = stored;
+    const { contexts, rules, settings, calendarSources, phoneState } = stored;
     const { progress, onboardingDone, announced, entitlement } = phoneState;
-    const standing = { hasStore: device.hasStore, earlyUser: settings.earlyUser, entitlement };
-    const features = unlocked(standing, before.now.epochMs);
+    const features = unlockedBy(stored, before);
     const year = progress && planYear(stored, progress, before);
     const armThrough =
       year && !features.backgroundArming ? lastDateToArm(year, progress, before, device.isInUse()) : null;
@@ -102,6 +120,7 @@ export function createPass(device: EngineDevice) {
     const snapshot: Snapshot = {
       ...phoneReport(phone),
       ...{ contexts, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
+      calendarSources,
       unlocked: features,
       morning: progress && { ...progress.open, status: statusOf(progress.open, phone.alarm) },
       plans: year?.plans ?? [],

@@ -1,8 +1,18 @@
-import type { PlanInputs } from '../planning/types';
+import type { CalendarInputs, PlanInputs } from '../planning/types';
 import type { StoredDecision } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { clockGaps } from './clockGaps';
 import type { PhoneStatus } from './phoneStatus';
+
+export const calendarInputs = ({
+  calendarSources,
+  calendarLinks,
+  isSyncLocked,
+}: Records): CalendarInputs => ({
+  sourceIds: calendarSources.map(({ id }) => id),
+  links: calendarLinks,
+  isLocked: isSyncLocked ?? false,
+});
 
 export const planInputs = (
   records: Records,
@@ -13,6 +23,8 @@ export const planInputs = (
   rules: records.rules,
   decisions,
   unanswered: records.settings.unanswered,
+  calendars: calendarInputs(records),
+  holds: records.holds,
   clockGaps: clockGaps(phone),
   hour12: phone.hour12,
 });

@@ -31,7 +31,8 @@ export interface PhoneReport {
 }
 
 /** All that the screens draw. */
-export interface Snapshot extends PhoneReport, Omit<Records, 'decisions'> {
+export interface Snapshot
+  extends PhoneReport, Pick<Records, 'contexts' | 'rules' | 'settings' | 'calendarSources'> {
   onboardingDone: boolean;
   announced: PhoneState['announced'];
   entitlement: PhoneState['entitlement'];

@@ -8,6 +8,7 @@ import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } fr
 import type { Morning, Progress, StoredDecision } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { clockGaps } from './clockGaps';
+import { fingerprintOf } from './fingerprint';
 import { currentTurn, planOn } from './mornings';
 import type { PhoneStatus } from './phoneStatus';
 import { planInputs } from './planInputs';
@@ -24,9 +25,11 @@ export interface Year {
   fingerprint: string;
 }
 
-function wishOf({ kind, wakeMinutes, contextId }: Plan, contexts: Context[]): Wish {
+function wishOf({ kind, wakeMinutes, contextId, isHeld }: Plan, contexts: Context[]): Wish {
   const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
-  return kind === 'ask' ? { minutes: wakeMinutes, label, asks: 'aloud' } : { minutes: wakeMinutes, label };
+  return kind === 'ask'
+    ? { minutes: wakeMinutes, label, asks: isHeld ? 'quietly' : 'aloud' }
+    : { minutes: wakeMinutes, label };
 }
 
 /**
@@ -41,17 +44,6 @@ function spansFrom(openDates: string[]): Span[] {
     else spans.push([day - 1, day + MORNINGS_AHEAD - 1]);
   }
   return spans;
-}
-
-/** Two 32-bit FNV-style hashes, so that a changed list is never taken for the old one. */
-function fingerprintOf(text: string): string {
-  let [first, second] = [0x811c9dc5, text.length];
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    first = Math.imul(first ^ code, 0x01000193);
-    second = Math.imul(second ^ code, 0x5bd1e995) ^ (second >>> 15);
-  }
-  return `${(first >>> 0).toString(36)}.${(second >>> 0).toString(36)}`;
 }
 
 /** The open morning's plan, or the alarm that it holds on to in spite of its plan. */
@@ -113,9 +105,24 @@ function planYear(records: Records, { open, openDates }: Progress, phone: PhoneS
 export function createYearPlanner() {
   let last: { sources: unknown[]; year: Year } | undefined;
   return (records: Records, progress: Progress, phone: PhoneStatus): Year => {
-    const { contexts, rules, decisions, settings } = records;
+    const { contexts, rules, decisions, settings, calendarLinks, holds, isSyncLocked } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
-    const sources = [contexts, rules, decisions, settings, position, phone.hour12, clockGaps(phone)];
+    const calendars = [
+      calendarLinks,
+      holds,
+      isSyncLocked,
+      records.calendarSources.map(({ id }) => id).join(),
+    ];
+    const sources = [
+      contexts,
+      rules,
+      decisions,
+      settings,
+      ...calendars,
+      position,
+      phone.hour12,
+      clockGaps(phone),
+    ];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };
     }

@@ -1,5 +1,5 @@
 // Plain day numbers (days since 1970-01-01) keep zones, locales and allocation out of the inner loop.
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export const dayNumber = (date: string) => Date.parse(date) / DAY_MS;
 

@@ -1,29 +1,13 @@
+import { heldPlan, weighEvents } from './byCalendar';
 import { dayNumber, weekdayOf } from './days';
 import { breakWake, kindOf } from './kinds';
 import type { Span } from './kinds/kind';
+import { contextOf, question, settled } from './outcomes';
 import { layersOf, paint } from './paint';
 import { contextIdOf, strength, wakeAt, wakeOn, wakesOn } from './plans';
 import * as reasons from './reasons';
 import { formatTime } from './time';
-import type { ClockGap, Decision, Plan, PlanInputs, PlanSource, Rule, Wake } from './types';
-
-const contextOf = ({ contexts }: PlanInputs, contextId: string | null | undefined) =>
-  contexts.find(({ id }) => id === contextId);
-
-const settled = (source: PlanSource, contextId: string | null, wake: Wake, reason: string): Plan =>
-  wake === 'off'
-    ? { kind: 'off', source, contextId, wakeMinutes: null, reason }
-    : { kind: 'alarm', source, contextId, wakeMinutes: wake, reason };
-
-function question(reason: string, weekday: number, inputs: PlanInputs): Plan {
-  const { unanswered = 'off', contexts } = inputs;
-  const context = typeof unanswered === 'object' ? contextOf(inputs, unanswered.contextId) : undefined;
-  // A context that has since been deleted must not turn a promised alarm into silence.
-  const wakes = unanswered === 'off' ? [] : wakesOn(context ? [context] : contexts, weekday);
-  const wakeMinutes = wakes.length > 0 ? Math.min(...wakes) : null;
-  const contextId = wakeMinutes === null ? null : (context?.id ?? null);
-  return { kind: 'ask', source: 'auto', contextId, wakeMinutes, reason };
-}
+import type { ClockGap, Decision, Plan, PlanInputs, Rule } from './types';
 
 function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, rule.contextIds[position]);
@@ -67,15 +51,18 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
   const first = dayNumber(from);
   const span: Span = [first, first + count - 1];
   const { placing, breaks } = layersOf(inputs.rules);
-  const painted = paint(placing, span, (rule, position, day) =>
-    byRule(rule, position, weekdayOf(day), inputs),
-  );
+  const usual = new Set<Plan>();
+  const painted = paint(placing, span, (rule, position, day) => {
+    const plan = byRule(rule, position, weekdayOf(day), inputs);
+    if (kindOf(rule).tier === 'last') usual.add(plan);
+    return plan;
+  });
 
   const uncovered: Plan[] = [];
   for (let index = painted.indexOf(undefined); index !== -1; index = painted.indexOf(undefined, index + 1)) {
     painted[index] = uncovered[index % 7] ??= question(reasons.NO_RULE, weekdayOf(first + index), inputs);
   }
-  const plans = painted as Plan[];
+  const plans = weighEvents(painted as Plan[], first, usual, inputs);
 
   function revise(day: number, change: (plan: Plan, weekday: number) => Plan) {
     const plan = plans[day - first];
@@ -87,6 +74,7 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
         inBreak && revise(first + index, (plan, weekday) => onBreak(plan, inBreak, weekday, inputs)),
     );
   }
+  for (const hold of inputs.holds ?? []) revise(dayNumber(hold.date), (plan) => heldPlan(hold, plan, inputs));
   const decisions = inputs.decisions.filter(({ date }) => (count === 1 ? date === from : date >= from));
   for (const decision of decisions.sort((a, b) => strength(a) - strength(b))) {
     revise(dayNumber(decision.date), (beneath, weekday) => ({

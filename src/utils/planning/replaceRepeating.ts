@@ -1,5 +1,6 @@
 import { addDays } from './days';
 import { kindOf } from './kinds';
+import { cleanLink, hasLink } from './links';
 import { renumbered } from './ruleOrder';
 import { type Rule, WEEKDAYS } from './types';
 
@@ -12,8 +13,14 @@ function endingBefore(rule: Rule, date: string): Rule {
     : { ...rule, endDate };
 }
 
+/** It keeps the rule's id, and with that the events already read. */
+const linkOf = (rule: Rule): Rule => {
+  const { id, order, enabled, contextIds } = rule;
+  return { id, order, enabled, contextIds, type: 'calendar', ...cleanLink(rule) };
+};
+
 /**
- * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges stay.
+ * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges and links stay.
  * From the `first` morning that is still to come, the old rules have nothing left to do and go.
  */
 export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, first: string): Rule[] {
@@ -21,7 +28,8 @@ export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, f
   const staying = rules.flatMap((rule) => {
     if (kindOf(rule).tier === 'range') return rule;
     const isSpent = !isLater || (rule.startDate ?? '') >= from || pattern.some(({ id }) => id === rule.id);
-    return isSpent ? [] : endingBefore(rule, from);
+    if (!isSpent) return endingBefore(rule, from);
+    return hasLink(rule) ? linkOf(rule) : [];
   });
   return renumbered([...staying, ...pattern.map((rule) => (isLater ? { ...rule, startDate: from } : rule))]);
 }

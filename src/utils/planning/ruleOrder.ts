@@ -2,6 +2,7 @@
 import { dateOf, dayNumber } from './days';
 import { kindOf } from './kinds';
 import type { Span } from './kinds/kind';
+import { hasLink } from './links';
 import { layersOf, paint } from './paint';
 import { MORNINGS_AHEAD, type Rule } from './types';
 
@@ -71,8 +72,11 @@ export function withRuleMoved(rules: Rule[], id: string, index: number): Rule[] 
 
 export type RuleMark = 'off' | 'ended' | 'hidden' | 'unassigned';
 
+/** A link goes on after its rule's own dates, unless it is all that the rule is. */
 export const hasEnded = (rule: Rule, from: string) =>
-  Boolean(rule.endDate && rule.endDate < from) && !('repeat' in rule && rule.repeat);
+  Boolean(rule.endDate && rule.endDate < from) &&
+  !('repeat' in rule && rule.repeat) &&
+  (rule.type === 'calendar' || !hasLink(rule));
 
 /** Why each rule, in list order, can never win from this morning on or will ask; null if it is sound. */
 export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
@@ -80,7 +84,7 @@ export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
   return rules.map((rule) => {
     if (hasEnded(rule, from)) return 'ended';
     if (!rule.enabled) return 'off';
-    if (!winning.has(rule.id)) return 'hidden';
+    if (!winning.has(rule.id) && !hasLink(rule)) return 'hidden';
     return rule.contextIds.includes(null) ? 'unassigned' : null;
   });
 }

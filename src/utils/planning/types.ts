@@ -21,8 +21,19 @@ export interface Context {
   createdAt: string;
 }
 
+/** An all-day event from Friday to Sunday: those mornings, those nights, or the two nights between. */
+export const ALL_DAY_MEANINGS = ['mornings', 'nights', 'handovers'] as const;
+export type AllDayMeaning = (typeof ALL_DAY_MEANINGS)[number];
+
+/** The events that mark a rule's context: those of a calendar, those with a keyword, or those with both. */
+export interface Link {
+  calendarSourceId?: string | null;
+  keyword?: string | null;
+  allDay?: AllDayMeaning | null;
+}
+
 /** Dates (YYYY-MM-DD) and weekdays name the morning, not the night before. */
-interface RuleBase {
+interface RuleBase extends Link {
   id: string;
   order: number;
   enabled: boolean;
@@ -56,6 +67,8 @@ interface RuleFields {
     repeat?: RangeRepeat | null;
   };
   otherwise: unknown;
+  /** A link alone. */
+  calendar: unknown;
 }
 
 export type RuleType = keyof RuleFields;
@@ -96,11 +109,39 @@ export interface ClockGap {
   length: number;
 }
 
+/** For each day number, the kinds of event on it, as a sum of the flags in `eventMarks.ts`. */
+export type DayMarks = Record<string, number>;
+
+/** What one rule's link has found in one calendar. There is none until it has been read on this phone. */
+export interface LinkMarks {
+  sourceId: string;
+  ruleId: string;
+  days: DayMarks;
+}
+
+export interface CalendarInputs {
+  sourceIds: string[];
+  links: LinkMarks[];
+  /** The store has confirmed that syncing is locked, so the marks can only grow staler. */
+  isLocked: boolean;
+}
+
+/** An alarm that stays although the calendar has changed, because its owner may be asleep. */
+export interface Hold {
+  date: string;
+  contextId: string | null;
+  wakeMinutes: number;
+  /** The outcome that it holds off. An edit that gives the morning any other takes effect. */
+  against: string;
+}
+
 export interface PlanInputs {
   contexts: Context[];
   rules: Rule[];
   decisions: Decision[];
   unanswered?: Unanswered;
+  calendars?: CalendarInputs;
+  holds?: Hold[];
   clockGaps?: ClockGap[];
   /** Writes times in reasons as 6:15 AM. */
   hour12?: boolean;
@@ -120,6 +161,10 @@ export interface Plan {
   movedTo?: number;
   /** The break that the morning lies in. */
   inBreak?: { id: string; wake: Wake };
+  /** For a question that a calendar event raised: the contexts that it is between. */
+  candidates?: string[];
+  /** It asks without sound, and its alarm stays meanwhile. */
+  isHeld?: boolean;
   /** For a decided morning: the plan that Undo would uncover. */
   beneath?: Plan;
 }

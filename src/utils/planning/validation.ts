@@ -1,9 +1,17 @@
 import { weekdayName } from './days';
 import { kindOf } from './kinds';
 import { dateError } from './kinds/kind';
+import { cleanLink, linkErrors } from './links';
 import { isBlank, isTooLong, NAME_TOO_LONG, nameKey } from './names';
 import { ENTER_A_TIME, isTimeOfDay } from './time';
-import { type Context, type FieldErrors, type Rule, type RuleDraft, WEEKDAYS } from './types';
+import {
+  type Context,
+  type FieldErrors,
+  type PlanInputs,
+  type Rule,
+  type RuleDraft,
+  WEEKDAYS,
+} from './types';
 
 export const MIN_CONTEXTS = 2;
 export const MAX_CONTEXTS = 3;
@@ -53,10 +61,20 @@ export const canDeleteContext = (contexts: Context[]) => contexts.length !== MIN
 export function cleanRule(draft: RuleDraft): Rule {
   const { id, order, enabled, type, contextIds, startDate, endDate } = draft;
   const dates = { ...(startDate && { startDate }), ...(endDate && { endDate }) };
-  return { id, order, enabled, type, contextIds, ...dates, ...kindOf(draft).clean(draft) } as Rule;
+  return {
+    id,
+    order,
+    enabled,
+    type,
+    contextIds,
+    ...dates,
+    ...cleanLink(draft),
+    ...kindOf(draft).clean(draft),
+  } as Rule;
 }
 
-export function validateRule(draft: RuleDraft, { contexts, rules }: { contexts: Context[]; rules: Rule[] }) {
+export function validateRule(draft: RuleDraft, inputs: Pick<PlanInputs, 'contexts' | 'rules' | 'calendars'>) {
+  const { contexts, rules, calendars } = inputs;
   const { contextIds, startDate, endDate } = draft;
   const others = rules.filter(({ id }) => id !== draft.id);
   const isSecondLast = [[draft], others].every((some) => some.some((each) => kindOf(each).tier === 'last'));
@@ -70,6 +88,7 @@ export function validateRule(draft: RuleDraft, { contexts, rules }: { contexts: 
     },
     { startDate: dateError(startDate), endDate: dateError(endDate) },
     kindOf(draft).validate(draft),
+    linkErrors(draft, calendars?.sourceIds ?? []),
     { contextIds: isKnown ? undefined : 'Choose a place instead of the one that was deleted.' },
     {
       endDate:

@@ -114,6 +114,29 @@ test('a database of format 2 opens whole', async () => {
   phone.kill();
 });
 
+test('a database of format 3 opens whole', async () => {
+  const phone = new Phone('2027-02-09 23:30', { file: copyOf('format-3.db') });
+  const { rules, calendarSources, plans } = await phone.open();
+  expect(calendarSources).toMatchObject([
+    { kind: 'device', title: 'Family', lastSyncAt: Date.parse('2027-02-09T23:00Z'), lastError: null },
+    { kind: 'google', title: 'Shared', lastSyncAt: Date.parse('2027-02-08T15:00Z'), lastError: 'busy' },
+  ]);
+  expect(rules).toMatchObject([
+    { type: 'calendar', keyword: 'kids', allDay: 'handovers' },
+    { type: 'weekdays', calendarSourceId: calendarSources[1].id },
+    { type: 'otherwise' },
+  ]);
+  expect(plans.slice(0, 8).map(({ kind, contextId }) => `${kind} ${contextId}`)).toEqual([
+    ...['ask A', 'alarm B', 'alarm A', 'alarm B'],
+    ...['alarm B', 'alarm A', 'alarm A', 'alarm B'],
+  ]);
+  expect(pending(phone)).toEqual(['2027-02-10T07:00Z']);
+  // Only the stored events can say that the Tuesday night in London is a Wednesday daytime here.
+  phone.travelTo('Pacific/Auckland');
+  expect((await phone.open()).plans[6].reason).toBe('Usually A, calendar event says B');
+  phone.kill();
+});
+
 test('a migration that fails leaves nothing half done', async () => {
   const disk = new SqliteDisk();
   disk.raw.exec('CREATE TABLE history (in_the_way)');

@@ -135,6 +135,49 @@ export const MIGRATIONS = [
    DROP TABLE app_state;
    DROP TABLE sent_notices;
    DROP INDEX alarm_events_by_date;`,
+
+  `-- The user's: which calendars are chosen.
+   CREATE TABLE calendar_sources (id TEXT PRIMARY KEY, kind TEXT NOT NULL, title TEXT NOT NULL);
+
+   -- The rest are this phone's own: where it finds each calendar, and what it has read there.
+   CREATE TABLE calendar_connections (
+     source_id TEXT PRIMARY KEY,
+     external_id TEXT NOT NULL,
+     salt TEXT NOT NULL,
+     last_sync_at INTEGER,
+     last_error TEXT
+   ) WITHOUT ROWID;
+   CREATE TABLE calendar_links (
+     source_id TEXT NOT NULL,
+     rule_id TEXT NOT NULL,
+     digest TEXT NOT NULL,
+     zone TEXT NOT NULL,
+     first_day INTEGER NOT NULL,
+     last_day INTEGER NOT NULL,
+     PRIMARY KEY (source_id, rule_id)
+   ) WITHOUT ROWID;
+   CREATE TABLE calendar_events (
+     source_id TEXT NOT NULL,
+     rule_id TEXT NOT NULL,
+     starts_at INTEGER NOT NULL,
+     hash TEXT NOT NULL,
+     ends_at INTEGER NOT NULL,
+     all_day INTEGER NOT NULL,
+     PRIMARY KEY (source_id, rule_id, starts_at, hash)
+   ) WITHOUT ROWID;
+   CREATE TABLE calendar_marks (
+     source_id TEXT NOT NULL,
+     rule_id TEXT NOT NULL,
+     day INTEGER NOT NULL,
+     kinds INTEGER NOT NULL,
+     PRIMARY KEY (source_id, rule_id, day)
+   ) WITHOUT ROWID;
+   CREATE TABLE calendar_holds (
+     date TEXT PRIMARY KEY,
+     context_id TEXT,
+     wake_minutes INTEGER NOT NULL,
+     against TEXT NOT NULL
+   ) WITHOUT ROWID;`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

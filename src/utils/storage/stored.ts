@@ -1,10 +1,14 @@
 import type { GenericSchema } from 'valibot';
 
-import type { Context, Rule } from '../planning/types';
+import type { Context, Hold, Rule } from '../planning/types';
 import { type Database, fromJsonRows, StorageError } from './database';
 import {
+  CalendarLinksSchema,
+  type CalendarSource,
+  CalendarSourcesSchema,
   ContextsSchema,
   DecisionsSchema,
+  HoldsSchema,
   parseStored,
   type PhoneState,
   PhoneStateSchema,
@@ -12,14 +16,20 @@ import {
   type Settings,
   SettingsSchema,
   type StoredDecision,
+  type StoredLink,
 } from './schema';
 
-/** The user's own records, as far as planning needs them. */
+/** All that planning needs: the user's own records, and what this phone has read of their calendars. */
 export interface Records {
   contexts: Context[];
   rules: Rule[];
   decisions: StoredDecision[];
   settings: Settings;
+  calendarSources: CalendarSource[];
+  calendarLinks: StoredLink[];
+  holds: Hold[];
+  /** Not stored: the pass works it out from the entitlement. */
+  isSyncLocked?: boolean;
 }
 
 /** All that a pass reads. None of it grows with the years. */
@@ -29,6 +39,10 @@ export interface Stored extends Records {
 
 // One statement, because each costs several trips to the database's thread.
 const SELECT_STORED = `
+  WITH since AS MATERIALIZED (
+    SELECT date(min(date), '-1 day') AS date FROM (SELECT ? AS date UNION ALL
+      SELECT dates.value FROM phone_state, json_each(phone_state.value, '$.openDates') AS dates
+      WHERE name = 'progress'))
   SELECT
     (SELECT json_group_array(json_object(
       'id', id, 'name', name, 'defaultWake', default_wake, 'weekdayWake', json(weekday_wake),
@@ -36,10 +50,21 @@ const SELECT_STORED = `
     (SELECT json_group_array(json_set(fields, '$.id', id, '$.order', position) ORDER BY position) FROM rules) AS rules,
     (SELECT json_group_array(json_object(
       'date', date, 'turn', turn, 'source', source, 'contextId', context_id, 'wakeMinutes', wake_minutes,
-      'swap', json(swap))) FROM decisions WHERE date >= (
-        SELECT date(min(date), '-1 day') FROM (SELECT ? AS date UNION ALL
-          SELECT dates.value FROM phone_state, json_each(phone_state.value, '$.openDates') AS dates
-          WHERE name = 'progress'))) AS decisions,
+      'swap', json(swap))) FROM decisions WHERE date >= (SELECT date FROM since)) AS decisions,
+    (SELECT json_group_array(json_object(
+      'id', id, 'kind', kind, 'title', title, 'lastSyncAt', last_sync_at, 'lastError', last_error,
+      'connection', json(iif(salt IS NULL, NULL, json_object('externalId', external_id, 'salt', salt))))
+      ORDER BY calendar_sources.rowid)
+      FROM calendar_sources LEFT JOIN calendar_connections ON source_id = id) AS calendarSources,
+    (SELECT json_group_array(json_object(
+      'sourceId', source_id, 'ruleId', rule_id, 'digest', digest, 'zone', zone, 'span', json_array(first_day, last_day),
+      'days', json((SELECT json_group_object(CAST(day AS TEXT), kinds) FROM calendar_marks AS marks
+        WHERE marks.source_id = links.source_id AND marks.rule_id = links.rule_id
+          AND day >= (SELECT unixepoch(date) / 86400 - 1 FROM since)))))
+      FROM calendar_links AS links) AS calendarLinks,
+    (SELECT json_group_array(json_object(
+      'date', date, 'contextId', context_id, 'wakeMinutes', wake_minutes, 'against', against))
+      FROM calendar_holds WHERE date >= (SELECT date FROM since)) AS holds,
     (SELECT json_group_object(name, json(value)) FROM settings) AS settings,
     (SELECT json_group_object(name, json(value)) FROM phone_state) AS phoneState`;
 
@@ -55,9 +80,10 @@ function remembering<Output>(schema: GenericSchema<unknown, Output>) {
 export function createStoredReader() {
   const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
   const [decisions, settings] = [remembering(DecisionsSchema), remembering(SettingsSchema)];
-  const phoneState = remembering(PhoneStateSchema);
+  const [sources, links] = [remembering(CalendarSourcesSchema), remembering(CalendarLinksSchema)];
+  const [holds, phoneState] = [remembering(HoldsSchema), remembering(PhoneStateSchema)];
 
-  /** Decisions are never pruned, since the clock can be wrong. They are read from the day before any open date. */
+  /** Nothing dated is ever pruned, since the clock can be wrong. It is read from the day before any open date. */
   return async function loadStored(db: Database, today: string): Promise<Stored> {
     const [row] = await db.getAllAsync<Record<keyof Stored, string>>(SELECT_STORED, [today]);
     if (!row) throw new StorageError('unreadable');
@@ -66,6 +92,9 @@ export function createStoredReader() {
       rules: rules(row.rules),
       decisions: decisions(row.decisions),
       settings: settings(row.settings),
+      calendarSources: sources(row.calendarSources),
+      calendarLinks: links(row.calendarLinks),
+      holds: holds(row.holds),
       phoneState: phoneState(row.phoneState),
     };
   };

@@ -1,8 +1,16 @@
 import { renumbered, withRuleMoved } from '../../planning/ruleOrder';
 import type { Context, Decision, DecisionSource, RuleDraft } from '../../planning/types';
+import type { FoundLink } from '../../storage/calendars';
 import type { Entitlement, Settings } from '../../storage/schema';
 import { savePhoneState, type Stored } from '../../storage/stored';
 import type { PhoneStatus } from '../phoneStatus';
+import {
+  type CalendarReading,
+  type Connecting,
+  judgeConnect,
+  judgeDisconnect,
+  judgeReadings,
+} from './calendars';
 import { judgeAlarmToday, judgeDecision, judgeSwap, judgeUndo } from './decisions';
 import {
   havingRules,
@@ -18,7 +26,8 @@ import type { Verdict } from './verdict';
 export type Command =
   | { type: 'saveContext'; context: Context }
   | { type: 'deleteContext'; id: string }
-  | { type: 'saveRule'; rule: RuleDraft }
+  /** With what its link has `found`, a new link never passes through being unread. */
+  | { type: 'saveRule'; rule: RuleDraft; found?: FoundLink[] }
   | { type: 'switchRule'; id: string; enabled: boolean }
   | { type: 'deleteRule'; id: string }
   | { type: 'moveRule'; id: string; index: number }
@@ -31,6 +40,10 @@ export type Command =
   | { type: 'putBack'; date: string }
   | { type: 'changeSettings'; change: Partial<Settings> }
   | { type: 'noteEntitlement'; entitlement: Omit<Entitlement, 'heardAt'> }
+  | ({ type: 'connectCalendar' } & Connecting)
+  /** `askedAt` is when the user asked for the sync, and null if nobody did. */
+  | { type: 'noteCalendars'; readings: CalendarReading[]; askedAt: number | null }
+  | { type: 'disconnectCalendar'; id: string }
   | { type: 'finishOnboarding' };
 
 /** Refuses a command with its reasons, or gives the write that carries it out. */
@@ -42,7 +55,7 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
     case 'deleteContext':
       return judgeDeleteContext(command.id, stored);
     case 'saveRule':
-      return judgeRule(command.rule, stored, phone);
+      return judgeRule(command.rule, command.found ?? [], stored, phone);
     case 'switchRule':
       return havingRules(
         rules.map((rule) => (rule.id === command.id ? { ...rule, enabled: command.enabled } : rule)),
@@ -67,8 +80,14 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgeSettings(command.change, phone);
     case 'noteEntitlement': {
       const entitlement = { ...command.entitlement, heardAt: phone.now.epochMs };
-      return { write: (db) => savePhoneState(db, { entitlement }) };
+      return { write: (db) => savePhoneState(db, { entitlement }), spares: 'armed' };
     }
+    case 'connectCalendar':
+      return judgeConnect(command, stored, phone);
+    case 'noteCalendars':
+      return judgeReadings(command.readings, command.askedAt, stored, phone);
+    case 'disconnectCalendar':
+      return judgeDisconnect(command.id);
     case 'finishOnboarding':
       return { write: (db) => savePhoneState(db, { onboardingDone: true }) };
   }

@@ -15,10 +15,13 @@ import {
   validateContext,
   validateRule,
 } from '../../planning/validation';
+import type { FoundLink } from '../../storage/calendars';
 import * as inputs from '../../storage/inputs';
 import { EARLIEST_EVENING, LATEST_EVENING, type Settings } from '../../storage/schema';
 import { saveSettings, type Stored } from '../../storage/stored';
 import type { PhoneStatus } from '../phoneStatus';
+import { calendarInputs } from '../planInputs';
+import { saveFound } from './calendars';
 import { MORNING_IS_OVER } from './decisions';
 import { unless, type Verdict } from './verdict';
 
@@ -47,10 +50,12 @@ export function judgeDeleteContext(id: string, { contexts, rules, settings }: St
   });
 }
 
-export function judgeRule(draft: RuleDraft, stored: Stored, phone: PhoneStatus): Verdict {
-  const errors = validateRule(draft, stored);
-  if (hasErrors(errors)) return { errors };
-  return havingRules(withRule(stored.rules, cleanRule(draft), firstMorning(stored, phone)));
+export function judgeRule(draft: RuleDraft, found: FoundLink[], stored: Stored, phone: PhoneStatus): Verdict {
+  return unless(validateRule(draft, { ...stored, calendars: calendarInputs(stored) }), async (db) => {
+    const rules = withRule(stored.rules, cleanRule(draft), firstMorning(stored, phone));
+    await inputs.replaceRules(db, rules);
+    await saveFound(db, found, { ...stored, rules });
+  });
 }
 
 export function judgePattern(drafts: RuleDraft[], from: string, stored: Stored, phone: PhoneStatus): Verdict {

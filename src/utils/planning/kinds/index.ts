@@ -1,5 +1,6 @@
 import type { Rule, RuleType, Wake } from '../types';
 import { alternatingWeeks } from './alternatingWeeks';
+import { calendar } from './calendar';
 import { cycle } from './cycle';
 import { dateRange } from './dateRange';
 import type { Kind } from './kind';
@@ -16,6 +17,7 @@ const KINDS: { [Type in RuleType]: Kind<Type> } = {
   weekParity,
   dateRange,
   otherwise,
+  calendar,
 };
 
 export const kindOf = <Type extends RuleType>({ type }: { type: Type }): Kind<Type> => KINDS[type];

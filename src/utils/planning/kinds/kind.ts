@@ -10,7 +10,7 @@ export const NO_MATCH = -1;
 /** All that one kind of rule does. */
 export interface Kind<Type extends RuleType> {
   name: string;
-  /** Date ranges go above repeating rules, and `otherwise` below all. */
+  /** Date ranges and links go above repeating rules and outlast a change of pattern. `otherwise` is below all. */
   tier: 'range' | 'repeating' | 'last';
   /** The parts of a span in which the rule is in force. */
   spans(rule: RuleOf<Type>, within: Span): Span[];

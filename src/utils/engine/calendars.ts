@@ -1,0 +1,63 @@
+// What a pass does to keep the calendars' marks true: after travel, and after any change.
+import equal from 'fast-deep-equal';
+
+import type { LocalTime } from '../../../plugins/system-alarm';
+import { marksOf } from '../planning/eventMarks';
+import { linksIn, readsSource } from '../planning/links';
+import { deleteLink, loadEventTimes, replaceHolds, saveMarks } from '../storage/calendars';
+import type { Database } from '../storage/database';
+import type { Stored } from '../storage/stored';
+import type { Change } from './commands/verdict';
+import { holdsAfter } from './holds';
+import type { PhoneStatus } from './phoneStatus';
+
+/** With the offset, since after travel the runtime may know only that, and not when it will change. */
+export const zoneOf = ({ zone, offsetMinutes }: LocalTime) => `${zone} ${offsetMinutes}`;
+
+/** A timed event covers other mornings in another zone. This is the only time that a pass reads events. */
+export function followTravel({ calendarLinks }: Stored, phone: PhoneStatus): Change | null {
+  const zone = zoneOf(phone.now);
+  const moved = calendarLinks.filter((link) => link.zone !== zone);
+  if (moved.length === 0) return null;
+  return {
+    spares: 'near',
+    async write(db) {
+      for (const link of moved) {
+        const days = marksOf(await loadEventTimes(db, link), link.span, phone.instantOf);
+        await saveMarks(db, { ...link, zone, days });
+      }
+    },
+  };
+}
+
+const unusedLinks = ({ calendarLinks, calendarSources, rules }: Stored) =>
+  calendarLinks.filter(
+    ({ sourceId, ruleId }) =>
+      !calendarSources.some(({ id }) => id === sourceId) ||
+      !rules.some((rule) => rule.id === ruleId && readsSource(rule, sourceId)),
+  );
+
+interface Aftermath extends Pick<Change, 'spares'> {
+  before: Stored;
+  phone: PhoneStatus;
+  load(): Promise<Stored>;
+}
+
+/** What is stored after a change, without the events that no link wants, and with the alarms that it spares. */
+export async function afterChange(db: Database, { before, spares, phone, load }: Aftermath): Promise<Stored> {
+  let after = await load();
+  const unused = unusedLinks(after);
+  for (const link of unused) await deleteLink(db, link);
+  if (unused.length > 0) after = await load();
+
+  const from = before.phoneState.progress?.open.date;
+  if (!from || (after.calendarSources.length === 0 && after.holds.length === 0)) return after;
+  const old = after.holds.filter(({ date }) => date >= from);
+  const isLinkEdited = () => old.length > 0 && linksIn(before.rules) !== linksIn(after.rules);
+  const sparing = spares ?? (isLinkEdited() ? 'none' : null);
+  if (!sparing) return after;
+  const holds = sparing === 'none' ? [] : holdsAfter(before, after, { from, sparing, phone });
+  if (equal(holds, old)) return after;
+  await replaceHolds(db, from, holds);
+  return load();
+}

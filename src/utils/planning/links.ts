@@ -1,0 +1,60 @@
+// A rule's link to calendars: whether it has one, and which calendars it reads.
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { cleanName, isBlank } from './names';
+import type { CalendarInputs, FieldErrors, Link, Rule, RuleDraft } from './types';
+
+const MAX_KEYWORD_LENGTH = 60;
+/** Beyond it a keyword is refused without being counted. */
+const MAX_KEYWORD_CODE_UNITS = 1000;
+
+export const keywordOf = ({ keyword }: Link) => (keyword && !isBlank(keyword) ? cleanName(keyword) : null);
+
+export const hasLink = (link: Link) => Boolean(link.calendarSourceId) || keywordOf(link) !== null;
+
+export function cleanLink(link: Link): Link {
+  const [{ calendarSourceId, allDay }, keyword] = [link, keywordOf(link)];
+  if (!calendarSourceId && !keyword) return {};
+  return {
+    ...(calendarSourceId && { calendarSourceId }),
+    ...(keyword && { keyword }),
+    ...(allDay && { allDay }),
+  };
+}
+
+export function linkErrors(draft: RuleDraft, sourceIds: string[]): FieldErrors {
+  const { calendarSourceId, contextIds, keyword } = draft;
+  if (!hasLink(draft)) return {};
+  const isTooLong =
+    (keyword ?? '').length > MAX_KEYWORD_CODE_UNITS ||
+    countGraphemes(keywordOf(draft) ?? '') > MAX_KEYWORD_LENGTH;
+  return {
+    contextIds: contextIds.length === 1 ? undefined : 'Choose the one place that its calendar events mark.',
+    keyword: isTooLong
+      ? `That keyword is too long. Use at most ${MAX_KEYWORD_LENGTH} characters.`
+      : undefined,
+    calendarSourceId:
+      calendarSourceId && !sourceIds.includes(calendarSourceId)
+        ? 'Its calendar was disconnected. Choose another, or remove the link.'
+        : undefined,
+  };
+}
+
+/** A keyword alone is looked for in every chosen calendar. */
+export const readsSource = (link: Link, sourceId: string) =>
+  link.calendarSourceId ? link.calendarSourceId === sourceId : keywordOf(link) !== null;
+
+/** The calendars that this rule's link reads, but has not yet read on this phone. */
+export const unreadBy = (rule: Rule, { sourceIds, links }: CalendarInputs) =>
+  sourceIds.filter(
+    (id) =>
+      readsSource(rule, id) && !links.some(({ sourceId, ruleId }) => sourceId === id && ruleId === rule.id),
+  );
+
+/** Equal for two lists of rules whose links mean the same. */
+export const linksIn = (rules: Rule[]) =>
+  rules
+    .filter(hasLink)
+    .map((rule) => JSON.stringify([rule.id, rule.enabled, rule.contextIds, cleanLink(rule)]))
+    .sort()
+    .join();
