@@ -1,7 +1,5 @@
-import type { Feature, FeatureHost } from '../outputs/feature';
-
-export type BackupPort = object;
-
-export const backupReducer = (state: null = null) => state;
-
-export const createBackup = (_host: FeatureHost, _port: BackupPort): Feature => ({});
+export { type Backup, createBackup, type Offer, type Opening } from './backup';
+export type { Made } from './backupFile';
+export type { BackupPort, Files } from './port';
+export { type FoundBackup, type Search, STILL_LOOKING } from './search';
+export { backupReducer } from './status';

@@ -1,3 +1,18 @@
-import type { BackupPort } from '../backup';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
-export const backup: BackupPort = {};
+import { cloud } from '../../../plugins/cloud-backup';
+import type { BackupPort } from '../backup';
+import { files } from './backupFiles';
+import { openInMemory } from './database';
+
+export const backup: BackupPort = {
+  cloud,
+  files,
+  openInMemory,
+  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes))),
+  randomId: randomUUID,
+  after(milliseconds, work) {
+    const timer = setTimeout(work, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};

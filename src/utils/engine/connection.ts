@@ -1,14 +1,24 @@
 import { blaming, type Database, StorageError, withStorageErrors } from '../storage/database';
-import { formatVersion, migrate } from '../storage/migrations';
+import { formatVersion, migrate, MIGRATIONS } from '../storage/migrations';
+import { isDamaged } from '../storage/wholeFile';
 import { readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
 
 /** The one connection, opened and migrated when it is first needed. */
 export function createConnection(device: EngineDevice) {
   let open: Database | null = null;
+  let commits = 0;
+
+  async function openFile(): Promise<Database> {
+    const db = withStorageErrors(await device.openDatabase().catch(blaming('unreadable')));
+    return {
+      ...db,
+      withTransactionAsync: (work) => db.withTransactionAsync(work).then(() => void commits++),
+    };
+  }
 
   async function connect(): Promise<Database> {
-    const db = withStorageErrors(await device.openDatabase().catch(blaming('unreadable')));
+    const db = await openFile();
     try {
       const version = await formatVersion(db);
       // SQLite takes a file cut down to nothing for a new one. A list that outlived it tells them apart.
@@ -24,12 +34,35 @@ export function createConnection(device: EngineDevice) {
     }
   }
 
+  async function close() {
+    const db = open;
+    open = null;
+    await db?.closeAsync().catch(() => {});
+  }
+
   return {
     get: async () => (open ??= await connect()),
-    async close() {
-      const db = open;
-      open = null;
-      await db?.closeAsync().catch(() => {});
+    close,
+    commits: () => commits,
+
+    /**
+     * One transaction on the file as it is, unmigrated. A damaged file makes way for an empty one, which
+     * stays empty until the commit. So dying half-way leaves what still counts as damage, and the alarm stays.
+     */
+    async rewrite(work: (db: Database) => Promise<void>) {
+      await close();
+      try {
+        let db = (open = await openFile());
+        if (await isDamaged(db)) {
+          await close();
+          await device.deleteDatabase().catch(blaming('unwritable'));
+          db = open = await openFile();
+        }
+        if ((await formatVersion(db)) > MIGRATIONS.length) throw new StorageError('newerVersion');
+        await db.withTransactionAsync(() => work(db));
+      } finally {
+        await close();
+      }
     },
   };
 }

@@ -10,11 +10,14 @@ import { createConnection } from './connection';
 import { createPass, NOT_SAVED } from './pass';
 import { errorCode, readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
+import { type Restoring, restoreInto } from './restore';
 import { type Failure, phoneReport, type Snapshot } from './snapshot';
 import { FREE_HISTORY_DAYS } from './unlocked';
 
 export { HISTORY_PAGE_SIZE } from '../storage/history';
 export { EARLIEST_EVENING, type HistoryRow, LATEST_EVENING } from '../storage/schema';
+
+export type { Restoring };
 
 export type Result = { ok: true; snapshot: Snapshot } | { ok: false; errors: FieldErrors };
 
@@ -26,6 +29,8 @@ export interface PassListener {
 
 const refusal = (form: string): Result => ({ ok: false, errors: { form } });
 const BUG = 'That was not saved, because of a fault in the app. Your data and your alarm are as they were.';
+const NOT_RESTORED =
+  'The backup could not be written. Your data and your alarm are as they were. Check that the phone has free space, then try again.';
 
 /** The only writer: one connection, one queue, one pass at a time. */
 export function createEngine(device: EngineDevice, listener: PassListener) {
@@ -111,6 +116,31 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
         const since = setUp && setUp.at <= latest.now.epochMs ? setUp.date : '';
         const free = latest.unlocked.wholeHistory ? '' : addDays(latest.now.date, 1 - FREE_HISTORY_DAYS);
         return loadHistoryPage(await connection.get(), before ?? latest.morning, since > free ? since : free);
+      }),
+
+    /** Rises whenever the records may have changed. Asking costs nothing. */
+    revision: connection.commits,
+
+    /** The database file as it is between two passes. Whatever else a backup needs is done on this copy. */
+    copy: () =>
+      enqueue(async () => ({
+        file: await (await connection.get()).serializeAsync(),
+        now: device.clock.now(),
+      })),
+
+    /** Replaces the user's records, all or none. No command comes between that and the pass that reads them. */
+    restore: (backup: Restoring) =>
+      enqueue(async (): Promise<Result> => {
+        const phone = await readPhone(device, { withJournal: true });
+        const failure = await connection
+          .rewrite((db) => restoreInto(db, backup, phone))
+          .then(
+            () => null,
+            (error: unknown) => (error instanceof StorageError ? NOT_RESTORED : (console.error(error), BUG)),
+          );
+        const snapshot = await passOrFail();
+        if (snapshot && !failure) return { ok: true, snapshot };
+        return refusal(failure ?? 'The backup is restored, but the app could not plan from it yet.');
       }),
 
     /** The alarm goes first: dying half-way then leaves data that arms it again, not an alarm with no owner. */

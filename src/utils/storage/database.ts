@@ -6,8 +6,13 @@ export interface Database {
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(work: () => Promise<void>): Promise<void>;
+  /** The whole file. */
+  serializeAsync(): Promise<Uint8Array>;
   closeAsync(): Promise<void>;
 }
+
+/** Opens a database in memory: a copy of this file, or else an empty one. */
+export type OpenInMemory = (file?: Uint8Array) => Promise<Database>;
 
 export type StorageProblem = 'unreadable' | 'unwritable' | 'newerVersion' | 'openElsewhere';
 
@@ -47,6 +52,7 @@ export function withStorageErrors(db: Database): Database {
         blaming('unwritable')(error);
       });
     },
+    serializeAsync: () => db.serializeAsync().catch(blaming('unreadable')),
     closeAsync: () => db.closeAsync(),
   };
 }

@@ -4,6 +4,8 @@ import Sqlite from 'better-sqlite3';
 
 import type { Database, SqlValue } from '../storage/database';
 
+type Step = <T>(work: () => T) => Promise<T>;
+
 /** Real SQLite behind expo-sqlite's calls, in a file or in memory that outlives a connection. */
 export class SqliteDisk {
   /** Every write fails, as on a full disk. */
@@ -12,8 +14,21 @@ export class SqliteDisk {
 
   constructor(private readonly file = ':memory:') {}
 
+  /** A connection to a copy of this file, or else to an empty database. Closing it frees the memory. */
+  static inMemory(file?: Uint8Array, step?: Step): Database {
+    const disk = new SqliteDisk();
+    if (file) disk.load(file);
+    return { ...disk.connect(step), closeAsync: async () => disk.erase() };
+  }
+
   get raw() {
     return (this.handle ??= new Sqlite(this.file));
+  }
+
+  /** Makes the database in memory a copy of this file, sound or not. */
+  load(file: Uint8Array) {
+    this.handle?.close();
+    this.handle = new Sqlite(Buffer.from(file));
   }
 
   /** What the next process finds after a crash: an open transaction is rolled back. */
@@ -31,10 +46,10 @@ export class SqliteDisk {
   }
 
   /** `step` runs each statement, and may decline to. */
-  connect(step: <T>(work: () => T) => Promise<T> = async (work) => work()): Database {
+  connect(step: Step = async (work) => work()): Database {
     const writing = <T>(sql: string, work: () => T) =>
       step(() => {
-        if (this.isFull && /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)/.test(sql))
+        if (this.isFull && /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP|COMMIT)/.test(sql))
           throw new Error('database or disk is full');
         return work();
       });
@@ -54,6 +69,7 @@ export class SqliteDisk {
           throw error;
         }
       },
+      serializeAsync: () => step(() => this.raw.serialize()),
       closeAsync: async () => this.release(),
     };
   }
