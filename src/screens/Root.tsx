@@ -14,10 +14,13 @@ import { OnboardingScreen } from './onboarding/OnboardingScreen';
 function Content() {
   const failure = useFailure();
   const onboardingDone = useAppState(({ snapshot }) => snapshot?.onboardingDone);
+  // A new user who restored a backup has places already.
+  const hasPlaces = useAppState(({ snapshot }) => Boolean(snapshot?.morning));
   const [isNewUser, setIsNewUser] = useState(false);
   if (onboardingDone === false && !isNewUser) setIsNewUser(true);
 
-  if (onboardingDone && failure?.problem !== 'deleted') return <Navigator startAtContexts={isNewUser} />;
+  if (onboardingDone && failure?.problem !== 'deleted')
+    return <Navigator startAtContexts={isNewUser && !hasPlaces} />;
   if (failure) return <FailureView problem={failure.problem} />;
   // Loading is sky only, never a remembered Armed.
   return onboardingDone === false ? <OnboardingScreen /> : <Sky />;

@@ -1,1 +1,42 @@
-export const BackupScreen = () => null;
+import { useState } from 'react';
+
+import { Choice, Field, Form, Page } from '../../components';
+import { useBackup, useBackupCall } from '../../hooks/useBackup';
+import type { Offer } from '../../hooks/useBackupRestore';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import type { ScreenProps } from '../routes';
+import { BackupSwitch } from './BackupSwitch';
+import { RestoreChoices } from './RestoreChoices';
+import { Restored } from './Restored';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
+  const { saveFile, cloudKind } = useBackup();
+  const isOn = useSnapshot(({ settings }) => settings.backupOn);
+  const saving = useBackupCall();
+  const [restores, setRestores] = useState<Offer[]>([]);
+  const restored = restores.at(-1);
+  return (
+    <Page title="Backup" onBack={navigation.goBack}>
+      {/* A new form starts at its top, where the outcome of a restore is. */}
+      <Form key={restores.length}>
+        {restored && <Restored offer={restored} showsAlarm />}
+        <BackupSwitch />
+        <Field label="Keep a copy yourself" error={saving.problem}>
+          <Choice
+            label="Save a backup file"
+            hint="It also takes you between iPhone and Android. Anyone who has it can read it."
+            leadingIcon="down"
+            disabled={saving.isBusy}
+            onPress={() => saving.run(saveFile)}
+            testID="backup-export"
+          />
+        </Field>
+        <RestoreChoices
+          label="Restore from backup"
+          asksBeforeLooking={cloudKind === 'icloud' && !isOn}
+          onRestored={(offer) => setRestores([...restores, offer])}
+        />
+      </Form>
+    </Page>
+  );
+}

@@ -1,9 +1,13 @@
+import { useState } from 'react';
+
 import { Button, Intro, Scene, Text } from '../../components';
 import { useEngine } from '../../hooks/useApp';
 import { useHasRing } from '../../hooks/useRing';
 import { type Failure, phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
+import { RestoreButton } from '../backup/RestoreButton';
+import { RestorePage } from '../backup/RestorePage';
 import { RingView } from '../ring/RingView';
 import { DeleteAllData } from '../settings/DeleteAllData';
 
@@ -37,12 +41,15 @@ const PROBLEMS: Record<Failure['problem'], { title: string; text: string }> = {
 export function FailureView({ problem, onRetry }: { problem: Failure['problem']; onRetry?: () => void }) {
   const { refresh } = useEngine();
   const { alarm, hour12 } = useAppState(phoneReport) ?? {};
+  const [isRestoring, setIsRestoring] = useState(false);
   if (useHasRing()) return <RingView />;
+  if (isRestoring) return <RestorePage onBack={() => setIsRestoring(false)} />;
   return (
     <Scene
       actions={
         <>
           <Button label="Retry" onPress={() => refresh().then(onRetry)} testID="failure-retry" />
+          {problem === 'unreadable' && <RestoreButton kind="quiet" onOpenPage={() => setIsRestoring(true)} />}
           {problem === 'unreadable' && <DeleteAllData />}
         </>
       }

@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 
 import { Button, Dot, ErrorText, FadeIn, Intro, Note, Row, Scene } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
+import type { Offer } from '../../hooks/useBackupRestore';
 import { useSubmit } from '../../hooks/useSubmit';
+import { RestoreButton } from '../backup/RestoreButton';
+import { Restored } from '../backup/Restored';
+import { RestorePage } from '../backup/RestorePage';
 import { NotArmedBanner } from '../home/NotArmedBanner';
 import { SleepingAppsNote } from '../settings/SleepingAppsNote';
 
@@ -34,6 +38,8 @@ export function OnboardingScreen() {
   const { permission, allowAlarms, allowNotifications } = useAlarmAccess();
   const { submit, errors } = useSubmit();
   const [reached, setReached] = useState<Step | 'alarmsAsked'>('idea');
+  const [isRestoring, setIsRestoring] = useState(false);
+  const [restored, setRestored] = useState<Offer | null>(null);
   // The blocking card lifts by itself once alarms are allowed in the system's settings.
   const blocked = reached === 'alarmsAsked' && permission !== 'granted';
   const step = reached === 'alarmsAsked' ? (blocked ? 'alarms' : 'notifications') : reached;
@@ -46,6 +52,14 @@ export function OnboardingScreen() {
     await submit({ type: 'finishOnboarding' });
   }
 
+  // A backup brings no permissions, so the steps that ask for them still follow.
+  function carryOn(offer: Offer) {
+    setRestored(offer);
+    setIsRestoring(false);
+    setReached('alarms');
+  }
+
+  if (isRestoring) return <RestorePage onBack={() => setIsRestoring(false)} onRestored={carryOn} />;
   return (
     <Scene
       actions={
@@ -63,12 +77,16 @@ export function OnboardingScreen() {
             onPress={proceed}
             testID="onboarding-continue"
           />
+          {step === 'idea' && (
+            <RestoreButton kind="plain" onOpenPage={() => setIsRestoring(true)} onRestored={carryOn} />
+          )}
         </>
       }
     >
       <FadeIn key={step} rise={8}>
         <Intro title={STEPS[step].title}>{STEPS[step].text}</Intro>
       </FadeIn>
+      {restored && step === 'alarms' && !blocked && <Restored offer={restored} />}
       {blocked && <NotArmedBanner />}
       {step === 'alarms' && Platform.OS === 'ios' && (
         <Note>

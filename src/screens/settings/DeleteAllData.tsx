@@ -1,22 +1,37 @@
-import { ConfirmedButton, ErrorText, Stack } from '../../components';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useState } from 'react';
+
+import { Button, Confirm, ErrorText, Stack } from '../../components';
+import { useBackupCall, useBackupStatus, useDeleteAllData } from '../../hooks/useBackup';
+import { RemovalQuestion } from '../backup/RemovalQuestion';
+
+const QUESTION = {
+  title: 'Delete all data?',
+  detail:
+    'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.',
+};
 
 export function DeleteAllData() {
-  const { deleteAllData, errors } = useSubmit();
+  const deleteAllData = useDeleteAllData();
+  const { hasCopies } = useBackupStatus();
+  const { isBusy, problem, run } = useBackupCall();
+  const [isAsking, setIsAsking] = useState(false);
+  const question = { ...QUESTION, onCancel: () => setIsAsking(false) };
+  const answer = (removesCopies: boolean) => run(() => deleteAllData(removesCopies));
   return (
     <Stack $gap="s">
-      <ConfirmedButton
+      <Button
         label="Delete all data"
-        question={{
-          title: 'Delete all data?',
-          detail:
-            'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.',
-          confirmLabel: 'Delete everything',
-        }}
-        onPress={deleteAllData}
+        kind="plain"
+        tone="failed"
+        disabled={isBusy}
+        onPress={() => setIsAsking(true)}
         testID="delete-all"
       />
-      <ErrorText message={errors.form} />
+      {isAsking && hasCopies && <RemovalQuestion {...question} verb="Delete all" onAnswer={answer} />}
+      {isAsking && !hasCopies && (
+        <Confirm {...question} confirmLabel="Delete everything" onConfirm={() => answer(false)} />
+      )}
+      <ErrorText message={problem} />
     </Stack>
   );
 }

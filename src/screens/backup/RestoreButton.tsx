@@ -1,0 +1,38 @@
+import { Button, ErrorText } from '../../components';
+import { useBackup } from '../../hooks/useBackup';
+import { type Offer, useBackupRestore, useBackupSearch } from '../../hooks/useBackupRestore';
+import { shortDate } from '../../utils/format/dates';
+import { RestoreQuestion } from './RestoreQuestion';
+
+interface Props {
+  kind: 'plain' | 'quiet';
+  /** Shows `RestorePage`. Without a cloud there is only a file to choose, and no need of it. */
+  onOpenPage: () => void;
+  onRestored?: (offer: Offer) => void;
+}
+
+export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
+  const { cloudKind } = useBackup();
+  const restoring = useBackupRestore(onRestored);
+  // Android has put any backup on the phone already, so it can be offered without contacting anyone.
+  const [newest] = useBackupSearch(cloudKind === 'android').found;
+  const label = newest ? `Restore your backup of ${shortDate(newest.made.date)}` : 'Restore from backup';
+  if (cloudKind) {
+    return (
+      <Button label={label} kind={newest ? 'outlined' : kind} onPress={onOpenPage} testID="backup-restore" />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={restoring.activity ?? label}
+        kind={kind}
+        disabled={restoring.activity !== null}
+        onPress={restoring.openFile}
+        testID="backup-import"
+      />
+      <ErrorText message={restoring.problem} />
+      <RestoreQuestion {...restoring} />
+    </>
+  );
+}
