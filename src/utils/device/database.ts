@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 
 import type { Database, OpenInMemory } from '../storage/database';
 import { claimDatabase } from './claimDatabase';
@@ -14,5 +19,18 @@ export async function openDatabase(): Promise<Database> {
 
 export const deleteDatabase = () => deleteDatabaseAsync(NAME);
 
-export const openInMemory: OpenInMemory = (file) =>
-  file ? deserializeDatabaseAsync(file, UNCACHED) : openDatabaseAsync(':memory:', UNCACHED);
+export const openInMemory: OpenInMemory = async (file) => {
+  const destDatabase = await openDatabaseAsync(':memory:', UNCACHED);
+  if (!file) return destDatabase;
+  // Only read from: in a browser a deserialized database cannot grow, and writes past its end instead.
+  const sourceDatabase = await deserializeDatabaseAsync(file, UNCACHED);
+  try {
+    await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    return destDatabase;
+  } catch (error) {
+    await destDatabase.closeAsync();
+    throw error;
+  } finally {
+    await sourceDatabase.closeAsync();
+  }
+};

@@ -1,5 +1,5 @@
 // A database file from outside is checked and migrated as a copy in memory, before anything is taken from it.
-import { type BackupFault, BackupError, failingAs } from './backupError';
+import { BackupError, failingAs } from './backupError';
 import { checkValues, type Contents } from './checkValues';
 import type { Database, OpenInMemory } from './database';
 import { formatVersion, migrate, MIGRATIONS } from './migrations';
@@ -7,22 +7,29 @@ import { isDamaged, keepOnlyUserRows, tablesOf } from './wholeFile';
 
 const SQLITE_MAGIC = 'SQLite format 3\0';
 const HEADER_BYTES = 100;
+const PAGE_SIZE_AT = 16;
+const JOURNAL_MODE_AT = 18;
+const PAGE_COUNT_AT = 28;
 
 export const textOf = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
 /** The file's header, without what changes while the rows do not. */
 export const afterHeader = (file: Uint8Array) => file.subarray(HEADER_BYTES);
 
-function faultInHeader(file: Uint8Array): BackupFault | null {
-  if (!SQLITE_MAGIC.startsWith(textOf(file.subarray(0, SQLITE_MAGIC.length)))) return 'foreign';
-  if (file.length < HEADER_BYTES) return 'cutShort';
+/** A copy of exactly the pages that the header counts, which SQLite can open in memory. */
+function pagesOf(file: Uint8Array): Uint8Array {
+  if (!SQLITE_MAGIC.startsWith(textOf(file.subarray(0, SQLITE_MAGIC.length))))
+    throw new BackupError('foreign');
+  if (file.length < HEADER_BYTES) throw new BackupError('cutShort');
   const header = new DataView(file.buffer, file.byteOffset, HEADER_BYTES);
-  const [pageSize, pages] = [header.getUint16(16), header.getUint32(28)];
-  return file.length < pageSize * pages ? 'cutShort' : null;
+  const pageSize = header.getUint16(PAGE_SIZE_AT);
+  // The largest page size does not fit its field, and is written as 1.
+  const length = (pageSize === 1 ? 65_536 : pageSize) * header.getUint32(PAGE_COUNT_AT);
+  if (length < HEADER_BYTES) throw new BackupError('damaged');
+  if (file.length < length) throw new BackupError('cutShort');
+  // A database in memory cannot be in WAL mode, which another program may have left the file in.
+  return new Uint8Array(file.subarray(0, length)).fill(1, JOURNAL_MODE_AT, JOURNAL_MODE_AT + 2);
 }
-
-/** A database in memory cannot be in WAL mode, which another program may have left the file in. */
-const withoutWal = (file: Uint8Array) => new Uint8Array(file).fill(1, 18, 20);
 
 async function using<Result>(opening: Promise<Database>, work: (db: Database) => Promise<Result>) {
   const db = await opening;
@@ -76,9 +83,7 @@ export async function withCheckedFile<Result>(
   open: OpenInMemory,
   work: (checked: CheckedFile) => Promise<Result>,
 ): Promise<Result> {
-  const fault = faultInHeader(file);
-  if (fault) throw new BackupError(fault);
-  return using(open(withoutWal(file)), async (copy) => {
+  return using(open(pagesOf(file)).catch(failingAs('damaged')), async (copy) => {
     const version = await checkedVersion(copy, open);
     if (await isDamaged(copy).catch(() => true)) throw new BackupError('damaged');
     const prepare = async () => {
