@@ -8,7 +8,7 @@ import { useBackupCall } from './useBackup';
 export type { FoundBackup, Offer };
 
 /** From choosing a backup, through the question, to the restore. */
-export function useBackupRestore(onRestored?: (offer: Offer) => void) {
+export function useBackupRestore(onRestored?: (offer: Offer) => void, onChoose?: () => void) {
   const app = useApp();
   const { isBusy, problem, run } = useBackupCall();
   const [offer, setOffer] = useState<Offer | null>(null);
@@ -16,6 +16,7 @@ export function useBackupRestore(onRestored?: (offer: Offer) => void) {
 
   function open(doing: string, opening: () => Promise<Opening>) {
     void run(async () => {
+      onChoose?.();
       setActivity(doing);
       const opened = await opening();
       if (opened && 'offer' in opened) setOffer(opened.offer);

@@ -13,19 +13,23 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { saveFile, cloudKind } = useBackup();
   const isOn = useSnapshot(({ settings }) => settings.backupOn);
   const saving = useBackupCall();
-  const [restores, setRestores] = useState<Offer[]>([]);
-  const restored = restores.at(-1);
+  const [restores, setRestores] = useState(0);
+  const [restored, setRestored] = useState<Offer | null>(null);
   return (
     <Page title="Backup" onBack={navigation.goBack}>
       {/* A new form starts at its top, where the outcome of a restore is. */}
-      <Form key={restores.length}>
+      <Form key={restores}>
         {restored && <Restored offer={restored} showsAlarm />}
         <BackupSwitch />
-        <Field label="Keep a copy yourself" error={saving.problem}>
+        <Field
+          label="Keep a copy yourself"
+          hint="Anyone who has the file can read your places and wake times."
+          error={saving.problem}
+        >
           <Choice
             label="Save a backup file"
-            hint="It also takes you between iPhone and Android. Anyone who has it can read it."
-            leadingIcon="down"
+            hint="It restores on any phone"
+            leadingIcon="plus"
             disabled={saving.isBusy}
             onPress={() => saving.run(saveFile)}
             testID="backup-export"
@@ -34,7 +38,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
         <RestoreChoices
           label="Restore from backup"
           asksBeforeLooking={cloudKind === 'icloud' && !isOn}
-          onRestored={(offer) => setRestores([...restores, offer])}
+          offersRemoval={!isOn}
+          onChoose={() => setRestored(null)}
+          onRestored={(offer) => {
+            setRestored(offer);
+            setRestores(restores + 1);
+          }}
         />
       </Form>
     </Page>

@@ -17,12 +17,14 @@ const REMOVE_ALL = {
 };
 
 /** The backups in the cloud, to choose one from. */
-export function FoundBackups({ openFound, activity }: Restoring) {
+export function FoundBackups({
+  openFound,
+  activity,
+  offersRemoval,
+}: Restoring & { offersRemoval?: boolean }) {
   const { cloudKind, removeAllCopies } = useBackup();
   const { found, isLooking, problem } = useBackupSearch();
   const hour12 = useAppState((state) => phoneReport(state)?.hour12 ?? false);
-  // Never beside damaged data, which they may be the only way back from.
-  const mayRemove = useAppState(({ snapshot, failure }) => !failure && snapshot?.settings.backupOn === false);
   const removal = useBackupCall();
   if (problem) return <Note>{`Backups cannot be looked for. ${problem}`}</Note>;
   return (
@@ -31,7 +33,7 @@ export function FoundBackups({ openFound, activity }: Restoring) {
         <Choice
           key={backup.name}
           label={whenMade(backup.made, hour12)}
-          hint={`${backup.isOwn ? 'This phone' : 'Another phone, or an earlier set-up'}${backup.isOnPhone ? '' : '. Not downloaded yet.'}`}
+          hint={`${backup.isOwn ? 'This phone' : 'Another phone or installation'}${backup.isOnPhone ? '' : '. Not downloaded yet.'}`}
           leadingIcon="cloud"
           icon="next"
           disabled={activity !== null}
@@ -46,7 +48,7 @@ export function FoundBackups({ openFound, activity }: Restoring) {
           </Remark>
         </Card>
       )}
-      {mayRemove && found.length > 0 && (
+      {offersRemoval && found.length > 0 && (
         <ConfirmedButton
           label="Remove these backups"
           question={REMOVE_ALL}

@@ -12,12 +12,14 @@ interface Props {
   detail: string;
   /** Begins the label of each answer. */
   verb: string;
+  /** Whether something is lost even if the backups are kept. */
+  losesData?: boolean;
   onAnswer: (removesCopies: boolean) => void;
   onCancel: () => void;
 }
 
 /** What becomes of the backups, when backup is switched off or the data is deleted. */
-export function RemovalQuestion({ title, detail, verb, onAnswer, onCancel }: Props) {
+export function RemovalQuestion({ title, detail, verb, losesData, onAnswer, onCancel }: Props) {
   const { cloudKind, saveBeforeRemoval } = useBackup();
   const { isBusy, problem, run } = useBackupCall();
   const canKeep = cloudKind === 'icloud';
@@ -35,7 +37,13 @@ export function RemovalQuestion({ title, detail, verb, onAnswer, onCancel }: Pro
         <>
           <ErrorText message={problem} />
           {canKeep ? (
-            <Button label={`${verb}, keep backups`} onPress={() => answer(false)} testID="confirm" />
+            <Button
+              label={`${verb}, keep backups`}
+              kind="outlined"
+              tone={losesData ? 'failed' : 'soft'}
+              onPress={() => answer(false)}
+              testID="confirm"
+            />
           ) : (
             <Button
               label="Save a file first"

@@ -16,7 +16,7 @@ export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
   const restoring = useBackupRestore(onRestored);
   // Android has put any backup on the phone already, so it can be offered without contacting anyone.
   const [newest] = useBackupSearch(cloudKind === 'android').found;
-  const label = newest ? `Restore your backup of ${shortDate(newest.made.date)}` : 'Restore from backup';
+  const label = newest ? `Restore backup of ${shortDate(newest.made.date)}` : 'Restore from backup';
   if (cloudKind) {
     return (
       <Button label={label} kind={newest ? 'outlined' : kind} onPress={onOpenPage} testID="backup-restore" />
@@ -24,6 +24,7 @@ export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
   }
   return (
     <>
+      <ErrorText message={restoring.problem} />
       <Button
         label={restoring.activity ?? label}
         kind={kind}
@@ -31,7 +32,6 @@ export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
         onPress={restoring.openFile}
         testID="backup-import"
       />
-      <ErrorText message={restoring.problem} />
       <RestoreQuestion {...restoring} />
     </>
   );

@@ -10,32 +10,19 @@ interface Props {
   label?: string;
   /** While backup is off, iCloud is contacted only when the user asks. */
   asksBeforeLooking?: boolean;
+  offersRemoval?: boolean;
+  onChoose?: () => void;
   onRestored?: (offer: Offer) => void;
 }
 
 /** Every place that a backup can come from. */
-export function RestoreChoices({ label, asksBeforeLooking, onRestored }: Props) {
+export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoose, onRestored }: Props) {
   const { cloudKind } = useBackup();
-  const restoring = useBackupRestore(onRestored);
+  const restoring = useBackupRestore(onRestored, onChoose);
   const [wasAsked, setWasAsked] = useState(false);
   const { activity, problem, openFile } = restoring;
   return (
-    <Field label={label}>
-      <Field error={problem}>
-        <Choice
-          label="Restore from a file"
-          hint="You see what it holds before anything changes."
-          leadingIcon="up"
-          disabled={activity !== null}
-          onPress={openFile}
-          testID="backup-import"
-        />
-        {activity && (
-          <Remark role="alert" icon="clock" tone="soft">
-            {activity}
-          </Remark>
-        )}
-      </Field>
+    <Field label={label} hint="You see what a backup holds before anything changes.">
       {asksBeforeLooking && !wasAsked ? (
         <Choice
           label="Look in iCloud"
@@ -44,8 +31,22 @@ export function RestoreChoices({ label, asksBeforeLooking, onRestored }: Props) 
           testID="backup-look"
         />
       ) : (
-        cloudKind && <FoundBackups {...restoring} />
+        cloudKind && <FoundBackups {...restoring} offersRemoval={offersRemoval} />
       )}
+      <Field error={problem}>
+        {activity && (
+          <Remark role="alert" icon="clock" tone="soft">
+            {activity}
+          </Remark>
+        )}
+        <Choice
+          label="Restore from a file"
+          leadingIcon="undo"
+          disabled={activity !== null}
+          onPress={openFile}
+          testID="backup-import"
+        />
+      </Field>
       <RestoreQuestion {...restoring} />
     </Field>
   );

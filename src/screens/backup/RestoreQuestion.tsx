@@ -7,7 +7,7 @@ import { Dialog } from './Dialog';
 import { whenMade } from './words';
 
 function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: boolean }) {
-  const { contexts, rules, decisions, mornings } = contents;
+  const { contexts, rules, decisions, mornings, calendarSources } = contents;
   const today = useAppState((state) => phoneReport(state)?.now.date ?? '');
   const changed = new Set(decisions.map(({ date }) => date).filter((date) => date > today)).size;
   return (
@@ -31,6 +31,12 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
           ? `${counted(mornings.count, 'morning')} of history, up to ${fullDate(mornings.last)}`
           : 'No history yet'}
       </Remark>
+      {calendarSources.length > 0 && (
+        <Remark
+          icon="warning"
+          tone="answer"
+        >{`${counted(calendarSources.length, 'calendar')} to connect again: ${calendarSources.map(({ title }) => title).join(', ')}`}</Remark>
+      )}
     </Card>
   );
 }
@@ -44,7 +50,7 @@ export function RestoreQuestion({ offer, restore, decline }: Restoring) {
   const effects = [
     replacesData
       ? 'It replaces all the places, rules and history that are here now, and the alarm follows it.'
-      : 'Your alarm is then set from it.',
+      : 'You carry on with its places, rules and history, and your alarm is set from them.',
     offer.backupOn && !wasOn && 'Automatic backup will be on, as it was before.',
   ];
   return (

@@ -1,4 +1,4 @@
-import { Card, StatusLine, Text } from '../../components';
+import { Card, Remark, StatusLine, Text } from '../../components';
 import type { Offer } from '../../hooks/useBackupRestore';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
@@ -20,12 +20,19 @@ function NextAlarm() {
 
 /** What a restore has done, and what it has left for the user. */
 export function Restored({ offer, showsAlarm }: { offer: Offer; showsAlarm?: boolean }) {
+  const calendars = offer.contents.calendarSources.map(({ title }) => `“${title}”`).join(', ');
   return (
     <Card $gap="s" role="alert" testID="backup-restored">
       <StatusLine icon="tick" tone="armed">
         Backup restored
       </StatusLine>
       {showsAlarm && <NextAlarm />}
+      {calendars !== '' && (
+        <Remark
+          icon="calendar"
+          tone="answer"
+        >{`Connect ${calendars} again, in Settings under Calendars.`}</Remark>
+      )}
     </Card>
   );
 }

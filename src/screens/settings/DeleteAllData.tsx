@@ -27,7 +27,9 @@ export function DeleteAllData() {
         onPress={() => setIsAsking(true)}
         testID="delete-all"
       />
-      {isAsking && hasCopies && <RemovalQuestion {...question} verb="Delete all" onAnswer={answer} />}
+      {isAsking && hasCopies && (
+        <RemovalQuestion {...question} verb="Delete all" losesData onAnswer={answer} />
+      )}
       {isAsking && !hasCopies && (
         <Confirm {...question} confirmLabel="Delete everything" onConfirm={() => answer(false)} />
       )}

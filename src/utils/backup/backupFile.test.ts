@@ -3,8 +3,19 @@ import { createHash } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import * as fc from 'fast-check';
 
+import { addDays } from '../planning/days';
 import { altered, databaseIn, fixture, liveUntil, offerOf, restore, saveBackup } from '../testing/backups';
-import { A, alternating, B, context, decide, onWeekdays } from '../testing/examples';
+import {
+  A,
+  alternating,
+  B,
+  between,
+  context,
+  decide,
+  onBreak,
+  onWeekdays,
+  otherwise,
+} from '../testing/examples';
 import { setUpPhone } from '../testing/setUpPhone';
 import { pending } from '../testing/views';
 
@@ -228,6 +239,47 @@ test('whatever the editors allow is backed up and accepted', async () => {
   expect(contents.contexts.map(({ name }) => name)).toEqual([contexts[2].name, 'new A', family]);
   expect(contents.rules[0].contextIds).toEqual([null, null]);
 });
+
+test('no run of edits, days, flights and wrong clocks leaves data that cannot be backed up', async () => {
+  const id = fc.constantFrom('A', 'B', 'C');
+  const date = fc.nat(12).map((days) => addDays('2027-02-08', days));
+  const link = fc.constantFrom({}, { keyword: 'kids' });
+  const rules = fc.oneof(
+    fc.tuple(id, link).map(([one, more]) => ({ ...onWeekdays(one), ...more })),
+    fc
+      .tuple(id, id, date)
+      .map(([one, other, anchor]) => ({ ...alternating([one, other], anchor), startDate: anchor })),
+    fc.tuple(id, date, date).map(([one, start, end]) => between(one, start, end)),
+    fc.tuple(date, date).map(([start, end]) => onBreak('off', start, end)),
+    id.map(otherwise),
+  );
+  const command = fc.oneof(
+    rules.map((rule) => ({ type: 'saveRule', rule })),
+    fc.tuple(id, date).map(([one, from]) => ({ type: 'choosePattern', rules: [otherwise(one)], from })),
+    id.map((one) => ({ type: 'deleteContext', id: one })),
+    id.map((one) => ({ type: 'saveContext', context: context(one, 400) })),
+    fc.tuple(fc.constantFrom('skip', 'prompt', 'override'), date, id).map((fields) => decide(...fields)),
+    fc.tuple(date, date).map((dates) => ({ type: 'swap', dates })),
+  );
+  const act = fc.oneof(
+    { weight: 6, arbitrary: command.map((each) => (phone) => phone.submit(each)) },
+    fc.nat(30).map((hours) => (phone) => phone.waitUntil(phone.system.now + hours * 3_600_000)),
+    fc
+      .constantFrom('1970-01-02', '2027-02-05', '2027-03-01', '2099-01-01')
+      .map((time) => (phone) => phone.setClock(time)),
+    fc.constantFrom('Pacific/Kiritimati', 'Pacific/Honolulu').map((zone) => (phone) => phone.travelTo(zone)),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(act, { minLength: 20, maxLength: 20 }), async (acts) => {
+      const phone = await setUpPhone(MONDAY_NIGHT, { contexts: [A, B, context('C', 300)] });
+      for (const each of acts) await each(phone);
+      await phone.open();
+      const { contents } = await offerOf(phone, await saveBackup(phone));
+      expect(contents.rules).toEqual(phone.state.snapshot.rules);
+    }),
+    { seed: 20270208, numRuns: 20 },
+  );
+}, 120_000);
 
 test('a bare database that another program left in WAL mode is accepted', async () => {
   const { phone } = await phoneInUse();

@@ -4,7 +4,7 @@ import { makeBackup } from './backupFile';
 import { backupsAmong, type CloudBackup, nameOf, outdatedBy } from './names';
 import { createNotebook } from './note';
 import type { BackupPort } from './port';
-import { cloudProblem, TOO_SLOW, UPLOAD_PROBLEMS, whyNotMade } from './problems';
+import { cloudProblem, TOO_SLOW, UPLOAD_PROBLEMS, whyNotListed, whyNotMade } from './problems';
 import { backupChanged, backupForgotten, type BackupStatus } from './status';
 import type { TimedCloud } from './timeLimits';
 
@@ -94,7 +94,10 @@ export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCl
   /** All the cloud's backups, newest first. What it says of this phone's last one is reported on the way. */
   async function list() {
     const { installation, last } = await notebook.read();
-    const { files, isComplete } = await cloud.list();
+    const { files, isComplete } = await cloud.list().catch((error: unknown) => {
+      report({ isUploaded: false, cloudProblem: whyNotListed(error) });
+      throw error;
+    });
     const backups = backupsAmong(files);
     const newest = backups.find(({ name, size }) => name === last?.name && (size ?? last.size) === last.size);
     const { upload } = newest ?? {};
@@ -107,15 +110,10 @@ export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCl
 
   /** Removes what the last backup has outdated. Tells whether that backup is gone, as after a change of account. */
   async function tidy(): Promise<boolean> {
-    try {
-      const { backups, newest, isLost } = await list();
-      for (const { name } of newest ? outdatedBy(newest, backups) : [])
-        await cloud.remove(name).catch(() => {});
-      return isLost;
-    } catch (error) {
-      report({ isUploaded: false, cloudProblem: cloudProblem(error, 'The backups cannot be listed.') });
-      return false;
-    }
+    const listing = await list().catch(() => null);
+    const outdated = listing?.newest ? outdatedBy(listing.newest, listing.backups) : [];
+    for (const { name } of outdated) await cloud.remove(name).catch(() => {});
+    return listing?.isLost ?? false;
   }
 
   async function catchUp() {

@@ -33,6 +33,8 @@ export const UPLOAD_PROBLEMS = {
 export const cloudProblem = (error: unknown, otherwise: string) =>
   CLOUD_ERRORS[(error as { code?: CloudErrorCode } | null)?.code as CloudErrorCode] ?? otherwise;
 
+export const whyNotListed = (error: unknown) => cloudProblem(error, 'The backups cannot be listed.');
+
 export function whyNotMade(error: unknown): string {
   if (error instanceof BackupError && error.fault === 'notSetUp')
     return 'There is nothing to back up until you have two places.';

@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { CALENDAR_CACHE_TABLES } from '../storage/calendars';
 import {
   altered,
   fixture,
@@ -156,6 +157,15 @@ test('what a clock that ran ahead concluded before the backup does not become Hi
   }
 });
 
+test('a set-up made under a clock that was years ahead hides no History', async () => {
+  const setUp = JSON.stringify({ date: '2031-01-01', at: Date.parse('2031-01-01') });
+  const file = altered(
+    old.disk.raw.serialize(),
+    `UPDATE settings SET value = '${setUp}' WHERE name = 'setUp'`,
+  );
+  expect(await history(await newPhone(FIVE_DAYS_ON, file))).toEqual(LIVED);
+});
+
 test('a backup made while the clock is far behind keeps the real past', async () => {
   const phone = await oldPhone();
   phone.setClock('2020-01-01 12:00');
@@ -191,6 +201,35 @@ test('a bare database says when it was last used, and brings no subscription', a
   const phone = await newPhone(FIVE_DAYS_ON, file, { hasStore: true });
   expect(phone.state.snapshot.entitlement).toBeNull();
   expect((await offerOf(phone, file)).made).toEqual({ date: '2027-02-10', minutes: 1320 });
+});
+
+test('calendars come back by name alone, and the usual place waits until they are read', async () => {
+  const linked = new Phone('2027-02-09 23:30');
+  linked.disk.load(fixture('format-3.db'));
+  await linked.open();
+  const secrets = linked.disk.raw
+    .prepare(
+      'SELECT salt FROM calendar_connections UNION SELECT hash FROM calendar_events UNION SELECT digest FROM calendar_links',
+    )
+    .pluck()
+    .all();
+  const file = await saveBackup(linked);
+  expect([secrets.length > 3, secrets.filter((secret) => file.includes(secret))]).toEqual([true, []]);
+  for (const from of [file, fixture('format-3.db')]) {
+    linked.disk.load(fixture('format-3.db'));
+    expect(await restore(linked, from)).toBeNull();
+    const { calendarSources, plans } = linked.state.snapshot;
+    expect(calendarSources).toMatchObject(['Family', 'Shared'].map((title) => ({ title, connection: null })));
+    expect(
+      CALENDAR_CACHE_TABLES.flatMap((table) => linked.disk.raw.prepare(`SELECT * FROM ${table}`).all()),
+    ).toEqual([]);
+    expect(plans.slice(0, 7).filter(({ reason }) => reason === 'Your usual place')).toEqual([]);
+  }
+});
+
+test('a rule whose calendar was disconnected is backed up', async () => {
+  const file = altered(fixture('format-3.db'), `DELETE FROM calendar_sources WHERE kind = 'google'`);
+  expect((await newPhone(FIVE_DAYS_ON, file)).state.snapshot.rules).toHaveLength(3);
 });
 
 test('a phone in use keeps its subscription, its early mark and its switch', async () => {

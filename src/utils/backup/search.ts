@@ -1,7 +1,7 @@
 import type { Keeper } from './keeper';
 import type { CloudBackup } from './names';
 import type { BackupPort } from './port';
-import { cloudProblem } from './problems';
+import { whyNotListed } from './problems';
 
 const PAUSE_MS = 3000;
 /** On a new iPhone the first listings can be complete and empty, before iCloud has been heard from. */
@@ -38,7 +38,7 @@ export function search(keeper: Keeper, port: BackupPort, onResult: (search: Sear
   async function keepLooking() {
     const result = await look().catch((error: unknown) => {
       completeLooks = 0;
-      return { found: [], isLooking: false, problem: cloudProblem(error, 'The backups cannot be listed.') };
+      return { found: [], isLooking: false, problem: whyNotListed(error) };
     });
     if (isStopped) return;
     onResult(result);

@@ -1,6 +1,6 @@
 // Holds every value of a backup to the schemas, and to the limits that the editors keep.
 import { isTooLong } from '../planning/names';
-import { type Context, type Rule, WEEKDAYS } from '../planning/types';
+import { type CalendarInputs, type Context, type Rule, WEEKDAYS } from '../planning/types';
 import {
   hasErrors,
   MAX_CONTEXTS,
@@ -42,6 +42,7 @@ const SELECT_ODD_ROWS = `
     OR octet_length(concat(context_id, swap)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM contexts WHERE octet_length(concat(id, weekday_wake, created_at)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM rules WHERE octet_length(concat(id, fields)) > ${MAX_ROW_BYTES}
+  UNION ALL SELECT 1 FROM calendar_sources WHERE octet_length(concat(id, title)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM settings WHERE octet_length(value) > ${MAX_ROW_BYTES}
     OR name NOT IN (SELECT value FROM json_each(?))
   ${USER_TABLES.map((table) => `UNION ALL SELECT 1 FROM (SELECT 1 FROM ${table} LIMIT 1 OFFSET ${MAX_ROWS})`).join(' ')}
@@ -66,12 +67,13 @@ const isValidContext = (context: Context, contexts: Context[]) =>
   !hasErrors(validateContext(context, contexts)) &&
   Object.keys(context.weekdayWake).every((key) => WEEKDAYS.some((weekday) => String(weekday) === key));
 
-/** A saved rule may outlive its contexts, so each that was deleted counts as one more that exists. */
-function isValidRule(rule: Rule, records: Records) {
+/** A saved rule may outlive its contexts and its calendar, so it is checked as if they were still there. */
+function isValidRule(rule: Rule, { contexts, rules }: Records) {
   const contextIds = rule.contextIds.map((id, index) => id ?? `deleted ${index}`);
   const deleted = contextIds.filter((id) => !rule.contextIds.includes(id)).map((id) => ({ id }) as Context);
+  const calendars = { sourceIds: [rule.calendarSourceId ?? ''] } as CalendarInputs;
   return !hasErrors(
-    validateRule({ ...rule, contextIds }, { ...records, contexts: [...records.contexts, ...deleted] }),
+    validateRule({ ...rule, contextIds }, { contexts: [...contexts, ...deleted], rules, calendars }),
   );
 }
 

@@ -3,7 +3,14 @@ import { blaming, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
 /** What a backup holds. Every other table is this phone's own, and never leaves it. */
-export const USER_TABLES = ['contexts', 'rules', 'decisions', 'settings', 'history'] as const;
+export const USER_TABLES = [
+  'contexts',
+  'rules',
+  'decisions',
+  'settings',
+  'history',
+  'calendar_sources',
+] as const;
 
 /** Each table's rows, as a JSON array of arrays. */
 export type UserRows = Record<(typeof USER_TABLES)[number], string>;
