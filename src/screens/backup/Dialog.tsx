@@ -1,10 +1,10 @@
 import { type ComponentProps, use, useEffect } from 'react';
 import { Modal } from 'react-native';
 
-import { Button, Interrupted, Sheet } from '../../components';
+import { Button, Interrupted, Sheet, Stack } from '../../components';
 
 /** A question with more to show, or more answers, than `Confirm` has room for. It too gives way to a ring. */
-export function Dialog({ actions, ...sheet }: ComponentProps<typeof Sheet>) {
+export function Dialog({ actions, children, ...sheet }: ComponentProps<typeof Sheet>) {
   const { title, onClose } = sheet;
   const isInterrupted = use(Interrupted);
   useEffect(() => void (isInterrupted && onClose()), [isInterrupted, onClose]);
@@ -24,7 +24,10 @@ export function Dialog({ actions, ...sheet }: ComponentProps<typeof Sheet>) {
             <Button label="Cancel" kind="plain" onPress={onClose} />
           </>
         }
-      />
+      >
+        {/* Focusable, so that a keyboard can scroll it on a small screen. */}
+        <Stack tabIndex={0}>{children}</Stack>
+      </Sheet>
     </Modal>
   );
 }
