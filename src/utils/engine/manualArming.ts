@@ -1,20 +1,40 @@
+import { MINUTE } from '../../../plugins/system-alarm';
 import { addDays } from '../planning/days';
-import type { Progress } from '../storage/schema';
+import type { Entitlement, Progress } from '../storage/schema';
 import type { PhoneStatus } from './phoneStatus';
 import type { Year } from './year';
 
+/** A phone whose clock is this near the store's latest answer has the right time. */
+const CLOCKS_AGREE_WITHIN = 5 * MINUTE;
+
+const latest = (...dates: string[]) => dates.reduce((a, b) => (a > b ? a : b));
+
 /**
  * The last date that the module may arm without background arming. Opening the app moves it to the
- * first alarm after today. Otherwise it stays, and it never comes before an alarm that is held.
+ * first alarm after today, and nothing else moves it.
  */
-export function lastDateToArm({ list }: Year, { openDates }: Progress, phone: PhoneStatus, isInUse: boolean) {
-  const today = phone.now.date;
-  const nextAlarm =
-    list.mornings.find(({ date, minutes }) => date > today && minutes !== null)?.date ?? today;
-  // During a ring the module names only that alarm, though it may already hold the next.
-  const held = phone.alarm && (phone.alarm.status === 'armed' ? phone.alarm.date : nextAlarm);
-  const before = phone.list?.armThrough ?? held ?? today;
-  // If the clock has gone back it may be wrong, and what was armed under the right one must stay.
-  const mayBeBehind = (openDates[1] ?? '') > addDays(today, 2);
-  return isInUse && !(mayBeBehind && before > nextAlarm) ? nextAlarm : before;
+export function lastDateToArm(
+  { list }: Pick<Year, 'list'>,
+  { open, openDates }: Progress,
+  phone: PhoneStatus,
+  isInUse: boolean,
+  entitlement: Entitlement | null = null,
+) {
+  const { date: today, epochMs: now } = phone.now;
+  const before = phone.list?.armThrough;
+  if (before && !isInUse) return before;
+
+  const firstAlarmFrom = (from: string) =>
+    list.mornings.find(({ date, minutes }) => date >= from && minutes !== null)?.date ?? addDays(from, -1);
+  // An alarm just after midnight can be over on its eve, by "I'm up".
+  const from = latest(addDays(today, 1), open.date);
+  const storeTime = entitlement?.lastCheckedAt ?? -Infinity;
+  if (Math.abs(now - storeTime) <= CLOCKS_AGREE_WITHIN) return firstAlarmFrom(from);
+
+  // The clock may be behind, and what was armed under the right one must stay.
+  const storeTomorrow = storeTime > now ? addDays(phone.localTimeAt(storeTime).date, 1) : from;
+  const furthest = latest(storeTomorrow, ...openDates);
+  return furthest > from
+    ? latest(firstAlarmFrom(from), before ?? firstAlarmFrom(furthest))
+    : firstAlarmFrom(from);
 }

@@ -22,13 +22,17 @@ export interface Standing {
   entitlement: Entitlement | null;
 }
 
+/** Either stamp will do: the clock may have been wrong when the store answered, and be right now. */
+const isRecent = ({ heardAt, lastCheckedAt }: Entitlement, now: number) =>
+  [heardAt, lastCheckedAt].some((at) => Math.abs(now - at) <= DAYS_WITHOUT_STORE * DAY);
+
 /**
  * Only the store's word ends a subscription: the phone's clock is never held against its expiry. That
  * clock says only how old the word is, so setting it back buys no time.
  */
 export function unlocked({ hasStore, earlyUser, entitlement }: Standing, now: number): Unlocked {
   const isActive = !hasStore || entitlement?.active === true;
-  const isFresh = !hasStore || Math.abs(now - (entitlement?.heardAt ?? NaN)) <= DAYS_WITHOUT_STORE * DAY;
+  const isFresh = !hasStore || (entitlement !== null && isRecent(entitlement, now));
   return {
     backgroundArming: isActive || earlyUser,
     wholeHistory: (isActive && isFresh) || earlyUser,
