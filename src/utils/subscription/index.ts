@@ -1,7 +1,4 @@
-import type { Feature, FeatureHost } from '../outputs/feature';
-
-export type StorePort = object;
-
-export const subscriptionReducer = (state: null = null) => state;
-
-export const createSubscription = (_host: FeatureHost, _port: StorePort | null): Feature => ({});
+export { dayAt } from './notices';
+export * from './port';
+export { type Outcome, subscriptionReducer, type SubscriptionState } from './state';
+export { createSubscription, type Shop } from './subscription';

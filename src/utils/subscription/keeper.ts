@@ -1,0 +1,62 @@
+import { MINUTE } from '../../../plugins/system-alarm';
+import type { Snapshot } from '../engine/snapshot';
+import type { FeatureHost } from '../outputs/feature';
+import { confirmed, isDue, isNewer, within } from './hearing';
+import { createNotices } from './notices';
+import type { StorePort, StoreReply } from './port';
+import { actions } from './state';
+
+export const STORE_TIMEOUT_MS = 15_000;
+const RETRY_AFTER = 15 * MINUTE;
+
+const saysTheSame = (a: StoreReply, b: StoreReply | null | undefined) =>
+  a.active === b?.active && a.willRenew === b.willRenew && a.expiresAt === b.expiresAt;
+
+/** Keeps the stored entitlement at the store's latest word. */
+export function createKeeper(host: FeatureHost, port: StorePort) {
+  const notices = createNotices(port.notices);
+  let saving: Promise<unknown> = Promise.resolve();
+  let checking: Promise<void> | null = null;
+  let askedAt = -Infinity;
+
+  async function saveIfNewer(reply: StoreReply) {
+    const before = host.snapshot();
+    if (!before || !isNewer(reply, before.entitlement)) return;
+    await notices.tellNews({ reply, before });
+    const { ok } = await host.engine.submit({ type: 'noteEntitlement', entitlement: reply });
+    if (ok && reply.active && !before.entitlement?.active) host.dispatch(actions.activated());
+  }
+
+  /** One at a time, so that a slow reply is held against the one that overtook it. */
+  const save = (reply: StoreReply) => (saving = saving.then(() => saveIfNewer(reply)));
+
+  async function hear() {
+    askedAt = host.snapshot()?.now.epochMs ?? askedAt;
+    const asking = port.status().then((reply) => confirmed(port, reply, host.snapshot()));
+    await within(STORE_TIMEOUT_MS, asking).then(save, () => {});
+  }
+
+  /** Asks the store. Silence changes nothing. */
+  const check = () => (checking ??= hear().finally(() => (checking = null)));
+
+  // The SDK also replays its cache here, so this is only a reason to ask.
+  port.onReply(async (reply) => {
+    await checking;
+    const known = host.snapshot()?.entitlement;
+    if (known && isNewer(reply, known) && !saysTheSame(reply, known)) await check();
+  });
+
+  return {
+    save,
+    check,
+    /** For when something has changed, so that a reply already on its way may be out of date. */
+    checkAfresh: () => (checking ? checking.then(check) : check()),
+    /** Resolves once a check that is under way has ended. */
+    idle: async () => checking,
+    published(snapshot: Snapshot) {
+      const mayAsk = Math.abs(snapshot.now.epochMs - askedAt) >= RETRY_AFTER;
+      if (mayAsk && isDue(snapshot)) void check();
+      return notices.published(snapshot);
+    },
+  };
+}
