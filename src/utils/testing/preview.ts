@@ -9,6 +9,7 @@ import { join, resolve } from 'node:path';
 import { type BrowserContextOptions, chromium } from 'playwright-core';
 import sirv from 'sirv';
 
+import { PRACTICE_STORE_KEY, type PracticeState } from '../subscription/practiceStore';
 import { Visitor } from './visitor';
 
 const OFFLINE_FLAGS = [
@@ -20,6 +21,15 @@ const OFFLINE_FLAGS = [
 ];
 
 const ROOT = resolve(__dirname, '../../..');
+
+export interface VisitOptions extends BrowserContextOptions {
+  /** As a real first visit is. Otherwise the practice store already holds a subscription. */
+  limited?: boolean;
+  /** For what must be in place before the app's first request. */
+  beforeOpening?(visitor: Visitor): Promise<void>;
+}
+
+const SUBSCRIBER: Partial<PracticeState> = { account: { paidFrom: 0, endsAt: null } };
 
 /** A preview built with these settings in its environment. Gives its folder. */
 export function exportPreview(name: string, settings: Record<string, string>): string {
@@ -50,17 +60,20 @@ export async function startPreview(folder = resolve(ROOT, 'dist')) {
 
   return {
     /** A fresh install whose clock starts at this instant. With none, the clock is the real one. */
-    async visit(time: string | null, options: BrowserContextOptions = {}) {
+    async visit(time: string | null, { limited, beforeOpening, ...options }: VisitOptions = {}) {
+      const localStorage = limited ? [] : [{ name: PRACTICE_STORE_KEY, value: JSON.stringify(SUBSCRIBER) }];
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Europe/London',
         permissions: ['notifications'],
+        storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
         ...options,
       });
       context.setDefaultTimeout(10_000);
       if (time) await context.clock.install({ time });
       const visitor = new Visitor(await context.newPage(), url);
+      await beforeOpening?.(visitor);
       await visitor.watch();
       return visitor;
     },

@@ -1,7 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect, jest } from '@jest/globals';
-import type { BrowserContextOptions } from 'playwright-core';
 
-import { startPreview } from './preview';
+import { startPreview, type VisitOptions } from './preview';
 import type { Visitor } from './visitor';
 
 export const MONDAY_NIGHT = '2027-02-08T22:00:00Z';
@@ -21,7 +20,7 @@ export function previewSuite(build?: () => Promise<string>) {
     expect(visitors.splice(0).flatMap(({ faults }) => faults)).toEqual([]);
   });
   afterAll(() => preview.close());
-  return async (time = MONDAY_NIGHT, options?: BrowserContextOptions) => {
+  return async (time = MONDAY_NIGHT, options?: VisitOptions) => {
     const visitor = await preview.visit(time, options);
     visitors.push(visitor);
     return visitor;

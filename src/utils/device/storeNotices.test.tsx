@@ -1,0 +1,34 @@
+import { storeNotices } from './storeNotices';
+
+// The phone's notification centre: it keeps what is waiting and what is shown.
+jest.mock('expo-notifications', () => {
+  const [waiting, shown, channels] = [new Map(), new Map(), new Map()];
+  return {
+    ...{ waiting, shown, channels },
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: async (id, channel) => channels.set(id, channel),
+    scheduleNotificationAsync: async (request) =>
+      (request.trigger.date ? waiting : shown).set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (id) => waiting.delete(id),
+    dismissNotificationAsync: async (id) => shown.delete(id),
+  };
+});
+const { waiting, shown, channels } = jest.requireMock('expo-notifications');
+
+test('one reminder waits at most, nothing sounds, and both can be withdrawn', async () => {
+  for (const at of [1000, 2000])
+    await storeNotices.show('subscription-ending', { title: 'Soon', body: '', at });
+  await storeNotices.show('subscription-ended', { title: 'Over', body: '' });
+  expect([...waiting.values(), ...shown.values()]).toMatchObject([
+    {
+      content: { title: 'Soon', sound: false },
+      trigger: { type: 'date', date: 2000, channelId: 'subscription' },
+    },
+    { content: { title: 'Over', sound: false }, trigger: { channelId: 'subscription' } },
+  ]);
+  expect(channels.get('subscription').sound).toBeNull();
+  await storeNotices.withdraw('subscription-ending');
+  await storeNotices.withdraw('subscription-ended');
+  expect(waiting.size + shown.size).toBe(0);
+});
