@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { SectionList } from 'react-native';
 
-import { Intro, Note, Page, pageContent, Stack, Text } from '../../components';
-import { type HistoryRow, useHistory } from '../../hooks/useHistory';
+import { Choice, Intro, Note, Page, pageContent, Stack, Text } from '../../components';
+import { FREE_HISTORY_DAYS, type HistoryRow, useHistory, useHistoryLock } from '../../hooks/useHistory';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { dateSpan, mondayOf } from '../../utils/format/dates';
 import { addDays } from '../../utils/planning/days';
@@ -27,6 +27,7 @@ function weekTitle(monday: string, thisMonday: string): string {
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { rows, status, loadMore } = useHistory();
+  const { isLocked, hidesMornings } = useHistoryLock();
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const thisMonday = useSnapshot(({ now }) => mondayOf(now.date));
   const weeks = useMemo(() => byWeek(rows), [rows]);
@@ -55,8 +56,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           />
         )}
         ListEmptyComponent={
-          status === 'complete' ? (
-            <Stack style={{ marginTop: 2 * space.xl }}>
+          status === 'complete' && !hidesMornings ? (
+            <Stack style={{ marginTop: 2 * space.xl, marginBottom: space.xl }}>
               <Intro title="No mornings yet">
                 Each morning appears here once it is over, whether it rang or not.
               </Intro>
@@ -66,6 +67,15 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         ListFooterComponent={
           status === 'failed' ? (
             <Note action={{ label: 'Retry', onPress: loadMore }}>History could not be read.</Note>
+          ) : isLocked && status === 'complete' ? (
+            <Choice
+              label={`Older than ${FREE_HISTORY_DAYS} days`}
+              hint="Every morning is kept. The subscription shows them all."
+              leadingIcon="clock"
+              icon="lock"
+              onPress={() => navigation.navigate('Paywall', { wanted: 'wholeHistory' })}
+              testID="history-locked"
+            />
           ) : null
         }
       />

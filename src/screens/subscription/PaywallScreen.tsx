@@ -1,1 +1,87 @@
-export const PaywallScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Note, Scene, Stack, Text } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { usePaywall, useSubscriptionStatus } from '../../hooks/useSubscription';
+import type { ScreenProps } from '../routes';
+import { Benefits } from './Benefits';
+import { Checkout } from './Checkout';
+import { LinkButton } from './LinkButton';
+import { PracticeCaption, PracticeControls } from './Practice';
+import { Terms } from './Terms';
+import { statusLine } from './wording';
+
+/** With larger text the pinned price and buttons would leave no room for the rest. */
+const PINNED_UP_TO_SCALE = 1.5;
+
+const FREE = 'Always free: places, rules, changes, widgets and backup. Opening the app arms your next alarm.';
+const FREE_FOR_EARLY_USERS =
+  'You were here before the subscription, so your alarms arm themselves and your whole History stays free.';
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const wanted = route.params?.wanted;
+  const paywall = usePaywall();
+  const status = useSubscriptionStatus();
+  const canSave = useSnapshot((snapshot) => snapshot.canSave);
+  const isPinned = useWindowDimensions().fontScale <= PINNED_UP_TO_SCALE;
+  const [chosenId, setChosenId] = useState<string>();
+  const offers = Array.isArray(paywall.offers) && !status.isActive ? paywall.offers : [];
+  const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
+
+  const goOn = useCallback(() => {
+    if (wanted === 'calendars') navigation.replace('Calendars');
+    else if (wanted === 'watch') navigation.replace('Watch');
+    else navigation.goBack();
+  }, [navigation, wanted]);
+  // A ringing alarm may be on top, and must stay there.
+  const hasBought = useIsFocused() && paywall.outcome === 'subscribed';
+  useEffect(() => {
+    if (hasBought) goOn();
+  }, [hasBought, goOn]);
+
+  const checkout = (
+    <Checkout
+      paywall={paywall}
+      offer={chosen}
+      isUnlocked={status.isActive && status.kind !== 'unheard'}
+      onContinue={wanted && goOn}
+      onClose={navigation.goBack}
+    />
+  );
+  return (
+    <Scene
+      top={<PracticeCaption />}
+      actions={
+        <>
+          <Terms offers={offers} chosen={chosen} onChoose={setChosenId} links={paywall.links} />
+          {status.isActive && status.managementUrl ? (
+            <LinkButton kind="quiet" label="Manage subscription" url={status.managementUrl} />
+          ) : null}
+          {!isPinned && checkout}
+          <PracticeControls />
+        </>
+      }
+      pinned={isPinned && checkout}
+    >
+      <Stack $gap="xs">
+        <Text preset="title" role="heading" centred>
+          {status.isActive ? 'Your subscription' : 'Set it and sleep'}
+        </Text>
+        <Text tone="soft" centred testID="paywall-status">
+          {status.kind === 'never' ? 'With the Wake Time Planner subscription' : statusLine(status)}
+        </Text>
+      </Stack>
+      {!canSave && (
+        <Note>Nothing can be saved, so a purchase cannot unlock yet. Free some space, then tap Restore.</Note>
+      )}
+      <Benefits wanted={wanted} />
+      {!status.isActive && (
+        <Text preset="caption" tone="soft" centred>
+          {status.isEarlyUser ? FREE_FOR_EARLY_USERS : FREE}
+        </Text>
+      )}
+    </Scene>
+  );
+}

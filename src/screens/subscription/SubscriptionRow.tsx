@@ -1,1 +1,42 @@
-export const SubscriptionRow = () => null;
+import { useNavigation } from '@react-navigation/native';
+
+import { Card, Choice, Remark } from '../../components';
+import { useHasStore, useSubscriptionStatus } from '../../hooks/useSubscription';
+import type { Navigation } from '../routes';
+import { LinkButton } from './LinkButton';
+import { statusLine } from './wording';
+
+export function SubscriptionRow() {
+  const navigation = useNavigation<Navigation>();
+  const status = useSubscriptionStatus();
+  if (!useHasStore()) {
+    return (
+      <Card testID="settings-subscription">
+        <Remark icon="star" tone="soft">
+          This build has no subscription. Everything is unlocked.
+        </Remark>
+      </Card>
+    );
+  }
+  const needsAttention = status.kind === 'billingIssue' || status.kind === 'unheard';
+  return (
+    <>
+      <Choice
+        label="Subscription"
+        hint={statusLine(status) + (status.isActive ? '' : '\nSubscribe, or restore purchases')}
+        leadingIcon="star"
+        icon={needsAttention ? 'warning' : 'next'}
+        onPress={() => navigation.navigate('Paywall', {})}
+        testID="settings-subscription"
+      />
+      {status.isActive && status.managementUrl ? (
+        <LinkButton
+          kind="quiet"
+          label="Manage subscription"
+          url={status.managementUrl}
+          testID="settings-manage"
+        />
+      ) : null}
+    </>
+  );
+}

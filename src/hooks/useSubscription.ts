@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+
+import type { Snapshot } from '../utils/engine/snapshot';
+import { dayAt, type PracticeSwitches } from '../utils/subscription';
+import { useApp } from './useApp';
+import { useAppState, useSnapshot } from './useSnapshot';
+
+export { DAYS_WITHOUT_STORE } from '../utils/engine/unlocked';
+export type { Offer, Outcome, Period } from '../utils/subscription';
+
+function kindOf({ entitlement, unlocked }: Snapshot) {
+  if (!entitlement) return 'unknown';
+  if (!entitlement.active) return entitlement.expiresAt === null ? 'never' : 'ended';
+  if (!unlocked.calendars) return 'unheard';
+  if (entitlement.hasBillingIssue) return 'billingIssue';
+  return entitlement.trial ? 'trial' : 'paid';
+}
+
+function statusOf(snapshot: Snapshot) {
+  const { entitlement, settings, now } = snapshot;
+  return {
+    kind: kindOf(snapshot),
+    isActive: entitlement?.active === true,
+    willRenew: entitlement?.willRenew === true,
+    /** The day on which the period ends, or ended. */
+    until: entitlement?.expiresAt ? dayAt(entitlement.expiresAt, now) : null,
+    managementUrl: entitlement?.managementUrl ?? null,
+    isEarlyUser: settings.earlyUser,
+  } as const;
+}
+
+export type Status = ReturnType<typeof statusOf>;
+
+export const useSubscriptionStatus = () => useSnapshot(statusOf);
+
+/** False for a build without a store key. */
+export const useHasStore = () => useApp().subscription.shop !== null;
+
+function useShop() {
+  const { shop } = useApp().subscription;
+  if (!shop) throw new Error('A build without a store locks nothing, and has no Paywall');
+  return shop;
+}
+
+/** The Paywall's dealings with the store, for as long as it is open. */
+export function usePaywall() {
+  const shop = useShop();
+  const state = useAppState(({ subscription }) => subscription);
+  useEffect(() => {
+    shop.opened();
+    void shop.reload();
+    return shop.closed;
+  }, [shop]);
+  const { links, reload, subscribe, restore } = shop;
+  return { ...state, links, reload, subscribe, restore };
+}
+
+export type Paywall = ReturnType<typeof usePaywall>;
+
+/** Null unless the store is the preview's. */
+export function usePracticeStore() {
+  const { practice, reload } = useShop();
+  const [switches, setSwitches] = useState(practice?.switches);
+  if (!practice || !switches) return null;
+  return {
+    ...switches,
+    set(change: Partial<PracticeSwitches>) {
+      practice.set(change);
+      setSwitches(practice.switches());
+      void reload();
+    },
+    endSubscription() {
+      practice.endSubscription();
+      void reload();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { Card, Fill, Icon, type IconName, Row, Text } from '../../components';
+import { FREE_HISTORY_DAYS } from '../../hooks/useHistory';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import type { Routes } from '../routes';
+
+type Feature = NonNullable<Routes['Paywall']['wanted']>;
+
+const BENEFITS: { feature: Feature; icon: IconName; title: string; detail: string }[] = [
+  {
+    feature: 'backgroundArming',
+    icon: 'bell',
+    title: 'Arms itself',
+    detail: 'No need to open it daily',
+  },
+  { feature: 'calendars', icon: 'calendar', title: 'Calendar sync', detail: 'Events say where you wake up' },
+  { feature: 'watch', icon: 'watch', title: 'Watch', detail: 'Tomorrow on your wrist' },
+  {
+    feature: 'wholeHistory',
+    icon: 'clock',
+    title: 'Whole History',
+    detail: `Beyond the last ${FREE_HISTORY_DAYS} days`,
+  },
+];
+
+/** What the subscription adds, with the one that was asked for first. Nothing that is free is sold. */
+export function Benefits({ wanted }: { wanted?: Feature }) {
+  const unlocked = useSnapshot((snapshot) => snapshot.unlocked);
+  const isEarlyUser = useSnapshot(({ settings }) => settings.earlyUser);
+  const sold = BENEFITS.filter(
+    ({ feature }) => !isEarlyUser || feature === 'calendars' || feature === 'watch',
+  );
+  sold.sort((a, b) => Number(b.feature === wanted) - Number(a.feature === wanted));
+  return (
+    <Card style={{ gap: 12 }} testID="paywall-benefits">
+      {sold.map(({ feature, icon, title, detail }) => (
+        <Row
+          key={feature}
+          $gap="m"
+          accessible
+          role="group"
+          aria-label={`${title}, ${unlocked[feature] ? 'unlocked' : 'locked'}. ${detail}`}
+        >
+          <Icon name={icon} tone="amber" size={26} />
+          <Fill>
+            <Text preset="strong">{title}</Text>
+            <Text preset="caption" tone="soft">
+              {detail}
+            </Text>
+          </Fill>
+          {unlocked[feature] && <Icon name="tick" tone="armed" />}
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button, Remark, Row, Stack, Text } from '../../components';
+import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
+import { target } from '../../utils/theme/theme';
+import { OUTCOMES, priceLine, trialLine } from './wording';
+
+const HALF = { flexGrow: 1, flexBasis: 120 };
+
+function News({ outcome }: { outcome: Outcome }) {
+  const words = OUTCOMES[outcome];
+  useEffect(() => {
+    if (words) AccessibilityInfo.announceForAccessibility(words);
+  }, [words]);
+  if (!words) return null;
+  const icon = outcome === 'restored' ? 'tick' : outcome === 'pending' ? 'clock' : 'warning';
+  return (
+    <Row style={{ justifyContent: 'center' }} testID="paywall-message">
+      <Remark role="alert" icon={icon} tone={outcome === 'restored' ? 'armed' : 'answer'}>
+        {words}
+      </Remark>
+    </Row>
+  );
+}
+
+function newsOf({ outcome, busy, isPending, offers }: Paywall, isUnlocked: boolean): Outcome | null {
+  if (outcome || busy || isUnlocked) return outcome;
+  if (isPending) return 'pending';
+  if (offers === 'unreachable') return 'unreachable';
+  return offers !== 'loading' && offers.length === 0 ? 'notOnSale' : null;
+}
+
+interface Props {
+  paywall: Paywall;
+  /** Missing while there is nothing to buy. */
+  offer?: Offer;
+  isUnlocked: boolean;
+  onContinue?: () => void;
+  onClose: () => void;
+}
+
+function MainButton({ paywall: { offers, busy, subscribe, reload }, offer, isUnlocked, onContinue }: Props) {
+  if (isUnlocked)
+    return onContinue && <Button label="Continue" onPress={onContinue} testID="paywall-continue" />;
+  if (!offer && offers !== 'loading')
+    return <Button label="Try again" onPress={reload} testID="paywall-retry" />;
+  const action = offer?.trial ? 'Start free trial' : 'Subscribe';
+  return (
+    <Button
+      tone="amber"
+      label={!offer ? 'Asking the store…' : busy === 'buying' ? 'Waiting for the store…' : action}
+      disabled={!offer || busy !== null}
+      onPress={() => offer && subscribe(offer.id)}
+      testID="paywall-subscribe"
+    />
+  );
+}
+
+/** Always on screen: what the store last said, the price that will be billed, and the ways on and out. */
+export function Checkout(props: Props) {
+  const { paywall, offer, isUnlocked, onClose } = props;
+  const news = newsOf(paywall, isUnlocked);
+  return (
+    <>
+      {news && <News outcome={news} />}
+      {offer && (
+        <Stack $centred accessible style={{ gap: 0 }} testID="paywall-price">
+          <Text preset="context" centred>
+            {priceLine(offer)}
+          </Text>
+          <Text preset="caption" tone="soft" centred>
+            {[trialLine(offer), 'Renews until you cancel.'].filter(Boolean).join('. ')}
+          </Text>
+        </Stack>
+      )}
+      <MainButton {...props} />
+      <Row $wrap>
+        <Button
+          kind="quiet"
+          label={paywall.busy === 'restoring' ? 'Restoring…' : 'Restore'}
+          aria-label="Restore purchases"
+          height={target.least}
+          disabled={paywall.busy !== null}
+          onPress={paywall.restore}
+          style={HALF}
+          testID="paywall-restore"
+        />
+        <Button
+          kind="quiet"
+          label="Close"
+          height={target.least}
+          onPress={onClose}
+          style={HALF}
+          testID="paywall-close"
+        />
+      </Row>
+    </>
+  );
+}

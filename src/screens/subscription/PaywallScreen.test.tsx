@@ -1,0 +1,129 @@
+// The states that the preview's store never reaches, as a phone draws them.
+import 'react-native-gesture-handler/jestSetup';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { AppContext } from '../../hooks/useApp';
+import { setUpPhone } from '../../utils/testing/setUpPhone';
+import { Root } from '../Root';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+jest.useFakeTimers();
+jest.setTimeout(120_000);
+
+const settle = (work = () => {}, ms = 400) =>
+  act(async () => void (await work(), await jest.advanceTimersByTimeAsync(ms)));
+const shown = (testID) => expect(screen.getByTestId(testID));
+
+async function tap(...controls) {
+  for (const control of controls) {
+    fireEvent.press(typeof control === 'string' ? screen.getByTestId(control) : control, {
+      nativeEvent: { pageX: 0, pageY: 0 },
+    });
+    await settle();
+  }
+}
+
+async function inSettings(options = {}) {
+  const make = Platform.OS === 'ios' ? 'iphone' : 'android';
+  const phone = await setUpPhone('2027-02-08 22:00', { make, hasStore: true, ...options });
+  render(
+    <Provider store={phone.app.store}>
+      <AppContext value={phone.app}>
+        <Root />
+      </AppContext>
+    </Provider>,
+  );
+  await settle();
+  await tap('home-settings');
+  return phone;
+}
+
+test('it waits for the store, gives up, and tries again', async () => {
+  const { store } = await inSettings();
+  store.connection = 'hanging';
+  await tap('settings-subscription');
+  shown('paywall-subscribe').toHaveTextContent('Asking the store…');
+  shown('paywall-subscribe').toBeDisabled();
+  shown('paywall-close').toBeEnabled();
+  await settle(undefined, 15_000);
+  shown('paywall-message').toHaveTextContent('Store unreachable, try again');
+  store.connection = 'online';
+  await tap('paywall-retry');
+  shown('paywall-price').toHaveTextContent('£2.49 a monthAfter 7 days free. Renews until you cancel.');
+  expect(screen.queryByText(/nothing is charged/i)).toBeNull();
+});
+
+test('the price, the terms and the button follow the chosen offer, and the links open', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await inSettings();
+  await tap('settings-subscription', 'paywall-offer-yearly');
+  shown('paywall-subscribe').toHaveTextContent('Subscribe');
+  shown('paywall-terms').toHaveTextContent(
+    new RegExp(
+      `£19.99 a year, from today.*cancel in ${Platform.OS === 'ios' ? 'the App Store' : 'Google Play'}`,
+    ),
+  );
+  await tap(screen.getByText('Terms of use'), screen.getByText('Privacy policy'), 'paywall-subscribe');
+  await tap('settings-manage');
+  expect(openURL.mock.calls.flat()).toEqual([
+    'https://app.example/terms',
+    'https://app.example/privacy',
+    'https://store.example/manage',
+  ]);
+  openURL.mockRejectedValue(new Error('No browser'));
+  await tap('settings-manage');
+  expect(screen.getByText(/It is at https:..store.example.manage/)).toBeOnTheScreen();
+});
+
+test('a pending purchase is still waiting after Close, and its approval leads to what was asked for', async () => {
+  const { store } = await inSettings();
+  store.refusal = 'pending';
+  await tap('settings-watch', 'paywall-subscribe', 'paywall-close', 'settings-watch');
+  shown('paywall-message').toHaveTextContent(/^Waiting for approval/);
+  await settle(() => store.approve());
+  shown('watch-status').toBeOnTheScreen();
+});
+
+test('a purchase that ends under a ringing alarm leaves the alarm on top', async () => {
+  const phone = await inSettings();
+  phone.store.refusal = 'pending';
+  await tap('settings-subscription', 'paywall-subscribe');
+  await settle(() => phone.waitUntil('2027-02-09 06:15'));
+  await settle(() => phone.store.approve());
+  await tap('ringing-stop');
+  shown('settings-subscription').toHaveTextContent(/Free trial until/);
+});
+
+test('an early user is sold only what they lack', async () => {
+  const phone = await inSettings();
+  await settle(() => phone.submit({ type: 'changeSettings', change: { earlyUser: true } }));
+  await tap('settings-subscription');
+  shown('paywall-benefits').toHaveTextContent(/^Calendar sync.*Watch[^W]*$/);
+  expect(screen.getByText(/your whole History stays free/)).toBeOnTheScreen();
+});
+
+test('a failed payment is named in Settings, and locks nothing', async () => {
+  const tamper = ({ store, ...device }) => ({
+    ...device,
+    store: {
+      ...store,
+      status: async () => ({ ...(await store.status()), active: true, hasBillingIssue: true }),
+    },
+  });
+  await inSettings({ tamper });
+  shown('settings-subscription').toHaveTextContent(/could not take your payment/);
+  await tap('settings-watch');
+  shown('watch-status').toBeOnTheScreen();
+});
+
+test('a build without a store key offers nothing', async () => {
+  await inSettings({ hasStore: false });
+  shown('settings-subscription').toHaveTextContent(/Everything is unlocked/);
+});

@@ -1,0 +1,3 @@
+// Only the browser preview has a practice store.
+export const PracticeCaption = () => null;
+export const PracticeControls = () => null;
