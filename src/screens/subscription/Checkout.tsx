@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Button, Remark, Row, Stack, Text } from '../../components';
 import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
@@ -16,11 +16,11 @@ function News({ outcome }: { outcome: Outcome }) {
   if (!words) return null;
   const icon = outcome === 'restored' ? 'tick' : outcome === 'pending' ? 'clock' : 'warning';
   return (
-    <Row style={{ justifyContent: 'center' }} testID="paywall-message">
+    <View style={{ alignSelf: 'center', maxWidth: '100%' }} testID="paywall-message">
       <Remark role="alert" icon={icon} tone={outcome === 'restored' ? 'armed' : 'answer'}>
         {words}
       </Remark>
-    </Row>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import { DAY } from '../../../plugins/system-alarm';
 import { storesIn } from '../testing/bundles';
-import { accessFaults } from '../testing/inspect';
+import { accessFaults, SMALL_PHONE } from '../testing/inspect';
 import { exportPreview } from '../testing/preview';
 import { MONDAY_NIGHT, previewSuite } from '../testing/previewSuite';
 import { RevenueCatServer } from '../testing/revenueCatServer';
@@ -87,6 +87,8 @@ test('a cancelled purchase says nothing, a failed one says so, and neither unloc
   await user.tap('paywall-subscribe');
   await inDialog(user, 'Test failed purchase');
   await user.sees('The purchase was not confirmed', 'paywall-message');
+  await user.page.setViewportSize(SMALL_PHONE.viewport);
+  expect(await accessFaults(user, 'paywall-message')).toEqual([]);
   await user.tap('paywall-close');
   await user.sees('Limited mode', 'settings-subscription');
   expect(receipts()).toEqual([]);
