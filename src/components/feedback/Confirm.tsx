@@ -1,12 +1,6 @@
-import { createContext, use, useEffect } from 'react';
-import { Modal } from 'react-native';
-
 import { Button } from '../controls/Button';
-import { Sheet } from '../layout/Sheet';
 import { Text } from '../layout/Text';
-
-/** While true, open questions withdraw. A dialog would otherwise cover Stop and Snooze. */
-export const Interrupted = createContext(false);
+import { Dialog } from './Dialog';
 
 interface Props {
   title: string;
@@ -17,39 +11,21 @@ interface Props {
   onCancel: () => void;
 }
 
-/** A question before something is lost. `Alert.alert` would do nothing in a browser. */
-export function Confirm({ title, detail, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel }: Props) {
-  const interrupted = use(Interrupted);
-  useEffect(() => {
-    if (interrupted) onCancel();
-  }, [interrupted, onCancel]);
-  if (interrupted) return null;
-
+/** A question before something is lost. */
+export function Confirm({ title, detail, confirmLabel, cancelLabel, onConfirm, onCancel }: Props) {
   function confirm() {
     onCancel();
     onConfirm();
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
+    <Dialog
+      title={title}
+      cancelLabel={cancelLabel}
+      onClose={onCancel}
+      actions={<Button label={confirmLabel} tone="failed" onPress={confirm} testID="confirm" />}
     >
-      <Sheet
-        title={title}
-        onClose={onCancel}
-        actions={
-          <>
-            <Button label={confirmLabel} tone="failed" onPress={confirm} testID="confirm" />
-            <Button label={cancelLabel} kind="plain" onPress={onCancel} />
-          </>
-        }
-      >
-        <Text tone="soft">{detail}</Text>
-      </Sheet>
-    </Modal>
+      <Text tone="soft">{detail}</Text>
+    </Dialog>
   );
 }
 

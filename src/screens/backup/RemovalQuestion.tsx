@@ -1,6 +1,5 @@
-import { Button, ErrorText, Text } from '../../components';
+import { Button, Dialog, ErrorText, Text } from '../../components';
 import { useBackup, useBackupCall } from '../../hooks/useBackup';
-import { Dialog } from './Dialog';
 
 const ON_IPHONE =
   'This iPhone’s backups can stay in iCloud, or be removed. Those of other phones stay either way.';

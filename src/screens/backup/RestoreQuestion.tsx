@@ -1,9 +1,8 @@
-import { Button, Card, ContextName, Fill, Remark, Row, Text } from '../../components';
+import { Button, Card, ContextName, Dialog, Fill, Remark, Row, Text } from '../../components';
 import type { Offer, Restoring } from '../../hooks/useBackupRestore';
 import { phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { counted, fullDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
-import { Dialog } from './Dialog';
 import { whenMade } from './words';
 
 function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: boolean }) {
