@@ -1,5 +1,23 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withPlugins } from 'expo/config-plugins';
 
-const withCalendarAccess: ConfigPlugin = (config) => config;
+const WHY =
+  'Wake Time Planner reads the calendars that you choose, to work out where you wake up. It never changes them, and keeps no titles or locations.';
+
+/** Google sends the user back to the client's id, read backwards. */
+const urlSchemeOf = (clientId: string) => clientId.split('.').reverse().join('.');
+
+/** Calendars are only ever read. Without a client id, Google's plugin would look for a Firebase project. */
+const withCalendarAccess: ConfigPlugin = (config) => {
+  const clientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  const reading = withPlugins(config, [
+    ['expo-calendar', { calendarPermission: WHY, remindersPermission: false }],
+  ]);
+  const signingIn = clientId
+    ? withPlugins(reading, [
+        ['@react-native-google-signin/google-signin', { iosUrlScheme: urlSchemeOf(clientId) }],
+      ])
+    : reading;
+  return AndroidConfig.Permissions.withBlockedPermissions(signingIn, ['android.permission.WRITE_CALENDAR']);
+};
 
 export default withCalendarAccess;

@@ -1,7 +1,54 @@
+import type { Snapshot } from '../engine/snapshot';
 import type { Feature, FeatureHost } from '../outputs/feature';
+import { hasLink, keywordOf } from '../planning/links';
+import type { Rule } from '../planning/types';
+import { CALENDAR_KINDS } from '../storage/schema';
+import { createConnections } from './connections';
+import type { CalendarPorts } from './ports';
+import { createSync } from './sync';
+import { createTryOut } from './tryOut';
 
-export type CalendarPorts = object;
+export type { CalendarKind, CalendarSource } from '../storage/schema';
+export type { Offer, Outcome } from './connections';
+export type { CalendarPorts, OfferedCalendar } from './ports';
+export { calendarsReducer } from './state';
+export type { Trial } from './tryOut';
+export { type Remedy, troubleOf } from './words';
 
-export const calendarsReducer = (state: null = null) => state;
+/** What each link asks of the calendars. Its place and its choice for all-day events need no fetch. */
+export const queryOf = (rule: Pick<Rule, 'id' | 'calendarSourceId' | 'keyword'>) =>
+  hasLink(rule) ? JSON.stringify([rule.id, rule.calendarSourceId ?? null, keywordOf(rule)]) : null;
 
-export const createCalendars = (_host: FeatureHost, _port: CalendarPorts): Feature => ({});
+function hasNewQuery(old: Rule[], rules: Rule[]) {
+  if (old === rules) return false;
+  const known = new Set([null, ...old.map(queryOf)]);
+  return rules.some((rule) => !known.has(queryOf(rule)));
+}
+
+/** Reads calendars outside the pass, and hands the engine what it found. */
+export function createCalendars(host: FeatureHost, ports: CalendarPorts) {
+  const syncing = createSync(host, ports);
+  const { sync, settled } = syncing;
+  const connections = createConnections(host, ports, syncing);
+  let last: Snapshot | null = null;
+
+  const feature: Feature = {
+    woken: () => sync('automatic'),
+    published(snapshot) {
+      const before = last ?? snapshot;
+      last = snapshot;
+      if (hasNewQuery(before.rules, snapshot.rules)) return sync('edit');
+      // At a waking the store may answer only after the calendars were found locked.
+      return snapshot.unlocked.calendars && !before.unlocked.calendars ? sync('automatic') : settled();
+    },
+    erased: () => Promise.all(CALENDAR_KINDS.map((kind) => connections.release(kind, true))),
+  };
+
+  return {
+    ...feature,
+    ...connections,
+    hasGoogle: ports.providers.google !== null,
+    syncNow: () => sync('now'),
+    createTryOut: () => createTryOut(host, ports),
+  };
+}

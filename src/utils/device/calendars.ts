@@ -1,3 +1,19 @@
-import type { CalendarPorts } from '../calendars';
+import { configure, refresh } from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
 
-export const calendars: CalendarPorts = {};
+import type { CalendarPorts } from '../calendars';
+import { clock } from './clock';
+import { googleCalendars } from './googleCalendars';
+import { phoneCalendars } from './phoneCalendars';
+
+// Left to itself, netinfo would keep calling a host to learn whether the internet can be reached.
+configure({ reachabilityShouldRun: () => false });
+
+export const calendars: CalendarPorts = {
+  providers: { device: phoneCalendars, google: googleCalendars },
+  // What it last heard may be from before the app was suspended.
+  isOnline: async () => (await refresh()).isConnected !== false,
+  offsetsAround: clock.offsetsAround,
+  randomId: randomUUID,
+  patienceMs: 25_000,
+};

@@ -5,6 +5,7 @@ import { BLANK_MESSAGE, OPEN_PHONE } from '../../../plugins/watch';
 import { faceOf, FakeWatch, wordsOf } from '../../../plugins/watch/testing';
 import { addDays } from '../planning/days';
 import { A, B, context, decide, everyDay, onBreak, onWeekdays, TWO_TWO_THREE } from '../testing/examples';
+import { linked, timed } from '../testing/fakes/FakeCalendars';
 import { setUpPhone } from '../testing/setUpPhone';
 import { createGlance, watchLines } from '.';
 
@@ -219,6 +220,15 @@ describe('acceptance check 7: nothing private is sent', () => {
     "a break's name": async ({ phone, pass }) => {
       await pass({ type: 'saveRule', rule: { ...onBreak(480, TUESDAY, WEDNESDAY), name: 'Therapy Harley' } });
       expect(JSON.stringify(phone.state.snapshot)).toContain('Therapy');
+    },
+    'a calendar event, linked by its keyword': async ({ phone, pass }) => {
+      phone.calendars.device.add('Therapy diary', [timed(SECRET, `${TUESDAY} 15:00`, `${TUESDAY} 16:00`)]);
+      await phone.app.calendars.connect('device');
+      await pass(decide('override', WEDNESDAY, 'A'));
+      await pass({ type: 'saveRule', rule: linked('B', { keyword: 'Therapy' }) });
+      await phone.app.calendars.syncNow();
+      await pass();
+      expect(phone.state.snapshot.morning.reason).toContain('calendar event');
     },
     'a reason': async ({ phone, glance, pass }) => {
       await pass(decide('override', TUESDAY, 'A'));

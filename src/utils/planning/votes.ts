@@ -3,7 +3,7 @@ import { dayNumber } from './days';
 import { ALL_DAY, DAYTIME, OVERNIGHT } from './eventMarks';
 import { betweenItsDates } from './kinds/kind';
 import { hasLink, readsSource, unreadBy } from './links';
-import { type CalendarInputs, type LinkMarks, MORNINGS_AHEAD, type Rule } from './types';
+import { type CalendarInputs, type LinkMarks, MORNINGS_AHEAD, type Rule, type RuleDraft } from './types';
 
 /** Weakest first. `unsure` never settles a morning alone, and `daytime` never overrules `otherwise`. */
 export const WEIGHTS = { unsure: 1, daytime: 2, sure: 3 } as const;
@@ -12,7 +12,7 @@ type Weight = (typeof WEIGHTS)[keyof typeof WEIGHTS];
 /** The weight for each context. Null is one that was deleted. */
 export type Votes = Map<string | null, Weight>;
 
-const daysOf = (rule: Rule, links: LinkMarks[]) =>
+const daysOf = (rule: RuleDraft, links: LinkMarks[]) =>
   links
     .filter(({ ruleId, sourceId }) => ruleId === rule.id && readsSource(rule, sourceId))
     .flatMap(({ days }) => Object.entries(days).map(([day, kinds]) => ({ day: Number(day), kinds })));
@@ -75,7 +75,7 @@ export function markedBy(rule: Rule, links: LinkMarks[], from: string): number[]
 }
 
 /** The first all-day stay that the link has found from this date on, as its first and last day. */
-export function firstAllDayStay(rule: Rule, links: LinkMarks[], from: string): [number, number] | null {
+export function firstAllDayStay(rule: RuleDraft, links: LinkMarks[], from: string): [number, number] | null {
   const days = new Set(daysOf(rule, links).flatMap(({ day, kinds }) => (kinds & ALL_DAY ? day : [])));
   const coming = [...days].filter((day) => day >= dayNumber(from) - 1);
   if (coming.length === 0) return null;

@@ -8,7 +8,6 @@ import type { Context, FieldErrors, Rule, RuleDraft } from '../../planning/types
 import {
   canDeleteContext,
   cleanRule,
-  hasErrors,
   MAX_RULES,
   TOO_FEW_CONTEXTS,
   TOO_MANY_RULES,

@@ -1,0 +1,77 @@
+// Fetching a calendar's year, whole and in time.
+import { DAY, instantOf } from '../../../plugins/system-alarm';
+import { zoneOf } from '../engine/calendars';
+import type { Snapshot } from '../engine/snapshot';
+import { dayNumber } from '../planning/days';
+import type { Span } from '../planning/kinds/kind';
+import { MORNINGS_AHEAD } from '../planning/types';
+import type { CalendarKind } from '../storage/schema';
+import { CalendarError, type CalendarPorts, MAX_EVENTS, type OfferedCalendar } from './ports';
+
+/** What an all-day event means for a morning depends on its neighbours, and its date on the zone. */
+const MARGIN_DAYS = 2;
+
+/** The days that a sync covers, in the zone where the phone is. */
+export function yearAhead({ now, morning }: Snapshot, ports: CalendarPorts) {
+  const today = dayNumber(now.date);
+  const span: Span = [
+    today - MARGIN_DAYS,
+    Math.max(today, dayNumber(morning?.date ?? now.date)) + MORNINGS_AHEAD,
+  ];
+  const offsetAt = ports.offsetsAround(now);
+  return {
+    span,
+    zone: zoneOf(now),
+    instantOf: (date: string, minutes: number) => instantOf(date, minutes, offsetAt),
+    period: { start: (span[0] - MARGIN_DAYS) * DAY, end: (span[1] + 1 + MARGIN_DAYS) * DAY, offsetAt },
+  };
+}
+export type YearAhead = ReturnType<typeof yearAhead>;
+
+/** Gives up on work that hangs or is `cancelled`, whether or not the work heeds its signal. */
+export async function inTime<T>(
+  ms: number,
+  work: (signal: AbortSignal) => Promise<T>,
+  cancelled?: AbortSignal,
+) {
+  if (cancelled?.aborted) throw new CalendarError('timedOut');
+  const controller = new AbortController();
+  const giveUp = () => controller.abort();
+  const givenUp = new Promise<never>((_, reject) =>
+    controller.signal.addEventListener('abort', () => reject(new CalendarError('timedOut'))),
+  );
+  const timer = setTimeout(giveUp, ms);
+  cancelled?.addEventListener('abort', giveUp);
+  try {
+    return await Promise.race([givenUp, work(controller.signal)]);
+  } finally {
+    clearTimeout(timer);
+    cancelled?.removeEventListener('abort', giveUp);
+  }
+}
+
+export function providerOf(kind: CalendarKind, { providers }: CalendarPorts) {
+  const provider = providers[kind];
+  if (!provider) throw new CalendarError('refused');
+  return provider;
+}
+
+export const listCalendars = (kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal) =>
+  inTime(ports.patienceMs, async (signal) => providerOf(kind, ports).calendars(signal), cancelled);
+
+export function calendarAmong(offered: OfferedCalendar[], externalId: string | undefined) {
+  const calendar = offered.find(({ id }) => id === externalId);
+  if (!calendar) throw new CalendarError('missing');
+  return calendar;
+}
+
+export async function fetchEvents(
+  calendar: OfferedCalendar,
+  year: YearAhead,
+  ports: CalendarPorts,
+  cancelled?: AbortSignal,
+) {
+  const events = await inTime(ports.patienceMs, (signal) => calendar.events(year.period, signal), cancelled);
+  if (events.length > MAX_EVENTS) throw new CalendarError('tooMany');
+  return events;
+}

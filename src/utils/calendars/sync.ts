@@ -1,0 +1,104 @@
+import type { CalendarReading } from '../engine/commands/calendars';
+import type { Snapshot } from '../engine/snapshot';
+import type { FeatureHost } from '../outputs/feature';
+import { readsSource } from '../planning/links';
+import { CALENDAR_KINDS, type CalendarKind } from '../storage/schema';
+import { matcherOf } from './match';
+import { type CalendarPorts, problemOf } from './ports';
+import { calendarAmong, fetchEvents, inTime, listCalendars, yearAhead } from './read';
+import { syncChanged } from './state';
+
+const isOnline = (ports: CalendarPorts) => inTime(ports.patienceMs, ports.isOnline).catch(() => true);
+
+/** A connection that fails is most simply explained by there being none. */
+export async function explained(error: unknown, kind: CalendarKind, ports: CalendarPorts) {
+  const problem = problemOf(error);
+  const mayBeOffline = kind === 'google' && ['unreachable', 'timedOut', 'failed'].includes(problem);
+  return mayBeOffline && !(await isOnline(ports)) ? 'offline' : problem;
+}
+
+const connectedOf = (kind: CalendarKind, snapshot: Snapshot | null) =>
+  (snapshot?.unlocked.calendars ? snapshot.calendarSources : []).flatMap(({ id, connection, ...source }) =>
+    source.kind === kind && connection ? { sourceId: id, ...connection } : [],
+  );
+
+function readAll(kind: CalendarKind, snapshot: Snapshot, ports: CalendarPorts, cancelled: AbortSignal) {
+  const year = yearAhead(snapshot, ports);
+  const offered = listCalendars(kind, ports, cancelled);
+  return connectedOf(kind, snapshot).map(async ({ sourceId, externalId, salt }): Promise<CalendarReading> => {
+    try {
+      const calendar = calendarAmong(await offered, externalId);
+      const isLinked = snapshot.rules.some((rule) => readsSource(rule, sourceId));
+      const events = isLinked ? await fetchEvents(calendar, year, ports, cancelled) : [];
+      const links = matcherOf(events, sourceId, salt, year)(snapshot.rules);
+      return { sourceId, externalId, found: { title: calendar.title, links }, problem: null };
+    } catch (error) {
+      return { sourceId, externalId, found: null, problem: await explained(error, kind, ports) };
+    }
+  });
+}
+
+/** `edit` and `now` are the user's doing. Only `now`, the button, reports that the phone is offline. */
+export type SyncCause = 'automatic' | 'edit' | 'now';
+
+interface Run {
+  controller: AbortController;
+  askedAt: number | null;
+  done: Promise<void>;
+}
+
+/** Syncs each kind of calendar on its own, so that one that hangs does not hold up the other. */
+export function createSync(host: FeatureHost, ports: CalendarPorts) {
+  const runs = new Map<CalendarKind, Run>();
+
+  async function run(kind: CalendarKind, cause: SyncCause, askedAt: number | null, cancelled: AbortSignal) {
+    const isOffline = !(await isOnline(ports));
+    const snapshot = host.snapshot();
+    const isQuiet = cause === 'automatic' && askedAt === null;
+    if (!snapshot || connectedOf(kind, snapshot).length === 0 || cancelled.aborted) return;
+    if (isQuiet && isOffline && kind === 'google') return;
+    const readings = (await Promise.all(readAll(kind, snapshot, ports, cancelled)))
+      .filter(({ problem }) => !(isQuiet && problem === 'offline'))
+      // The phone's own calendars can be read offline, but have heard of no change made elsewhere.
+      .map((each): CalendarReading =>
+        cause === 'now' && isOffline && kind === 'device'
+          ? { ...each, problem: each.problem ?? 'offline' }
+          : each,
+      );
+    if (cancelled.aborted || readings.length === 0) return;
+    const result = await host.engine.submit({ type: 'noteCalendars', readings, askedAt });
+    host.dispatch(syncChanged({ refusal: result.ok ? null : (result.errors.form ?? null) }));
+  }
+
+  /** A new sync takes the place of one under way, whose reading may be hours old, and answers for it. */
+  function start(kind: CalendarKind, cause: SyncCause) {
+    const [old, snapshot] = [runs.get(kind), host.snapshot()];
+    if (!snapshot || connectedOf(kind, snapshot).length === 0) return;
+    old?.controller.abort();
+    const controller = new AbortController();
+    const askedAt = cause === 'automatic' ? (old?.askedAt ?? null) : snapshot.now.epochMs;
+    const done = run(kind, cause, askedAt, controller.signal).then(() => {
+      const latest = runs.get(kind);
+      if (latest?.controller !== controller) return latest?.done;
+      runs.delete(kind);
+      host.dispatch(syncChanged({ isSyncing: runs.size > 0 }));
+      return undefined;
+    });
+    runs.set(kind, { controller, askedAt, done });
+    host.dispatch(syncChanged({ isSyncing: true }));
+  }
+
+  /** Resolves when the syncs now under way have ended. */
+  const settled = () => Promise.all([...runs.values()].map(({ done }) => done));
+
+  return {
+    settled,
+    sync(cause: SyncCause, kinds: readonly CalendarKind[] = CALENDAR_KINDS) {
+      for (const kind of kinds) start(kind, cause);
+      return settled();
+    },
+    cancel: (kind: CalendarKind) => runs.get(kind)?.controller.abort(),
+  };
+}
+
+export type Sync = ReturnType<typeof createSync>;
