@@ -21,6 +21,7 @@ import { type MonthRow, monthRows } from '../../utils/format/monthRows';
 import { ALARM_KEPT } from '../../utils/planning/reasons';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
+import { Conflicts } from './Conflicts';
 
 /** A title and the first weeks are drawn at once, and the rest of the year in the frames after. */
 const FIRST_ROWS = 6;
@@ -90,6 +91,7 @@ export function MonthScreen({ navigation }: ScreenProps<'Month'>) {
                 <ContextName key={id} name={`${look.initials[id]}: ${name}`} colour={colour} />
               ))}
             </Row>
+            <Conflicts from={from} onPress={open} />
             {isKept && (
               <Remark icon="info" tone="answer">
                 {ALARM_KEPT}

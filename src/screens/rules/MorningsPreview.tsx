@@ -7,14 +7,19 @@ import { daysIntoWeek } from '../../utils/format/cells';
 import { monthName } from '../../utils/format/dates';
 import { planMornings } from '../../utils/planning/planMorning';
 import { ALARM_KEPT } from '../../utils/planning/reasons';
-import type { Rule } from '../../utils/planning/types';
+import type { PlanInputs } from '../../utils/planning/types';
+
+interface Props extends Pick<PlanInputs, 'rules' | 'calendars' | 'holds'> {
+  from: string;
+  weeks: number;
+}
 
 /** What these rules would make of the mornings from a date to the end of some weeks. */
-export function MorningsPreview({ from, weeks, rules }: { from: string; weeks: number; rules: Rule[] }) {
+export function MorningsPreview({ from, weeks, ...changed }: Props) {
   const inputs = usePlanInputs();
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('mornings', 'preview');
-  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), { ...inputs, rules });
+  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), { ...inputs, ...changed });
   const kept = useKeptPlan(from, planned[0]);
   return (
     <>

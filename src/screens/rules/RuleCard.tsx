@@ -1,12 +1,14 @@
+import { useMemo } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { styled } from 'styled-components/native';
 
 import { ContextName, Fill, Icon, IconButton, Remark, Row, Text, Toggle, Touchable } from '../../components';
-import { useSnapshot } from '../../hooks/useSnapshot';
-import { RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { LINK_MARKS, linkInWords, RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
 import type { RuleMark } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
+import { markLink } from '../../utils/planning/votes';
 import { radius, space } from '../../utils/theme/theme';
 
 const Frame = styled.View`
@@ -49,7 +51,10 @@ export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) 
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const [title, detail] = [ruleTitle(rule), ruleDetail(rule, hour12)];
-  const name = [title, detail].filter(Boolean).join(', ');
+  const link = useSnapshot(({ calendarSources }) => linkInWords(rule, calendarSources));
+  const [calendars, from] = [useSnapshot(({ inputs }) => inputs.calendars), useFirstMorning()];
+  const linkMark = useMemo(() => markLink(rule, calendars, from), [rule, calendars, from]);
+  const name = [title, detail, link].filter(Boolean).join(', ');
   return (
     <Frame testID="rule-card">
       <Row>
@@ -61,6 +66,11 @@ export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) 
             <Text preset="caption" tone="soft">
               {detail}
             </Text>
+          )}
+          {link && (
+            <Remark icon="calendar" tone="soft">
+              {link}
+            </Remark>
           )}
         </Touchable>
         <Toggle label={`Use: ${name}`} hideLabel on={rule.enabled} onChange={onSwitch} testID="rule-switch" />
@@ -79,6 +89,11 @@ export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) 
       {mark && mark !== 'off' && mark !== 'ended' && (
         <Remark icon="warning" tone="answer">
           {RULE_MARKS[mark]}
+        </Remark>
+      )}
+      {linkMark && !mark && (
+        <Remark icon="warning" tone="answer">
+          {LINK_MARKS[linkMark]}
         </Remark>
       )}
     </Frame>

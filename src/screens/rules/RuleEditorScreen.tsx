@@ -11,17 +11,24 @@ import {
   Form,
   Page,
 } from '../../components';
+import { useCalendarLink } from '../../hooks/useCalendarLink';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { kindOf } from '../../utils/planning/kinds';
 import type { RuleType } from '../../utils/planning/types';
-import type { ScreenProps } from '../routes';
+import type { Routes, ScreenProps } from '../routes';
+import { LinkFields } from './LinkFields';
 import { mustSayWhenItStarts } from './RuleDates';
 import { type EditorDraft, RULE_FIELDS } from './RuleFields';
 import { RuleOutcome, RuleSummary } from './RuleOutcome';
 
+/** With a calendar, a new rule starts as a link to it. */
+export type RuleEditorParams = Routes['RuleEditor'] & { calendarSourceId?: string };
+
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
+/** The kinds with one place. */
+const LINKABLE: RuleType[] = ['weekdays', 'dateRange', 'monthlyWeekends', 'otherwise', 'calendar'];
 /** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
 const PINS_PREVIEW_FROM = 640;
 
@@ -37,8 +44,12 @@ const blank = (id: string, type: RuleType): EditorDraft => ({
 const asKind = (draft: EditorDraft, type: RuleType): EditorDraft => ({
   ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
   ...blank(draft.id, type),
-  startDate: draft.startDate,
-  endDate: draft.endDate,
+  ...(type !== 'calendar' && { startDate: draft.startDate, endDate: draft.endDate }),
+  ...(LINKABLE.includes(type) && {
+    calendarSourceId: draft.calendarSourceId,
+    keyword: draft.keyword,
+    allDay: draft.allDay,
+  }),
 });
 
 export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
@@ -46,6 +57,8 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const saved = useSnapshot(({ rules }) => rules.find(({ id }) => id === params.id));
   const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
     if (saved) return { ...saved, startsNow: true };
+    const { calendarSourceId }: RuleEditorParams = params;
+    if (calendarSourceId) return { ...blank(randomUUID(), 'calendar'), calendarSourceId };
     return params.isBreak
       ? { ...blank(randomUUID(), 'dateRange'), wake: 'off' }
       : blank(randomUUID(), 'weekdays');
@@ -53,12 +66,20 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const { height, fontScale } = useWindowDimensions();
   const pinsPreview = !useIsTyping() && height >= PINS_PREVIEW_FROM * fontScale;
   const Fields = RULE_FIELDS[draft.type];
-  const outcome = <RuleOutcome draft={draft} />;
+  const link = useCalendarLink(draft);
+  const outcome = <RuleOutcome draft={draft} link={link} />;
 
-  const save = () =>
-    mustSayWhenItStarts(draft, first)
-      ? refuse({ start: 'Choose whether it starts then or now.' })
-      : finish({ type: 'saveRule', rule: { ...draft, enabled: saved?.enabled ?? true } });
+  async function save() {
+    if (mustSayWhenItStarts(draft, first)) return refuse({ start: 'Choose whether it starts then or now.' });
+    const tried = await link.settled();
+    if (!tried) return;
+    if (tried.needsMeaning) return refuse({ allDay: 'Choose what an all-day event means.' });
+    await finish({
+      type: 'saveRule',
+      rule: { ...draft, enabled: saved?.enabled ?? true },
+      found: tried.found,
+    });
+  }
 
   return (
     <Page
@@ -88,6 +109,9 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
           </Chips>
         )}
         <Fields draft={draft} errors={errors} change={change} />
+        {LINKABLE.includes(draft.type) && (
+          <LinkFields draft={draft} errors={errors} change={change} link={link} />
+        )}
         {!pinsPreview && outcome}
         {saved && (
           <ConfirmedButton

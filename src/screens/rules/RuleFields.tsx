@@ -90,6 +90,7 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
     </>
   ),
   dateRange: RangeFields,
+  calendar: OneContext,
   alternatingWeeks: (props) => (
     <>
       <ContextSequence {...props} most={MAX_ALTERNATING_WEEKS} stepName={(index) => `Week ${index + 1}`} />
@@ -126,5 +127,4 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
       <StartAndEnd {...props} />
     </>
   ),
-  calendar: OneContext,
 };

@@ -64,12 +64,15 @@ export function cellWords(date: string, plan: Plan, style: CellStyle, marked?: b
   const asks = plan.kind === 'ask';
   const isMarked = marked ?? plan.source !== 'auto';
   const day = variant === 'nights' ? `Night of ${longDate(shown)}` : longDate(date);
+  const between = asks
+    ? plan.candidates?.map((id) => style.contexts.find((each) => each.id === id)?.name)
+    : undefined;
   const silent = asks ? 'ask' : 'off';
   return {
     top: variant === 'strip' ? shortWeekdayName(weekdayOfDate(date)) : String(Number(shown.slice(8))),
-    initials: context ? (style.initials[context.id] ?? '') : asks ? '?' : '–',
+    initials: context ? (style.initials[context.id] ?? '') : asks ? (between ? '?!' : '?') : '–',
     bottom: variant === 'nights' ? null : minutes === null ? silent : shortTime(minutes, hour12),
-    spoken: [day, context?.name, outcomeWords(plan, hour12), isMarked && 'changed']
+    spoken: [day, context?.name ?? between?.join(' or '), outcomeWords(plan, hour12), isMarked && 'changed']
       .filter(Boolean)
       .join(', '),
     colour: context?.colour ?? null,

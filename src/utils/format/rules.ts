@@ -1,7 +1,9 @@
 import { breakWake, kindOf } from '../planning/kinds';
+import { hasLink } from '../planning/links';
 import type { Loss, RuleMark } from '../planning/ruleOrder';
 import { formatTime } from '../planning/time';
-import type { RangeRepeat, Rule } from '../planning/types';
+import type { AllDayMeaning, RangeRepeat, Rule } from '../planning/types';
+import type { LinkMark } from '../planning/votes';
 import { counted, dateSpan, fullDate } from './dates';
 
 export const RULE_MARKS: Record<RuleMark, string> = {
@@ -10,6 +12,30 @@ export const RULE_MARKS: Record<RuleMark, string> = {
   hidden: 'Never wins: the rules above cover all its mornings',
   unassigned: 'Its place was deleted, so the app will ask',
 };
+
+export const LINK_MARKS: Record<LinkMark, string> = {
+  noCalendar: 'No calendar is connected for its link, so the link marks nothing',
+  unread: 'Its calendar has not been read yet',
+  needsMeaning: 'All-day events match. Choose what they mean, or their first and last mornings will ask',
+  noMatch: 'No event in the coming year matches its link',
+};
+
+export const MEANING_NAMES: Record<AllDayMeaning, string> = {
+  mornings: 'Those mornings',
+  nights: 'Those nights',
+  handovers: 'Between handovers',
+};
+
+/** Which events the rule's link reads. It has the keyword, so it is for Rules alone. */
+export function linkInWords(rule: Rule, sources: { id: string; title: string }[]): string | null {
+  if (!hasLink(rule)) return null;
+  const { calendarSourceId, keyword, allDay } = rule;
+  const calendar = calendarSourceId
+    ? (sources.find(({ id }) => id === calendarSourceId)?.title ?? 'a disconnected calendar')
+    : 'any calendar';
+  const events = keyword ? `“${keyword}” in ${calendar}` : `Every event in ${calendar}`;
+  return allDay ? `${events} · All-day: ${MEANING_NAMES[allDay].toLowerCase()}` : events;
+}
 
 export const REPEAT_NAMES: Record<RangeRepeat, string> = {
   yearly: 'Every year',
@@ -35,7 +61,7 @@ export function ruleDetail(rule: Rule, hour12: boolean): string {
 const LOSSES_NAMED = 2;
 
 function named(rule: Rule) {
-  const dates = kindOf(rule).tier === 'range' ? `, ${datesOf(rule)}` : '';
+  const dates = rule.type === 'dateRange' ? `, ${datesOf(rule)}` : '';
   return `“${ruleTitle(rule)}${dates}”`;
 }
 

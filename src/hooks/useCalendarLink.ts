@@ -1,0 +1,64 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { queryOf, type Trial } from '../utils/calendars';
+import type { CalendarInputs, RuleDraft } from '../utils/planning/types';
+import { firstAllDayStay } from '../utils/planning/votes';
+import { useApp } from './useApp';
+import { useFirstMorning, useSnapshot } from './useSnapshot';
+
+const NO_CALENDARS: CalendarInputs = { sourceIds: [], links: [], isLocked: false };
+
+/** A calendar that could not be read keeps the matches that are stored. */
+function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs {
+  const kept = calendars.links.filter(
+    (old) => !found.some(({ sourceId, ruleId }) => sourceId === old.sourceId && ruleId === old.ruleId),
+  );
+  return found.length > 0 ? { ...calendars, links: [...kept, ...found] } : calendars;
+}
+
+/** Tries an editor's link on the real calendars as it is typed, without storing anything. */
+export function useCalendarLink(draft: RuleDraft) {
+  const [tryOut] = useState(useApp().calendars.createTryOut);
+  const from = useFirstMorning();
+  const stored = useSnapshot(({ inputs }) => inputs.calendars) ?? NO_CALENDARS;
+  const { id, calendarSourceId, keyword } = draft;
+  const query = queryOf(draft);
+  const isEdited =
+    useSnapshot(({ rules }) => !rules.some((rule) => queryOf(rule) === query)) && query !== null;
+  // A calendar can be connected, or unlocked, from the open editor.
+  const readable = useSnapshot(({ calendarSources, unlocked }) =>
+    JSON.stringify([unlocked.calendars, calendarSources.map(({ connection }) => connection)]),
+  );
+  const [tried, setTried] = useState<(Trial & { query: string | null }) | null>(null);
+  const onScreen = useRef<RuleDraft | null>(null);
+
+  useEffect(() => {
+    onScreen.current = draft;
+    return () => void (onScreen.current = null);
+  }, [draft]);
+
+  useEffect(() => {
+    if (!isEdited) return undefined;
+    let isLatest = true;
+    void tryOut({ id, calendarSourceId, keyword }).then((trial) => isLatest && setTried({ ...trial, query }));
+    return () => void (isLatest = false);
+  }, [tryOut, isEdited, id, calendarSourceId, keyword, query, readable]);
+
+  const trial = isEdited ? tried : null;
+  const calendars = useMemo(() => (trial ? withFound(stored, trial) : stored), [stored, trial]);
+  return {
+    calendars,
+    isReading: isEdited && trial?.query !== query,
+    error: trial?.error ?? null,
+    /** What to save with the rule, once the calendars have answered. Null if the editor has moved on meanwhile. */
+    async settled() {
+      const last = isEdited ? await tryOut(draft) : { found: [], error: null };
+      if (onScreen.current !== draft) return null;
+      const needsMeaning =
+        !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
+      return { found: last.found, needsMeaning };
+    },
+  };
+}
+
+export type TriedLink = ReturnType<typeof useCalendarLink>;

@@ -1,0 +1,122 @@
+import { Chip, Chips, Choice, Field, Input, Stack } from '../../components';
+import type { TriedLink } from '../../hooks/useCalendarLink';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { shortDate } from '../../utils/format/dates';
+import { MEANING_NAMES } from '../../utils/format/rules';
+import { dateOf, dayNumber, modulo, weekdayOf } from '../../utils/planning/days';
+import { hasLink } from '../../utils/planning/links';
+import { ALL_DAY_MEANINGS } from '../../utils/planning/types';
+import { firstAllDayStay } from '../../utils/planning/votes';
+import { useOpenCalendars } from '../calendars/useOpenCalendars';
+import type { FieldsProps } from './RuleFields';
+
+const FRIDAY = 5;
+
+/** As "Fri 12 – Sun 14 Feb". */
+function spanOf(first: number, last: number) {
+  const [from, to] = [shortDate(dateOf(first)), shortDate(dateOf(last))];
+  return first === last ? to : `${from.replace(to.slice(-4), '')} – ${to}`;
+}
+
+/** The choice is shown on the link's next all-day event, or failing one, on the coming weekend. */
+function AllDayMeaning({ draft, errors, change, link }: FieldsProps & { link: TriedLink }) {
+  const from = useFirstMorning();
+  const friday = dayNumber(from) + modulo(FRIDAY - weekdayOf(dayNumber(from)), 7);
+  const stay = firstAllDayStay(draft, link.calendars.links, from);
+  const [first, last] = stay ?? [friday, friday + 2];
+  const mornings = {
+    mornings: `Wake there ${spanOf(first, last)}`,
+    nights: `Wake there ${spanOf(first + 1, last + 1)}`,
+    handovers:
+      first < last ? `Wake there ${spanOf(first + 1, last)}` : 'One day has no night, so the app asks',
+  };
+  const label = 'What an all-day event means';
+  return (
+    <Field
+      label={label}
+      hint={`${stay ? 'Your next one is' : 'None matches yet. Suppose one were'} ${spanOf(first, last)}.`}
+      error={errors.allDay}
+    >
+      <Stack $gap="xs" role="radiogroup" aria-label={label}>
+        {ALL_DAY_MEANINGS.map((meaning) => (
+          <Choice
+            key={meaning}
+            label={MEANING_NAMES[meaning]}
+            hint={mornings[meaning]}
+            selected={draft.allDay === meaning}
+            onPress={() => change({ allDay: meaning })}
+            testID={`rule-allday-${meaning}`}
+          />
+        ))}
+      </Stack>
+    </Field>
+  );
+}
+
+/** Which calendar events mark the rule's place. Without a calendar, other kinds of rule show only the way to one. */
+export function LinkFields(props: FieldsProps & { link: TriedLink }) {
+  const { draft, errors, change } = props;
+  const sources = useSnapshot(({ calendarSources }) => calendarSources);
+  const { isUnlocked, open } = useOpenCalendars();
+  const isLinkAlone = draft.type === 'calendar';
+  const choose = (calendarSourceId: string | null) => change({ calendarSourceId }, 'keyword', 'contextIds');
+  const chosen = draft.calendarSourceId ?? null;
+  const showsKeyword =
+    isLinkAlone || sources.length > 0 || typeof draft.keyword === 'string' || chosen !== null;
+  return (
+    <>
+      <Field
+        label={isLinkAlone ? 'Calendar' : 'Calendar link (optional)'}
+        hint={isLinkAlone ? undefined : 'Matching events mark this place too, on any day.'}
+        error={errors.calendarSourceId}
+      >
+        {(sources.length > 0 || chosen !== null) && (
+          <Chips label="Calendar">
+            <Chip
+              label={isLinkAlone || hasLink({ keyword: draft.keyword }) ? 'Any calendar' : 'None'}
+              selected={chosen === null}
+              onPress={() => choose(null)}
+              testID="rule-calendar-any"
+            />
+            {sources.map(({ id, title }) => (
+              <Chip
+                key={id}
+                label={title}
+                selected={id === chosen}
+                onPress={() => choose(id)}
+                testID={`rule-calendar-${title}`}
+              />
+            ))}
+          </Chips>
+        )}
+        {sources.length === 0 && (
+          <Choice
+            label="Connect a calendar"
+            leadingIcon="calendar"
+            icon={isUnlocked ? 'next' : 'lock'}
+            onPress={open}
+            testID="rule-connect"
+          />
+        )}
+      </Field>
+      {showsKeyword && (
+        <Field
+          label={chosen || !isLinkAlone ? 'Keyword in the title (optional)' : 'Keyword in the title'}
+          error={errors.keyword}
+        >
+          <Input
+            aria-label="Keyword in the title"
+            placeholder={chosen ? 'Every event' : 'Such as: kids'}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={draft.keyword ?? ''}
+            invalid={Boolean(errors.keyword)}
+            onChangeText={(keyword) => change({ keyword }, 'contextIds')}
+            testID="rule-keyword"
+          />
+        </Field>
+      )}
+      {(isLinkAlone || hasLink(draft)) && <AllDayMeaning {...props} />}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Remark } from '../../components';
+import type { TriedLink } from '../../hooks/useCalendarLink';
+import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { counted, shortDate } from '../../utils/format/dates';
+import { LINK_MARKS } from '../../utils/format/rules';
+import { dateOf, dayNumber } from '../../utils/planning/days';
+import { hasLink } from '../../utils/planning/links';
+import { planMornings } from '../../utils/planning/planMorning';
+import { MORNINGS_AHEAD, type PlanInputs, type Rule } from '../../utils/planning/types';
+import { markedBy, markLink } from '../../utils/planning/votes';
+
+function marksInWords(rule: Rule, from: string, inputs: PlanInputs) {
+  const days = markedBy(rule, inputs.calendars?.links ?? [], from);
+  const plans = planMornings(from, MORNINGS_AHEAD, inputs);
+  const asking = days.filter((day) => plans[day - dayNumber(from)]?.candidates).length;
+  const marks = `Events mark ${counted(days.length, 'morning')}, from ${shortDate(dateOf(days[0] ?? 0))}.`;
+  return asking > 0 ? `${marks} On ${asking} the app will ask.` : marks;
+}
+
+/** Which mornings the rule's link marks, or why it marks none. `rules` is the list with it saved. */
+export function LinkOutcome({ rule, rules, link }: { rule: Rule; rules: Rule[]; link: TriedLink }) {
+  const [inputs, from] = [usePlanInputs(), useFirstMorning()];
+  const isUnlocked = useSnapshot(({ unlocked }) => unlocked.calendars);
+  if (!hasLink(rule)) return null;
+  const mark = markLink(rule, link.calendars, from);
+  const markWords =
+    mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
+  const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
+  const warning = link.isReading ? null : (link.error ?? locked ?? markWords);
+  return (
+    <View aria-live="polite" testID="rule-link-outcome">
+      <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>
+        {link.isReading
+          ? 'Reading your calendar…'
+          : (warning ?? marksInWords(rule, from, { ...inputs, rules, calendars: link.calendars }))}
+      </Remark>
+    </View>
+  );
+}
