@@ -1,4 +1,5 @@
 // Getting access to calendars, choosing among them, and letting go of them.
+import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
 import { nameKey } from '../planning/names';
 import type { CalendarKind, CalendarSource } from '../storage/schema';
@@ -22,7 +23,11 @@ export interface Outcome {
 
 const only = <T>(all: T[]) => (all.length === 1 ? all[0] : undefined);
 
+export const isConnected = (snapshot: Snapshot | null, kind: CalendarKind) =>
+  Boolean(snapshot?.calendarSources.some((source) => source.kind === kind && source.connection));
+
 export function createConnections(host: FeatureHost, ports: CalendarPorts, { sync, cancel }: Sync) {
+  const releasing: Partial<Record<CalendarKind, Promise<unknown>>> = {};
   const sourcesOf = (kind: CalendarKind) =>
     host.snapshot()?.calendarSources.filter((source) => source.kind === kind) ?? [];
   const failure = async (error: unknown, kind: CalendarKind): Promise<Outcome> => ({
@@ -77,9 +82,11 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
 
   /** Access that no chosen calendar needs is given up. After Delete all data the snapshot may be an old one. */
   async function release(kind: CalendarKind, isErased = false) {
-    if (!isErased && sourcesOf(kind).some(({ connection }) => connection)) return;
+    if (!isErased && isConnected(host.snapshot(), kind)) return;
     cancel(kind);
-    await inTime(ports.patienceMs, async () => ports.providers[kind]?.disconnect()).catch(() => {});
+    await (releasing[kind] ??= inTime(ports.patienceMs, async () => ports.providers[kind]?.disconnect())
+      .catch(() => {})
+      .finally(() => delete releasing[kind]));
   }
 
   return {
@@ -110,11 +117,9 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
       }
     },
 
-    async disconnect({ id, kind }: Pick<CalendarSource, 'id' | 'kind'>): Promise<Outcome> {
+    async disconnect({ id }: Pick<CalendarSource, 'id'>): Promise<Outcome> {
       const result = await host.engine.submit({ type: 'disconnectCalendar', id });
-      if (!result.ok) return { error: result.errors.form };
-      await release(kind);
-      return {};
+      return result.ok ? {} : { error: result.errors.form };
     },
   };
 }

@@ -1,9 +1,10 @@
+import { MINUTE } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { hasLink, keywordOf } from '../planning/links';
 import type { Rule } from '../planning/types';
 import { CALENDAR_KINDS } from '../storage/schema';
-import { createConnections } from './connections';
+import { createConnections, isConnected } from './connections';
 import type { CalendarPorts } from './ports';
 import { createSync } from './sync';
 import { createTryOut } from './tryOut';
@@ -14,6 +15,9 @@ export type { CalendarPorts, OfferedCalendar } from './ports';
 export { calendarsReducer } from './state';
 export type { Trial } from './tryOut';
 export { type Remedy, troubleOf } from './words';
+
+/** The background task does not run while the app is open, and in a browser not at all. */
+const WHILE_OPEN = 60 * MINUTE;
 
 /** What each link asks of the calendars. Its place and its choice for all-day events need no fetch. */
 export const queryOf = (rule: Pick<Rule, 'id' | 'calendarSourceId' | 'keyword'>) =>
@@ -31,15 +35,29 @@ export function createCalendars(host: FeatureHost, ports: CalendarPorts) {
   const { sync, settled } = syncing;
   const connections = createConnections(host, ports, syncing);
   let last: Snapshot | null = null;
+  let triedAt: number | undefined;
+
+  function syncByItself() {
+    triedAt = last?.now.epochMs;
+    return sync('automatic');
+  }
 
   const feature: Feature = {
-    woken: () => sync('automatic'),
+    woken: syncByItself,
     published(snapshot) {
       const before = last ?? snapshot;
+      const now = snapshot.now.epochMs;
       last = snapshot;
+      triedAt ??= now;
+      // By disconnecting, or by a restore.
+      const dropped = CALENDAR_KINDS.filter(
+        (kind) => isConnected(before, kind) && !isConnected(snapshot, kind),
+      );
+      for (const kind of dropped) void connections.release(kind);
       if (hasNewQuery(before.rules, snapshot.rules)) return sync('edit');
       // At a waking the store may answer only after the calendars were found locked.
-      return snapshot.unlocked.calendars && !before.unlocked.calendars ? sync('automatic') : settled();
+      const isNewlyUnlocked = snapshot.unlocked.calendars && !before.unlocked.calendars;
+      return isNewlyUnlocked || Math.abs(now - triedAt) >= WHILE_OPEN ? syncByItself() : settled();
     },
     erased: () => Promise.all(CALENDAR_KINDS.map((kind) => connections.release(kind, true))),
   };

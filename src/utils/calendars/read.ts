@@ -4,12 +4,18 @@ import { zoneOf } from '../engine/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import { dayNumber } from '../planning/days';
 import type { Span } from '../planning/kinds/kind';
+import { cleanName } from '../planning/names';
 import { MORNINGS_AHEAD } from '../planning/types';
 import type { CalendarKind } from '../storage/schema';
 import { CalendarError, type CalendarPorts, MAX_EVENTS, type OfferedCalendar } from './ports';
 
 /** What an all-day event means for a morning depends on its neighbours, and its date on the zone. */
 const MARGIN_DAYS = 2;
+
+const LONGEST_TITLE = 80;
+
+const tidyTitle = (title: string) =>
+  [...cleanName(title)].slice(0, LONGEST_TITLE).join('') || 'Untitled calendar';
 
 /** The days that a sync covers, in the zone where the phone is. */
 export function yearAhead({ now, morning }: Snapshot, ports: CalendarPorts) {
@@ -56,8 +62,14 @@ export function providerOf(kind: CalendarKind, { providers }: CalendarPorts) {
   return provider;
 }
 
-export const listCalendars = (kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal) =>
-  inTime(ports.patienceMs, async (signal) => providerOf(kind, ports).calendars(signal), cancelled);
+export async function listCalendars(kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal) {
+  const offered = await inTime(
+    ports.patienceMs,
+    async (signal) => providerOf(kind, ports).calendars(signal),
+    cancelled,
+  );
+  return offered.map((calendar) => ({ ...calendar, title: tidyTitle(calendar.title) }));
+}
 
 export function calendarAmong(offered: OfferedCalendar[], externalId: string | undefined) {
   const calendar = offered.find(({ id }) => id === externalId);

@@ -90,7 +90,7 @@ export const phoneCalendars: CalendarProvider = {
     // Without the entity type, iOS would ask for Reminders too.
     return (await getCalendars(EntityTypes.EVENT)).map((calendar) => ({
       id: calendar.id,
-      title: calendar.title || 'Untitled calendar',
+      title: calendar.title ?? '',
       account: calendar.source?.name ?? null,
       events: (period, signal) => eventsIn(calendar, period, signal),
     }));

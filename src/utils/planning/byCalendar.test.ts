@@ -248,6 +248,13 @@ describe('a link on a rule', () => {
     expect([0, 1, 3].map((days) => placeOn(addDays('2027-03-03', days)))).toEqual(['B', 'C', 'C']);
   });
 
+  test('goes on overruling the usual place until a later pattern begins, and both can still be edited', () => {
+    const given = inputs([otherwise('A')], to('B', [overnight]));
+    const rules = replaceRepeating(given.rules, [otherwise('C')], '2027-01-18', MONDAY);
+    expect(week({ ...given, rules })).toBe('AABAAAACC');
+    expect(rules.map((rule) => validateRule(rule, { ...given, rules }))).toEqual([{}, {}, {}]);
+  });
+
   test('needs one place, a known calendar and a keyword within its limit', () => {
     const errors = (draft) => Object.keys(validateRule(draft, inputs([])));
     expect(errors(saturdays)).toEqual([]);

@@ -4,11 +4,13 @@ import { cleanLink, hasLink } from './links';
 import { renumbered } from './ruleOrder';
 import { type Rule, WEEKDAYS } from './types';
 
-/** There can be only one `otherwise`, so one that is ending becomes a rule for every weekday. */
-function endingBefore(rule: Rule, date: string): Rule {
-  if (rule.endDate && rule.endDate < date && kindOf(rule).tier !== 'last') return rule;
+/**
+ * An `otherwise` that is ending becomes a rule for every weekday, to make room for the next. Beside a
+ * link it stays what it is, since events would otherwise disagree with it instead of overruling it.
+ */
+function endingBefore(rule: Rule, date: string, rules: Rule[]): Rule {
   const endDate = rule.endDate && rule.endDate < date ? rule.endDate : addDays(date, -1);
-  return kindOf(rule).tier === 'last'
+  return kindOf(rule).tier === 'last' && !rules.some(hasLink)
     ? { ...rule, type: 'weekdays', weekdays: [...WEEKDAYS], endDate }
     : { ...rule, endDate };
 }
@@ -28,7 +30,7 @@ export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, f
   const staying = rules.flatMap((rule) => {
     if (kindOf(rule).tier === 'range') return rule;
     const isSpent = !isLater || (rule.startDate ?? '') >= from || pattern.some(({ id }) => id === rule.id);
-    if (!isSpent) return endingBefore(rule, from);
+    if (!isSpent) return endingBefore(rule, from, rules);
     return hasLink(rule) ? linkOf(rule) : [];
   });
   return renumbered([...staying, ...pattern.map((rule) => (isLater ? { ...rule, startDate: from } : rule))]);

@@ -73,11 +73,17 @@ export function cleanRule(draft: RuleDraft): Rule {
   } as Rule;
 }
 
+const isLast = (rule: RuleDraft) => kindOf(rule).tier === 'last';
+const endsBefore = ({ endDate }: RuleDraft, { startDate }: RuleDraft) =>
+  Boolean(endDate && startDate && endDate < startDate);
+
 export function validateRule(draft: RuleDraft, inputs: Pick<PlanInputs, 'contexts' | 'rules' | 'calendars'>) {
   const { contexts, rules, calendars } = inputs;
   const { contextIds, startDate, endDate } = draft;
   const others = rules.filter(({ id }) => id !== draft.id);
-  const isSecondLast = [[draft], others].every((some) => some.some((each) => kindOf(each).tier === 'last'));
+  const isSecondLast =
+    isLast(draft) &&
+    others.some((other) => isLast(other) && !endsBefore(other, draft) && !endsBefore(draft, other));
   const isKnown = contextIds.every((contextId) => contexts.some(({ id }) => id === contextId));
   return merged(
     { form: others.length >= MAX_RULES ? TOO_MANY_RULES : undefined },

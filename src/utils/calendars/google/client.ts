@@ -117,7 +117,7 @@ export function createGoogleCalendars(auth: GoogleAuth, options: Options = {}): 
     if (!parsed.success) throw new CalendarError('incomplete');
     return parsed.output.map(({ id, summary, summaryOverride }) => ({
       id,
-      title: summaryOverride || summary || 'Untitled calendar',
+      title: summaryOverride || summary || '',
       account: null,
       events: eventsIn(id),
     }));
