@@ -1,0 +1,97 @@
+// What only a phone shows: a list of calendars, a refused permission, and the way to the subscription.
+import 'react-native-gesture-handler/jestSetup';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { AppContext } from '../../hooks/useApp';
+import { CALENDAR_CACHE_TABLES } from '../../utils/storage/calendars';
+import { timed } from '../../utils/testing/fakes/FakeCalendars';
+import { entitled, setUpCalendar } from '../../utils/testing/fakes/setUpCalendar';
+import { setUpPhone } from '../../utils/testing/setUpPhone';
+import { pending } from '../../utils/testing/views';
+import { Root } from '../Root';
+
+const mockWanted = [];
+jest.mock('../subscription/PaywallScreen', () => ({
+  PaywallScreen({ route, navigation }) {
+    const { useEffect } = jest.requireActual('react');
+    useEffect(() => void (mockWanted.push(route.params.wanted), navigation.goBack()), [route, navigation]);
+    return null;
+  },
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+jest.useFakeTimers();
+jest.setTimeout(120_000);
+
+const MONDAY = '2027-01-11 14:00';
+const TONIGHT = timed('Kids', '2027-01-11 18:00', '2027-01-12 08:00');
+const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
+
+async function open(phone) {
+  phone.kill();
+  const { app } = phone;
+  render(
+    <AppContext value={app}>
+      <Provider store={app.store}>
+        <Root />
+      </Provider>
+    </AppContext>,
+  );
+  await settle();
+}
+
+async function tap(...testIDs) {
+  for (const testID of testIDs) {
+    fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX: 0, pageY: 0 } });
+    await settle();
+  }
+}
+
+test('a calendar is chosen from the phone’s list and linked, and access taken away leads to the settings', async () => {
+  const phone = await setUpPhone(MONDAY, { rules: [] });
+  const { device } = phone.calendars;
+  device.add('Work');
+  device.add('Family', [TONIGHT]);
+  await open(phone);
+  await tap('home-settings', 'settings-calendars', 'calendar-connect-device', 'calendar-choose-Family');
+  await tap('calendar-offer-done', 'calendar-link', 'rule-context-B', 'rule-save');
+  expect(pending(phone)).toEqual(['2027-01-12T06:15Z']);
+
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  device.hasAccess = false;
+  await tap('calendar-sync');
+  screen.getByText(/Calendar access is not allowed/);
+  await tap('calendar-remedy');
+  expect([openSettings.mock.calls.length, pending(phone)]).toEqual([1, ['2027-01-12T06:15Z']]);
+});
+
+test('after a restore Home says why it asks, and leads to connecting', async () => {
+  const { phone } = await setUpCalendar(MONDAY, []);
+  for (const table of CALENDAR_CACHE_TABLES) phone.disk.raw.exec(`DELETE FROM ${table}`);
+  await open(phone);
+  screen.getByText(
+    '“Family” has not been read on this phone, so the app asks instead of taking your usual place.',
+  );
+  await tap('home-calendar-note', 'calendar-remedy');
+  expect(pending(phone)).toEqual(['2027-01-12T07:00Z']);
+});
+
+test('while locked, all but disconnecting leads to the subscription', async () => {
+  const { phone } = await setUpCalendar(MONDAY, [TONIGHT], { hasStore: true });
+  await phone.submit(entitled(false));
+  await open(phone);
+  screen.getByText(/^Calendars are not read without the subscription/);
+  await tap('home-settings', 'settings-calendars', 'calendar-sync', 'calendar-connect-google');
+  await tap('calendar-disconnect', 'confirm');
+  fireEvent.press(screen.getByLabelText('Back'), { nativeEvent: { pageX: 0, pageY: 0 } });
+  await settle();
+  await tap('settings-calendars');
+  expect([mockWanted, phone.state.snapshot.calendarSources]).toEqual([Array(3).fill('calendars'), []]);
+});
