@@ -1,6 +1,6 @@
 import { CALENDAR_CACHE_TABLES } from '../storage/calendars';
 import { timed } from '../testing/fakes/FakeCalendars';
-import { entitled, setUpCalendar } from '../testing/fakes/setUpCalendar';
+import { setSubscribed, setUpCalendar } from '../testing/fakes/setUpCalendar';
 import { setUpPhone } from '../testing/setUpPhone';
 import { home, news } from '../testing/views';
 import { troubleOf } from '.';
@@ -97,7 +97,7 @@ test('disconnecting works while locked, keeps the rule, and gives up access with
   const { calendars } = phone.app;
   phone.calendars.google.add('Work');
   await calendars.choose('google', (await calendars.connect('google')).offer.calendars[0]);
-  await phone.submit(entitled(false));
+  await setSubscribed(phone, false);
   await calendars.disconnect(sourcesOf(phone)[0]);
   expect(phone.calendars.google.hasAccess).toBe(true);
   await calendars.disconnect(sourcesOf(phone)[0]);

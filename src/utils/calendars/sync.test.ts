@@ -2,7 +2,7 @@ import { addDays } from '../planning/days';
 import { CALENDAR_CACHE_TABLES } from '../storage/calendars';
 import { decide, everyDay } from '../testing/examples';
 import { allDay, linked, timed } from '../testing/fakes/FakeCalendars';
-import { entitled, setUpCalendar } from '../testing/fakes/setUpCalendar';
+import { setSubscribed, setUpCalendar } from '../testing/fakes/setUpCalendar';
 import { history, home, news, pending, rings } from '../testing/views';
 
 const MONDAY = '2027-01-11 14:00';
@@ -355,30 +355,31 @@ describe('the subscription', () => {
       hasStore: true,
       rules: [everyDay('B')],
     });
-    await phone.submit(entitled(false));
+    await setSubscribed(phone, false);
     const { reads } = phone.calendars.device;
     calendar.events = [];
     await phone.app.calendars.woken('foreground');
     await phone.app.calendars.syncNow();
     expect([phone.calendars.device.reads, cacheOf(phone)[0].length]).toEqual([reads, 1]);
-    await phone.submit(entitled(true));
+    await setSubscribed(phone, true);
     await turn();
     expect(cacheOf(phone)[0]).toEqual([]);
   });
 
   test('a confirmed expiry makes the usual place ask, but leaves the armed alarm', async () => {
     const { phone } = await setUpCalendar('2027-01-11 09:00', [weekend()], { hasStore: true });
-    await phone.submit(entitled(false));
+    await setSubscribed(phone, false);
     expect([marked(phone).slice(0, 6), pending(phone)]).toEqual([
       ['01-12?', '01-13?', '01-14?', '01-15?', '01-16', '01-17'],
       ['2027-01-12T07:00Z'],
     ]);
-    await phone.submit(entitled(true));
+    await setSubscribed(phone, true);
     expect(home(phone)).toBe('2027-01-12 07:00 A armed');
   });
 
   test('three days without the store stop the syncs, but not the usual place', async () => {
     const { phone } = await setUpCalendar(MONDAY, [weekend()], { hasStore: true });
+    phone.store.connection = 'offline';
     phone.switchOffUntil('2027-01-14 15:00');
     expect([(await phone.open()).unlocked.calendars, marked(phone)]).toEqual([false, ['01-16', '01-17']]);
   });

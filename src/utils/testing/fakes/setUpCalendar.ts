@@ -2,6 +2,7 @@ import type { CalendarEvent } from '../../calendars/ports';
 import type { Link } from '../../planning/types';
 import type { CalendarKind } from '../../storage/schema';
 import { otherwise } from '../examples';
+import type { Phone } from '../phone';
 import { setUpPhone } from '../setUpPhone';
 import { linked } from './FakeCalendars';
 
@@ -11,7 +12,7 @@ type SetUp = Parameters<typeof setUpPhone>[1] & { kind?: CalendarKind; link?: Li
 export async function setUpCalendar(time: string, events: CalendarEvent[], setUp: SetUp = {}) {
   const { kind = 'device', link, ...options } = setUp;
   const phone = await setUpPhone(time, { rules: [otherwise('A')], ...options });
-  if (options.hasStore) await phone.submit(entitled(true));
+  if (options.hasStore) await setSubscribed(phone, true);
   const calendar = phone.calendars[kind].add('Family', events);
   const { error } = await phone.app.calendars.connect(kind);
   const rule = linked('B', { keyword: 'kids', allDay: 'mornings', ...link });
@@ -24,12 +25,9 @@ export async function setUpCalendar(time: string, events: CalendarEvent[], setUp
   return { phone, calendar, rule };
 }
 
-/** The store's word on the subscription. */
-export const entitled = (active: boolean) =>
-  ({
-    type: 'noteEntitlement',
-    entitlement: {
-      ...{ active, trial: false, willRenew: active, hasBillingIssue: false },
-      ...{ expiresAt: null, managementUrl: null, lastCheckedAt: 0 },
-    },
-  }) as const;
+/** The store changes its word, and the app hears of it at a launch. */
+export async function setSubscribed(phone: Phone, isSubscribed: boolean) {
+  if (isSubscribed) phone.store.subscribe();
+  else phone.store.expire();
+  await phone.wake();
+}
