@@ -1,7 +1,13 @@
 import type { JournalEntry } from '../../../plugins/system-alarm';
 import { MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
-import { doubtRings, saveAlarmEvents, saveFinished } from '../storage/history';
+import {
+  doubtConclusions,
+  doubtUpEarly,
+  saveAlarmEvents,
+  saveFinished,
+  withdrawAfter,
+} from '../storage/history';
 import { deleteDecisions, saveDecisions } from '../storage/inputs';
 import type { StoredDecision } from '../storage/schema';
 import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
@@ -36,21 +42,24 @@ export function catchUp(
   const journalMark = newest ? markOf(newest) : phoneState.journalMark;
   const answers = takeAnswers(stored.decisions, journal);
   const { decisions } = answers;
-  const { progress, finished, setUp } =
+  const { progress, finished, setUp, doubted } =
     stored.contexts.length < MIN_CONTEXTS
-      ? { progress: null, finished: [], setUp: settings.setUp }
+      ? { progress: null, finished: [], setUp: settings.setUp, doubted: [] }
       : advance(phoneState.progress, journal, { ...stored, decisions }, phone, edited);
-  if (!newest && progress === phoneState.progress) return { stored, write: null };
+  if (!newest && doubted.length === 0 && progress === phoneState.progress) return { stored, write: null };
 
   const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');
   const stillUp = (row: (typeof finished)[number]) =>
     row.outcome !== 'upEarly' ||
     journal.findLast((entry) => isSameMorning(entry, row) && entry.kind.startsWith('upEarly'))?.kind ===
       'upEarly';
+  const firstRing = finished.find(({ witnessed }) => witnessed);
   async function write(db: Database) {
     await answers.write?.(db);
     if (newest) await saveAlarmEvents(db, journal);
-    if (undone.length > 0) await doubtRings(db, undone);
+    if (undone.length > 0) await doubtUpEarly(db, undone);
+    if (firstRing) await withdrawAfter(db, firstRing);
+    if (doubted.length > 0) await doubtConclusions(db, doubted);
     if (finished.length > 0) await saveFinished(db, finished.filter(stillUp));
     if (setUp !== settings.setUp) await saveSettings(db, { setUp });
     await savePhoneState(db, { progress, journalMark });

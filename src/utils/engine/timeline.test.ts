@@ -206,6 +206,16 @@ describe('an alarm that could not ring', () => {
     expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto unknown']);
     expect([rings(phone), pending(phone)]).toEqual([['2027-02-09T06:15Z'], ['2027-02-10T06:15Z']]);
   });
+
+  test('on an iPhone, the repeat still counts after a refused snooze', async () => {
+    const phone = await setUpPhone(MONDAY_NIGHT, { make: 'iphone' });
+    phone.kill();
+    await phone.waitUntil('2027-02-09 06:16');
+    phone.system.refusing = true;
+    phone.press('snooze');
+    await phone.waitUntil('2027-02-10 12:00');
+    expect((await history(phone))[0]).toBe('2027-02-10 06:15 B auto unknown');
+  });
 });
 
 describe('History', () => {

@@ -11,15 +11,15 @@ import {
 } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
 import { ALARM_KEPT } from '../planning/reasons';
-import type { FinishedMorning } from '../storage/history';
+import { type DateSpan, type FinishedMorning, IN_DOUBT } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { closesAt, currentTurn, isOver, morningOn } from './mornings';
+import { datesLeft, Looks } from './looks';
+import { closesAt, currentTurn, decidedTurn, isOver, morningOn } from './mornings';
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
+import { isBeforeSetUp, setUpAfterRing } from './setUp';
 
 const OPEN_DATES_KEPT = 8;
-/** A ring this shortly before set-up shows that it was the clock at set-up that was wrong. */
-const DOUBT_SET_UP_WITHIN = 30 * DAY;
 
 const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = {
   stopped: { outcome: 'rang', witnessed: true },
@@ -35,14 +35,16 @@ const wallTime = ({ at, offsetMinutes }: Progress['seen']) => at + offsetMinutes
 /** Walks from the morning that was open to the one that is now. It changes nothing outside itself. */
 class Timeline {
   readonly finished: FinishedMorning[] = [];
+  readonly doubted: Advance['doubted'] = [];
   setUp: Settings['setUp'];
   /** Every date before this one is finished. */
   private cursor: string;
-  /** Each time the clock was read, since it last went back. */
-  private looks: number[];
+  private readonly looks: Looks;
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
+  /** The date that the snoozes belong to, once the journal has named it. */
+  private ringingOn: string | null = null;
 
   constructor(
     private readonly before: Progress,
@@ -51,7 +53,7 @@ class Timeline {
   ) {
     this.setUp = records.settings.setUp;
     this.cursor = before.open.date;
-    this.looks = [before.seen.at];
+    this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
     this.snoozes = before.snoozes;
   }
 
@@ -60,10 +62,11 @@ class Timeline {
 
   private record(morning: Morning, end: Pick<FinishedMorning, 'outcome' | 'witnessed' | 'finishedAt'>) {
     const { date, turn, kind, source, context, shownMinutes } = morning;
-    const closing = closesAt(morning, this.phone);
-    const seenAt = this.looks.findLast((at) => at < closing) ?? this.looks[0] ?? 0;
+    const seenAt = this.looks.before(date, closesAt(morning, this.phone));
+    const onlyReplaces =
+      !end.witnessed && turn === 0 && date === this.setUp?.date && this.looks.hasReturnedPast(date);
     return {
-      ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, ...end },
+      ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, onlyReplaces, ...end },
       contextName: context?.name ?? null,
       contextColour: context?.colour ?? null,
       source: kind === 'ask' ? null : source,
@@ -75,64 +78,98 @@ class Timeline {
     return wakeMinutes !== null && this.phone.error === 'ERR_ALARM_UNREADABLE' ? 'unknown' : 'notArmed';
   }
 
+  private isBeforeSetUp({ date }: MorningId, closing: number, at: number) {
+    const { open, seen } = this.before;
+    // One that was still to come is not, whatever a new zone makes of its time.
+    const wasToCome = date >= open.date && seen.offsetMinutes !== this.phone.now.offsetMinutes;
+    return !wasToCome && isBeforeSetUp(this.setUp, date, closing, at);
+  }
+
   /** Records a morning that the journal has no word of. `closing` is its time as planned now. */
   private conclude(morning: Morning, at: number, closing = closesAt(morning, this.phone)) {
     const { open } = this.before;
-    const isBeforeSetUp = this.setUp !== null && closing <= this.setUp.at && this.setUp.at <= at;
     // The turn that was open has been taken back, and the one beneath it was finished before.
     const wasFinished = morning.date === open.date && morning.turn < open.turn;
     const hasRung = morning.wakeMinutes !== null && isSpent(this.phone, morning);
-    if (isBeforeSetUp || closing <= this.leaptTo || wasFinished || hasRung) return;
+    if (this.isBeforeSetUp(morning, closing, at) || closing <= this.leaptTo || wasFinished || hasRung) return;
     const outcome = this.silentOutcome(morning);
     this.finished.push(this.record(morning, { outcome, witnessed: false, finishedAt: at }));
   }
-
-  private isBeforeLastLook = (at: number) => at < (this.looks.at(-1) ?? 0);
 
   private latestOpenDateUpTo = (date: string) =>
     this.before.openDates.reduce((latest, each) => (each <= date && each > latest ? each : latest), '');
 
   private passTo(date: string, at: number) {
     const isTooFar = () => !(daysBetween(this.cursor, date) <= LONGEST_ABSENCE_DAYS);
-    if (isTooFar()) this.cursor = this.latestOpenDateUpTo(date);
-    if (isTooFar()) [this.cursor, this.leaptTo] = [date, at];
+    if (isTooFar()) {
+      // The latest may itself be from a clock that ran a few days ahead.
+      const latest = this.latestOpenDateUpTo(date);
+      this.cursor = this.before.openDates.filter((each) => daysBetween(each, latest) <= 7).sort()[0] ?? '';
+    }
+    if (isTooFar())
+      [this.cursor, this.leaptTo] = [date, Math.min(at, this.phone.instantOf(addDays(date, 1), 0))];
     for (; this.cursor < date; this.cursor = addDays(this.cursor, 1)) {
       const { open } = this.before;
-      this.conclude(open.kept && open.date === this.cursor ? open : this.fresh(this.cursor), at);
+      const isOpen = open.date === this.cursor;
+      // A date came twice only if it was seen to.
+      const turn = Math.max(decidedTurn(this.cursor, this.records.decisions), isOpen ? open.turn : 0);
+      this.conclude(
+        isOpen && open.kept ? open : morningOn({ date: this.cursor, turn }, this.records, this.phone),
+        at,
+      );
     }
   }
 
-  /** After a clock that ran ahead. Mornings that really went by meanwhile are filled in, and replace nothing. */
+  /** Mornings that really went by under a clock running ahead are filled in, as seen on the first one's eve. */
   private goBackTo(date: string, at: number) {
-    this.looks = [0];
     if (date >= this.cursor) return;
+    const count = this.finished.length;
+    this.looks.leave(this.cursor);
+    this.leaptTo = -Infinity;
     this.cursor = this.latestOpenDateUpTo(date);
+    const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : 0;
     this.passTo(date, at);
+    for (const row of this.finished.slice(count)) row.seenAt = seenAt;
+  }
+
+  private doubt(date: string) {
+    this.doubted.push({ first: date, last: date });
+    for (const row of this.finished) if (row.date === date && !row.witnessed) row.seenAt = IN_DOUBT;
+  }
+
+  private end(entry: JournalEntry, ending: Ending) {
+    const { date, minutes, at } = entry;
+    const { open } = this.before;
+    const isAsOpen =
+      isSameMorning(open, entry) && open.wakeMinutes !== null && (open.kept || open.kind !== 'ask');
+    const morning = isAsOpen ? open : morningOn(entry, this.records, this.phone);
+    const wakeAt = this.phone.instantOf(date, minutes);
+    // A ring can outlast a change of the clock, and then says nothing of the mornings between.
+    if (wakeAt - at < DAY) this.passTo(date, at);
+    this.looks.finish(date);
+    const row = this.record(morning, { ...ENDINGS[ending], finishedAt: at });
+    if (row.witnessed) this.setUp = setUpAfterRing(this.setUp, date, Math.max(at, wakeAt));
+    const snoozes = (this.ringingOn ?? date) === date ? this.snoozes : 0;
+    if (row.witnessed || !this.isBeforeSetUp(entry, wakeAt, at)) {
+      this.finished.push({ ...row, wakeMinutes: minutes, snoozes });
+    }
+    this.snoozes -= snoozes;
+    if (this.cursor === date) this.cursor = addDays(date, 1);
   }
 
   /** Each entry is a look at the clock, as a pass is. */
   replay(entry: JournalEntry) {
     const { date, kind, at } = entry;
-    if (this.isBeforeLastLook(at)) {
+    if (this.looks.isBeforeLast(at)) {
       const today = this.phone.localTimeAt(at).date;
       this.goBackTo(closesAt(this.fresh(today), this.phone) <= at ? addDays(today, 1) : today, at);
     }
+    // After one of these, the morning is another matter than when a wrong clock may have passed it.
+    if (kind === 'rang' || kind === 'armFailed' || kind === 'answered') this.doubt(date);
+    if (kind === 'rang') [this.ringingOn, this.looks.left] = [date, []];
+    this.looks.add(at);
     if (kind === 'snoozed') this.snoozes += 1;
-    if (isEnding(kind)) {
-      const { open } = this.before;
-      const isAsOpen =
-        isSameMorning(open, entry) && open.wakeMinutes !== null && (open.kept || open.kind !== 'ask');
-      const morning = isAsOpen ? open : morningOn(entry, this.records, this.phone);
-      this.passTo(date, at);
-      const row = this.record(morning, { ...ENDINGS[kind], finishedAt: at });
-      this.finished.push({ ...row, wakeMinutes: entry.minutes, snoozes: this.snoozes });
-      this.snoozes = 0;
-      if (this.cursor === date) this.cursor = addDays(date, 1);
-      if (row.witnessed && this.setUp && at < this.setUp.at && this.setUp.at - at < DOUBT_SET_UP_WITHIN) {
-        this.setUp = null;
-      }
-    }
-    this.looks.push(at);
+    if (isEnding(kind)) this.end(entry, kind);
   }
 
   /** A finished morning that is ahead again, by an edit, by travel or by the clock being put right. */
@@ -167,8 +204,9 @@ class Timeline {
     const { phone, before } = this;
     const now = phone.now.epochMs;
     const again = this.reopened();
-    if (again && this.isBeforeLastLook(now)) this.goBackTo(again, now);
+    if (again && this.looks.isBeforeLast(now)) this.goBackTo(again, now);
     else if (again) this.cursor = again;
+    this.looks.add(now);
     const yesterday = addDays(phone.now.date, -1);
     const isRingingOn = phone.alarm?.date === yesterday && this.cursor <= yesterday;
     this.passTo(isRingingOn ? yesterday : phone.now.date, now);
@@ -176,7 +214,11 @@ class Timeline {
     for (; ; this.cursor = addDays(this.cursor, 1)) {
       const fresh = this.fresh(this.cursor);
       const wasOpen = isSameMorning(before.open, fresh);
-      if (isSounding(phone, fresh)) return wasOpen && before.open.wakeMinutes !== null ? before.open : fresh;
+      if (isSounding(phone, fresh)) {
+        // One that rings ahead of its time will ring again, and so follows its plan.
+        const isAsItRang = wasOpen && before.open.wakeMinutes !== null && isOver(before.open, phone);
+        return isAsItRang ? before.open : fresh;
+      }
       if (!isSpent(phone, fresh) && !isOver(fresh, phone)) return fresh;
       const kept = wasOpen && !isSpent(phone, fresh) ? this.keptAlarm(fresh, edited) : null;
       if (kept && !isOver(kept, phone)) return kept;
@@ -189,7 +231,10 @@ class Timeline {
   progressAt(open: Morning, hadNews: boolean): Progress {
     const { before, snoozes } = this;
     const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
-    const openDates = [...new Set([open.date, ...before.openDates])].slice(0, OPEN_DATES_KEPT);
+    const openDates = [...new Set([open.date, ...this.looks.left, ...before.openDates])].slice(
+      0,
+      OPEN_DATES_KEPT,
+    );
     const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
     // The same object, so that a pass that finds nothing new writes nothing.
     return isSame && seen.offsetMinutes === before.seen.offsetMinutes
@@ -202,10 +247,12 @@ export interface Advance {
   progress: Progress;
   finished: FinishedMorning[];
   setUp: Settings['setUp'];
+  /** What was concluded of these dates before gives way to what becomes of them now. */
+  doubted: DateSpan[];
 }
 
 /** Planning begins with today, if its morning is still ahead. */
-function begin(records: Records, phone: PhoneStatus): Omit<Advance, 'finished'> {
+function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' | 'setUp'> {
   const { date, epochMs: at, offsetMinutes } = phone.now;
   const today: MorningId = currentTurn(date, records, phone);
   const open = morningOn(today, records, phone);
@@ -226,5 +273,11 @@ export function advance(
   const timeline = new Timeline(start.progress, { ...records, settings }, phone);
   for (const entry of journal) timeline.replay(entry);
   const progress = timeline.progressAt(timeline.settle(edited), journal.length > 0 || !stored);
-  return { progress, finished: timeline.finished, setUp: timeline.setUp };
+  const { finished, setUp, doubted } = timeline;
+  // An edit or a flight west, after going back, is meant for all the mornings ahead.
+  const { seen } = start.progress;
+  const hasFlown = progress.seen.at >= seen.at && progress.seen.offsetMinutes < seen.offsetMinutes;
+  const last = datesLeft(progress).sort().at(-1);
+  if (last && (edited || hasFlown)) doubted.push({ first: progress.open.date, last });
+  return { progress, finished, setUp, doubted };
 }

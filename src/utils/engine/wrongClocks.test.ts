@@ -124,6 +124,34 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     },
   );
 
+  test('a date that goes back a day and returns leaves nothing from before set-up', async () => {
+    const phone = await onMonday();
+    await openAt(phone, '2027-02-07 21:01');
+    await openAt(phone, '2027-02-08 21:02');
+    expect([await history(phone), phone.state.snapshot.missed]).toEqual([[], null]);
+  });
+
+  test('a past morning keeps its row through an edit and then an old date', async () => {
+    const phone = await onMonday();
+    await phone.submit(decide('skip', TUESDAY));
+    await phone.waitUntil('2027-02-09 21:00');
+    await phone.submit({ type: 'saveContext', context: { ...B, defaultWake: 480 } });
+    await openAt(phone, '2027-02-08 23:00');
+    await openAt(phone, '2027-02-09 21:02');
+    expect(await history(phone)).toEqual(['2027-02-09 06:15 B skip skipped']);
+  });
+
+  test('an edit during a ring that came early holds for the real one', async () => {
+    const phone = await onMonday();
+    await openAt(phone, '2027-02-09 06:14');
+    await phone.waitUntil('2027-02-09 06:16');
+    await phone.submit({ type: 'saveContext', context: { ...B, defaultWake: 300 } });
+    await openAt(phone, '2027-02-08 21:05');
+    phone.kill();
+    phone.press('stop');
+    expect(pending(phone)).toEqual(['2027-02-09T05:00Z']);
+  });
+
   test('a date that comes twice follows the rules, not the override that rang', async () => {
     const phone = await onMonday({ zone: 'Pacific/Auckland' });
     await phone.submit(decide('override', TUESDAY, 'A', 240));
