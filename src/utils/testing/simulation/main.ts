@@ -1,20 +1,34 @@
-// npm run simulate -- [years for each person]
+// npm run simulate -- [lives for each person and kind of phone] [first seed]
+import { MAKES, printFigures } from './figures';
 import { PEOPLE } from './people';
-import { simulateYear, type Tally } from './year';
+import { simulate } from './simulate';
+import { inWorkers } from './workers';
 
-async function main(yearsEach: number) {
-  const total: Tally = { years: 0, faults: 0 };
-  for (const person of PEOPLE) {
-    for (let seed = 1; seed <= yearsEach; seed++) {
-      const { faults, tally } = await simulateYear(person, seed);
-      faults.forEach((fault) => console.error(`${person.name}, seed ${seed}: ${fault}`));
-      for (const [what, count] of Object.entries({ ...tally, years: 1, faults: faults.length })) {
-        total[what] = (total[what] ?? 0) + count;
-      }
-    }
-  }
-  console.table(total);
-  process.exitCode = total.faults === 0 && total.years !== 0 ? 0 : 1;
+const YEARS = 2;
+/** One life in five has an absence that outlasts the list. */
+const LONG_ABSENCE_EVERY = 5;
+
+async function main(livesEach = 15, firstSeed = 1) {
+  const lives = Array.from({ length: livesEach }, (_, round) => round).flatMap((round) =>
+    PEOPLE.flatMap((person, index) =>
+      MAKES.map((make) => {
+        const seed = firstSeed + round * 100 + index;
+        const isLong = round % LONG_ABSENCE_EVERY === LONG_ABSENCE_EVERY - 1;
+        const longAbsence = isLong ? { fromDay: 100, days: 400 - (seed % 30) } : undefined;
+        return { person, make, seed, days: YEARS * 365, longAbsence };
+      }),
+    ),
+  );
+  const results = await inWorkers(lives, async ({ person, ...options }) => {
+    const result = await simulate(person, options);
+    for (const fault of result.faults)
+      console.error(`${person.name}, ${options.make}, seed ${options.seed}: ${fault}`);
+    return { ...result, make: options.make };
+  });
+  printFigures(results);
+  const faults = results.flatMap((result) => result.faults).length;
+  console.log(`${results.length * YEARS} years, ${faults} faults`);
+  process.exitCode = faults === 0 && results.length > 0 ? 0 : 1;
 }
 
-void main(Number(process.argv[2] ?? 26));
+void main(...process.argv.slice(2).map(Number));

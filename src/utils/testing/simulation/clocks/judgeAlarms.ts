@@ -1,0 +1,72 @@
+import { HOUR } from '../dates';
+import { EXCUSES } from './excuses';
+import { isUndated, type Ring, type Witness } from './witness';
+
+/** For a ring that begins under the right clock. Says whether it is its morning's own. */
+export function judgeRing(witness: Witness, date: string, label: string, now: number) {
+  const morning = witness.passed.get(date);
+  const earlier = witness.ringsOn(date).filter(({ isReal }) => isReal);
+  if (witness.asleep) witness.rungAsleep.set(date, witness.asleep);
+  // One that a change of the clock cut off may be taken up again.
+  const last = witness.ringsOn(date).at(-1);
+  const wasCutOff = last?.isDisturbed && !last.isStopped;
+  if (earlier.length > 0 && !wasCutOff) {
+    if (now === witness.closesAt(date) && now > (morning?.dueAt ?? now))
+      witness.excuses.push(EXCUSES.movedLater);
+    else if (earlier.every(({ wasAhead }) => wasAhead)) witness.excuses.push(EXCUSES.stampedLater);
+    else if (witness.make === 'iphone' && earlier.every(({ isStopped }) => !isStopped))
+      witness.excuses.push(EXCUSES.noWord);
+    else if (earlier.every(({ isOnArrival }) => isOnArrival)) witness.excuses.push(EXCUSES.onArrival);
+    else if (earlier.every(isUndated)) witness.excuses.push(EXCUSES.undated);
+    else witness.fault('double alarm', date);
+    return false;
+  }
+  const late = now - (morning?.dueAt ?? Infinity);
+  const isDue =
+    late === 0 ||
+    (late > 0 && late <= HOUR && (!morning?.isReal || earlier.length > 0 || witness.sleptThrough.has(date)));
+  if (isDue && label === morning?.row.contextName) return true;
+  if (wasCutOff) return false;
+  if (date < witness.first && witness.hasGoneBeforeSetUp) witness.excuses.push(EXCUSES.beforeSetUp);
+  else if (witness.wasMovedPast(date)) witness.excuses.push(EXCUSES.movedPast);
+  else witness.fault('wrong alarm', date);
+  return false;
+}
+
+/** Under the right clock: each morning has rung, or rings late, or its loss was told. */
+export function judgeSilences(
+  witness: Witness,
+  now: number,
+  going: Ring | null,
+  { isSounding, wasTold }: Record<'isSounding' | 'wasTold', boolean>,
+) {
+  for (const [date, morning] of witness.passed) {
+    if (morning.isSettled || morning.dueAt === null) continue;
+    morning.isSettled = true;
+    const rings = witness.ringsOn(date);
+    if (morning.isReal) {
+      if (going?.date === date || rings.some(({ isReal }) => isReal)) continue;
+      if (isSounding) witness.drownedOut.add(date);
+      else witness.fault('no alarm', date);
+    } else if (witness.make === 'android' && rings.length === 0) {
+      if (now - morning.dueAt <= HOUR) {
+        if (!going) witness.fault('no late alarm', date);
+      } else if (wasTold) continue;
+      else if (date <= witness.toldThrough) witness.excuses.push(EXCUSES.toldBefore);
+      else witness.fault('untold missed alarm', date);
+    }
+  }
+}
+
+/** For a notice of a missed alarm that is showing under the right clock. */
+export function judgeMissed(witness: Witness, date: string) {
+  const [morning, rings] = [witness.passed.get(date), witness.ringsOn(date)];
+  const couldNotRing =
+    morning?.dueAt && !morning.isReal && !rings.some((ring) => ring.isReal && ring.isStopped);
+  if (couldNotRing || witness.sleptThrough.has(date) || rings.some(({ isStopped }) => !isStopped)) return;
+  if (witness.rings.some(isUndated)) witness.excuses.push(EXCUSES.undated);
+  else if (rings.some(({ isOnArrival }) => isOnArrival)) witness.excuses.push(EXCUSES.onArrival);
+  else if (witness.wasMovedPast(date)) witness.excuses.push(EXCUSES.movedPast);
+  else if (date < witness.first && witness.hasGoneBeforeSetUp) witness.excuses.push(EXCUSES.beforeSetUp);
+  else witness.fault('false notice of a missed alarm', date);
+}

@@ -1,0 +1,104 @@
+import { planMornings } from '../../planning/planMorning';
+import { setUpPhone } from '../setUpPhone';
+import { after } from './dates';
+import { PEOPLE } from './people';
+import { simulate } from './simulate';
+import { Wishes } from './wishes';
+
+jest.setTimeout(120_000);
+
+const named = (name) => PEOPLE.find((person) => person.name === name);
+
+describe.each(PEOPLE)('$name', (person) => {
+  test('is planned as wished for two years', async () => {
+    const phone = await setUpPhone(`${person.from} 12:00`, person);
+    await phone.submit({ type: 'changeSettings', change: { notificationsOn: true, ...person.settings } });
+    const first = after(person.from, 1);
+    const plans = planMornings(first, 731, phone.state.snapshot.inputs);
+    const wishes = new Wishes(person, first, after(first, 731));
+    expect(plans.map(({ contextId, wakeMinutes }) => ({ contextId, minutes: wakeMinutes }))).toEqual(
+      plans
+        .map((_, days) => wishes.on(after(first, days)))
+        .map(({ contextId, minutes }) => ({ contextId, minutes })),
+    );
+  });
+
+  test.each(['android', 'iphone'])('lives two months on %s without a fault', async (make) => {
+    const { faults, present, events } = await simulate(person, { make, seed: 1, days: 61 });
+    expect(faults).toEqual([]);
+    expect(present['rang on time']).toBeGreaterThan(25);
+    expect(events['deaths of the app']).toBeGreaterThan(0);
+  });
+});
+
+const leftAlone = { seed: 1, days: 400, longAbsence: { fromDay: 0, days: 400 } };
+
+test('Android, left alone past the end of its list, warns on every eve', async () => {
+  const { faults, absent } = await simulate(named('2-2-3'), { ...leftAlone, make: 'android' });
+  expect(faults).toEqual([]);
+  expect(absent['not armed, and warned of on its eve']).toBeGreaterThan(30);
+});
+
+test('an iPhone that is left alone runs out of warnings, and that is counted', async () => {
+  const { faults, absent } = await simulate(named('2-2-3'), { ...leftAlone, make: 'iphone' });
+  expect(faults).toEqual([]);
+  expect(absent['past the last warning that an iPhone holds']).toBeGreaterThan(0);
+});
+
+describe('the simulation notices', () => {
+  async function faultsOf(make, habits, options) {
+    const person = { ...named('week on, week off'), habits: () => habits };
+    const { faults } = await simulate(person, { make, seed: 1, days: 30, ...options });
+    return faults.join();
+  }
+  const withAlarm = (change) => ({
+    phone: { tamper: (device) => ({ ...device, alarm: { ...device.alarm, ...change(device.alarm) } }) },
+  });
+
+  test('two alarms', async () => {
+    const setUp = ({ system }) => void (system.kit.remove = () => {});
+    expect(await faultsOf('iphone', { setUp })).toContain('two system alarms');
+  });
+
+  test('a silence with no warning', async () => {
+    const daily = ({ system }) => system.loseAlarms();
+    expect(await faultsOf('iphone', { daily })).toContain('unwarned silence');
+  });
+
+  test('warnings that an iPhone has dropped', async () => {
+    const setUp = async ({ system, phone }) => {
+      system.eveningsAsked = 100;
+      await phone.open();
+    };
+    expect(await faultsOf('iphone', { setUp }, leftAlone)).toContain('unwarned silence');
+  });
+
+  test('an alarm at the wrong time', async () => {
+    const aMinuteLate = withAlarm((alarm) => ({
+      schedule: (list) =>
+        alarm.schedule({
+          ...list,
+          mornings: list.mornings.map((each) => ({ ...each, minutes: each.minutes && each.minutes + 1 })),
+        }),
+    }));
+    expect(await faultsOf('android', aMinuteLate)).toContain('wrong alarm');
+  });
+
+  test.each(['snoozes = 0', "context_name = 'A'", 'wake_minutes = 375', "outcome = 'rang'"])(
+    'a History in which %s',
+    async (change) => {
+      const daily = ({ phone }) => void phone.disk.raw.exec(`UPDATE history SET ${change}`);
+      expect(await faultsOf('android', { daily })).toContain('false History');
+    },
+  );
+
+  test('a lost snooze', async () => {
+    const stopsSnoozes = withAlarm((alarm) => ({
+      async state() {
+        if ((await alarm.state()).alarm?.status === 'snoozed') await alarm.stop();
+        return alarm.state();
+      },
+    }));
+    expect(await faultsOf('android', stopsSnoozes, { days: 60 })).toContain('lost snooze');
+  });
+});
