@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { Card, Field, Form, Note, Page, Stack, Text, Toggle } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -11,6 +9,7 @@ import { SubscriptionRow } from '../subscription/SubscriptionRow';
 import { WatchRow } from '../watch/WatchRow';
 import { DeleteAllData } from './DeleteAllData';
 import { EveningSettings } from './EveningSettings';
+import { PrivacyCard } from './PrivacyCard';
 import { SleepingAppsNote } from './SleepingAppsNote';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -47,15 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </Note>
           )}
         </Field>
-        <Field label="Privacy">
-          <Card $gap="s">
-            <Text>{`Your places, rules and history stay ${Platform.OS === 'web' ? 'in this browser' : 'on this phone'}.`}</Text>
-            <Text preset="caption" tone="soft">
-              The app has no account and makes no network request. An iPhone’s own device backup includes the
-              app’s data. On Android, backup is off.
-            </Text>
-          </Card>
-        </Field>
+        <PrivacyCard />
         <DeleteAllData />
       </Form>
     </Page>
