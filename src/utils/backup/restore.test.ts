@@ -198,7 +198,9 @@ test('a bare database says when it was last used, and brings no subscription', a
     fixture('format-2.db'),
     `INSERT INTO phone_state VALUES ('entitlement', '${entitlement}')`,
   );
-  const phone = await newPhone(FIVE_DAYS_ON, file, { hasStore: true });
+  const phone = new Phone(FIVE_DAYS_ON, { hasStore: true });
+  phone.store.connection = 'offline';
+  expect(await restore(phone, file)).toBeNull();
   expect(phone.state.snapshot.entitlement).toBeNull();
   expect((await offerOf(phone, file)).made).toEqual({ date: '2027-02-10', minutes: 1320 });
 });

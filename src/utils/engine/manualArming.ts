@@ -18,7 +18,7 @@ export function lastDateToArm(
   { open, openDates }: Progress,
   phone: PhoneStatus,
   isInUse: boolean,
-  entitlement: Entitlement | null = null,
+  entitlement: Entitlement | null,
 ) {
   const { date: today, epochMs: now } = phone.now;
   const before = phone.list?.armThrough;

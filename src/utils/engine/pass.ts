@@ -110,7 +110,9 @@ export function createPass(device: EngineDevice) {
     const features = unlockedBy(stored, before);
     const year = progress && planYear(stored, progress, before);
     const armThrough =
-      year && !features.backgroundArming ? lastDateToArm(year, progress, before, device.isInUse()) : null;
+      year && !features.backgroundArming
+        ? lastDateToArm(year, progress, before, device.isInUse(), entitlement)
+        : null;
     const [{ phone, refusal }, permission] = await Promise.all([
       reconcile(year, armThrough, before),
       device.alarm.permissionStatus().catch(() => 'undetermined' as const),
