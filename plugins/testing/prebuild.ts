@@ -24,3 +24,16 @@ export const prebuild = (project: string, platform: 'android' | 'ios', ...flags:
 
 export const autolink = (platform: 'android' | 'apple'): unknown =>
   JSON.parse(npx(root, 'expo-modules-autolinking', 'resolve', '--platform', platform, '--json'));
+
+/** The folders of all linked Android libraries: Expo's modules, and React Native's. */
+export function androidLibraries(): string[] {
+  type Linked = { sourceDir: string };
+  const { modules } = autolink('android') as { modules: { projects?: Linked[] }[] };
+  const { dependencies } = JSON.parse(
+    npx(root, 'expo-modules-autolinking', 'react-native-config', '--platform', 'android', '--json'),
+  ) as { dependencies: Record<string, { platforms: { android?: Linked } }> };
+  return [
+    ...modules.flatMap(({ projects }) => projects ?? []),
+    ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),
+  ].map(({ sourceDir }) => sourceDir);
+}
