@@ -1,6 +1,6 @@
 // npm run simulate -- [lives for each person and kind of phone] [first seed]
+import { EVERYONE } from './everyone';
 import { MAKES, printFigures } from './figures';
-import { PEOPLE } from './people';
 import { simulate } from './simulate';
 import { inWorkers } from './workers';
 
@@ -8,9 +8,9 @@ const YEARS = 2;
 /** One life in five has an absence that outlasts the list. */
 const LONG_ABSENCE_EVERY = 5;
 
-async function main(livesEach = 15, firstSeed = 1) {
+async function main(livesEach = 10, firstSeed = 1) {
   const lives = Array.from({ length: livesEach }, (_, round) => round).flatMap((round) =>
-    PEOPLE.flatMap((person, index) =>
+    EVERYONE.flatMap((person, index) =>
       MAKES.map((make) => {
         const seed = firstSeed + round * 100 + index;
         const isLong = round % LONG_ABSENCE_EVERY === LONG_ABSENCE_EVERY - 1;

@@ -78,15 +78,18 @@ const evenChristmas = recurring('2026-12-24', {
 const EVEN_WEEKS = Array.from({ length: 26 }, (_, index) => 2 * (index + 1));
 const usually = { from: '2027-01-16', bedtime: 21 * 60 };
 
+export const WEEK_ABOUT: Person = {
+  ...usually,
+  name: 'week on, week off',
+  zones: ['Europe/Berlin'],
+  contexts: [{ ...A, weekdayWake: { 6: 540, 7: 'off' } }, B],
+  rules: WEEK_ON_WEEK_OFF,
+  calendar: weekOnWeekOffCalendar(),
+};
+
+/** Those whose rules alone say where they wake up, and whose app has nothing to sell. */
 export const PEOPLE: Person[] = [
-  {
-    ...usually,
-    name: 'week on, week off',
-    zones: ['Europe/Berlin'],
-    contexts: [{ ...A, weekdayWake: { 6: 540, 7: 'off' } }, B],
-    rules: WEEK_ON_WEEK_OFF,
-    calendar: weekOnWeekOffCalendar(),
-  },
+  WEEK_ABOUT,
   {
     ...usually,
     name: '2-2-3',

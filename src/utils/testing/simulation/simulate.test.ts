@@ -1,6 +1,7 @@
 import { planMornings } from '../../planning/planMorning';
 import { setUpPhone } from '../setUpPhone';
 import { after } from './dates';
+import { EVERYONE } from './everyone';
 import { PEOPLE } from './people';
 import { simulate } from './simulate';
 import { Wishes } from './wishes';
@@ -22,7 +23,9 @@ describe.each(PEOPLE)('$name', (person) => {
         .map(({ contextId, minutes }) => ({ contextId, minutes })),
     );
   });
+});
 
+describe.each(EVERYONE)('$name', (person) => {
   test.each(['android', 'iphone'])('lives two months on %s without a fault', async (make) => {
     const { faults, present, events } = await simulate(person, { make, seed: 1, days: 61 });
     expect(faults).toEqual([]);

@@ -2,7 +2,7 @@ import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 
-const WORKERS = Math.min(3, availableParallelism());
+const WORKERS = availableParallelism();
 
 /** Runs this script again in each worker process, which does its share of the jobs and never returns. */
 export async function inWorkers<Job, Result>(

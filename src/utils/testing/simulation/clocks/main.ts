@@ -1,4 +1,4 @@
-// npx tsx src/utils/testing/simulation/clocks/main.ts [stories] [seed]
+// npm run simulate:clocks -- [stories] [seed]
 import * as fc from 'fast-check';
 
 import { MAKES, printColumns, sum } from '../figures';

@@ -1,0 +1,5 @@
+import { CALENDAR_PERSON } from './calendarPerson';
+import { PEOPLE, WEEK_ABOUT } from './people';
+import { subscribersLike } from './subscribers';
+
+export const EVERYONE = [...PEOPLE, CALENDAR_PERSON, ...subscribersLike(WEEK_ABOUT)];
