@@ -31,7 +31,14 @@ const askForAccess = async () =>
     ? (await PermissionsAndroid.request(READ)) === 'granted'
     : (await requestCalendarPermissions()).granted;
 
-const instant = (date: string | Date | null | undefined) => new Date(date ?? NaN).getTime();
+/** On Android, Expo writes dates in the digits of the phone's language. India's scripts have their zero at 6. */
+function asciiDigit(digit: string) {
+  const code = digit.charCodeAt(0);
+  return String((code - (code >= 0x900 && code < 0xe00 ? 6 : 0)) % 16);
+}
+
+const instant = (date: string | Date | null | undefined) =>
+  new Date(typeof date === 'string' ? date.replace(/[^ -~]/g, asciiDigit) : (date ?? NaN)).getTime();
 
 /**
  * Android's all-day events run between UTC midnights. An iPhone's run from local midnight to the last
