@@ -1,4 +1,5 @@
 // The phones' calendar ports and their libraries' JavaScript, over native halves that keep state.
+import axios from 'axios';
 import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 import { GOOGLE_SCOPE } from '../calendars/google/client';
@@ -21,7 +22,8 @@ jest.mock('ical.js', () => {
 });
 jest.mock('../calendars/google/client', () => ({
   ...jest.requireActual('../calendars/google/client'),
-  createGoogleCalendars: (auth) => Object.assign(mockAuth, auth),
+  createGoogleCalendars: (auth) =>
+    jest.requireActual('../calendars/google/client').createGoogleCalendars(Object.assign(mockAuth, auth)),
 }));
 jest.mock('expo/virtual/env', () => ({ env: process.env }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -86,6 +88,8 @@ NativeModules.RNGoogleSignin = {
 const network = { type: 'wifi', isConnected: true };
 NativeModules.RNCNetInfo.getCurrentState.mockImplementation(async () => ({ ...network }));
 const fetching = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No host may be called'));
+const requests = [];
+axios.defaults.adapter = async (request) => (requests.push(request), { status: 200, data: { items: [] } });
 
 process.env[`EXPO_PUBLIC_GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID`] = 'client';
 const { calendars } = jest.requireActual('./calendars');
@@ -170,6 +174,15 @@ describe('the phone’s calendars', () => {
     expect(phone.calendars[0].period).toEqual(['2027-01-01T00:00:00.000Z', '2028-01-01T00:00:00.000Z']);
   });
 
+  test.each(['arab', 'arabext', 'beng', 'deva', 'mymr'])('dates are read in %s digits', async (system) => {
+    const { format } = new Intl.NumberFormat('en', { numberingSystem: system });
+    const night = { startDate: '2027-03-14T18:56:00.000Z', endDate: '2027-03-15T09:00:00.000Z' };
+    const [startDate, endDate] = Object.values(night).map((date) => date.replace(/\d/g, format));
+    expect(await read([{ ...NIGHT, startDate, endDate }])).toMatchObject([
+      { start: Date.parse(night.startDate), end: Date.parse(night.endDate) },
+    ]);
+  });
+
   test.each([
     ['Los Angeles', -480, '2027-01-15T08:00:00.000Z', '2027-01-18T07:59:59.000Z'],
     ['Auckland', 780, '2027-01-14T11:00:00.000Z', '2027-01-17T10:59:59.000Z'],
@@ -251,6 +264,19 @@ describe('signing in to Google', () => {
     hung.abort();
     Object.assign(google, { failure: null, hasUser: true });
     expect(await mockAuth.token(signal)).toBe('token 1');
+  });
+
+  test('no reply may be kept in the phone’s HTTP cache', async () => {
+    google.hasUser = true;
+    await calendars.providers.google.calendars(signal);
+    expect(requests.map(({ headers }) => headers.get('Cache-Control'))).toEqual(['no-store']);
+  });
+
+  test('the app starts without Google where its native half is missing, as in Expo Go', () => {
+    jest.isolateModules(() => {
+      delete jest.requireActual('react-native').NativeModules.RNGoogleSignin;
+      expect(jest.requireActual('./googleCalendars').googleCalendars).toBeNull();
+    });
   });
 
   test('signing out revokes access, forgets the user even offline, and calls nobody if there is none', async () => {

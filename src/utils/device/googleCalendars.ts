@@ -1,11 +1,7 @@
-import { GoogleSignin, isErrorWithCode, statusCodes } from '@react-native-google-signin/google-signin';
-import { Platform } from 'react-native';
+import axios from 'axios';
+import { Platform, TurboModuleRegistry } from 'react-native';
 
-import { createGoogleCalendars, GOOGLE_SCOPE } from '../calendars/google/client';
-import { CalendarError } from '../calendars/ports';
-
-/** Android's DEVELOPER_ERROR: Google knows no client with this package and signing key. */
-const UNKNOWN_BUILD = '10';
+import { createGoogleCalendars } from '../calendars/google/client';
 
 // Google finds Android's client by itself, so there the id only says that one has been made.
 const clientId =
@@ -13,56 +9,12 @@ const clientId =
     ? process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID
     : process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID;
 
-/** Before every use, since a background run starts with none. */
-const configure = () =>
-  GoogleSignin.configure({ scopes: [GOOGLE_SCOPE], ...(Platform.OS === 'ios' && { iosClientId: clientId }) });
+// React Native gives both phones an HTTP cache on disk, which could otherwise keep the events' titles.
+axios.defaults.headers.common['Cache-Control'] = 'no-store';
 
-function refusal(error: unknown): never {
-  // An iPhone passes on the words of Google's token server.
-  if (String(error).includes('invalid_grant')) throw new CalendarError('signedOut');
-  const codes = [UNKNOWN_BUILD, statusCodes.PLAY_SERVICES_NOT_AVAILABLE];
-  throw isErrorWithCode(error) && codes.includes(error.code) ? new CalendarError('refused') : error;
-}
-
-async function signIn() {
-  configure();
-  await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
-  const { data } = await GoogleSignin.signIn();
-  if (data && !data.scopes.includes(GOOGLE_SCOPE)) throw new CalendarError('denied');
-  return data !== null;
-}
-
-async function freshToken(refused?: string) {
-  configure();
-  if (refused) await GoogleSignin.clearCachedAccessToken(refused);
-  const { data } = await GoogleSignin.signInSilently();
-  if (!data) throw new CalendarError('signedOut');
-  return (await GoogleSignin.getTokens()).accessToken;
-}
-
-/** Android rejects a call when a second begins, so callers share one until it ends or is given up on. */
-let pending: Promise<string> | null = null;
-
-function token(signal: AbortSignal, refused?: string) {
-  const call = (pending ??= freshToken(refused).catch(refusal));
-  const forget = () => void (pending === call && (pending = null));
-  signal.addEventListener('abort', forget);
-  return call.finally(forget);
-}
-
-async function signOut() {
-  if (!GoogleSignin.hasPreviousSignIn()) return;
-  configure();
-  try {
-    // An iPhone can revoke only for a user that it has restored.
-    await GoogleSignin.signInSilently();
-    await GoogleSignin.revokeAccess();
-  } finally {
-    await GoogleSignin.signOut();
-  }
-}
-
-/** Google's library keeps the tokens. Null in a build without a client id. */
-export const googleCalendars = clientId
-  ? createGoogleCalendars({ signIn: () => signIn().catch(refusal), token, signOut })
-  : null;
+/** Null in a build without a client id, and in Expo Go. */
+export const googleCalendars =
+  clientId && TurboModuleRegistry.get('RNGoogleSignin')
+    ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import throws in Expo Go
+      createGoogleCalendars(require('./googleAuth').googleAuth)
+    : null;
