@@ -12,7 +12,7 @@ import { deleteDecisions, saveDecisions } from '../storage/inputs';
 import type { StoredDecision } from '../storage/schema';
 import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
 import { isSameMorning, type PhoneStatus } from './phoneStatus';
-import { advance } from './timeline';
+import { advance, type Edit } from './timeline';
 
 export type Write = (db: Database) => Promise<unknown>;
 
@@ -33,7 +33,7 @@ function takeAnswers(decisions: StoredDecision[], journal: JournalEntry[]) {
 export function catchUp(
   stored: Stored,
   phone: PhoneStatus,
-  edited = false,
+  edit: Edit = null,
 ): { stored: Stored; write: Write | null } {
   const { phoneState, settings } = stored;
   const copiedThrough = phone.journal.findIndex((entry) => markOf(entry) === phoneState.journalMark);
@@ -45,7 +45,7 @@ export function catchUp(
   const { progress, finished, setUp, doubted } =
     stored.contexts.length < MIN_CONTEXTS
       ? { progress: null, finished: [], setUp: settings.setUp, doubted: [] }
-      : advance(phoneState.progress, journal, { ...stored, decisions }, phone, edited);
+      : advance(phoneState.progress, journal, { ...stored, decisions }, phone, edit);
   if (!newest && doubted.length === 0 && progress === phoneState.progress) return { stored, write: null };
 
   const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');

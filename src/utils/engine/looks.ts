@@ -1,4 +1,5 @@
 import { addDays } from '../planning/days';
+import { UNSEEN } from '../storage/history';
 import type { Progress } from '../storage/schema';
 
 /** The dates that were open just before this one, if the clock or an edit has gone back from them. */
@@ -54,7 +55,7 @@ export class Looks {
 
   /** The last look at a morning while it was still ahead, or else the first since. */
   before(date: string, closing: number) {
-    if (this.hasReturnedPast(date)) return 0;
+    if (this.hasReturnedPast(date)) return UNSEEN;
     const [first = 0] = this.times;
     return this.times.reduce(
       (best, at) => (at < closing && (at > best || best >= closing) ? at : best),

@@ -70,7 +70,7 @@ export function createPass(device: EngineDevice) {
               phone,
               load: () => load(db, phone),
             });
-            const edited = catchUp(changed, phone, true);
+            const edited = catchUp(changed, phone, spares && spares !== 'none' ? 'automatic' : 'byUser');
             await edited.write?.(db);
             stored = edited.stored;
           }

@@ -260,24 +260,27 @@ function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' |
   return { progress, setUp: records.settings.setUp ?? { date, at } };
 }
 
-/** Follows the journal and then the clock. `edited` says that the records have changed since `stored`. */
+/** How the records have changed since the progress was stored, if they have. */
+export type Edit = 'byUser' | 'automatic' | null;
+
+/** Follows the journal and then the clock. */
 export function advance(
   stored: Progress | null,
   journal: JournalEntry[],
   records: Records,
   phone: PhoneStatus,
-  edited: boolean,
+  edit: Edit,
 ): Advance {
   const start = stored ? { progress: stored, setUp: records.settings.setUp } : begin(records, phone);
   const settings = { ...records.settings, setUp: start.setUp };
   const timeline = new Timeline(start.progress, { ...records, settings }, phone);
   for (const entry of journal) timeline.replay(entry);
-  const progress = timeline.progressAt(timeline.settle(edited), journal.length > 0 || !stored);
+  const progress = timeline.progressAt(timeline.settle(edit !== null), journal.length > 0 || !stored);
   const { finished, setUp, doubted } = timeline;
-  // An edit or a flight west, after going back, is meant for all the mornings ahead.
+  // The user's edit or a flight west, after going back, is meant for all the mornings ahead.
   const { seen } = start.progress;
   const hasFlown = progress.seen.at >= seen.at && progress.seen.offsetMinutes < seen.offsetMinutes;
   const last = datesLeft(progress).sort().at(-1);
-  if (last && (edited || hasFlown)) doubted.push({ first: progress.open.date, last });
+  if (last && (edit === 'byUser' || hasFlown)) doubted.push({ first: progress.open.date, last });
   return { progress, finished, setUp, doubted };
 }

@@ -141,6 +141,26 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     expect(await history(phone)).toEqual(['2027-02-09 06:15 B skip skipped']);
   });
 
+  test("the store's answer under an old date rewrites no past morning", async () => {
+    const phone = await onMonday();
+    await phone.submit(decide('skip', TUESDAY));
+    await phone.waitUntil('2027-02-09 21:00');
+    await phone.submit({ type: 'saveContext', context: { ...B, defaultWake: 480 } });
+    await openAt(phone, '2027-02-08 23:00');
+    const entitlement = {
+      active: false,
+      trial: false,
+      willRenew: false,
+      hasBillingIssue: false,
+      expiresAt: null,
+      managementUrl: null,
+      lastCheckedAt: 0,
+    };
+    expect((await phone.submit({ type: 'noteEntitlement', entitlement })).ok).toBe(true);
+    await openAt(phone, '2027-02-09 21:02');
+    expect(await history(phone)).toEqual(['2027-02-09 06:15 B skip skipped']);
+  });
+
   test('an edit during a ring that came early holds for the real one', async () => {
     const phone = await onMonday();
     await openAt(phone, '2027-02-09 06:14');
@@ -164,4 +184,17 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     await wake(phone, TUESDAY);
     expect(await history(phone)).toEqual([...rang(TUESDAY), '2027-02-09 04:00 A override rang']);
   });
+});
+
+test('an iPhone alarm that may have rung stays unknown through an edit under an old date', async () => {
+  const phone = await setUpPhone('2027-02-08 21:00', { make: 'iphone' });
+  await phone.waitUntil('2027-02-09 06:16');
+  phone.silence();
+  await phone.waitUntil('2027-02-09 21:00');
+  await phone.open();
+  phone.setClock('2027-01-20 12:00');
+  await phone.submit(decide('skip', '2027-03-01'));
+  phone.setClock('2027-02-09 21:02');
+  await phone.open();
+  expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto unknown']);
 });

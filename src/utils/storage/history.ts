@@ -22,6 +22,10 @@ export interface FinishedMorning extends HistoryRow {
 
 /** A `seenAt` that is earlier than any look at the clock. */
 export const IN_DOUBT = -1;
+/** The `seenAt` of a morning that a clock passed on its way back to the present. */
+export const UNSEEN = 0;
+
+const SILENT = "('missed', 'notArmed')";
 
 const ringsWithin = (days: number) => `(
   SELECT count(*) FROM history later WHERE later.witnessed
@@ -31,7 +35,7 @@ const ringsWithin = (days: number) => `(
  * A wrong clock takes a morning by twice, and either time can be the real one.
  * - What was witnessed replaces what was concluded, and never the other way round.
  * - Of two conclusions, the one that followed the later look at the morning wins. But an alarm that
- *   may have rung is not left as silent.
+ *   may have rung is not left as silent, nor made so by a clock on its way back.
  * - Nothing is replaced by its own kind once later mornings have rung: that is the lived past. A conclusion
  *   needs two of them, since a clock running ahead may have rung one.
  */
@@ -42,13 +46,15 @@ export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
      ${fromJsonRows('date', 'turn', 'wakeMinutes', 'contextName', 'contextColour', 'source', 'outcome', 'snoozes', 'witnessed', 'seenAt', 'finishedAt')}
      WHERE NOT value ->> 'onlyReplaces' OR EXISTS (SELECT 1 FROM history WHERE date = value ->> 'date')
      ON CONFLICT DO UPDATE SET wake_minutes = excluded.wake_minutes, context_name = excluded.context_name,
-       context_colour = excluded.context_colour, source = excluded.source, outcome = excluded.outcome,
+       context_colour = excluded.context_colour, source = excluded.source,
+       outcome = iif(history.outcome = 'unknown' AND excluded.outcome IN ${SILENT} AND excluded.seen_at = ${UNSEEN},
+         'unknown', excluded.outcome),
        snoozes = excluded.snoozes, witnessed = excluded.witnessed, seen_at = excluded.seen_at,
        finished_at = excluded.finished_at
      WHERE CASE
        WHEN excluded.witnessed <> history.witnessed THEN excluded.witnessed
        WHEN excluded.witnessed THEN ${ringsWithin(7)} = 0
-       WHEN excluded.outcome = 'unknown' AND history.outcome IN ('missed', 'notArmed') THEN TRUE
+       WHEN excluded.outcome = 'unknown' AND history.outcome IN ${SILENT} THEN TRUE
        ELSE excluded.seen_at > history.seen_at AND ${ringsWithin(14)} < 2
      END`,
     [JSON.stringify(mornings)],
