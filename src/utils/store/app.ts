@@ -62,9 +62,12 @@ export function createApp(device: Device) {
     },
 
     async deleteAllData() {
+      const earlyUser = host.snapshot()?.settings.earlyUser;
       const result = await engine.deleteAllData();
       const isGone = result.ok || store.getState().failure?.problem === 'deleted';
       if (isGone) features.forEach((feature) => void feature.erased?.());
+      // It says nothing of the user, and cannot be bought back.
+      if (result.ok && earlyUser) await engine.submit({ type: 'changeSettings', change: { earlyUser } });
       return result;
     },
 

@@ -397,6 +397,15 @@ describe('the notifications', () => {
     ]);
   });
 
+  test.each([true, false])('Delete all data leaves earlyUser %s', async (earlyUser) => {
+    const phone = await limited();
+    await phone.submit({ type: 'changeSettings', change: { earlyUser } });
+    await phone.app.deleteAllData();
+    phone.kill();
+    await phone.open();
+    expect(phone.state.snapshot).toMatchObject({ contexts: [], unlocked: { backgroundArming: earlyUser } });
+  });
+
   test('whenever the app dies while it hears of a lapse, the lapse is told and the alarm stays', async () => {
     // A dead app's time-outs would outlive the test.
     jest.useFakeTimers();
