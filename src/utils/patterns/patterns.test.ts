@@ -1,4 +1,5 @@
 import { addDays } from '../planning/days';
+import { cycle as cycleKind } from '../planning/kinds/cycle';
 import { planMornings } from '../planning/planMorning';
 import { cleanRule, validateRule } from '../planning/validation';
 import { A, B, context } from '../testing/examples';
@@ -30,6 +31,14 @@ test.each([
   ['oddAndEvenWeeks', { night: '2027-01-08', first: 'B' }, 'BBBBBBB BBBBAAA'],
 ])('%s with %j', (id, answers, fortnight) => {
   expect(nights(interview(named(id), setting, answers).rules, 14)).toBe(fortnight.replace(' ', ''));
+});
+
+test.each(['2', '3'])('every other weekend of %s nights keeps its name with any midweek night', (length) => {
+  for (const midweek of [undefined, '1', '2', '3', '4']) {
+    const answers = { first: 'B', weekends: `2027-01-08 ${length}`, midweek };
+    const [rule] = interview(named('everyOtherWeekend'), setting, answers).rules;
+    expect(cycleKind.describe(rule)).toBe('Your every other weekend pattern');
+  }
 });
 
 describe.each(PATTERNS)('$name', (pattern) => {

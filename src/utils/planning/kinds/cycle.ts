@@ -4,14 +4,19 @@ import { betweenItsDates, dateError, type Kind } from './kind';
 export const MIN_CYCLE_DAYS = 2;
 export const MAX_CYCLE_DAYS = 56;
 
+/** Of two nights and of three: alone, and then with each Monday, Tuesday, Wednesday or Thursday night. */
+const EVERY_OTHER_WEEKEND = [
+  ...['2 12', '2 1 1 6 1 3', '2 2 1 6 1 2', '2 3 1 6 1 1', '3 4 1 6'],
+  ...['3 11', '4 6 1 3', '3 1 1 6 1 2', '3 2 1 6 1 1', '4 3 1 6'],
+];
+
 /** The cycles that have a name, by the nights of each stay in turn. */
 const NAMES = new Map([
   ['2 2 3 2 2 3', '2-2-3'],
   ['2 2 5 5', '2-2-5-5'],
   ['3 4 4 3', '3-4-4-3'],
   ['7 7', 'week on, week off'],
-  ['2 12', 'every other weekend'],
-  ['3 11', 'every other weekend'],
+  ...EVERY_OTHER_WEEKEND.map((stays) => [stays, 'every other weekend'] as const),
 ]);
 
 function nameOf(contextIds: (string | null)[]): string | undefined {
