@@ -28,7 +28,10 @@ export type RuleEditorParams = Routes['RuleEditor'] & { calendarSourceId?: strin
 
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
 /** The kinds with one place. */
-const LINKABLE: RuleType[] = ['weekdays', 'dateRange', 'monthlyWeekends', 'otherwise', 'calendar'];
+const LINKABLE: Record<RuleType, boolean> = {
+  ...{ weekdays: true, dateRange: true, monthlyWeekends: true, otherwise: true, calendar: true },
+  ...{ alternatingWeeks: false, cycle: false, weekParity: false },
+};
 /** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
 const PINS_PREVIEW_FROM = 640;
 
@@ -45,7 +48,7 @@ const asKind = (draft: EditorDraft, type: RuleType): EditorDraft => ({
   ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
   ...blank(draft.id, type),
   ...(type !== 'calendar' && { startDate: draft.startDate, endDate: draft.endDate }),
-  ...(LINKABLE.includes(type) && {
+  ...(LINKABLE[type] && {
     calendarSourceId: draft.calendarSourceId,
     keyword: draft.keyword,
     allDay: draft.allDay,
@@ -109,9 +112,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
           </Chips>
         )}
         <Fields draft={draft} errors={errors} change={change} />
-        {LINKABLE.includes(draft.type) && (
-          <LinkFields draft={draft} errors={errors} change={change} link={link} />
-        )}
+        {LINKABLE[draft.type] && <LinkFields draft={draft} errors={errors} change={change} link={link} />}
         {!pinsPreview && outcome}
         {saved && (
           <ConfirmedButton
