@@ -1,6 +1,17 @@
-import { addDays } from '../planning/days';
+import { addDays, daysBetween } from '../planning/days';
+import { MORNINGS_AHEAD } from '../planning/types';
 import { UNSEEN } from '../storage/history';
 import type { Progress } from '../storage/schema';
+
+const OPEN_DATES_KEPT = 8;
+const OPEN_DATES_KEPT_AFTER_A_LEAP = 32;
+
+/** Latest first. One that is too far off to be listed anyway stays longer, since it may have been the right one. */
+export function recentOpenDates(open: string, earlier: string[]) {
+  const dates = [...new Set([open, ...earlier])].slice(0, OPEN_DATES_KEPT_AFTER_A_LEAP);
+  const hasLeapt = dates.some((date) => Math.abs(daysBetween(date, open)) > MORNINGS_AHEAD);
+  return hasLeapt ? dates : dates.slice(0, OPEN_DATES_KEPT);
+}
 
 /** The dates that were open just before this one, if the clock or an edit has gone back from them. */
 export function datesLeft({ open, openDates: [, ...earlier] }: Progress) {

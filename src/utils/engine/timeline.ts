@@ -14,12 +14,10 @@ import { ALARM_KEPT } from '../planning/reasons';
 import { type DateSpan, type FinishedMorning, IN_DOUBT } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { datesLeft, Looks } from './looks';
+import { datesLeft, Looks, recentOpenDates } from './looks';
 import { closesAt, currentTurn, decidedTurn, isOver, morningOn } from './mornings';
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
 import { isBeforeSetUp, setUpAfterRing } from './setUp';
-
-const OPEN_DATES_KEPT = 8;
 
 const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = {
   stopped: { outcome: 'rang', witnessed: true },
@@ -43,8 +41,8 @@ class Timeline {
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
-  /** The date that the snoozes belong to, once the journal has named it. */
-  private ringingOn: string | null = null;
+  /** The date that the snoozes belong to, if it is known. */
+  private ringingOn: string | null;
 
   constructor(
     private readonly before: Progress,
@@ -55,6 +53,7 @@ class Timeline {
     this.cursor = before.open.date;
     this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
     this.snoozes = before.snoozes;
+    this.ringingOn = isSounding(phone, before.open) ? before.open.date : null;
   }
 
   private fresh = (date: string) =>
@@ -231,10 +230,7 @@ class Timeline {
   progressAt(open: Morning, hadNews: boolean): Progress {
     const { before, snoozes } = this;
     const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
-    const openDates = [...new Set([open.date, ...this.looks.left, ...before.openDates])].slice(
-      0,
-      OPEN_DATES_KEPT,
-    );
+    const openDates = recentOpenDates(open.date, [...this.looks.left, ...before.openDates]);
     const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
     // The same object, so that a pass that finds nothing new writes nothing.
     return isSame && seen.offsetMinutes === before.seen.offsetMinutes

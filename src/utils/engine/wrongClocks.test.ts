@@ -198,3 +198,15 @@ test('an iPhone alarm that may have rung stays unknown through an edit under an 
   await phone.open();
   expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto unknown']);
 });
+
+test('after a fortnight under a clock that is years out, Android arms the right morning unopened', async () => {
+  const phone = await setUpPhone('2027-02-08 21:00', { make: 'android' });
+  phone.setClock('2020-01-01 12:00');
+  for (let day = 2; day < 16; day++) {
+    await phone.open();
+    await wake(phone, `2020-01-${String(day).padStart(2, '0')}`);
+  }
+  phone.kill();
+  phone.setClock('2027-02-22 21:00');
+  expect(pending(phone)).toEqual(['2027-02-23T06:15Z']);
+});
