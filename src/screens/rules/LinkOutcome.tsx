@@ -16,7 +16,7 @@ function marksInWords(rule: Rule, from: string, inputs: PlanInputs) {
   const plans = planMornings(from, MORNINGS_AHEAD, inputs);
   const asking = days.filter((day) => plans[day - dayNumber(from)]?.candidates).length;
   const marks = `Events mark ${counted(days.length, 'morning')}, from ${shortDate(dateOf(days[0] ?? 0))}.`;
-  return asking > 0 ? `${marks} On ${asking} the app will ask.` : marks;
+  return asking > 0 ? `${marks} The app will ask about ${asking}.` : marks;
 }
 
 /** Which mornings the rule's link marks, or why it marks none. `rules` is the list with it saved. */
