@@ -29,11 +29,19 @@ const zones = Object.entries(mayImport).map(([target, allowed]) => ({
   from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),
 }));
 
+const REANIMATED = {
+  name: 'react-native-reanimated',
+  message: 'metro.config.js leaves its presets off phones.',
+};
+
 /** A plugin has one public entry, and `testing` for the app's tests. */
 const pluginEntries = (allowed) => ({
   'no-restricted-imports': [
     'error',
-    { patterns: [{ regex: `plugins/[^/]+/${allowed}`, message: 'Import the plugin by its folder.' }] },
+    {
+      patterns: [{ regex: `plugins/[^/]+/${allowed}`, message: 'Import the plugin by its folder.' }],
+      paths: [REANIMATED],
+    },
   ],
 });
 
