@@ -41,8 +41,8 @@ class Timeline {
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
-  /** The date that the snoozes belong to, if it is known. */
-  private ringingOn: string | null;
+  /** The date that the snoozes belong to, once the journal has named it. */
+  private ringingOn: string | null = null;
 
   constructor(
     private readonly before: Progress,
@@ -53,7 +53,6 @@ class Timeline {
     this.cursor = before.open.date;
     this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
     this.snoozes = before.snoozes;
-    this.ringingOn = isSounding(phone, before.open) ? before.open.date : null;
   }
 
   private fresh = (date: string) =>
