@@ -21,7 +21,8 @@ const ROOM_FOR_ALL = 700;
 const MENU = <HomeMenu />;
 const CAPTION = <PreviewCaption />;
 const CAUTIONS = <Cautions />;
-const STRIP = <WeekStrip />;
+// With a key it is moved, not made anew, when an answer puts it above the buttons.
+const STRIP = <WeekStrip key="strip" />;
 
 export function MorningView({ morning }: { morning: HomeMorning }) {
   const cannotArm = useSnapshot(
