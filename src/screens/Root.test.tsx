@@ -1,19 +1,17 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState, Platform } from 'react-native';
-import { Provider } from 'react-redux';
 
 import { systemAlarm } from '../../plugins/system-alarm';
-import { AppContext } from '../hooks/useApp';
 import * as cells from '../utils/format/cells';
 import { createApp } from '../utils/store/app';
 import { pending } from '../utils/testing/views';
 import { Phone } from '../utils/testing/phone';
+import { settle, show, tap } from '../utils/testing/phoneScreens';
 import { setUpPhone } from '../utils/testing/setUpPhone';
-import { Root } from './Root';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
@@ -31,29 +29,10 @@ jest.setTimeout(120_000);
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
 const make = Platform.OS === 'ios' ? 'iphone' : 'android';
-const settle = (work = () => {}) =>
-  act(async () => void (await work(), await jest.advanceTimersByTimeAsync(400)));
 
 async function launch(phone, overrides = {}) {
   phone.kill();
-  const app = createApp({ ...phone.createDevice().device, ...overrides });
-  render(
-    <Provider store={app.store}>
-      <AppContext value={app}>
-        <Root />
-      </AppContext>
-    </Provider>,
-  );
-  await settle();
-}
-
-async function press(control) {
-  fireEvent.press(control, { nativeEvent: { pageX: 0, pageY: 0 } });
-  await settle();
-}
-
-async function tap(...testIDs) {
-  for (const testID of testIDs) await press(screen.getByTestId(testID));
+  await show(createApp({ ...phone.createDevice().device, ...overrides }));
 }
 
 /** Gives the answer that the phone's own picker would. */
@@ -111,7 +90,7 @@ test('a refusal shows the banner, and Retry arms', async () => {
   await tap('home-override', 'override-context-A', 'override-save');
   expect(screen.getByTestId('home-status')).toHaveTextContent('Alarm not armed');
   phone.system.refusing = false;
-  await press(screen.getByText('Retry'));
+  await tap(screen.getByText('Retry'));
   expect(screen.getByTestId('home-status')).toHaveTextContent(/^Armed/);
   expect(Haptics.notificationAsync.mock.calls).toEqual([['error'], ['success']]);
 });
@@ -125,7 +104,7 @@ test('a return to the foreground repairs a lost alarm and shows what would mute 
   await settle(() => AppState.addEventListener.mock.calls.at(-1)[1]('active'));
   await waitFor(() => expect(pending(phone)).toEqual(['2027-02-09T06:15Z']));
   expect(screen.getByText('Do Not Disturb is set to silence alarms.')).toBeOnTheScreen();
-  await press(screen.getByText('Open settings'));
+  await tap(screen.getByText('Open settings'));
   expect([openSettings.mock.calls, Haptics.notificationAsync.mock.calls]).toEqual([[['doNotDisturb']], []]);
 });
 
@@ -162,7 +141,7 @@ test('a button for a morning that is over says that it changed nothing', async (
   });
   await settle(() => answer({ date: '2027-02-08', contextId: 'A' }));
   expect(screen.getByText('Your answer changed nothing. That morning is already over.')).toBeOnTheScreen();
-  await press(screen.getByText('OK'));
+  await tap(screen.getByText('OK'));
   expect(screen.queryByText(/changed nothing/)).toBeNull();
 });
 

@@ -1,15 +1,13 @@
 // The screens as a phone loads them, with the cloud that only a phone has.
 import 'react-native-gesture-handler/jestSetup';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { Provider } from 'react-redux';
 
-import { AppContext } from '../../hooks/useApp';
 import { Phone } from '../../utils/testing/phone';
+import { settle, show, tap } from '../../utils/testing/phoneScreens';
 import { setUpPhone } from '../../utils/testing/setUpPhone';
 import { pending } from '../../utils/testing/views';
-import { Root } from '../Root';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -22,25 +20,7 @@ jest.setTimeout(120_000);
 const isApple = Platform.OS === 'ios';
 const make = isApple ? 'iphone' : 'android';
 const backups = ({ cloud }) => [...cloud.folder.keys()].filter((name) => name.endsWith('.backup'));
-const settle = (work) => act(async () => void (work?.(), await jest.advanceTimersByTimeAsync(400)));
 const shows = (words) => expect(screen.getByText(words)).toBeOnTheScreen();
-
-async function tap(...testIDs) {
-  for (const testID of testIDs) {
-    await settle(() => fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX: 0, pageY: 0 } }));
-  }
-}
-
-function show({ app }) {
-  render(
-    <Provider store={app.store}>
-      <AppContext value={app}>
-        <Root />
-      </AppContext>
-    </Provider>,
-  );
-  return settle();
-}
 
 async function backedUpPhone() {
   const phone = await setUpPhone('2027-02-08 22:00', { make });
@@ -56,14 +36,14 @@ test('a new phone restores in onboarding, is asked for both permissions, and lan
   phone.cloud.joinAccountOf((await backedUpPhone()).cloud);
   Object.assign(phone.system, { permission: 'undetermined', hindrances: ['notificationsDenied'] });
   phone.cloud.gathering = isApple ? 'unfinished' : null;
-  await show(phone);
+  await show(phone.app);
   shows(isApple ? 'Restore from backup' : 'Restore backup of Mon 8 Feb');
   if (isApple) expect(phone.cloud.calls).toEqual([]);
   await tap('backup-restore');
   if (isApple) {
     shows('Still looking for backups…');
     phone.cloud.gathering = null;
-    await settle(() => phone.cloud.pass(3000));
+    await settle(() => void phone.cloud.pass(3000));
     shows(/Not downloaded yet/);
   }
   await tap('backup-found');
@@ -83,7 +63,7 @@ test('a new phone restores in onboarding, is asked for both permissions, and lan
 
 test('the switch says what is known, names a problem, and asks before it goes off', async () => {
   const phone = await setUpPhone('2027-02-08 22:00', { make });
-  await show(phone);
+  await show(phone.app);
   await tap('home-settings', 'settings-backup');
   if (isApple) expect([phone.cloud.calls, screen.queryAllByTestId('backup-look').length]).toEqual([[], 1]);
   phone.cloud[isApple ? 'isSignedOut' : 'isPhoneFull'] = true;
@@ -94,12 +74,12 @@ test('the switch says what is known, names a problem, and asks before it goes of
   );
   expect(screen.getByTestId('backup-switch')).toBeChecked();
   Object.assign(phone.cloud, { isSignedOut: false, isPhoneFull: false });
-  await settle(() => phone.app.wake('foreground'));
+  await settle(() => void phone.app.wake('foreground'));
   status().toHaveTextContent(
     isApple ? /made just now.*waiting for iCloud/ : /made just now.*cannot see whether/,
   );
   phone.cloud.sync();
-  await settle(() => phone.cloud.pass(3000));
+  await settle(() => void phone.cloud.pass(3000));
   status().toHaveTextContent(isApple ? /It is in your iCloud/ : /cannot see whether/);
 
   await tap('backup-switch');
@@ -122,7 +102,7 @@ test.each(
     : [['confirm', 0]],
 )('Delete all data asks about the backups: %s leaves %i', async (answer, left) => {
   const phone = await backedUpPhone();
-  await show(phone);
+  await show(phone.app);
   await tap('home-settings', 'delete-all');
   shows(isApple ? /can stay in iCloud/ : 'Save a file first');
   await tap(answer);
@@ -133,7 +113,7 @@ test.each(
 test('damaged data is restored from the phone’s own backup, which is not offered for removal', async () => {
   const phone = await backedUpPhone();
   phone.disk.load(Buffer.alloc(8192, 'x'));
-  await show(phone);
+  await show(phone.app);
   await tap('backup-restore');
   shows('This phone');
   expect(screen.queryByTestId('backup-remove-all')).toBeNull();

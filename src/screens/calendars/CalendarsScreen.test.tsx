@@ -1,17 +1,15 @@
 // What only a phone shows: a list of calendars, a refused permission, and the way to the subscription.
 import 'react-native-gesture-handler/jestSetup';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Provider } from 'react-redux';
 
-import { AppContext } from '../../hooks/useApp';
 import { CALENDAR_CACHE_TABLES } from '../../utils/storage/calendars';
 import { timed } from '../../utils/testing/fakes/FakeCalendars';
 import { setSubscribed, setUpCalendar } from '../../utils/testing/fakes/setUpCalendar';
+import { show, tap } from '../../utils/testing/phoneScreens';
 import { setUpPhone } from '../../utils/testing/setUpPhone';
 import { pending } from '../../utils/testing/views';
-import { Root } from '../Root';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
@@ -24,26 +22,10 @@ jest.setTimeout(120_000);
 
 const MONDAY = '2027-01-11 14:00';
 const TONIGHT = timed('Kids', '2027-01-11 18:00', '2027-01-12 08:00');
-const settle = () => act(() => jest.advanceTimersByTimeAsync(400));
 
 async function open(phone) {
   phone.kill();
-  const { app } = phone;
-  render(
-    <AppContext value={app}>
-      <Provider store={app.store}>
-        <Root />
-      </Provider>
-    </AppContext>,
-  );
-  await settle();
-}
-
-async function tap(...testIDs) {
-  for (const testID of testIDs) {
-    fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX: 0, pageY: 0 } });
-    await settle();
-  }
+  await show(phone.app);
 }
 
 test('a calendar is chosen from the phone’s list and linked, and access taken away leads to the settings', async () => {
@@ -83,8 +65,7 @@ test('while locked, all but disconnecting leads to the subscription', async () =
   await tap('home-settings', 'settings-calendars');
   await tap('calendar-sync', 'paywall-close', 'calendar-connect-google', 'paywall-close');
   await tap('calendar-disconnect', 'confirm');
-  fireEvent.press(screen.getByLabelText('Back'), { nativeEvent: { pageX: 0, pageY: 0 } });
-  await settle();
+  await tap(screen.getByLabelText('Back'));
   expect(phone.state.snapshot.calendarSources).toEqual([]);
   // A purchase leads on to what was asked for.
   await tap('settings-calendars', 'paywall-subscribe');

@@ -1,13 +1,11 @@
 // The states that the preview's store never reaches, as a phone draws them.
 import 'react-native-gesture-handler/jestSetup';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { Provider } from 'react-redux';
 
-import { AppContext } from '../../hooks/useApp';
+import { settle, show, tap } from '../../utils/testing/phoneScreens';
 import { setUpPhone } from '../../utils/testing/setUpPhone';
-import { Root } from '../Root';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -17,30 +15,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, d
 jest.useFakeTimers();
 jest.setTimeout(120_000);
 
-const settle = (work = () => {}, ms = 400) =>
-  act(async () => void (await work(), await jest.advanceTimersByTimeAsync(ms)));
 const shown = (testID) => expect(screen.getByTestId(testID));
-
-async function tap(...controls) {
-  for (const control of controls) {
-    fireEvent.press(typeof control === 'string' ? screen.getByTestId(control) : control, {
-      nativeEvent: { pageX: 0, pageY: 0 },
-    });
-    await settle();
-  }
-}
 
 async function inSettings(options = {}) {
   const make = Platform.OS === 'ios' ? 'iphone' : 'android';
   const phone = await setUpPhone('2027-02-08 22:00', { make, hasStore: true, ...options });
-  render(
-    <Provider store={phone.app.store}>
-      <AppContext value={phone.app}>
-        <Root />
-      </AppContext>
-    </Provider>,
-  );
-  await settle();
+  await show(phone.app);
   await tap('home-settings');
   return phone;
 }
