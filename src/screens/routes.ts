@@ -11,7 +11,8 @@ export type Routes = {
   ContextEditor: { id?: string };
   Patterns: undefined;
   Rules: undefined;
-  RuleEditor: { id?: string; isBreak?: boolean };
+  /** With a calendar, a new rule starts as a link to it. */
+  RuleEditor: { id?: string; isBreak?: boolean; calendarSourceId?: string };
   History: undefined;
   Settings: undefined;
   Calendars: undefined;

@@ -13,7 +13,6 @@ import { MORNINGS_AHEAD } from '../../utils/planning/types';
 import { markedBy } from '../../utils/planning/votes';
 import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
-import type { RuleEditorParams } from '../rules/RuleEditorScreen';
 
 const REMEDIES = {
   connect: 'Connect',
@@ -90,7 +89,6 @@ export function CalendarCard({
   );
   const isLinked = useSnapshot(({ rules }) => rules.some((rule) => readsSource(rule, id)));
   const [isDisconnecting, setIsDisconnecting] = useState(false);
-  const newLink: RuleEditorParams = { calendarSourceId: id };
   const trouble = troubleOf(source);
   const remedy = trouble?.remedy;
   return (
@@ -126,7 +124,7 @@ export function CalendarCard({
           {...LINK}
           {...(!isLinked && FIRST_STEP)}
           label="Link to a place"
-          onPress={() => navigation.push('RuleEditor', newLink)}
+          onPress={() => navigation.push('RuleEditor', { calendarSourceId: id })}
           testID="calendar-link"
         />
         <Button

@@ -17,14 +17,11 @@ import { useIsTyping } from '../../hooks/useIsTyping';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { kindOf } from '../../utils/planning/kinds';
 import type { RuleType } from '../../utils/planning/types';
-import type { Routes, ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
 import { LinkFields } from './LinkFields';
 import { mustSayWhenItStarts } from './RuleDates';
 import { type EditorDraft, RULE_FIELDS } from './RuleFields';
 import { RuleOutcome, RuleSummary } from './RuleOutcome';
-
-/** With a calendar, a new rule starts as a link to it. */
-export type RuleEditorParams = Routes['RuleEditor'] & { calendarSourceId?: string };
 
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
 /** The kinds with one place. */
@@ -60,7 +57,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const saved = useSnapshot(({ rules }) => rules.find(({ id }) => id === params.id));
   const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
     if (saved) return { ...saved, startsNow: true };
-    const { calendarSourceId }: RuleEditorParams = params;
+    const { calendarSourceId } = params;
     if (calendarSourceId) return { ...blank(randomUUID(), 'calendar'), calendarSourceId };
     return params.isBreak
       ? { ...blank(randomUUID(), 'dateRange'), wake: 'off' }
