@@ -190,13 +190,14 @@ test('an iPhone alarm that may have rung stays unknown through an edit under an 
   const phone = await setUpPhone('2027-02-08 21:00', { make: 'iphone' });
   await phone.waitUntil('2027-02-09 06:16');
   phone.silence();
-  await phone.waitUntil('2027-02-09 21:00');
+  await wake(phone, WEDNESDAY);
+  await phone.waitUntil('2027-02-11 05:00');
   await phone.open();
   phone.setClock('2027-01-20 12:00');
   await phone.submit(decide('skip', '2027-03-01'));
-  phone.setClock('2027-02-09 21:02');
+  phone.setClock('2027-02-11 05:02');
   await phone.open();
-  expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto unknown']);
+  expect(await history(phone)).toEqual([...rang(WEDNESDAY), '2027-02-09 06:15 B auto unknown']);
 });
 
 test('after a fortnight under a clock that is years out, Android arms the right morning unopened', async () => {
