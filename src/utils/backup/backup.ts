@@ -132,5 +132,3 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
       engine.restore({ rows, backupOn, firstDate: contents.mornings.first }),
   };
 }
-
-export type Backup = ReturnType<typeof createBackup>;

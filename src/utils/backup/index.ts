@@ -1,4 +1,4 @@
-export { type Backup, createBackup, type Offer, type Opening } from './backup';
+export { createBackup, type Offer, type Opening } from './backup';
 export type { Made } from './backupFile';
 export type { BackupPort, Files } from './port';
 export { type FoundBackup, type Search, STILL_LOOKING } from './search';

@@ -36,5 +36,3 @@ export function createNotebook(cloud: Cloud, randomId: () => string) {
 
   return { read, write, beginAfresh: () => write(blank()) };
 }
-
-export type Notebook = ReturnType<typeof createNotebook>;

@@ -11,7 +11,7 @@ import {
 } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
 import { ALARM_KEPT } from '../planning/reasons';
-import { type DateSpan, type FinishedMorning, IN_DOUBT } from '../storage/history';
+import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { datesLeft, Looks, recentOpenDates } from './looks';
@@ -125,7 +125,7 @@ class Timeline {
     this.looks.leave(this.cursor);
     this.leaptTo = -Infinity;
     this.cursor = this.latestOpenDateUpTo(date);
-    const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : 0;
+    const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : UNSEEN;
     this.passTo(date, at);
     for (const row of this.finished.slice(count)) row.seenAt = seenAt;
   }

@@ -4,6 +4,7 @@ import ICAL from 'ical.js';
 import { DAY } from '../../../../plugins/system-alarm';
 import { CalendarError, type CalendarEvent, MAX_EVENTS, type Period } from '../ports';
 import {
+  asWritten,
   dateOfMoment,
   instantOfMoment,
   midnightOf,
@@ -39,7 +40,7 @@ export function entryOf(event: ICAL.Component, owner: string, momentsOf: MomentR
   const start: Moment =
     written && !allDay
       ? written
-      : { wall: written ? dateOfMoment(written) : NaN, zone: (wall) => wall, isDate: true, isUtc: false };
+      : { wall: written ? dateOfMoment(written) : NaN, zone: asWritten, isDate: true, isUtc: false };
   const duration = event.getFirstPropertyValue('duration');
   const given = duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;
   const isReadable = !Number.isNaN(start.wall + (end?.wall ?? 0));

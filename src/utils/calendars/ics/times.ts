@@ -13,7 +13,7 @@ export interface Moment {
   isUtc: boolean;
 }
 
-const asWritten: Zone = (wall) => wall;
+export const asWritten: Zone = (wall) => wall;
 
 export const wallOf = ({ year, month, day, hour, minute, second }: ICAL.Time) =>
   Date.UTC(year, month - 1, day, hour, minute, second);

@@ -4,6 +4,7 @@ import { A, B, otherwise } from '../examples';
 import { allDay, type FakeCalendar, linked, timed } from '../fakes/FakeCalendars';
 import { after, weekdayOf } from './dates';
 import type { Life } from './life';
+import { daily } from './people';
 import type { Habits, Person } from './person';
 
 const ZONE = 'America/Chicago';
@@ -149,12 +150,6 @@ function habits(): Habits {
   };
 }
 
-const everyMorning = (first: Date, last: Date) =>
-  Array.from(
-    { length: (last.getTime() - first.getTime()) / 86_400_000 + 1 },
-    (_, day) => new Date(first.getTime() + day * 86_400_000),
-  );
-
 export const CALENDAR_PERSON: Person = {
   name: 'shared calendar',
   from: '2027-01-04',
@@ -162,6 +157,6 @@ export const CALENDAR_PERSON: Person = {
   bedtime: 21 * 60,
   contexts: [{ ...A, weekdayWake: { 7: 'off' } }, B],
   rules: [otherwise('A')],
-  calendar: [['A', { between: everyMorning }]],
+  calendar: [['A', daily('2027-01-01')]],
   habits,
 };

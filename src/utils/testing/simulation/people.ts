@@ -26,7 +26,7 @@ const recurring = (start: string, options: Partial<Options>) =>
 const fortnightly = (start: string, byweekday: Weekday[], wkst = SA) =>
   recurring(start, { freq: RRule.WEEKLY, interval: 2, wkst, byweekday });
 
-const daily = (first: string, last?: string) =>
+export const daily = (first: string, last?: string) =>
   recurring(first, { freq: RRule.DAILY, until: last ? new Date(last) : null });
 
 /** The mornings after a stay of so many nights from each of these days. */
