@@ -1,3 +1,4 @@
+import { LONGEST_ABSENCE_DAYS } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
 import { MORNINGS_AHEAD } from '../planning/types';
 import { UNSEEN } from '../storage/history';
@@ -18,6 +19,11 @@ export function datesLeft({ open, openDates: [, ...earlier] }: Progress) {
   const count = earlier.findIndex((date) => date <= open.date);
   return count === -1 ? earlier : earlier.slice(0, count);
 }
+
+/** An earlier pass has finished this date, on its way to a later one. */
+export const wasPassed = (date: string, { open, openDates }: Progress) =>
+  date !== open.date &&
+  openDates.some((each) => each > date && daysBetween(date, each) <= LONGEST_ABSENCE_DAYS);
 
 /**
  * The times at which the clock was read. A wrong clock takes a morning by twice, and History believes
@@ -53,10 +59,10 @@ export class Looks {
     }
   }
 
-  /** The clock is earlier than it was when this date was open. */
-  leave(date: string) {
+  /** The clock has gone back from one open date to another. */
+  leave(date: string, returnedTo: string) {
     this.left = [date, ...this.left];
-    this.returnedTo = '';
+    this.returnedTo = returnedTo;
   }
 
   /** A morning that ends after the clock has left it is not there to come back to. */

@@ -1,5 +1,5 @@
 // History lists nothing from before set-up, but the clock may have been wrong at set-up too.
-import { DAY, LONGEST_ABSENCE_DAYS } from '../../../plugins/system-alarm';
+import { DAY } from '../../../plugins/system-alarm';
 import { addDays } from '../planning/days';
 import type { Settings } from '../storage/schema';
 
@@ -11,8 +11,9 @@ const DOUBT_SET_UP_WITHIN = 30 * DAY;
 export const isBeforeSetUp = (setUp: SetUp, date: string, closing: number, now: number) =>
   setUp !== null && closing <= setUp.at && (setUp.at <= now || date === setUp.date);
 
-/** After a ring shortly before set-up, History also lists the mornings that were lived before that. */
-export function setUpAfterRing(setUp: SetUp, date: string, at: number): SetUp {
+/** After a ring shortly before set-up, History begins with it, or with a date that was open in the week before. */
+export function setUpAfterRing(setUp: SetUp, date: string, at: number, openDates: string[]): SetUp {
   if (!setUp || date > setUp.date || at >= setUp.at || setUp.at - at >= DOUBT_SET_UP_WITHIN) return setUp;
-  return { ...setUp, date: addDays(date, -LONGEST_ABSENCE_DAYS) };
+  const [first = date] = openDates.filter((each) => addDays(date, -7) <= each && each < date).sort();
+  return { ...setUp, date: first };
 }

@@ -14,7 +14,7 @@ import { ALARM_KEPT } from '../planning/reasons';
 import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { datesLeft, Looks, recentOpenDates } from './looks';
+import { datesLeft, Looks, recentOpenDates, wasPassed } from './looks';
 import { closesAt, currentTurn, decidedTurn, isOver, morningOn } from './mornings';
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
 import { isBeforeSetUp, setUpAfterRing } from './setUp';
@@ -26,6 +26,9 @@ const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = 
   missed: { outcome: 'missed', witnessed: false },
   unknown: { outcome: 'unknown', witnessed: false },
 };
+
+/** A ring that is given up on later than this was cut off by the clock, which alone says that it was missed. */
+const GIVEN_UP_WITHIN = 180 * MINUTE;
 
 const isEnding = (kind: JournalEntry['kind']): kind is Ending => kind in ENDINGS;
 const wallTime = ({ at, offsetMinutes }: Progress['seen']) => at + offsetMinutes * MINUTE;
@@ -41,8 +44,7 @@ class Timeline {
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
-  /** The date that the snoozes belong to, once the journal has named it. */
-  private ringingOn: string | null = null;
+  private ringingOn: Progress['ringingOn'];
 
   constructor(
     private readonly before: Progress,
@@ -53,6 +55,7 @@ class Timeline {
     this.cursor = before.open.date;
     this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
     this.snoozes = before.snoozes;
+    this.ringingOn = before.ringingOn;
   }
 
   private fresh = (date: string) =>
@@ -62,7 +65,10 @@ class Timeline {
     const { date, turn, kind, source, context, shownMinutes } = morning;
     const seenAt = this.looks.before(date, closesAt(morning, this.phone));
     const onlyReplaces =
-      !end.witnessed && turn === 0 && date === this.setUp?.date && this.looks.hasReturnedPast(date);
+      !end.witnessed &&
+      turn === 0 &&
+      date === this.setUp?.date &&
+      (this.looks.hasReturnedPast(date) || wasPassed(date, this.before));
     return {
       ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, onlyReplaces, ...end },
       contextName: context?.name ?? null,
@@ -122,9 +128,10 @@ class Timeline {
   private goBackTo(date: string, at: number) {
     if (date >= this.cursor) return;
     const count = this.finished.length;
-    this.looks.leave(this.cursor);
+    const from = this.cursor;
     this.leaptTo = -Infinity;
     this.cursor = this.latestOpenDateUpTo(date);
+    this.looks.leave(from, this.cursor);
     const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : UNSEEN;
     this.passTo(date, at);
     for (const row of this.finished.slice(count)) row.seenAt = seenAt;
@@ -145,11 +152,15 @@ class Timeline {
     // A ring can outlast a change of the clock, and then says nothing of the mornings between.
     if (wakeAt - at < DAY) this.passTo(date, at);
     this.looks.finish(date);
-    const row = this.record(morning, { ...ENDINGS[ending], finishedAt: at });
-    if (row.witnessed) this.setUp = setUpAfterRing(this.setUp, date, Math.max(at, wakeAt));
+    const isCutOff = ending === 'gaveUp' && !(wakeAt <= at && at < wakeAt + GIVEN_UP_WITHIN);
+    const row = this.record(morning, { ...ENDINGS[isCutOff ? 'missed' : ending], finishedAt: at });
+    if (row.witnessed)
+      this.setUp = setUpAfterRing(this.setUp, date, Math.max(at, wakeAt), this.before.openDates);
     const snoozes = (this.ringingOn ?? date) === date ? this.snoozes : 0;
     if (row.witnessed || !this.isBeforeSetUp(entry, wakeAt, at)) {
-      this.finished.push({ ...row, wakeMinutes: minutes, snoozes });
+      // To ring, it had to be looked at.
+      const seenAt = isCutOff ? Math.max(row.seenAt, wakeAt - 1) : row.seenAt;
+      this.finished.push({ ...row, wakeMinutes: minutes, snoozes, seenAt });
     }
     this.snoozes -= snoozes;
     if (this.cursor === date) this.cursor = addDays(date, 1);
@@ -227,14 +238,14 @@ class Timeline {
   }
 
   progressAt(open: Morning, hadNews: boolean): Progress {
-    const { before, snoozes } = this;
+    const { before, snoozes, ringingOn } = this;
     const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
     const openDates = recentOpenDates(open.date, [...this.looks.left, ...before.openDates]);
     const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
     // The same object, so that a pass that finds nothing new writes nothing.
     return isSame && seen.offsetMinutes === before.seen.offsetMinutes
       ? before
-      : { open, seen, openDates, snoozes };
+      : { open, seen, openDates, snoozes, ringingOn };
   }
 }
 
@@ -251,7 +262,7 @@ function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' |
   const { date, epochMs: at, offsetMinutes } = phone.now;
   const today: MorningId = currentTurn(date, records, phone);
   const open = morningOn(today, records, phone);
-  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0 };
+  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0, ringingOn: null };
   return { progress, setUp: records.settings.setUp ?? { date, at } };
 }
 

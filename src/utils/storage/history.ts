@@ -53,7 +53,7 @@ export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
        finished_at = excluded.finished_at
      WHERE CASE
        WHEN excluded.witnessed <> history.witnessed THEN excluded.witnessed
-       WHEN excluded.witnessed THEN ${ringsWithin(7)} = 0
+       WHEN excluded.witnessed THEN ${ringsWithin(7)} = 0 OR history.outcome = 'missed'
        WHEN excluded.outcome = 'unknown' AND history.outcome IN ${SILENT} THEN TRUE
        ELSE excluded.seen_at > history.seen_at AND ${ringsWithin(14)} < 2
      END`,
@@ -88,7 +88,10 @@ export const doubtConclusions = (db: Database, spans: DateSpan[]) =>
 
 /** A clock that ran ahead leapt over this ring, so what it concluded of later mornings is void. */
 export const withdrawAfter = (db: Database, { date, seenAt }: FinishedMorning) =>
-  db.runAsync(`DELETE FROM history WHERE date > ? AND seen_at < ? AND ${UNCONFIRMED}`, [date, seenAt]);
+  db.runAsync(`UPDATE history SET seen_at = ${IN_DOUBT} WHERE date > ? AND seen_at < ? AND ${UNCONFIRMED}`, [
+    date,
+    seenAt,
+  ]);
 
 /** For an "I'm up" that was undone. */
 export const doubtUpEarly = (db: Database, mornings: MorningId[]) =>
