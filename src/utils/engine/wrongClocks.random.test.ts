@@ -10,6 +10,97 @@ test('whatever the clock does, each morning rings once and History stays true', 
   await fc.assert(holds, { seed: 1, numRuns: 50 });
 });
 
+describe('on Android', () => {
+  const untilWakeTime = (minutes = 0) => ({ type: 'waitForWakeTime', minutes });
+  const nearWakeTime = (days, minutes) => ({ type: 'setClockNearWakeTime', days, minutes });
+  const moveDays = (days) => ({ type: 'moveClock', minutes: days * 1440 });
+  const sleepDays = (days) => ({ type: 'sleep', minutes: days * 1440 });
+  const offForDays = (days, clock) => ({ type: 'restart', minutes: days * 1440, clock });
+  const newWakeTime = (contextId, minutes) => ({
+    type: 'edit',
+    what: 'wakeTime',
+    day: 0,
+    contextId,
+    minutes,
+  });
+  const [open, close, snooze, ignore, putRight] = ['open', 'close', 'snooze', 'ignore', 'putRight'].map(
+    (type) => ({ type }),
+  );
+
+  test.each([
+    [
+      'a real ring keeps its row through a second that is cut off',
+      '02-08 21:00',
+      [sleepDays(0.5), nearWakeTime(0, -2)],
+    ],
+    [
+      'a real ring replaces one that went unanswered under a clock running ahead',
+      '02-09 06:40',
+      [nearWakeTime(1, 5), ignore, untilWakeTime(20)],
+    ],
+    [
+      'a real ring replaces one that a wrong clock cut off',
+      '02-09 06:40',
+      [untilWakeTime(), snooze, open, moveDays(-20), moveDays(1), nearWakeTime(-3, 5)],
+    ],
+    [
+      'a ring that is cut off is not listed as never armed',
+      '02-12 21:00',
+      [open, sleepDays(3), nearWakeTime(-3, 5), close, untilWakeTime(), putRight, moveDays(20)],
+    ],
+    [
+      'a withdrawn conclusion leaves no date without its row',
+      '02-11 05:30',
+      [
+        open,
+        sleepDays(1),
+        untilWakeTime(),
+        nearWakeTime(1, 5),
+        putRight,
+        { type: 'wait', minutes: 20 },
+        moveDays(30 * 365),
+        offForDays(3, 'right'),
+      ],
+    ],
+    [
+      'missed mornings keep their times through an edit and a leap of years',
+      '02-09 06:40',
+      [offForDays(3, 'kept'), newWakeTime('A', 400), moveDays(7 * 365)],
+    ],
+    [
+      'a later wake time does not list the morning before set-up',
+      '02-09 06:40',
+      [untilWakeTime(), snooze, newWakeTime('B', 480), moveDays(-20), moveDays(1)],
+    ],
+    [
+      'a ring just before set-up does not list the year before it',
+      '02-11 05:30',
+      [
+        untilWakeTime(),
+        { type: 'stop' },
+        newWakeTime('A', 300),
+        untilWakeTime(),
+        moveDays(-400),
+        nearWakeTime(-1, 5),
+        sleepDays(1),
+      ],
+    ],
+  ])('%s', async (_name, setUp, steps) => {
+    const { faults } = await play({ make: 'android', setUp: `2027-${setUp}`, steps });
+    expect(faults).toEqual([]);
+  });
+});
+
+test("on an iPhone a snooze is not counted for another date's morning", async () => {
+  const steps = [
+    { type: 'moveClock', minutes: 7 * 365 * 1440 },
+    { type: 'waitForWakeTime', minutes: 20 },
+    { type: 'snooze' },
+    { type: 'open' },
+  ];
+  expect((await play({ make: 'iphone', setUp: '2027-02-08 21:00', steps })).faults).toEqual([]);
+});
+
 describe('the witness notices', () => {
   const aheadAndBack = {
     make: 'android',

@@ -6,11 +6,11 @@ import { isUndated, type Ring, type Witness } from './witness';
 export function judgeRing(witness: Witness, date: string, label: string, now: number) {
   const morning = witness.passed.get(date);
   const earlier = witness.ringsOn(date).filter(({ isReal }) => isReal);
-  if (witness.asleep) witness.rungAsleep.set(date, witness.asleep);
+  if (witness.asleep) witness.passedAsleep.set(date, witness.asleep);
   // One that a change of the clock cut off may be taken up again.
   const last = witness.ringsOn(date).at(-1);
-  const wasCutOff = last?.isDisturbed && !last.isStopped;
-  if (earlier.length > 0 && !wasCutOff) {
+  const mayGoOn = last?.isDisturbed && !last.isStopped;
+  if (earlier.length > 0 && !mayGoOn) {
     if (now === witness.closesAt(date) && now > (morning?.dueAt ?? now))
       witness.excuses.push(EXCUSES.movedLater);
     else if (earlier.every(({ wasAhead }) => wasAhead)) witness.excuses.push(EXCUSES.stampedLater);
@@ -26,7 +26,7 @@ export function judgeRing(witness: Witness, date: string, label: string, now: nu
     late === 0 ||
     (late > 0 && late <= HOUR && (!morning?.isReal || earlier.length > 0 || witness.sleptThrough.has(date)));
   if (isDue && label === morning?.row.contextName) return true;
-  if (wasCutOff) return false;
+  if (mayGoOn) return false;
   if (date < witness.first && witness.hasGoneBeforeSetUp) witness.excuses.push(EXCUSES.beforeSetUp);
   else if (witness.wasMovedPast(date)) witness.excuses.push(EXCUSES.movedPast);
   else witness.fault('wrong alarm', date);
@@ -38,7 +38,7 @@ export function judgeSilences(
   witness: Witness,
   now: number,
   going: Ring | null,
-  { isSounding, wasTold }: Record<'isSounding' | 'wasTold', boolean>,
+  { isSounding, wasTold, toldOf }: { isSounding: boolean; wasTold: boolean; toldOf?: string },
 ) {
   for (const [date, morning] of witness.passed) {
     if (morning.isSettled || morning.dueAt === null) continue;
@@ -49,17 +49,28 @@ export function judgeSilences(
       if (isSounding) witness.drownedOut.add(date);
       else witness.fault('no alarm', date);
     } else if (witness.make === 'android' && rings.length === 0) {
-      if (now - morning.dueAt <= HOUR) {
-        if (!going) witness.fault('no late alarm', date);
-      } else if (wasTold) continue;
+      const mayRingLate = now - morning.dueAt <= HOUR;
+      if (mayRingLate ? going : wasTold) continue;
+      if (mayRingLate && date !== toldOf) witness.fault('no late alarm', date);
       else if (date <= witness.toldThrough) witness.excuses.push(EXCUSES.toldBefore);
       else witness.fault('untold missed alarm', date);
     }
   }
 }
 
+/** Over an hour after its wake time, the notice of a missed alarm will do instead. */
+export function judgeSilentSnooze(witness: Witness, ring: Ring, now: number, toldOf?: string) {
+  if (toldOf === ring.date && now - witness.closesAt(ring.date) > HOUR) return;
+  if (isUndated(ring)) witness.excuses.push(EXCUSES.undated);
+  else if (witness.make === 'iphone' && ring.wasAhead && ring.wasBeforeItsTime)
+    witness.excuses.push(EXCUSES.jumpedOver);
+  else witness.fault('lost snooze', ring.date);
+}
+
 /** For a notice of a missed alarm that is showing under the right clock. */
 export function judgeMissed(witness: Witness, date: string) {
+  if (witness.wasAnswered(date) && witness.ringsOn(date).every(({ misdatings }) => misdatings < 2))
+    return witness.fault('false notice of a missed alarm', date);
   const [morning, rings] = [witness.passed.get(date), witness.ringsOn(date)];
   const couldNotRing =
     morning?.dueAt && !morning.isReal && !rings.some((ring) => ring.isReal && ring.isStopped);

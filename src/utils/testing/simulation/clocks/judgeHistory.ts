@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 
-import { after } from '../dates';
+import { after, HOUR } from '../dates';
 import type { Row } from '../history';
 import { EXCUSES } from './excuses';
-import { isUndated, type Passed, type Ring, type Witness } from './witness';
+import { isUndated, type Passed, type Ring, wasCutOff, type Witness } from './witness';
 
 const UNHEARD = ['missed', 'unknown'];
 
@@ -54,16 +54,20 @@ function isSafeFrom(witness: Witness, ring: Ring) {
 
 /** Null where the morning's excuse has been counted already. */
 function excuseFor(witness: Witness, row: Row | undefined, date: string) {
+  if (witness.wasAnswered(date) && row?.outcome !== 'rang' && !witness.wasMoved(date)) return undefined;
   if (witness.sleptThrough.has(date)) return null;
-  if (row?.outcome === 'unknown' && witness.rungAsleep.has(date)) return witness.rungAsleep.get(date);
+  if (row?.outcome === 'unknown' && witness.passedAsleep.has(date)) return witness.passedAsleep.get(date);
   if (witness.ringsOn(date).some(isUndated)) return EXCUSES.undated;
   // An edit can put the first morning before set-up.
-  if (!row) return date === witness.first && witness.wasMovedPast(date) ? EXCUSES.laterPlan : undefined;
+  if (!row) return date === witness.first && witness.wasMoved(date) ? EXCUSES.laterPlan : undefined;
   if (date === witness.broughtBack) return EXCUSES.beforeSetUp;
-  const isBeforeSetUp = (each: string) => each < witness.first;
-  if (date < witness.first && witness.rings.some((ring) => isBeforeSetUp(ring.date) || isUndated(ring)))
+  const rings = witness.rings.filter((ring) => !wasCutOff(ring) || isUndated(ring));
+  if (date < witness.first && rings.some((ring) => ring.date < witness.first || isUndated(ring)))
     return EXCUSES.beforeSetUp;
-  if (witness.ringsOn(date).some((ring) => tellsOf(witness, row, ring) && !isSafeFrom(witness, ring)))
+  // Cut off this soon, it looks like a ring during which the phone went off.
+  const sinceWake = witness.setUpAt - witness.closesAt(date);
+  if (sinceWake > 0 && sinceWake < 3 * HOUR && witness.ringsOn(date).length > 0) return EXCUSES.beforeSetUp;
+  if (rings.some((ring) => ring.date === date && tellsOf(witness, row, ring) && !isSafeFrom(witness, ring)))
     return EXCUSES.otherRing;
   const misdated = witness.rings.find(
     (ring) =>

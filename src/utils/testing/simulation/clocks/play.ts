@@ -4,8 +4,9 @@ import type { Phone } from '../../phone';
 import { setUpPhone } from '../../setUpPhone';
 import { after, DAY, HOUR, instant, local, MINUTE } from '../dates';
 import { readHistory } from '../history';
+import type { Wishes } from '../wishes';
 import { EXCUSES } from './excuses';
-import { judgeMissed, judgeRing, judgeSilences } from './judgeAlarms';
+import { judgeMissed, judgeRing, judgeSilences, judgeSilentSnooze } from './judgeAlarms';
 import { judgeHistory } from './judgeHistory';
 import { CONTEXTS, DATES, type Edit, editOf, RULES, wishesAfter } from './plan';
 import type { Step, Story } from './stories';
@@ -13,7 +14,6 @@ import { HOME, type Ring, Witness } from './witness';
 
 class Player {
   readonly witness: Witness;
-  private readonly setUpAt: number;
   private skew = 0;
   private readonly edits: Edit[] = [];
   /** The ring that sounds or is snoozed, and the true time by which its snooze must end. */
@@ -25,7 +25,6 @@ class Player {
   private latestDateShown = '';
 
   constructor(private readonly phone: Phone) {
-    this.setUpAt = this.now;
     this.witness = new Witness(phone.system.make, wishesAfter([]), this.now);
   }
 
@@ -38,6 +37,7 @@ class Player {
   }
 
   private noteRun() {
+    if (this.witness.asleep) this.prolongSnooze();
     this.witness.asleep = null;
     if (!this.isRight) this.noteLoss();
   }
@@ -57,6 +57,7 @@ class Player {
       const wasSnoozed = this.snoozeEndsAt !== null;
       const isSnooze = wasSnoozed && system instanceof FakeIphone && system.kit.alarms[0]?.isSnooze;
       this.snoozeEndsAt = null;
+      if (this.going?.date === date) this.going.wasPutRight = false;
       if ((this.going?.date === date && this.going.minutes === entry.minutes) || isSnooze) continue;
       if (this.going && wasSnoozed) this.going.isTakenOver = true;
       const isReal = this.isRight && judgeRing(witness, date, entry.label, this.now);
@@ -90,7 +91,7 @@ class Player {
     const { phone, witness } = this;
     const { system } = phone;
     const coming = witness.next;
-    if (system.now < this.setUpAt) witness.hasGoneBeforeSetUp = true;
+    if (system.now < witness.setUpAt) witness.hasGoneBeforeSetUp = true;
     const { date } = local(system.now, system.zone);
     if (system.zone.startsWith('America') && date < witness.first)
       witness.broughtBack = after(witness.first, -1);
@@ -99,6 +100,7 @@ class Player {
     const isLost =
       (coming !== witness.next || this.now >= (this.snoozeEndsAt ?? Infinity)) && (wasOff || !this.isRight);
     if (isLost) this.noteLoss();
+    witness.noteAsleep(coming);
     if (phone.isRunning) {
       await phone.open();
       this.noteRun();
@@ -109,13 +111,14 @@ class Player {
       witness.faults.push('two system alarms');
     }
     if (!this.isRight) return this.noteTold();
+    const toldOf = system.onScreen.get('missed')?.date;
     if (this.going && this.snoozeEndsAt !== null && this.now >= this.snoozeEndsAt) {
       if (this.going.isReal && this.now - this.snoozeEndsAt < 50 * MINUTE)
-        witness.fault('lost snooze', this.going.date);
+        judgeSilentSnooze(witness, this.going, this.now, toldOf);
       this.going = this.snoozeEndsAt = null;
     }
     const wasTold = system.delivered.slice(this.noticesSeen).some(({ tag }) => tag === 'missed');
-    judgeSilences(witness, this.now, this.going, { isSounding: system.sounding !== null, wasTold });
+    judgeSilences(witness, this.now, this.going, { isSounding: system.sounding !== null, wasTold, toldOf });
     this.noticesSeen = system.delivered.length;
     this.noteTold();
     const missed = phone.isRunning ? phone.state.snapshot?.missed : system.onScreen.get('missed');
@@ -152,9 +155,18 @@ class Player {
   /** A changed clock may cost a snooze its count, but not its ring. */
   private disturb() {
     const { system } = this.phone;
+    this.witness.changedAt = this.now;
+    const goesOn = system.make === 'android' && system.sounding;
+    if (this.going && this.isRight && !goesOn) this.going.wasPutRight = true;
     if (this.going) this.going.isDisturbed = true;
     if (this.going && this.skew > 0) this.going.wasAhead = true;
+    if (this.going && system.now < this.witness.closesAt(this.going.date)) this.going.wasBeforeItsTime = true;
     if (this.going && system.make === 'iphone' && system.sounding) this.going.misdatings += 1;
+    this.prolongSnooze();
+  }
+
+  /** The app times a snooze afresh when it finds that the clock has changed. */
+  private prolongSnooze() {
     if (this.snoozeEndsAt !== null && this.now < this.snoozeEndsAt + 50 * MINUTE) {
       this.snoozeEndsAt = Math.max(this.snoozeEndsAt, this.now + 9 * MINUTE);
     }
@@ -182,12 +194,28 @@ class Player {
     await this.waitUntil(this.now + MINUTE, 'ignore');
     const onAt = this.now + minutes * MINUTE;
     if (this.skew !== 0 && clock === 'old') this.witness.allowPlans();
+    const { skew } = this;
     this.skew = { kept: this.skew, right: 0, old: Date.UTC(2020, 0, 1) - onAt }[clock];
     // An iPhone drops a snooze that comes due while it is off.
     if (this.going) this.noteLoss();
+    if (this.phone.system.make === 'iphone' && onAt >= (this.snoozeEndsAt ?? Infinity))
+      this.snoozeEndsAt = null;
+    // Nor does it tell the app that a ring has ended, so the next may be taken for that one.
+    const last = this.witness.rings.at(-1);
+    if (last && !last.isStopped && this.witness.asleep && this.skew < skew) last.misdatings += 1;
     this.phone.switchOffUntil(onAt + this.skew);
     this.disturb();
     await this.look({ wasOff: true });
+  }
+
+  private noteEditAhead(wishes: Wishes) {
+    const { phone, witness } = this;
+    const { date, kept } = phone.state.snapshot?.morning ?? { date: '' };
+    if (kept) witness.editedAhead.set(date, 0);
+    for (const each of DATES.filter((day) => day >= witness.next && day < date)) {
+      const was = witness.closesAt(each);
+      if (witness.closesAt(each, wishes) > was) witness.editedAhead.set(each, was);
+    }
   }
 
   private async edit(step: Extract<Step, { type: 'edit' }>) {
@@ -205,6 +233,7 @@ class Player {
     if (!hasRung && witness.closesAt(today, wishes) > this.now !== (witness.next === today)) return;
     if (!(await phone.submit(command))?.ok) return;
     this.edits.push(edit);
+    if (!this.isRight) this.noteEditAhead(wishes);
     if (!this.isRight)
       witness.allowPlans(DATES.filter((each) => each >= witness.next && each <= this.latestDateShown));
     witness.replan(wishes);

@@ -5,6 +5,7 @@ import type { Make } from '../../../../../plugins/system-alarm/testing';
 import { after, instant, local, NOON, weekdayOf } from '../dates';
 import { type Row, silentRow } from '../history';
 import type { Wishes } from '../wishes';
+import { EXCUSES } from './excuses';
 
 export const HOME = 'Europe/London';
 
@@ -20,6 +21,10 @@ export interface Ring {
   isStopped: boolean;
   /** The clock ran ahead at some time before it ended. */
   wasAhead: boolean;
+  /** The clock read earlier than its wake time at some time before it ended. */
+  wasBeforeItsTime?: boolean;
+  /** The clock was put right before it ended, and it has not sounded since. */
+  wasPutRight?: boolean;
   /** It began within two hours of a change of zone. */
   isOnArrival: boolean;
   /** Another alarm rang during its snooze, so it may count as answered or not. */
@@ -37,6 +42,7 @@ export interface Passed {
   isSettled: boolean;
 }
 
+export const wasCutOff = ({ wasPutRight, isStopped }: Ring) => wasPutRight && !isStopped;
 export const isUndated = ({ misdatings }: Ring) => misdatings > 0;
 
 export class Witness {
@@ -51,10 +57,14 @@ export class Witness {
   next: string;
   /** Why an iPhone cannot be held to anything until the app next runs. */
   asleep: string | null = null;
-  readonly rungAsleep = new Map<string, string>();
+  readonly passedAsleep = new Map<string, string>();
   /** Mornings whose time came while another alarm was sounding, which then stands for them. */
   readonly drownedOut = new Set<string>();
   readonly sleptThrough = new Set<string>();
+  /** Mornings edited once a wrong clock had reached them. The edit is lost if the clock stays wrong this long. */
+  readonly editedAhead = new Map<string, number>();
+  /** When the clock was last changed. */
+  changedAt = 0;
   /** The clock or zone has made a morning from before set-up a coming one. */
   hasGoneBeforeSetUp = false;
   /** The date whose morning was the last before set-up, if a zone to the west has brought it back. */
@@ -65,10 +75,10 @@ export class Witness {
   constructor(
     readonly make: Make,
     public wishes: Wishes,
-    now: number,
+    readonly setUpAt: number,
   ) {
-    const today = local(now, HOME).date;
-    this.first = this.next = this.closesAt(today) > now ? today : after(today, 1);
+    const today = local(setUpAt, HOME).date;
+    this.first = this.next = this.closesAt(today) > setUpAt ? today : after(today, 1);
   }
 
   closesAt(date: string, wishes = this.wishes) {
@@ -81,10 +91,20 @@ export class Witness {
 
   ringsOn = (date: string) => this.rings.filter((ring) => ring.date === date);
 
+  /** Its real alarm was stopped, and no wrong clock has rung it again for long enough to be given up on. */
+  wasAnswered(date: string) {
+    const rings = this.ringsOn(date);
+    const real = rings.findIndex(({ isReal, isStopped, isDisturbed }) => isReal && isStopped && !isDisturbed);
+    return real >= 0 && rings.slice(real).every((ring) => ring.isStopped || wasCutOff(ring));
+  }
+
   fault(what: string, date: string) {
-    if (!this.asleep) return void this.faults.push(`${what}: ${date}`);
+    const excuse =
+      this.asleep ??
+      (this.changedAt >= (this.editedAhead.get(date) ?? Infinity) ? EXCUSES.editedAhead : null);
+    if (!excuse) return void this.faults.push(`${what}: ${date}`);
     this.sleptThrough.add(date);
-    this.excuses.push(this.asleep);
+    this.excuses.push(excuse);
   }
 
   /** A morning that has yet to be rung late or told of goes by its owner's last word. */
@@ -103,11 +123,20 @@ export class Witness {
     }
   }
 
+  wasMoved(date: string) {
+    const morning = this.passed.get(date);
+    return morning && this.otherPlans.get(date)?.some((row) => !equal(row, morning.row));
+  }
+
   /** It had no alarm, or another, when its true time came, and nothing has rung for it. */
   wasMovedPast(date: string) {
-    const morning = this.passed.get(date);
-    const wasMoved = morning && this.otherPlans.get(date)?.some((row) => !equal(row, morning.row));
-    return wasMoved && this.ringsOn(date).length === 0;
+    return this.wasMoved(date) && this.ringsOn(date).length === 0;
+  }
+
+  /** For the mornings that have passed, from this one on. */
+  noteAsleep(from: string) {
+    for (let date = from; this.asleep && date < this.next; date = after(date, 1))
+      this.passedAsleep.set(date, this.asleep);
   }
 
   /** Notes each morning whose true time has now come. */
