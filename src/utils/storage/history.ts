@@ -22,6 +22,8 @@ export interface FinishedMorning extends HistoryRow {
 
 /** A `seenAt` that is earlier than any look at the clock. */
 export const IN_DOUBT = -1;
+/** The same, for a conclusion that is void. It keeps its row in case no other comes. */
+const WITHDRAWN = -2;
 /** The `seenAt` of a morning that a clock passed on its way back to the present. */
 export const UNSEEN = 0;
 
@@ -36,7 +38,8 @@ const ringsWithin = (days: number) => `(
  * - What was witnessed replaces what was concluded, and never the other way round.
  * - Of two conclusions, the one that followed the later look at the morning wins. But an alarm that
  *   may have rung is not left as silent, nor made so by a clock on its way back.
- * - Nothing is replaced by its own kind once later mornings have rung: that is the lived past. A conclusion
+ * - A ring that went unanswered gives way to another ring.
+ * - Nothing else is replaced by its own kind once later mornings have rung: that is the lived past. A conclusion
  *   needs two of them, since a clock running ahead may have rung one.
  */
 export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
@@ -62,7 +65,7 @@ export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
 
 const doubtRows = (db: Database, mornings: MorningId[], condition: string) =>
   db.runAsync(
-    `UPDATE history SET witnessed = FALSE, seen_at = ${IN_DOUBT}
+    `UPDATE history SET witnessed = FALSE, seen_at = min(seen_at, ${IN_DOUBT})
      WHERE (date, turn) IN (${fromJsonRows('date', 'turn')}) AND ${condition}`,
     [JSON.stringify(mornings)],
   );
@@ -81,14 +84,14 @@ const UNCONFIRMED = `NOT witnessed
 /** What the clock alone concluded of these dates gives way to any later conclusion. */
 export const doubtConclusions = (db: Database, spans: DateSpan[]) =>
   db.runAsync(
-    `UPDATE history SET seen_at = ${IN_DOUBT} WHERE ${UNCONFIRMED} AND date IN (
+    `UPDATE history SET seen_at = min(seen_at, ${IN_DOUBT}) WHERE ${UNCONFIRMED} AND date IN (
        SELECT date FROM json_each(?) CROSS JOIN history WHERE date BETWEEN value ->> 'first' AND value ->> 'last')`,
     [JSON.stringify(spans)],
   );
 
 /** A clock that ran ahead leapt over this ring, so what it concluded of later mornings is void. */
 export const withdrawAfter = (db: Database, { date, seenAt }: FinishedMorning) =>
-  db.runAsync(`UPDATE history SET seen_at = ${IN_DOUBT} WHERE date > ? AND seen_at < ? AND ${UNCONFIRMED}`, [
+  db.runAsync(`UPDATE history SET seen_at = ${WITHDRAWN} WHERE date > ? AND seen_at < ? AND ${UNCONFIRMED}`, [
     date,
     seenAt,
   ]);
@@ -102,13 +105,13 @@ export const saveAlarmEvents = (db: Database, events: { date: string; kind: stri
     JSON.stringify(events),
   ]);
 
-/** The mornings before this one and from `since` on, newest first. A silent one gives way to a later turn. */
+/** The mornings before this one and from `since` on, newest first. A silent or void one gives way to a later turn. */
 export async function loadHistoryPage(db: Database, before: MorningId, since: string): Promise<HistoryRow[]> {
   const rows = await db.getAllAsync(
     `SELECT date, turn, wake_minutes AS wakeMinutes, context_name AS contextName,
        context_colour AS contextColour, source, outcome, snoozes
      FROM history WHERE (date, turn) < (?, ?) AND date >= ?
-       AND (outcome NOT IN ('noAlarm', 'skipped', 'notArmed')
+       AND (outcome NOT IN ('noAlarm', 'skipped', 'notArmed') AND seen_at <> ${WITHDRAWN}
          OR NOT EXISTS (SELECT 1 FROM history later WHERE later.date = history.date AND later.turn > history.turn))
      ORDER BY date DESC, turn DESC LIMIT ?`,
     [before.date, before.turn, since, HISTORY_PAGE_SIZE],
