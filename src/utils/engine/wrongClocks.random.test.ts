@@ -139,6 +139,17 @@ describe('the witness notices', () => {
     );
   });
 
+  test('an iPhone that does not warn of a changed clock', async () => {
+    const steps = [{ type: 'moveClock', minutes: -28_800 }, { type: 'open' }, { type: 'close' }];
+    const story = { ...aheadAndBack, make: 'iphone', steps };
+    const loseUptime = ({ system }) => {
+      const clock = system.clock.bind(system);
+      system.clock = () => ({ ...clock(), uptime: undefined });
+    };
+    expect((await play(story)).faults).toEqual([]);
+    expect((await play(story, loseUptime)).faults.join()).toContain('no alarm');
+  });
+
   test('a conclusion that is not withdrawn', async () => {
     const pin = ({ disk }) =>
       disk.raw.exec(

@@ -81,7 +81,7 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     await phone.submit({ type: 'saveContext', context: { ...B, weekdayWake: { 6: 'off' } } });
     phone.kill();
     news(phone);
-    phone.setClock('2027-02-08 21:05');
+    phone.setClock('2027-02-08 21:00');
     await wake(phone, TUESDAY, WEDNESDAY, '2027-02-11', '2027-02-12');
     expect([rings(phone).length, news(phone), pending(phone)]).toEqual([4, [], ['2027-02-14T06:15Z']]);
     expect(await history(phone)).toEqual(rang('2027-02-12', '2027-02-11', WEDNESDAY, TUESDAY));
@@ -210,4 +210,19 @@ test('after a fortnight under a clock that is years out, Android arms the right 
   phone.kill();
   phone.setClock('2027-02-22 21:00');
   expect(pending(phone)).toEqual(['2027-02-23T06:15Z']);
+});
+
+test('a withdrawn conclusion does not show behind a later turn of its date', async () => {
+  const phone = await setUpPhone('2027-02-08 21:00', { zone: 'Pacific/Auckland' });
+  for (const time of ['2027-02-20 12:00', '2027-02-08 21:02']) {
+    phone.setClock(time);
+    await phone.open();
+  }
+  await wake(phone, TUESDAY);
+  await phone.submit(decide('skip', WEDNESDAY));
+  phone.kill();
+  await phone.waitUntil('2027-02-10 12:00');
+  phone.travelTo('Pacific/Honolulu');
+  await wake(phone, WEDNESDAY);
+  expect(await history(phone)).toEqual(rang(WEDNESDAY, TUESDAY));
 });

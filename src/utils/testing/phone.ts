@@ -178,8 +178,7 @@ export class Phone {
   }
 
   setClock(time: string | number) {
-    this.system.now = this.instant(time);
-    this.system.timeChanged();
+    this.system.setClock(this.instant(time));
   }
 
   travelTo(zone: string) {

@@ -57,7 +57,7 @@ export function awaitMorning(life: Life, date: string, wish: Wish): Morning {
   const isPastLastWarning =
     system instanceof FakeIphone &&
     system.waiting.length === 0 &&
-    Boolean(system.delivered.at(-1)?.body.includes(LAST_WARNING));
+    Boolean(system.delivered.findLast(({ date }) => date !== '')?.body.includes(LAST_WARNING));
   const dueAt = wish.minutes === null ? null : life.at(date, wish.minutes);
   return { date, wish, dueAt, heard: [], notice: noticeAbout(life, date), isPastLastWarning };
 }

@@ -2,6 +2,7 @@
 export const EXCUSES = {
   asleep: 'iPhone: the app had not run since the clock was put right',
   unanswered: 'iPhone: the app had not run since an alarm went unanswered, or the phone was off',
+  unwarned: 'iPhone: the same, with no warning, the app having seen no jump in its last day',
   undated: 'iPhone: a ring during which the clock was changed was put down to another date',
   noWord: 'iPhone: it rang again, the first ring having given no word',
   jumpedOver: 'iPhone: a snooze was lost to a clock that ran ahead, went back, and jumped over its wake time',

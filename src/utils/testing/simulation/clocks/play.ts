@@ -1,140 +1,29 @@
 // Plays a story on a test phone, in front of the witness.
-import { FakeIphone } from '../../../../../plugins/system-alarm/testing';
 import type { Phone } from '../../phone';
 import { setUpPhone } from '../../setUpPhone';
 import { after, DAY, HOUR, instant, local, MINUTE } from '../dates';
 import { readHistory } from '../history';
-import type { Wishes } from '../wishes';
-import { EXCUSES } from './excuses';
-import { judgeMissed, judgeRing, judgeSilences, judgeSilentSnooze } from './judgeAlarms';
 import { judgeHistory } from './judgeHistory';
-import { CONTEXTS, DATES, type Edit, editOf, RULES, wishesAfter } from './plan';
+import { Observer } from './observer';
+import { CONTEXTS, type Edit, editOf, RULES, wishesAfter } from './plan';
 import type { Step, Story } from './stories';
-import { HOME, type Ring, Witness } from './witness';
+import { HOME } from './witness';
 
 class Player {
-  readonly witness: Witness;
-  private skew = 0;
   private readonly edits: Edit[] = [];
-  /** The ring that sounds or is snoozed, and the true time by which its snooze must end. */
-  private going: Ring | null = null;
-  private snoozeEndsAt: number | null = null;
-  private noticesSeen = 0;
   private zoneChosenAt = 0;
-  private zoneChangedAt = 0;
-  private latestDateShown = '';
 
-  constructor(private readonly phone: Phone) {
-    this.witness = new Witness(phone.system.make, wishesAfter([]), this.now);
+  constructor(
+    private readonly phone: Phone,
+    private readonly observer = new Observer(phone),
+  ) {}
+
+  get witness() {
+    return this.observer.witness;
   }
 
   private get now() {
-    return this.phone.system.now - this.skew;
-  }
-
-  private get isRight() {
-    return this.skew === 0 && this.phone.system.zone === HOME;
-  }
-
-  private noteRun() {
-    if (this.witness.asleep) this.prolongSnooze();
-    this.witness.asleep = null;
-    if (!this.isRight) this.noteLoss();
-  }
-
-  /** Something has happened that an iPhone puts right only when the app runs. */
-  private noteLoss() {
-    if (this.phone.system.make === 'iphone')
-      this.witness.asleep ??= this.isRight ? EXCUSES.unanswered : EXCUSES.asleep;
-  }
-
-  private hear() {
-    const { witness } = this;
-    const { system } = this.phone;
-    for (const { at, entry } of system.rings.splice(0)) {
-      const isUndated = system instanceof FakeIphone && system.kit.alarms[0]?.timing.form !== 'fixed';
-      const date = isUndated ? local(at, system.zone).date : entry.date;
-      const wasSnoozed = this.snoozeEndsAt !== null;
-      const isSnooze = wasSnoozed && system instanceof FakeIphone && system.kit.alarms[0]?.isSnooze;
-      this.snoozeEndsAt = null;
-      if (this.going?.date === date) this.going.wasPutRight = false;
-      if ((this.going?.date === date && this.going.minutes === entry.minutes) || isSnooze) continue;
-      if (this.going && wasSnoozed) this.going.isTakenOver = true;
-      const isReal = this.isRight && judgeRing(witness, date, entry.label, this.now);
-      if (this.skew < 0) witness.allowPlans();
-      this.going = {
-        date,
-        minutes: entry.minutes,
-        isReal,
-        isDisturbed: false,
-        snoozes: 0,
-        isStopped: false,
-        misdatings: 0,
-        wasAhead: this.skew > 0,
-        isOnArrival: this.now - this.zoneChangedAt < 2 * HOUR,
-      };
-      witness.rings.push(this.going);
-    }
-    if (!system.sounding && this.snoozeEndsAt === null && this.going) {
-      this.going = null;
-      if (!this.phone.isRunning) this.noteLoss();
-    }
-  }
-
-  private noteTold() {
-    const date = this.phone.system.onScreen.get('missed')?.date ?? '';
-    if (date > this.witness.toldThrough) this.witness.toldThrough = date;
-  }
-
-  /** After anything that happens. */
-  private async look({ wasOff = false } = {}) {
-    const { phone, witness } = this;
-    const { system } = phone;
-    const coming = witness.next;
-    if (system.now < witness.setUpAt) witness.hasGoneBeforeSetUp = true;
-    const { date } = local(system.now, system.zone);
-    if (system.zone.startsWith('America') && date < witness.first)
-      witness.broughtBack = after(witness.first, -1);
-    if (date > this.latestDateShown) this.latestDateShown = date;
-    witness.pass(this.now, this.isRight && !wasOff);
-    const isLost =
-      (coming !== witness.next || this.now >= (this.snoozeEndsAt ?? Infinity)) && (wasOff || !this.isRight);
-    if (isLost) this.noteLoss();
-    witness.noteAsleep(coming);
-    if (phone.isRunning) {
-      await phone.open();
-      this.noteRun();
-    }
-    await phone.waitUntil(system.now);
-    this.hear();
-    if ((system instanceof FakeIphone ? system.kit.alarms : system.pending).length > 1) {
-      witness.faults.push('two system alarms');
-    }
-    if (!this.isRight) return this.noteTold();
-    const toldOf = system.onScreen.get('missed')?.date;
-    if (this.going && this.snoozeEndsAt !== null && this.now >= this.snoozeEndsAt) {
-      if (this.going.isReal && this.now - this.snoozeEndsAt < 50 * MINUTE)
-        judgeSilentSnooze(witness, this.going, this.now, toldOf);
-      this.going = this.snoozeEndsAt = null;
-    }
-    const wasTold = system.delivered.slice(this.noticesSeen).some(({ tag }) => tag === 'missed');
-    judgeSilences(witness, this.now, this.going, { isSounding: system.sounding !== null, wasTold, toldOf });
-    this.noticesSeen = system.delivered.length;
-    this.noteTold();
-    const missed = phone.isRunning ? phone.state.snapshot?.missed : system.onScreen.get('missed');
-    if (missed && missed.at === system.now && !witness.asleep) judgeMissed(witness, missed.date);
-  }
-
-  private async press(button: 'stop' | 'snooze') {
-    const { going, phone } = this;
-    if (!going || !phone.system.sounding) return;
-    phone.press(button);
-    this.noteRun();
-    if (button === 'snooze') {
-      going.snoozes += 1;
-      this.snoozeEndsAt = this.now + 9 * MINUTE;
-    } else [going.isStopped, this.going] = [true, null];
-    await this.look();
+    return this.observer.now;
   }
 
   private async waitUntil(until: number, atRing: 'halt' | 'stop' | 'ignore') {
@@ -142,87 +31,41 @@ class Player {
     if (system.zone !== HOME && until - this.now > MINUTE && until - this.zoneChosenAt > HOUR)
       await this.setTime(0, HOME);
     while (this.now < until) {
-      if (atRing === 'stop' || (until - this.now > 5 * MINUTE && atRing === 'halt')) await this.press('stop');
+      if (atRing === 'stop' || (until - this.now > 5 * MINUTE && atRing === 'halt'))
+        await this.observer.press('stop');
       const wasSounding = system.sounding !== null;
-      const moments = [until, system.nextEventAt() - this.skew, this.witness.closesAt(this.witness.next)];
-      if (this.snoozeEndsAt !== null && this.snoozeEndsAt > this.now) moments.push(this.snoozeEndsAt);
-      await this.phone.waitUntil(Math.max(this.now, Math.min(...moments)) + this.skew);
-      await this.look();
+      const { skew, snoozeEndsAt } = this.observer;
+      const moments = [until, system.nextEventAt() - skew, this.witness.closesAt(this.witness.next)];
+      if (snoozeEndsAt !== null && snoozeEndsAt > this.now) moments.push(snoozeEndsAt);
+      await this.phone.waitUntil(Math.max(this.now, Math.min(...moments)) + skew);
+      await this.observer.look();
       if (atRing === 'halt' && system.sounding && !wasSounding) return;
-    }
-  }
-
-  /** A changed clock may cost a snooze its count, but not its ring. */
-  private disturb() {
-    const { system } = this.phone;
-    this.witness.changedAt = this.now;
-    const goesOn = system.make === 'android' && system.sounding;
-    if (this.going && this.isRight && !goesOn) this.going.wasPutRight = true;
-    if (this.going) this.going.isDisturbed = true;
-    if (this.going && this.skew > 0) this.going.wasAhead = true;
-    if (this.going && system.now < this.witness.closesAt(this.going.date)) this.going.wasBeforeItsTime = true;
-    if (this.going && system.make === 'iphone' && system.sounding) this.going.misdatings += 1;
-    this.prolongSnooze();
-  }
-
-  /** The app times a snooze afresh when it finds that the clock has changed. */
-  private prolongSnooze() {
-    if (this.snoozeEndsAt !== null && this.now < this.snoozeEndsAt + 50 * MINUTE) {
-      this.snoozeEndsAt = Math.max(this.snoozeEndsAt, this.now + 9 * MINUTE);
     }
   }
 
   private async setTime(skew: number, zone: string) {
     const { phone } = this;
-    if (skew === this.skew && zone === phone.system.zone) return;
+    if (skew === this.observer.skew && zone === phone.system.zone) return;
     // One thing is wrong at a time: the zone or the clock.
-    if ((skew !== 0 && phone.system.zone !== HOME) || (this.skew !== 0 && zone !== HOME))
+    if ((skew !== 0 && phone.system.zone !== HOME) || (this.observer.skew !== 0 && zone !== HOME))
       await this.setTime(0, HOME);
     await this.waitUntil(this.now + MINUTE, 'ignore');
-    const { now } = this;
-    if (this.skew !== 0 && skew !== 0) this.witness.allowPlans();
-    this.skew = skew;
-    if (zone !== phone.system.zone) this.zoneChangedAt = now;
-    phone.system.zone = zone;
-    phone.setClock(now + skew);
-    this.disturb();
-    await this.look();
+    await this.observer.setTime(skew, zone);
   }
 
   private async restart({ minutes, clock }: Extract<Step, { type: 'restart' }>) {
     if (this.phone.system.zone !== HOME) await this.setTime(0, HOME);
     await this.waitUntil(this.now + MINUTE, 'ignore');
     const onAt = this.now + minutes * MINUTE;
-    if (this.skew !== 0 && clock === 'old') this.witness.allowPlans();
-    const { skew } = this;
-    this.skew = { kept: this.skew, right: 0, old: Date.UTC(2020, 0, 1) - onAt }[clock];
-    // An iPhone drops a snooze that comes due while it is off.
-    if (this.going) this.noteLoss();
-    if (this.phone.system.make === 'iphone' && onAt >= (this.snoozeEndsAt ?? Infinity))
-      this.snoozeEndsAt = null;
-    // Nor does it tell the app that a ring has ended, so the next may be taken for that one.
-    const last = this.witness.rings.at(-1);
-    if (last && !last.isStopped && this.witness.asleep && this.skew < skew) last.misdatings += 1;
-    this.phone.switchOffUntil(onAt + this.skew);
-    this.disturb();
-    await this.look({ wasOff: true });
-  }
-
-  private noteEditAhead(wishes: Wishes) {
-    const { phone, witness } = this;
-    const { date, kept } = phone.state.snapshot?.morning ?? { date: '' };
-    if (kept) witness.editedAhead.set(date, 0);
-    for (const each of DATES.filter((day) => day >= witness.next && day < date)) {
-      const was = witness.closesAt(each);
-      if (witness.closesAt(each, wishes) > was) witness.editedAhead.set(each, was);
-    }
+    const skew = { kept: this.observer.skew, right: 0, old: Date.UTC(2020, 0, 1) - onAt }[clock];
+    await this.observer.restart(onAt, skew);
   }
 
   private async edit(step: Extract<Step, { type: 'edit' }>) {
     const { day } = step;
     const { phone, witness } = this;
     // The module hears of an edit to a ringing morning only when the app next runs after the ring.
-    if (this.going && !this.going.isReal) return;
+    if (this.observer.going && !this.observer.going.isReal) return;
     await this.open();
     const date = day === 'shown' ? (phone.state.snapshot?.morning?.date ?? '') : after(witness.next, day);
     const [command, edit] = editOf(step, date);
@@ -233,17 +76,12 @@ class Player {
     if (!hasRung && witness.closesAt(today, wishes) > this.now !== (witness.next === today)) return;
     if (!(await phone.submit(command))?.ok) return;
     this.edits.push(edit);
-    if (!this.isRight) this.noteEditAhead(wishes);
-    if (!this.isRight)
-      witness.allowPlans(DATES.filter((each) => each >= witness.next && each <= this.latestDateShown));
-    witness.replan(wishes);
-    if (!this.isRight) witness.allowPlans();
-    await this.look();
+    await this.observer.noteEdit(wishes);
   }
 
   private async open() {
     await this.phone.open();
-    await this.look();
+    await this.observer.look();
   }
 
   private async close() {
@@ -283,7 +121,7 @@ class Player {
         return this.close();
       case 'stop':
       case 'snooze':
-        return this.press(step.type);
+        return this.observer.press(step.type);
       case 'edit':
         return this.edit(step);
     }

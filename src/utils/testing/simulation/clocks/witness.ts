@@ -6,6 +6,7 @@ import { after, instant, local, NOON, weekdayOf } from '../dates';
 import { type Row, silentRow } from '../history';
 import type { Wishes } from '../wishes';
 import { EXCUSES } from './excuses';
+import type { WarningDuty } from './warningDuty';
 
 export const HOME = 'Europe/London';
 
@@ -55,7 +56,7 @@ export class Witness {
   readonly first: string;
   /** The first morning whose true time has not come. */
   next: string;
-  /** Why an iPhone cannot be held to anything until the app next runs. */
+  /** Why an iPhone can be held only to its warnings until the app next runs. */
   asleep: string | null = null;
   readonly passedAsleep = new Map<string, string>();
   /** Mornings whose time came while another alarm was sounding, which then stands for them. */
@@ -76,6 +77,7 @@ export class Witness {
     readonly make: Make,
     public wishes: Wishes,
     readonly setUpAt: number,
+    private readonly duty: WarningDuty,
   ) {
     const today = local(setUpAt, HOME).date;
     this.first = this.next = this.closesAt(today) > setUpAt ? today : after(today, 1);
@@ -98,10 +100,14 @@ export class Witness {
     return real >= 0 && rings.slice(real).every((ring) => ring.isStopped || wasCutOff(ring));
   }
 
+  private excuseFor(date: string) {
+    if (this.asleep && this.duty.warnsOf(date)) return this.asleep;
+    if (this.asleep && !this.duty.isOwed) return EXCUSES.unwarned;
+    return this.changedAt >= (this.editedAhead.get(date) ?? Infinity) ? EXCUSES.editedAhead : null;
+  }
+
   fault(what: string, date: string) {
-    const excuse =
-      this.asleep ??
-      (this.changedAt >= (this.editedAhead.get(date) ?? Infinity) ? EXCUSES.editedAhead : null);
+    const excuse = this.excuseFor(date);
     if (!excuse) return void this.faults.push(`${what}: ${date}`);
     this.sleptThrough.add(date);
     this.excuses.push(excuse);
