@@ -65,6 +65,11 @@ export class Looks {
     this.returnedTo = returnedTo;
   }
 
+  /** A ring short of the dates that were left shows that this clock is lived by. */
+  ring(date: string) {
+    this.left = this.left.filter((each) => each <= date);
+  }
+
   /** A morning that ends after the clock has left it is not there to come back to. */
   finish(date: string) {
     this.left = this.left.map((each) => (each === date ? addDays(date, 1) : each));

@@ -44,7 +44,8 @@ class Timeline {
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
-  private ringingOn: Progress['ringingOn'];
+  /** The date that the snoozes belong to, once the journal has named it. */
+  private ringingOn: string | null = null;
 
   constructor(
     private readonly before: Progress,
@@ -55,7 +56,6 @@ class Timeline {
     this.cursor = before.open.date;
     this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
     this.snoozes = before.snoozes;
-    this.ringingOn = before.ringingOn;
   }
 
   private fresh = (date: string) =>
@@ -175,7 +175,10 @@ class Timeline {
     }
     // After one of these, the morning is another matter than when a wrong clock may have passed it.
     if (kind === 'rang' || kind === 'armFailed' || kind === 'answered') this.doubt(date);
-    if (kind === 'rang') [this.ringingOn, this.looks.left] = [date, []];
+    if (kind === 'rang') {
+      this.ringingOn = date;
+      this.looks.ring(date);
+    }
     this.looks.add(at);
     if (kind === 'snoozed') this.snoozes += 1;
     if (isEnding(kind)) this.end(entry, kind);
@@ -238,14 +241,14 @@ class Timeline {
   }
 
   progressAt(open: Morning, hadNews: boolean): Progress {
-    const { before, snoozes, ringingOn } = this;
+    const { before, snoozes } = this;
     const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
     const openDates = recentOpenDates(open.date, [...this.looks.left, ...before.openDates]);
     const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
     // The same object, so that a pass that finds nothing new writes nothing.
     return isSame && seen.offsetMinutes === before.seen.offsetMinutes
       ? before
-      : { open, seen, openDates, snoozes, ringingOn };
+      : { open, seen, openDates, snoozes };
   }
 }
 
@@ -262,7 +265,7 @@ function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' |
   const { date, epochMs: at, offsetMinutes } = phone.now;
   const today: MorningId = currentTurn(date, records, phone);
   const open = morningOn(today, records, phone);
-  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0, ringingOn: null };
+  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0 };
   return { progress, setUp: records.settings.setUp ?? { date, at } };
 }
 

@@ -68,9 +68,14 @@ describe('on Android', () => {
       [offForDays(3, 'kept'), newWakeTime('A', 400), moveDays(7 * 365)],
     ],
     [
-      'a later wake time does not list the morning before set-up',
+      'an old date in another zone does not list the morning before set-up',
       '02-09 06:40',
-      [untilWakeTime(), snooze, newWakeTime('B', 480), moveDays(-20), moveDays(1)],
+      [
+        sleepDays(3),
+        moveDays(-400),
+        { type: 'chooseZone', zone: 'America/Los_Angeles' },
+        { ...newWakeTime('A', 400), what: 'skip' },
+      ],
     ],
     [
       'a ring just before set-up does not list the year before it',
@@ -99,6 +104,17 @@ test("on an iPhone a snooze is not counted for another date's morning", async ()
     { type: 'open' },
   ];
   expect((await play({ make: 'iphone', setUp: '2027-02-08 21:00', steps })).faults).toEqual([]);
+});
+
+test('on an iPhone a ring that gave no word is not listed as unarmed after a day back', async () => {
+  const steps = [
+    { type: 'sleep', minutes: 1440 },
+    { type: 'ignore' },
+    { type: 'open' },
+    { type: 'moveClock', minutes: -1440 },
+    { type: 'close' },
+  ];
+  expect((await play({ make: 'iphone', setUp: '2027-02-09 06:40', steps })).faults).toEqual([]);
 });
 
 describe('the witness notices', () => {

@@ -184,8 +184,6 @@ const ProgressSchema = v.object({
   openDates: v.array(date),
   /** Of the ring that has not yet ended. */
   snoozes: count,
-  /** That ring's date, if it is known. */
-  ringingOn: v.optional(v.nullable(date), null),
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
 
