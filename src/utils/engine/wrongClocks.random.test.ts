@@ -10,23 +10,28 @@ test('whatever the clock does, each morning rings once and History stays true', 
   await fc.assert(holds, { seed: 1, numRuns: 50 });
 });
 
-describe('on Android', () => {
-  const untilWakeTime = (minutes = 0) => ({ type: 'waitForWakeTime', minutes });
-  const nearWakeTime = (days, minutes) => ({ type: 'setClockNearWakeTime', days, minutes });
-  const moveDays = (days) => ({ type: 'moveClock', minutes: days * 1440 });
-  const sleepDays = (days) => ({ type: 'sleep', minutes: days * 1440 });
-  const offForDays = (days, clock) => ({ type: 'restart', minutes: days * 1440, clock });
-  const newWakeTime = (contextId, minutes) => ({
-    type: 'edit',
-    what: 'wakeTime',
-    day: 0,
-    contextId,
-    minutes,
-  });
-  const [open, close, snooze, ignore, putRight] = ['open', 'close', 'snooze', 'ignore', 'putRight'].map(
-    (type) => ({ type }),
-  );
+const untilWakeTime = (minutes = 0) => ({ type: 'waitForWakeTime', minutes });
+const nearWakeTime = (days, minutes) => ({ type: 'setClockNearWakeTime', days, minutes });
+const moveDays = (days) => ({ type: 'moveClock', minutes: days * 1440 });
+const sleepDays = (days) => ({ type: 'sleep', minutes: days * 1440 });
+const offForDays = (days, clock) => ({ type: 'restart', minutes: days * 1440, clock });
+const newWakeTime = (contextId, minutes) => ({
+  type: 'edit',
+  what: 'wakeTime',
+  day: 0,
+  contextId,
+  minutes,
+});
+const [open, close, snooze, ignore, putRight] = ['open', 'close', 'snooze', 'ignore', 'putRight'].map(
+  (type) => ({ type }),
+);
 
+const hasNoFault = (make) => async (_name, setUp, steps) => {
+  const { faults } = await play({ make, setUp: `2027-${setUp}`, steps });
+  expect(faults).toEqual([]);
+};
+
+describe('on Android', () => {
   test.each([
     [
       'a real ring keeps its row through a second that is cut off',
@@ -90,31 +95,22 @@ describe('on Android', () => {
         sleepDays(1),
       ],
     ],
-  ])('%s', async (_name, setUp, steps) => {
-    const { faults } = await play({ make: 'android', setUp: `2027-${setUp}`, steps });
-    expect(faults).toEqual([]);
-  });
+  ])('%s', hasNoFault('android'));
 });
 
-test("on an iPhone a snooze is not counted for another date's morning", async () => {
-  const steps = [
-    { type: 'moveClock', minutes: 7 * 365 * 1440 },
-    { type: 'waitForWakeTime', minutes: 20 },
-    { type: 'snooze' },
-    { type: 'open' },
-  ];
-  expect((await play({ make: 'iphone', setUp: '2027-02-08 21:00', steps })).faults).toEqual([]);
-});
-
-test('on an iPhone a ring that gave no word is not listed as unarmed after a day back', async () => {
-  const steps = [
-    { type: 'sleep', minutes: 1440 },
-    { type: 'ignore' },
-    { type: 'open' },
-    { type: 'moveClock', minutes: -1440 },
-    { type: 'close' },
-  ];
-  expect((await play({ make: 'iphone', setUp: '2027-02-09 06:40', steps })).faults).toEqual([]);
+describe('on an iPhone', () => {
+  test.each([
+    [
+      "a snooze is not counted for another date's morning",
+      '02-08 21:00',
+      [moveDays(7 * 365), untilWakeTime(20), snooze, open],
+    ],
+    [
+      'a ring that gave no word is not listed as unarmed after a day back',
+      '02-09 06:40',
+      [sleepDays(1), ignore, open, moveDays(-1), close],
+    ],
+  ])('%s', hasNoFault('iphone'));
 });
 
 describe('the witness notices', () => {
@@ -156,7 +152,7 @@ describe('the witness notices', () => {
   });
 
   test('an iPhone that does not warn of a changed clock', async () => {
-    const steps = [{ type: 'moveClock', minutes: -28_800 }, { type: 'open' }, { type: 'close' }];
+    const steps = [moveDays(-20), open, close];
     const story = { ...aheadAndBack, make: 'iphone', steps };
     const loseUptime = ({ system }) => {
       const clock = system.clock.bind(system);
