@@ -1,16 +1,16 @@
-import { LONGEST_ABSENCE_DAYS } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
-import { MORNINGS_AHEAD } from '../planning/types';
 import { UNSEEN } from '../storage/history';
 import type { Progress } from '../storage/schema';
 
 const OPEN_DATES_KEPT = 8;
 const OPEN_DATES_KEPT_AFTER_A_LEAP = 32;
 
-/** Latest first. One that is too far off to be listed anyway stays longer, since it may have been the right one. */
+/** Latest first. They stay longer after a leap, since one from before it may have been the right one. */
 export function recentOpenDates(open: string, earlier: string[]) {
   const dates = [...new Set([open, ...earlier])].slice(0, OPEN_DATES_KEPT_AFTER_A_LEAP);
-  const hasLeapt = dates.some((date) => Math.abs(daysBetween(date, open)) > MORNINGS_AHEAD);
+  const hasLeapt = dates.some(
+    (date, index) => Math.abs(daysBetween(date, dates[index - 1] ?? date)) > OPEN_DATES_KEPT,
+  );
   return hasLeapt ? dates : dates.slice(0, OPEN_DATES_KEPT);
 }
 
@@ -19,11 +19,6 @@ export function datesLeft({ open, openDates: [, ...earlier] }: Progress) {
   const count = earlier.findIndex((date) => date <= open.date);
   return count === -1 ? earlier : earlier.slice(0, count);
 }
-
-/** An earlier pass has finished this date, on its way to a later one. */
-export const wasPassed = (date: string, { open, openDates }: Progress) =>
-  date !== open.date &&
-  openDates.some((each) => each > date && daysBetween(date, each) <= LONGEST_ABSENCE_DAYS);
 
 /**
  * The times at which the clock was read. A wrong clock takes a morning by twice, and History believes

@@ -19,7 +19,7 @@ export async function restoreInto(
   { rows, firstDate, backupOn }: Restoring,
   phone: PhoneStatus,
 ) {
-  const { date: today, epochMs: now } = phone.now;
+  const { date: today, epochMs: now, offsetMinutes } = phone.now;
   const loadStored = createStoredReader();
   const before = await loadStored(db, today).catch(() => null);
   await rebuild(db, rows);
@@ -32,7 +32,7 @@ export async function restoreInto(
     backupOn,
     earlyUser: restored.settings.earlyUser || before?.settings.earlyUser === true,
     // Nothing is concluded of a morning from before `at`, so no clock can fill in the days since the backup.
-    setUp: { date: since, at: now },
+    setUp: { date: since, at: now, offsetMinutes },
   };
   // Whoever has data that cannot be read has been through onboarding.
   const own = before?.phoneState ?? { ...restored.phoneState, onboardingDone: true };

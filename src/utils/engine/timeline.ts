@@ -14,10 +14,10 @@ import { ALARM_KEPT } from '../planning/reasons';
 import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { datesLeft, Looks, recentOpenDates, wasPassed } from './looks';
+import { datesLeft, Looks, recentOpenDates } from './looks';
 import { closesAt, currentTurn, decidedTurn, isOver, morningOn } from './mornings';
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
-import { isBeforeSetUp, setUpAfterRing } from './setUp';
+import { isBeforeSetUp, setUpAfterPassing, setUpAfterReopening, setUpAfterRing } from './setUp';
 
 const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = {
   stopped: { outcome: 'rang', witnessed: true },
@@ -44,8 +44,7 @@ class Timeline {
   /** Nothing is concluded up to this instant, which the clock reached by a leap that nobody lived. */
   private leaptTo = -Infinity;
   private snoozes: number;
-  /** The date that the snoozes belong to, once the journal has named it. */
-  private ringingOn: string | null = null;
+  private ringingOn: Progress['ringingOn'];
 
   constructor(
     private readonly before: Progress,
@@ -55,7 +54,7 @@ class Timeline {
     this.setUp = records.settings.setUp;
     this.cursor = before.open.date;
     this.looks = new Looks(before, (date) => closesAt(this.fresh(date), phone));
-    this.snoozes = before.snoozes;
+    [this.snoozes, this.ringingOn] = [before.snoozes, before.ringingOn];
   }
 
   private fresh = (date: string) =>
@@ -64,13 +63,8 @@ class Timeline {
   private record(morning: Morning, end: Pick<FinishedMorning, 'outcome' | 'witnessed' | 'finishedAt'>) {
     const { date, turn, kind, source, context, shownMinutes } = morning;
     const seenAt = this.looks.before(date, closesAt(morning, this.phone));
-    const onlyReplaces =
-      !end.witnessed &&
-      turn === 0 &&
-      date === this.setUp?.date &&
-      (this.looks.hasReturnedPast(date) || wasPassed(date, this.before));
     return {
-      ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, onlyReplaces, ...end },
+      ...{ date, turn, wakeMinutes: shownMinutes, snoozes: 0, seenAt, ...end },
       contextName: context?.name ?? null,
       contextColour: context?.colour ?? null,
       source: kind === 'ask' ? null : source,
@@ -82,22 +76,19 @@ class Timeline {
     return wakeMinutes !== null && this.phone.error === 'ERR_ALARM_UNREADABLE' ? 'unknown' : 'notArmed';
   }
 
-  private isBeforeSetUp({ date }: MorningId, closing: number, at: number) {
-    const { open, seen } = this.before;
-    // One that was still to come is not, whatever a new zone makes of its time.
-    const wasToCome = date >= open.date && seen.offsetMinutes !== this.phone.now.offsetMinutes;
-    return !wasToCome && isBeforeSetUp(this.setUp, date, closing, at);
-  }
-
   /** Records a morning that the journal has no word of. `closing` is its time as planned now. */
   private conclude(morning: Morning, at: number, closing = closesAt(morning, this.phone)) {
     const { open } = this.before;
     // The turn that was open has been taken back, and the one beneath it was finished before.
     const wasFinished = morning.date === open.date && morning.turn < open.turn;
     const hasRung = morning.wakeMinutes !== null && isSpent(this.phone, morning);
-    if (this.isBeforeSetUp(morning, closing, at) || closing <= this.leaptTo || wasFinished || hasRung) return;
+    const isTooEarly = isBeforeSetUp(this.setUp, closing, at, this.phone);
+    if (isTooEarly) this.setUp = setUpAfterPassing(this.setUp, morning.date, this.before);
+    if (isTooEarly || closing <= this.leaptTo || wasFinished || hasRung) return;
     const outcome = this.silentOutcome(morning);
-    this.finished.push(this.record(morning, { outcome, witnessed: false, finishedAt: at }));
+    const row = this.record(morning, { outcome, witnessed: false, finishedAt: at });
+    // The clock has leapt on during its ring, whose end has the last word.
+    this.finished.push(morning.date === this.ringingOn ? { ...row, seenAt: IN_DOUBT } : row);
   }
 
   private latestOpenDateUpTo = (date: string) =>
@@ -134,7 +125,7 @@ class Timeline {
     this.looks.leave(from, this.cursor);
     const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : UNSEEN;
     this.passTo(date, at);
-    for (const row of this.finished.slice(count)) row.seenAt = seenAt;
+    for (const row of this.finished.slice(count)) if (row.seenAt !== IN_DOUBT) row.seenAt = seenAt;
   }
 
   private doubt(date: string) {
@@ -154,15 +145,15 @@ class Timeline {
     this.looks.finish(date);
     const isCutOff = ending === 'gaveUp' && !(wakeAt <= at && at < wakeAt + GIVEN_UP_WITHIN);
     const row = this.record(morning, { ...ENDINGS[isCutOff ? 'missed' : ending], finishedAt: at });
-    if (row.witnessed)
-      this.setUp = setUpAfterRing(this.setUp, date, Math.max(at, wakeAt), this.before.openDates);
+    if (row.witnessed) this.setUp = setUpAfterRing(this.setUp, date, this.before.openDates);
     const snoozes = (this.ringingOn ?? date) === date ? this.snoozes : 0;
-    if (row.witnessed || !this.isBeforeSetUp(entry, wakeAt, at)) {
+    if (row.witnessed || !isBeforeSetUp(this.setUp, wakeAt, at, this.phone)) {
       // To ring, it had to be looked at.
       const seenAt = isCutOff ? Math.max(row.seenAt, wakeAt - 1) : row.seenAt;
       this.finished.push({ ...row, wakeMinutes: minutes, snoozes, seenAt });
     }
     this.snoozes -= snoozes;
+    if (this.ringingOn === date) this.ringingOn = null;
     if (this.cursor === date) this.cursor = addDays(date, 1);
   }
 
@@ -215,9 +206,14 @@ class Timeline {
   settle(edited: boolean): Morning {
     const { phone, before } = this;
     const now = phone.now.epochMs;
+    // A ledger that was replaced never ends its ring.
+    if (phone.error === null && (phone.alarm?.status ?? 'armed') === 'armed') this.ringingOn = null;
     const again = this.reopened();
     if (again && this.looks.isBeforeLast(now)) this.goBackTo(again, now);
-    else if (again) this.cursor = again;
+    else if (again) {
+      this.cursor = again;
+      this.setUp = setUpAfterReopening(this.setUp, again, now);
+    }
     this.looks.add(now);
     const yesterday = addDays(phone.now.date, -1);
     const isRingingOn = phone.alarm?.date === yesterday && this.cursor <= yesterday;
@@ -241,14 +237,14 @@ class Timeline {
   }
 
   progressAt(open: Morning, hadNews: boolean): Progress {
-    const { before, snoozes } = this;
+    const { before, snoozes, ringingOn } = this;
     const seen = { at: this.phone.now.epochMs, offsetMinutes: this.phone.now.offsetMinutes };
     const openDates = recentOpenDates(open.date, [...this.looks.left, ...before.openDates]);
     const isSame = !hadNews && equal(open, before.open) && seen.at >= before.seen.at;
     // The same object, so that a pass that finds nothing new writes nothing.
     return isSame && seen.offsetMinutes === before.seen.offsetMinutes
       ? before
-      : { open, seen, openDates, snoozes };
+      : { open, seen, openDates, snoozes, ringingOn };
   }
 }
 
@@ -265,8 +261,8 @@ function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' |
   const { date, epochMs: at, offsetMinutes } = phone.now;
   const today: MorningId = currentTurn(date, records, phone);
   const open = morningOn(today, records, phone);
-  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0 };
-  return { progress, setUp: records.settings.setUp ?? { date, at } };
+  const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0, ringingOn: null };
+  return { progress, setUp: records.settings.setUp ?? { date, at, offsetMinutes } };
 }
 
 /** How the records have changed since the progress was stored, if they have. */

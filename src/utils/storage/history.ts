@@ -16,8 +16,6 @@ export interface FinishedMorning extends HistoryRow {
   /** When the app last looked at the clock while the morning was still ahead. */
   seenAt: number;
   finishedAt: number;
-  /** If it has no row yet, it was over before set-up. */
-  onlyReplaces: boolean;
 }
 
 /** A `seenAt` that is earlier than any look at the clock. */
@@ -47,11 +45,11 @@ export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
     `INSERT INTO history (date, turn, wake_minutes, context_name, context_colour, source, outcome, snoozes,
        witnessed, seen_at, finished_at)
      ${fromJsonRows('date', 'turn', 'wakeMinutes', 'contextName', 'contextColour', 'source', 'outcome', 'snoozes', 'witnessed', 'seenAt', 'finishedAt')}
-     WHERE NOT value ->> 'onlyReplaces' OR EXISTS (SELECT 1 FROM history WHERE date = value ->> 'date')
+     WHERE TRUE
      ON CONFLICT DO UPDATE SET wake_minutes = excluded.wake_minutes, context_name = excluded.context_name,
        context_colour = excluded.context_colour, source = excluded.source,
-       outcome = iif(history.outcome = 'unknown' AND excluded.outcome IN ${SILENT} AND excluded.seen_at = ${UNSEEN},
-         'unknown', excluded.outcome),
+       outcome = iif(history.outcome = 'unknown' AND excluded.outcome IN ${SILENT} AND excluded.seen_at = ${UNSEEN}
+         AND excluded.wake_minutes IS NOT NULL, 'unknown', excluded.outcome),
        snoozes = excluded.snoozes, witnessed = excluded.witnessed, seen_at = excluded.seen_at,
        finished_at = excluded.finished_at
      WHERE CASE

@@ -152,7 +152,10 @@ export const SettingsSchema = v.object({
   /** Set up before there was a subscription, and so keeps what was free then. */
   earlyUser: v.optional(v.boolean(), false),
   /** When planning began. History lists nothing from before. */
-  setUp: v.optional(v.nullable(v.object({ date, at: v.number() })), null),
+  setUp: v.optional(
+    v.nullable(v.object({ date, at: v.number(), offsetMinutes: v.optional(v.number()) })),
+    null,
+  ),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -182,7 +185,8 @@ const ProgressSchema = v.object({
   seen: v.object({ at: v.number(), offsetMinutes: v.number() }),
   /** The last few dates that were open, newest first. Any of them may be the one that a right clock gave. */
   openDates: v.array(date),
-  /** Of the ring that has not yet ended. */
+  /** The date and the snoozes of the ring that has not yet ended. */
+  ringingOn: v.nullish(date, null),
   snoozes: count,
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
