@@ -22,9 +22,15 @@ const newWakeTime = (contextId, minutes) => ({
   contextId,
   minutes,
 });
-const [open, close, snooze, ignore, putRight] = ['open', 'close', 'snooze', 'ignore', 'putRight'].map(
-  (type) => ({ type }),
-);
+const inZone = (zone) => ({ type: 'chooseZone', zone });
+const [open, close, stop, snooze, ignore, putRight] = [
+  'open',
+  'close',
+  'stop',
+  'snooze',
+  'ignore',
+  'putRight',
+].map((type) => ({ type }));
 
 const hasNoFault = (make) => async (_name, setUp, steps) => {
   const { faults } = await play({ make, setUp: `2027-${setUp}`, steps });
@@ -78,7 +84,7 @@ describe('on Android', () => {
       [
         sleepDays(3),
         moveDays(-400),
-        { type: 'chooseZone', zone: 'America/Los_Angeles' },
+        inZone('America/Los_Angeles'),
         { ...newWakeTime('A', 400), what: 'skip' },
       ],
     ],
@@ -87,13 +93,43 @@ describe('on Android', () => {
       '02-11 05:30',
       [
         untilWakeTime(),
-        { type: 'stop' },
+        stop,
         newWakeTime('A', 300),
         untilWakeTime(),
         moveDays(-400),
         nearWakeTime(-1, 5),
         sleepDays(1),
       ],
+    ],
+    [
+      'a snooze outlasts three wrong clocks',
+      '02-09 06:40',
+      [untilWakeTime(), snooze, nearWakeTime(3, 5), nearWakeTime(-3, 50), moveDays(7 * 365)],
+    ],
+    [
+      'mornings that are missed during a snooze are told of, and not listed as snoozed',
+      '02-08 21:00',
+      [open, untilWakeTime(), snooze, offForDays(3, 'old')],
+    ],
+    [
+      'a ring that gives way to another under a wrong clock is not listed as never armed',
+      '02-12 21:00',
+      [open, sleepDays(3), untilWakeTime(), moveDays(20)],
+    ],
+    [
+      'a flight east does not put the first morning before set-up',
+      '02-11 05:30',
+      [untilWakeTime(20), inZone('Australia/Sydney'), open, ignore],
+    ],
+    [
+      'the day of set-up stays unlisted through a later wake time and a clock set back to it',
+      '02-09 06:40',
+      [untilWakeTime(70), newWakeTime('B', 480), nearWakeTime(-1, -2)],
+    ],
+    [
+      'the true dates stay listed while a clock weeks ahead is lived by',
+      '02-08 21:00',
+      [open, moveDays(20), sleepDays(12), close],
     ],
   ])('%s', hasNoFault('android'));
 });
@@ -109,6 +145,30 @@ describe('on an iPhone', () => {
       'a ring that gave no word is not listed as unarmed after a day back',
       '02-09 06:40',
       [sleepDays(1), ignore, open, moveDays(-1), close],
+    ],
+    [
+      'a snooze that the clock has carried past the first morning leaves it its row',
+      '02-11 05:30',
+      [untilWakeTime(), snooze, moveDays(3), open, ignore],
+    ],
+    [
+      'a morning from before set-up does not ring after a wrong zone and a wrong clock',
+      '02-09 06:40',
+      [open, inZone('America/Los_Angeles'), moveDays(20)],
+    ],
+    [
+      'a morning with no alarm is not left as unknown',
+      '02-11 05:30',
+      [
+        untilWakeTime(),
+        nearWakeTime(3, 50),
+        open,
+        ignore,
+        { type: 'moveClock', minutes: -10 },
+        newWakeTime('B', 400),
+        moveDays(-20),
+        untilWakeTime(70),
+      ],
     ],
   ])('%s', hasNoFault('iphone'));
 });
@@ -135,6 +195,11 @@ describe('the witness notices', () => {
     return faults.join();
   };
 
+  const loseUptime = ({ system }) => {
+    const clock = system.clock.bind(system);
+    system.clock = () => ({ ...clock(), uptime: undefined });
+  };
+
   test('nothing when all is well', async () => expect(await faultsWith(() => {})).toBe(''));
 
   test('a morning that the clock has spent', async () => {
@@ -154,12 +219,17 @@ describe('the witness notices', () => {
   test('an iPhone that does not warn of a changed clock', async () => {
     const steps = [moveDays(-20), open, close];
     const story = { ...aheadAndBack, make: 'iphone', steps };
-    const loseUptime = ({ system }) => {
-      const clock = system.clock.bind(system);
-      system.clock = () => ({ ...clock(), uptime: undefined });
-    };
     expect((await play(story)).faults).toEqual([]);
     expect((await play(story, loseUptime)).faults.join()).toContain('no alarm');
+  });
+
+  test.each([
+    ['ring cut short', [untilWakeTime(), moveDays(0.25)]],
+    ['lost snooze', [untilWakeTime(), snooze, moveDays(0.25), { type: 'wait', minutes: 20 }]],
+  ])('a %s by a clock that leaps on', async (fault, steps) => {
+    const story = { ...aheadAndBack, steps };
+    expect((await play(story)).faults).toEqual([]);
+    expect((await play(story, loseUptime)).faults.join()).toContain(fault);
   });
 
   test('a conclusion that is not withdrawn', async () => {

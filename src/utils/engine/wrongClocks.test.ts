@@ -227,7 +227,7 @@ test('a withdrawn conclusion does not show behind a later turn of its date', asy
   expect(await history(phone)).toEqual(rang(WEDNESDAY, TUESDAY));
 });
 
-test('a second ring that the clock cuts off does not overwrite the one that was stopped', async () => {
+test('a second ring that is cut off does not overwrite the one that was stopped', async () => {
   const phone = await setUpPhone('2027-02-08 21:00');
   await wake(phone, TUESDAY);
   await phone.open();
@@ -238,6 +238,6 @@ test('a second ring that the clock cuts off does not overwrite the one that was 
   phone.setClock('2027-02-09 06:14');
   await phone.waitUntil('2027-02-09 06:16');
   expect(phone.system.sounding).not.toBeNull();
-  phone.setClock('2027-02-09 21:00');
+  phone.switchOffUntil('2027-02-09 21:00');
   expect(await history(phone)).toEqual(rang(TUESDAY));
 });

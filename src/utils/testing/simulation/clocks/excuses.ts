@@ -5,7 +5,6 @@ export const EXCUSES = {
   unwarned: 'iPhone: the same, with no warning, the app having seen no jump in its last day',
   undated: 'iPhone: a ring during which the clock was changed was put down to another date',
   noWord: 'iPhone: it rang again, the first ring having given no word',
-  jumpedOver: 'iPhone: a snooze was lost to a clock that ran ahead, went back, and jumped over its wake time',
   editedAhead: 'An edit did not move an alarm that a clock running ahead had reached',
   movedLater: 'It rang again, having been moved later under a clock set back',
   stampedLater: 'It rang again, the clock having run ahead while it rang',

@@ -62,8 +62,6 @@ export function judgeSilences(
 export function judgeSilentSnooze(witness: Witness, ring: Ring, now: number, toldOf?: string) {
   if (toldOf === ring.date && now - witness.closesAt(ring.date) > HOUR) return;
   if (isUndated(ring)) witness.excuses.push(EXCUSES.undated);
-  else if (witness.make === 'iphone' && ring.wasAhead && ring.wasBeforeItsTime)
-    witness.excuses.push(EXCUSES.jumpedOver);
   else witness.fault('lost snooze', ring.date);
 }
 
@@ -78,6 +76,7 @@ export function judgeMissed(witness: Witness, date: string) {
   if (witness.rings.some(isUndated)) witness.excuses.push(EXCUSES.undated);
   else if (rings.some(({ isOnArrival }) => isOnArrival)) witness.excuses.push(EXCUSES.onArrival);
   else if (witness.wasMovedPast(date)) witness.excuses.push(EXCUSES.movedPast);
-  else if (date < witness.first && witness.hasGoneBeforeSetUp) witness.excuses.push(EXCUSES.beforeSetUp);
+  else if (date === witness.broughtBack || (date < witness.first && witness.hasGoneBeforeSetUp))
+    witness.excuses.push(EXCUSES.beforeSetUp);
   else witness.fault('false notice of a missed alarm', date);
 }

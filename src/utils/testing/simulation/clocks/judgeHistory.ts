@@ -1,9 +1,9 @@
 import equal from 'fast-deep-equal';
 
-import { after, HOUR } from '../dates';
+import { after, HOUR, instant } from '../dates';
 import type { Row } from '../history';
 import { EXCUSES } from './excuses';
-import { isUndated, type Passed, type Ring, wasCutOff, type Witness } from './witness';
+import { HOME, isUndated, type Passed, type Ring, wasCutOff, type Witness } from './witness';
 
 const UNHEARD = ['missed', 'unknown'];
 
@@ -65,8 +65,9 @@ function excuseFor(witness: Witness, row: Row | undefined, date: string) {
   if (date < witness.first && rings.some((ring) => ring.date < witness.first || isUndated(ring)))
     return EXCUSES.beforeSetUp;
   // Cut off this soon, it looks like a ring during which the phone went off.
-  const sinceWake = witness.setUpAt - witness.closesAt(date);
-  if (sinceWake > 0 && sinceWake < 3 * HOUR && witness.ringsOn(date).length > 0) return EXCUSES.beforeSetUp;
+  const sinceWake = (ring: Ring) => witness.setUpAt - instant(date, ring.minutes, HOME);
+  if (witness.ringsOn(date).some((ring) => sinceWake(ring) > 0 && sinceWake(ring) < 3 * HOUR))
+    return EXCUSES.beforeSetUp;
   if (rings.some((ring) => ring.date === date && tellsOf(witness, row, ring) && !isSafeFrom(witness, ring)))
     return EXCUSES.otherRing;
   const misdated = witness.rings.find(

@@ -17,6 +17,7 @@ export class Observer {
   going: Ring | null = null;
   snoozeEndsAt: number | null = null;
   private readonly duty = new WarningDuty();
+  private readonly skewsSoFar = new Set([0]);
   private noticesSeen = 0;
   private zoneChangedAt = 0;
   private latestDateShown = '';
@@ -46,6 +47,13 @@ export class Observer {
       this.witness.asleep ??= this.isRight ? EXCUSES.unanswered : EXCUSES.asleep;
   }
 
+  /** Its date may be another than the ring was heard on, and one that is overdue is set as an ordinary alarm. */
+  private isSnoozeOnIphone(minutes: number) {
+    const { going, phone } = this;
+    if (!(phone.system instanceof FakeIphone)) return false;
+    return phone.system.kit.alarms[0]?.isSnooze || (going?.minutes === minutes && going.misdatings > 0);
+  }
+
   private hear() {
     const { witness } = this;
     const { system } = this.phone;
@@ -53,7 +61,7 @@ export class Observer {
       const isUndated = system instanceof FakeIphone && system.kit.alarms[0]?.timing.form !== 'fixed';
       const date = isUndated ? local(at, system.zone).date : entry.date;
       const wasSnoozed = this.snoozeEndsAt !== null;
-      const isSnooze = wasSnoozed && system instanceof FakeIphone && system.kit.alarms[0]?.isSnooze;
+      const isSnooze = wasSnoozed && this.isSnoozeOnIphone(entry.minutes);
       this.snoozeEndsAt = null;
       if (this.going?.date === date) this.going.wasPutRight = false;
       if ((this.going?.date === date && this.going.minutes === entry.minutes) || isSnooze) continue;
@@ -84,6 +92,21 @@ export class Observer {
     if (date > this.witness.toldThrough) this.witness.toldThrough = date;
   }
 
+  /** A snooze ends nine true minutes after it was pressed, or when a closed iPhone's app next runs within the hour. */
+  private checkSnooze(toldOf?: string) {
+    const { going, now, phone, snoozeEndsAt, witness } = this;
+    if (!going || snoozeEndsAt === null || now < snoozeEndsAt) return;
+    const late = now - snoozeEndsAt;
+    if (going.isAdrift) {
+      if (!this.isRight) return;
+      if (going.isReal && late < 50 * MINUTE) judgeSilentSnooze(witness, going, now, toldOf);
+    } else if (witness.make === 'iphone' && !phone.isRunning && going.isDisturbed) {
+      this.noteLoss();
+      if (late <= HOUR) return;
+    } else if (late <= HOUR) witness.faults.push(`lost snooze: ${going.date}`);
+    this.going = this.snoozeEndsAt = null;
+  }
+
   /** After anything that happens. */
   async look({ wasOff = false } = {}) {
     const { phone, witness } = this;
@@ -109,13 +132,9 @@ export class Observer {
     if ((system instanceof FakeIphone ? system.kit.alarms : system.pending).length > 1) {
       witness.faults.push('two system alarms');
     }
-    if (!this.isRight) return this.noteTold();
     const toldOf = system.onScreen.get('missed')?.date;
-    if (this.going && this.snoozeEndsAt !== null && this.now >= this.snoozeEndsAt) {
-      if (this.going.isReal && this.now - this.snoozeEndsAt < 50 * MINUTE)
-        judgeSilentSnooze(witness, this.going, this.now, toldOf);
-      this.going = this.snoozeEndsAt = null;
-    }
+    this.checkSnooze(toldOf);
+    if (!this.isRight) return this.noteTold();
     const wasTold = system.delivered.slice(this.noticesSeen).some(({ tag }) => tag === 'missed');
     judgeSilences(witness, this.now, this.going, { isSounding: system.sounding !== null, wasTold, toldOf });
     this.noticesSeen = system.delivered.length;
@@ -137,36 +156,41 @@ export class Observer {
   }
 
   /** A changed clock may cost a snooze its count, but not its ring. */
-  private disturb() {
+  private disturb(isMeasurable: boolean) {
     const { going, witness } = this;
-    const { make, now, sounding } = this.phone.system;
+    const { make, sounding } = this.phone.system;
     witness.changedAt = this.now;
     if (!this.isRight) this.duty.noteWrongClock();
-    this.prolongSnooze();
     if (!going) return;
+    going.isAdrift ||= !isMeasurable;
+    this.prolongSnooze();
     going.isDisturbed = true;
     going.wasAhead ||= this.skew > 0;
-    going.wasBeforeItsTime ||= now < witness.closesAt(going.date);
     going.wasPutRight ||= this.isRight && !(make === 'android' && sounding);
     if (make === 'iphone' && sounding) going.misdatings += 1;
   }
 
-  /** The app times a snooze afresh when it finds that the clock has changed. */
+  /** With nothing to measure by, the app times a snooze afresh when it finds that the clock has changed. */
   private prolongSnooze() {
-    if (this.snoozeEndsAt !== null && this.now < this.snoozeEndsAt + 50 * MINUTE) {
+    if (this.going?.isAdrift && this.snoozeEndsAt !== null && this.now < this.snoozeEndsAt + 50 * MINUTE) {
       this.snoozeEndsAt = Math.max(this.snoozeEndsAt, this.now + 9 * MINUTE);
     }
   }
 
   async setTime(skew: number, zone: string) {
-    const { phone, now } = this;
-    if (this.skew !== 0 && skew !== 0) this.witness.allowPlans();
+    const { going, phone, now, witness } = this;
+    // Going back to a wrong clock that was lived by looks like putting it right.
+    const mustGoOn = going?.isReal && phone.system.sounding && !this.skewsSoFar.has(skew);
+    this.skewsSoFar.add(skew);
+    if (this.skew !== 0 && skew !== 0) witness.allowPlans();
     this.skew = skew;
     if (zone !== phone.system.zone) this.zoneChangedAt = now;
     phone.system.zone = zone;
     phone.setClock(now + skew);
-    this.disturb();
+    this.disturb(witness.make === 'android' || !this.duty.hasJustRestarted(now));
     await this.look();
+    if (mustGoOn && !going.isAdrift && !phone.system.sounding)
+      witness.faults.push(`ring cut short: ${going.date}`);
   }
 
   async restart(onAt: number, skew: number) {
@@ -178,10 +202,13 @@ export class Observer {
     // Nor does it tell the app that a ring has ended, so the next may be taken for that one.
     const last = witness.rings.at(-1);
     if (last && !last.isStopped && witness.asleep && skew < this.skew) last.misdatings += 1;
-    this.skew = skew;
+    // It also drops a one-off alarm that a wrong clock brings due meanwhile.
+    const wasHeld = phone.system.pending.length > 0;
     phone.switchOffUntil(onAt + skew);
+    if (wasHeld && phone.system.pending.length === 0 && (skew !== 0 || this.skew !== 0)) this.noteLoss();
+    this.skew = skew;
     this.duty.noteRestart(onAt);
-    this.disturb();
+    this.disturb(false);
     await this.look({ wasOff: true });
   }
 

@@ -12,13 +12,15 @@ export class WarningDuty {
   private sawJumpAt = -Infinity;
 
   noteRun(now: number, skew: number, isAtHome: boolean) {
-    const sawJump = this.skewAtLastRun === 0 && this.lastRunAt - this.restartedAt > 2 * DAY;
+    const sawJump = this.skewAtLastRun === 0 && !this.hasJustRestarted(this.lastRunAt);
     if (skew !== this.skewAtLastRun) this.sawJumpAt = sawJump ? now : -Infinity;
     this.isOwed = isAtHome && (skew === 0 || now - this.sawJumpAt < DAY);
     [this.skewAtLastRun, this.lastRunAt] = [skew, now];
   }
 
-  /** A jump soon afterwards can pass for another. */
+  /** A jump soon after one can pass for another. */
+  hasJustRestarted = (now: number) => now - this.restartedAt <= 2 * DAY;
+
   noteRestart(now: number) {
     this.restartedAt = now;
   }

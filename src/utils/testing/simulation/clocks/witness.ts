@@ -22,8 +22,8 @@ export interface Ring {
   isStopped: boolean;
   /** The clock ran ahead at some time before it ended. */
   wasAhead: boolean;
-  /** The clock read earlier than its wake time at some time before it ended. */
-  wasBeforeItsTime?: boolean;
+  /** A restart, before it ended, left the phone unable to say how much time had passed. */
+  isAdrift?: boolean;
   /** The clock was put right before it ended, and it has not sounded since. */
   wasPutRight?: boolean;
   /** It began within two hours of a change of zone. */
