@@ -170,6 +170,11 @@ describe('on an iPhone', () => {
         untilWakeTime(70),
       ],
     ],
+    [
+      'a wrong date that is lived by for days is still warned of once it is put right',
+      '02-12 21:00',
+      [moveDays(3), sleepDays(3), sleepDays(1)],
+    ],
   ])('%s', hasNoFault('iphone'));
 });
 

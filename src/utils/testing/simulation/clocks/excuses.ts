@@ -2,7 +2,7 @@
 export const EXCUSES = {
   asleep: 'iPhone: the app had not run since the clock was put right',
   unanswered: 'iPhone: the app had not run since an alarm went unanswered, or the phone was off',
-  unwarned: 'iPhone: the same, with no warning, the app having seen no jump in its last day',
+  unwarned: 'iPhone: the same, with no warning, the app having had no reason to doubt the clock',
   undated: 'iPhone: a ring during which the clock was changed was put down to another date',
   noWord: 'iPhone: it rang again, the first ring having given no word',
   editedAhead: 'An edit did not move an alarm that a clock running ahead had reached',

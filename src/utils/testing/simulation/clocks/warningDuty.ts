@@ -1,4 +1,4 @@
-import { DAY } from '../dates';
+import { DAY, HOUR } from '../dates';
 
 /** Whether an iPhone's app, when it last ran, could arrange to warn of the alarms that it cannot set. */
 export class WarningDuty {
@@ -14,7 +14,7 @@ export class WarningDuty {
   noteRun(now: number, skew: number, isAtHome: boolean) {
     const sawJump = this.skewAtLastRun === 0 && !this.hasJustRestarted(this.lastRunAt);
     if (skew !== this.skewAtLastRun) this.sawJumpAt = sawJump ? now : -Infinity;
-    this.isOwed = isAtHome && (skew === 0 || now - this.sawJumpAt < DAY);
+    this.isOwed = isAtHome && (skew === 0 || now - this.sawJumpAt < (Math.abs(skew) < HOUR ? 1 : 7) * DAY);
     [this.skewAtLastRun, this.lastRunAt] = [skew, now];
   }
 
