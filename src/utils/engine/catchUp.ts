@@ -1,4 +1,5 @@
 import type { JournalEntry } from '../../../plugins/system-alarm';
+import { addDays } from '../planning/days';
 import { MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
 import {
@@ -53,7 +54,10 @@ export function catchUp(
     row.outcome !== 'upEarly' ||
     journal.findLast((entry) => isSameMorning(entry, row) && entry.kind.startsWith('upEarly'))?.kind ===
       'upEarly';
-  const firstRing = finished.find(({ witnessed }) => witnessed);
+  // One that outlasted a leap of the clock does not show that the leap was false.
+  const firstRing = finished.find(
+    ({ witnessed, date, finishedAt }) => witnessed && phone.localTimeAt(finishedAt).date <= addDays(date, 1),
+  );
   async function write(db: Database) {
     await answers.write?.(db);
     if (newest) await saveAlarmEvents(db, journal);

@@ -131,6 +131,21 @@ describe('on Android', () => {
       '02-08 21:00',
       [open, moveDays(20), sleepDays(12), close],
     ],
+    [
+      'a ring from an old date that is stopped under the right one withdraws nothing',
+      '02-08 21:00',
+      [
+        { type: 'restart', minutes: 30, clock: 'old' },
+        untilWakeTime(-90),
+        { type: 'wait', minutes: 180 },
+        open,
+        untilWakeTime(-90),
+        putRight,
+        stop,
+        newWakeTime('B', 400),
+        moveDays(-30 * 365),
+      ],
+    ],
   ])('%s', hasNoFault('android'));
 });
 
