@@ -45,7 +45,7 @@ export const saveFinished = (db: Database, mornings: FinishedMorning[]) =>
     `INSERT INTO history (date, turn, wake_minutes, context_name, context_colour, source, outcome, snoozes,
        witnessed, seen_at, finished_at)
      ${fromJsonRows('date', 'turn', 'wakeMinutes', 'contextName', 'contextColour', 'source', 'outcome', 'snoozes', 'witnessed', 'seenAt', 'finishedAt')}
-     WHERE TRUE
+     WHERE TRUE -- or else SQLite would take the next ON for a join's
      ON CONFLICT DO UPDATE SET wake_minutes = excluded.wake_minutes, context_name = excluded.context_name,
        context_colour = excluded.context_colour, source = excluded.source,
        outcome = iif(history.outcome = 'unknown' AND excluded.outcome IN ${SILENT} AND excluded.seen_at = ${UNSEEN}
