@@ -280,6 +280,14 @@ describe('History', () => {
     expect([home(phone), await history(phone)]).toEqual(['2027-02-10 06:15 B armed', []]);
   });
 
+  test('but lists the day of set-up once an edit has brought its morning back', async () => {
+    const phone = await setUpPhone('2027-02-09 06:40');
+    await phone.submit(wakeB(480));
+    await phone.submit(decide('skip', TUESDAY));
+    await phone.waitUntil('2027-02-09 09:00');
+    expect(await history(phone)).toEqual(['2027-02-09 08:00 B skip skipped']);
+  });
+
   test('shows the time that really rang', async () => {
     const contexts = [A, { ...B, defaultWake: 150 }];
     const phone = await setUpPhone('2027-03-13 22:00', { zone: 'America/New_York', contexts });

@@ -146,6 +146,11 @@ describe('on Android', () => {
         moveDays(-30 * 365),
       ],
     ],
+    [
+      'a ring that goes unanswered after a leap of the clock is listed as missed',
+      '02-08 21:00',
+      [open, sleepDays(1), untilWakeTime(), moveDays(3), ignore],
+    ],
   ])('%s', hasNoFault('android'));
 });
 
