@@ -86,9 +86,7 @@ class Timeline {
     if (isTooEarly) this.setUp = setUpAfterPassing(this.setUp, morning.date, this.before);
     if (isTooEarly || closing <= this.leaptTo || wasFinished || hasRung) return;
     const outcome = this.silentOutcome(morning);
-    const row = this.record(morning, { outcome, witnessed: false, finishedAt: at });
-    // The clock has leapt on during its ring, whose end has the last word.
-    this.finished.push(morning.date === this.ringingOn ? { ...row, seenAt: IN_DOUBT } : row);
+    this.finished.push(this.record(morning, { outcome, witnessed: false, finishedAt: at }));
   }
 
   private latestOpenDateUpTo = (date: string) =>
@@ -125,7 +123,7 @@ class Timeline {
     this.looks.leave(from, this.cursor);
     const seenAt = this.cursor ? this.phone.instantOf(addDays(this.cursor, -1), 0) : UNSEEN;
     this.passTo(date, at);
-    for (const row of this.finished.slice(count)) if (row.seenAt !== IN_DOUBT) row.seenAt = seenAt;
+    for (const row of this.finished.slice(count)) row.seenAt = seenAt;
   }
 
   private doubt(date: string) {
