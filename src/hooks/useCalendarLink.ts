@@ -6,7 +6,7 @@ import { firstAllDayStay } from '../utils/planning/votes';
 import { useApp } from './useApp';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
-const NO_CALENDARS: CalendarInputs = { sourceIds: [], links: [], isLocked: false };
+const NO_CALENDARS: CalendarInputs = { sourceIds: [], links: [] };
 
 /** A calendar that could not be read keeps the matches that are stored. */
 function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs {

@@ -10,9 +10,7 @@ import {
   type Outcome,
   troubleOf,
 } from '../utils/calendars';
-import { doubtAboutCalendars } from '../utils/planning/byCalendar';
 import { readsSource, unreadBy } from '../utils/planning/links';
-import { CALENDARS_LOCKED } from '../utils/planning/reasons';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
 
@@ -77,17 +75,15 @@ export type CalendarConnection = ReturnType<typeof useCalendarConnection>;
 
 /** The one thing about linked calendars that Home should mention, if there is any. */
 export const useCalendarConcern = () =>
-  useSnapshot(({ calendarSources, inputs: { rules, calendars }, now }) => {
+  useSnapshot(({ calendarSources, inputs: { rules, calendars }, now, unlocked }) => {
     if (!calendars || calendarSources.length === 0) return null;
     const enabled = rules.filter((rule) => rule.enabled);
     const linked = calendarSources.filter(({ id }) => enabled.some((rule) => readsSource(rule, id)));
-    const doubt = doubtAboutCalendars(rules, calendars);
-    const unread =
-      doubt && linked.find(({ id }) => enabled.some((rule) => unreadBy(rule, calendars).includes(id)));
+    const unread = linked.find(({ id }) => enabled.some((rule) => unreadBy(rule, calendars).includes(id)));
     // A time still to come was read under a wrong clock, or is being compared with one.
     const stale = linked.find(({ lastSyncAt }) => Math.abs(now.epochMs - (lastSyncAt ?? NaN)) >= STALE_AFTER);
     const hasUsual = enabled.some(({ type }) => type === 'otherwise');
-    if (doubt === CALENDARS_LOCKED) return { kind: 'locked', hasUsual } as const;
+    if (linked.length > 0 && unlocked.isConfirmedLocked) return { kind: 'locked', hasUsual } as const;
     if (unread) return { kind: 'unread', title: unread.title, hasUsual } as const;
     return stale
       ? ({

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import type { Command } from '../utils/engine/commands';
-import type { FieldErrors } from '../utils/planning/types';
+import type { FieldErrors } from '../utils/format/faults';
 import { haptics } from './haptics';
 import { useEngine } from './useApp';
 

@@ -47,7 +47,8 @@ function ConfirmDisconnect({
   };
   const before = planMornings(from, MORNINGS_AHEAD, inputs);
   const after = planMornings(from, MORNINGS_AHEAD, { ...inputs, calendars, holds: [] });
-  const changes = changedMornings(from, [before, after], inputs.contexts, inputs.hour12 ?? false);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const changes = changedMornings(from, [before, after], inputs.contexts, hour12);
   return (
     <Confirm
       title="Disconnect this calendar?"

@@ -14,10 +14,8 @@ function wordsOf(concern: NonNullable<ReturnType<typeof useCalendarConcern>>) {
   if (concern.kind === 'stale') {
     return `“${concern.title}” has not been read ${concern.days > 0 ? `for ${concern.days} days` : 'since the date changed'}.`;
   }
-  const cause =
-    concern.kind === 'locked'
-      ? 'Calendars are not read without the subscription'
-      : `“${concern.title}” has not been read on this phone`;
+  if (concern.kind === 'locked') return 'Calendars are not read without the subscription.';
+  const cause = `“${concern.title}” has not been read on this phone`;
   return concern.hasUsual ? `${cause}, so the app asks instead of taking your usual place.` : `${cause}.`;
 }
 

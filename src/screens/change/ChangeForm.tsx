@@ -5,8 +5,8 @@ import { useChange } from '../../hooks/useChange';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { outcomeWords } from '../../utils/format/cells';
 import { longDate, nightName, shortDate } from '../../utils/format/dates';
+import { reasonWords } from '../../utils/format/reasons';
 import { contextIdOf, usualPlan } from '../../utils/planning/plans';
-import { ALARM_KEPT, NO_RULE } from '../../utils/planning/reasons';
 import { space, target } from '../../utils/theme/theme';
 
 const LINK = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
@@ -20,7 +20,8 @@ interface Props {
 export function ChangeForm({ date, onSwap, close }: Props) {
   const change = useChange(date);
   const { plan, inputs, errors } = change;
-  const { contexts, decisions, hour12 = false } = inputs;
+  const { contexts, decisions } = inputs;
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const today = useSnapshot(({ now }) => now.date);
   const first = useFirstMorning();
   const usual = usualPlan(plan);
@@ -31,7 +32,9 @@ export function ChangeForm({ date, onSwap, close }: Props) {
       : ` · usually ${[usualName, outcomeWords(usual, hour12)].filter(Boolean).join(' ')}`;
   const isSwapped = decisions.some((decision) => decision.date === date && decision.swap);
   const explanation =
-    plan.reason === ALARM_KEPT || (plan.kind === 'ask' && plan.reason !== NO_RULE) ? plan.reason : null;
+    plan.reason.code === 'alarmKept' || (plan.kind === 'ask' && plan.reason.code !== 'noRule')
+      ? reasonWords(plan, { contexts, hour12 })
+      : null;
 
   return (
     <Sheet

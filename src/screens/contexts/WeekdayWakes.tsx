@@ -12,7 +12,8 @@ import {
   WeekdayPicker,
 } from '../../components';
 import { shortWeekdayName, weekdayName } from '../../utils/planning/days';
-import { type Context, type FieldErrors, type Wake, WEEKDAYS } from '../../utils/planning/types';
+import type { FieldErrors } from '../../utils/format/faults';
+import { type Context, type Wake, WEEKDAYS } from '../../utils/planning/types';
 
 interface Props {
   context: Context;

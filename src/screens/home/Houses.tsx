@@ -13,7 +13,8 @@ import type { Navigation } from '../routes';
 /** A tap on a house moves Home's morning there. The lit one opens the change sheet. */
 export function Houses({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
-  const { contexts, decisions, hour12 } = usePlanInputs();
+  const { contexts, decisions } = usePlanInputs();
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const plan = useSnapshot(({ plans }) => plans[0]);
   if (!plan) return null;
   const litId = contextIdOf(plan);

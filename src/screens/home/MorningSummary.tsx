@@ -14,7 +14,7 @@ import {
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { countdown, dayLabel, morningName, nearDate } from '../../utils/format/dates';
 import { offUntil } from '../../utils/format/outlook';
-import { NO_RULE } from '../../utils/planning/reasons';
+import { reasonWords } from '../../utils/format/reasons';
 import { formatTime } from '../../utils/planning/time';
 import type { Tone } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
@@ -35,6 +35,10 @@ export function MorningSummary({ morning }: { morning: HomeMorning }) {
   const alarm = useSnapshot((snapshot) => snapshot.alarm);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const breakLine = useSnapshot(({ plans }) => offUntil(morning.date, plans));
+  // Where no rule covers the date, the question says as much.
+  const reason = useSnapshot(({ plans: [plan], contexts }) =>
+    plan && plan.reason.code !== 'noRule' ? reasonWords(plan, { contexts, hour12 }) : null,
+  );
   const { date, kind, status, shownMinutes } = morning;
   const { words, icon, tone } = statusOf(morning);
   const day = dayLabel(morning, now.date);
@@ -43,8 +47,6 @@ export function MorningSummary({ morning }: { morning: HomeMorning }) {
   const silence = kind === 'ask' ? `Where does ${name} start?` : (breakLine ?? `No alarm ${name}`);
   const headline = time === null ? silence : formatTime(time, hour12);
   const context = kind === 'ask' ? null : morning.context;
-  // The question says as much.
-  const reason = morning.reason === NO_RULE ? null : morning.reason;
 
   const ringsAt = alarm && status !== 'armed' ? formatTime(alarm.shownMinutes, hour12) : null;
   const next =

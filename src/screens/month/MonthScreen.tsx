@@ -18,7 +18,7 @@ import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { type MonthRow, monthRows } from '../../utils/format/monthRows';
-import { ALARM_KEPT } from '../../utils/planning/reasons';
+import { ALARM_KEPT } from '../../utils/format/reasons';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
 import { Conflicts } from './Conflicts';

@@ -6,7 +6,7 @@ import { usePlanInputs } from '../../hooks/useSnapshot';
 import { daysIntoWeek } from '../../utils/format/cells';
 import { monthName } from '../../utils/format/dates';
 import { planMornings } from '../../utils/planning/planMorning';
-import { ALARM_KEPT } from '../../utils/planning/reasons';
+import { ALARM_KEPT } from '../../utils/format/reasons';
 import type { PlanInputs } from '../../utils/planning/types';
 
 interface Props extends Pick<PlanInputs, 'rules' | 'calendars' | 'holds'> {

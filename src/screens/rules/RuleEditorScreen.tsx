@@ -15,7 +15,7 @@ import { useCalendarLink } from '../../hooks/useCalendarLink';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { kindOf } from '../../utils/planning/kinds';
+import { RULE_TYPE_NAMES } from '../../utils/format/rules';
 import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
 import { LinkFields } from './LinkFields';
@@ -24,7 +24,7 @@ import { type EditorDraft, RULE_FIELDS } from './RuleFields';
 import { RuleOutcome, RuleSummary } from './RuleOutcome';
 
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
-/** The kinds with one place. */
+/** The types with one place. */
 const LINKABLE: Record<RuleType, boolean> = {
   ...{ weekdays: true, dateRange: true, monthlyWeekends: true, otherwise: true, calendar: true },
   ...{ alternatingWeeks: false, cycle: false, weekParity: false },
@@ -100,7 +100,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
             {TYPES.map((type) => (
               <Chip
                 key={type}
-                label={kindOf({ type }).name}
+                label={RULE_TYPE_NAMES[type]}
                 selected={type === draft.type}
                 onPress={() => type !== draft.type && change(asKind(draft, type), ...Object.keys(errors))}
                 testID={`rule-type-${type}`}

@@ -2,10 +2,12 @@
 import type { ReactNode } from 'react';
 
 import { Chip, Chips, Field, WeekdayPicker } from '../../components';
-import { MAX_ALTERNATING_WEEKS } from '../../utils/planning/kinds/alternatingWeeks';
-import { MAX_CYCLE_DAYS } from '../../utils/planning/kinds/cycle';
-import { ordinalName, ORDINALS, WEEKEND_MORNINGS } from '../../utils/planning/kinds/monthlyWeekends';
-import type { FieldErrors, RuleDraft, RuleType } from '../../utils/planning/types';
+import type { FieldErrors } from '../../utils/format/faults';
+import { ordinalName } from '../../utils/format/rules';
+import { MAX_ALTERNATING_WEEKS } from '../../utils/planning/ruleTypes/alternatingWeeks';
+import { MAX_CYCLE_DAYS } from '../../utils/planning/ruleTypes/cycle';
+import { ORDINALS, WEEKEND_MORNINGS } from '../../utils/planning/ruleTypes/monthlyWeekends';
+import type { RuleDraft, RuleType } from '../../utils/planning/types';
 import { RangeFields } from './RangeFields';
 import { ContextSequence, OneContext } from './RuleContexts';
 import { Anchor, StartAndEnd } from './RuleDates';

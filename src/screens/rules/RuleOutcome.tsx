@@ -8,7 +8,8 @@ import { dateOf, daysBetween } from '../../utils/planning/days';
 import { linksIn } from '../../utils/planning/links';
 import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
 import type { RuleDraft } from '../../utils/planning/types';
-import { cleanRule, hasErrors, validateRule } from '../../utils/planning/validation';
+import { hasFaults } from '../../utils/planning/faults';
+import { cleanRule, validateRule } from '../../utils/planning/validation';
 import { markedBy } from '../../utils/planning/votes';
 import { DoubleOddWeekNote } from './DoubleOddWeekNote';
 import { LinkOutcome } from './LinkOutcome';
@@ -18,13 +19,12 @@ import { MorningsPreview } from './MorningsPreview';
 export function RuleSummary({ draft }: { draft: RuleDraft }) {
   const inputs = usePlanInputs();
   const sources = useSnapshot(({ calendarSources }) => calendarSources);
-  if (hasErrors(validateRule(draft, inputs))) return null;
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  if (hasFaults(validateRule(draft, inputs))) return null;
   const rule = cleanRule(draft);
   return (
     <Text preset="label" testID="rule-summary">
-      {[ruleTitle(rule), ruleDetail(rule, inputs.hour12 ?? false), linkInWords(rule, sources)]
-        .filter(Boolean)
-        .join(' · ')}
+      {[ruleTitle(rule), ruleDetail(rule, hour12), linkInWords(rule, sources)].filter(Boolean).join(' · ')}
     </Text>
   );
 }
@@ -35,7 +35,7 @@ export function RuleOutcome({ draft, link }: { draft: RuleDraft; link: TriedLink
   const inputs = usePlanInputs();
   const first = useFirstMorning();
   const { rule, rules, from, mark, losses } = useMemo(() => {
-    if (hasErrors(validateRule(draft, inputs))) return { rules: inputs.rules, from: first };
+    if (hasFaults(validateRule(draft, inputs))) return { rules: inputs.rules, from: first };
     const cleaned = cleanRule(draft);
     const all = withRule(inputs.rules, cleaned, first);
     const [firstMarked] = cleaned.type === 'calendar' ? markedBy(cleaned, calendars.links, first) : [];

@@ -6,16 +6,17 @@ import { useDragGesture } from '../../hooks/useDragGesture';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { counted } from '../../utils/format/dates';
-import { kindOf } from '../../utils/planning/kinds';
+import { faultWords } from '../../utils/format/faults';
+import { logicOf } from '../../utils/planning/ruleTypes';
 import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
-import { MAX_RULES, TOO_MANY_RULES } from '../../utils/planning/validation';
+import { MAX_RULES } from '../../utils/planning/validation';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
 import { MorningsPreview } from './MorningsPreview';
 import { RuleCard } from './RuleCard';
 
-const isMovable = (rule: Rule | undefined) => rule !== undefined && kindOf(rule).tier !== 'last';
+const isMovable = (rule: Rule | undefined) => rule !== undefined && logicOf(rule).tier !== 'last';
 
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
   const saved = useSnapshot((snapshot) => snapshot.rules);
@@ -61,7 +62,7 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
                 kind="quiet"
                 onPress={() =>
                   rules.length >= MAX_RULES
-                    ? refuse({ form: TOO_MANY_RULES })
+                    ? refuse({ form: faultWords('tooManyRules') })
                     : navigation.navigate('RuleEditor', {})
                 }
                 testID="rule-add"

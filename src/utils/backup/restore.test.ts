@@ -225,7 +225,7 @@ test('calendars come back by name alone, and the usual place waits until they ar
     expect(
       CALENDAR_CACHE_TABLES.flatMap((table) => linked.disk.raw.prepare(`SELECT * FROM ${table}`).all()),
     ).toEqual([]);
-    expect(plans.slice(0, 7).filter(({ reason }) => reason === 'Your usual place')).toEqual([]);
+    expect(plans.slice(0, 7).filter(({ reason }) => reason.code === 'otherwise')).toEqual([]);
   }
 });
 

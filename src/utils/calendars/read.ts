@@ -3,7 +3,7 @@ import { DAY, instantOf } from '../../../plugins/system-alarm';
 import { zoneOf } from '../engine/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import { dayNumber } from '../planning/days';
-import type { Span } from '../planning/kinds/kind';
+import type { Span } from '../planning/ruleTypes/ruleType';
 import { cleanName } from '../planning/names';
 import { MORNINGS_AHEAD } from '../planning/types';
 import type { CalendarKind } from '../storage/schema';

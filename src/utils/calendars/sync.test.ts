@@ -3,7 +3,7 @@ import { CALENDAR_CACHE_TABLES } from '../storage/calendars';
 import { decide, everyDay } from '../testing/examples';
 import { allDay, linked, timed } from '../testing/fakes/FakeCalendars';
 import { setSubscribed, setUpCalendar } from '../testing/fakes/setUpCalendar';
-import { history, home, news, pending, rings } from '../testing/views';
+import { history, home, news, pending, reason, rings } from '../testing/views';
 
 const MONDAY = '2027-01-11 14:00';
 const tonight = () => timed('Kids', '2027-01-11 18:00', '2027-01-12 08:00');
@@ -298,7 +298,7 @@ describe('a changed link', () => {
     await phone.submit({ type: 'saveRule', rule, found });
     expect([home(phone), news(phone)]).toEqual(['2027-01-12 07:00 A armed', []]);
     await phone.submit({ type: 'saveRule', rule: { ...rule, id: 'third' } });
-    expect(phone.state.snapshot.morning.reason).toBe('A linked calendar has not been read yet');
+    expect(reason(phone)).toBe('A linked calendar has not been read yet');
   });
 
   test('that is deleted takes its events with it', async () => {
@@ -366,13 +366,10 @@ describe('the subscription', () => {
     expect(cacheOf(phone)[0]).toEqual([]);
   });
 
-  test('a confirmed expiry makes the usual place ask, but leaves the armed alarm', async () => {
+  test('a confirmed expiry changes no plan', async () => {
     const { phone } = await setUpCalendar('2027-01-11 09:00', [weekend()], { hasStore: true });
     await setSubscribed(phone, false);
-    expect([marked(phone).slice(0, 6), pending(phone)]).toEqual([
-      ['01-12?', '01-13?', '01-14?', '01-15?', '01-16', '01-17'],
-      ['2027-01-12T07:00Z'],
-    ]);
+    expect([marked(phone).slice(0, 6), pending(phone)]).toEqual([['01-16', '01-17'], ['2027-01-12T07:00Z']]);
     await setSubscribed(phone, true);
     expect(home(phone)).toBe('2027-01-12 07:00 A armed');
   });
@@ -396,10 +393,7 @@ test('acceptance check 7: a linked event’s title is nowhere, even after an err
   await phone.wake();
   calendar.fault = 'throws';
   await phone.wake();
-  expect([home(phone), phone.state.snapshot.morning.reason]).toEqual([
-    '2027-01-12 06:15 B armed',
-    'From a calendar event',
-  ]);
+  expect([home(phone), reason(phone)]).toEqual(['2027-01-12 06:15 B armed', 'From a calendar event']);
   const { disk, system, watch, state } = phone;
   const everything = [
     disk.raw.serialize().toString('latin1'),

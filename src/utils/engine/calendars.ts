@@ -56,7 +56,7 @@ export async function afterChange(db: Database, { before, spares, phone, load }:
   const isLinkEdited = () => old.length > 0 && linksIn(before.rules) !== linksIn(after.rules);
   const sparing = spares ?? (isLinkEdited() ? 'none' : null);
   if (!sparing) return after;
-  const holds = sparing === 'none' ? [] : holdsAfter(before, after, { from, sparing, phone });
+  const holds = sparing === 'none' ? [] : holdsAfter(before, after, { from, phone });
   if (equal(holds, old)) return after;
   await replaceHolds(db, from, holds);
   return load();

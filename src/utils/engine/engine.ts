@@ -1,13 +1,14 @@
 import type { AlarmErrorCode, Hindrance, MorningId } from '../../../plugins/system-alarm';
+import { type FieldErrors, fieldErrors } from '../format/faults';
 import { addDays } from '../planning/days';
-import type { FieldErrors } from '../planning/types';
+import type { Fault } from '../planning/faults';
 import { StorageError } from '../storage/database';
 import { loadHistoryPage } from '../storage/history';
 import type { PhoneState } from '../storage/schema';
 import { savePhoneState } from '../storage/stored';
 import type { Command } from './commands';
 import { createConnection } from './connection';
-import { createPass, NOT_SAVED } from './pass';
+import { createPass } from './pass';
 import { errorCode, readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
 import { type Restoring, restoreInto } from './restore';
@@ -27,10 +28,7 @@ export interface PassListener {
   failed(failure: Failure): void;
 }
 
-const refusal = (form: string): Result => ({ ok: false, errors: { form } });
-const BUG = 'That was not saved, because of a fault in the app. Your data and your alarm are as they were.';
-const NOT_RESTORED =
-  'The backup could not be written. Your data and your alarm are as they were. Check that the phone has free space, then try again.';
+const refusal = (form: Fault): Result => ({ ok: false, errors: fieldErrors({ form }) });
 
 /** The only writer: one connection, one queue, one pass at a time. */
 export function createEngine(device: EngineDevice, listener: PassListener) {
@@ -96,11 +94,11 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
     submit: (command: Command) =>
       enqueue(async (): Promise<Result> => {
         const { snapshot, errors } = await pass(command);
-        return errors ? { ok: false, errors } : { ok: true, snapshot };
+        return errors ? { ok: false, errors: fieldErrors(errors, snapshot.hour12) } : { ok: true, snapshot };
       }).catch((error: unknown) => {
-        if (error instanceof StorageError) return refusal(NOT_SAVED);
+        if (error instanceof StorageError) return refusal('notSaved');
         console.error(error);
-        return refusal(BUG);
+        return refusal('bug');
       }),
 
     /** Saves something that no plan depends on, without a pass. */
@@ -136,11 +134,12 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
           .rewrite((db) => restoreInto(db, backup, phone))
           .then(
             () => null,
-            (error: unknown) => (error instanceof StorageError ? NOT_RESTORED : (console.error(error), BUG)),
+            (error: unknown): Fault =>
+              error instanceof StorageError ? 'notRestored' : (console.error(error), 'bug'),
           );
         const snapshot = await passOrFail();
         if (snapshot && !failure) return { ok: true, snapshot };
-        return refusal(failure ?? 'The backup is restored, but the app could not plan from it yet.');
+        return refusal(failure ?? 'restoredButUnplanned');
       }),
 
     /** The alarm goes first: dying half-way then leaves data that arms it again, not an alarm with no owner. */
@@ -155,12 +154,10 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
           isDeleted = true;
         } catch {
           await passOrFail();
-          return refusal('Nothing could be deleted. Try again.');
+          return refusal('notDeleted');
         }
         const snapshot = await passOrFail();
-        return snapshot
-          ? { ok: true, snapshot }
-          : refusal('Your data is deleted, but the app could not start afresh.');
+        return snapshot ? { ok: true, snapshot } : refusal('deletedButStopped');
       }),
   };
 }

@@ -1,7 +1,7 @@
 import { A, B, decide, everyDay, onBreak } from '../testing/examples';
 import { timed } from '../testing/fakes/FakeCalendars';
 import { setUpCalendar } from '../testing/fakes/setUpCalendar';
-import { history, home, news, pending, rings } from '../testing/views';
+import { history, home, news, pending, reason, rings } from '../testing/views';
 
 const TUESDAY = '2027-01-12';
 const tonight = () => timed('Kids', '2027-01-11 18:00', '2027-01-12 08:00');
@@ -77,11 +77,11 @@ test.each([
   ['deleted', [tonight()], [], 'Calendar changed from B to A', '06:15'],
 ])(
   'an event that is %s at night does not move the alarm, until it is changed back',
-  async (_, before, after, reason, time) => {
+  async (_, before, after, why, time) => {
     const { phone, calendar } = await setUpCalendar('2027-01-11 23:00', before);
     calendar.events = after;
     await phone.wake('background');
-    expect([phone.state.snapshot.morning.reason, pending(phone)]).toEqual([reason, [`2027-01-12T${time}Z`]]);
+    expect([reason(phone), pending(phone)]).toEqual([why, [`2027-01-12T${time}Z`]]);
     calendar.events = before;
     await phone.wake('background');
     expect([phone.state.snapshot.morning.status, pending(phone)]).toEqual(['armed', [`2027-01-12T${time}Z`]]);

@@ -17,14 +17,12 @@ const isNear = (date: string, minutes: number, { now, instantOf }: PhoneStatus) 
 interface Occasion {
   /** The open morning. */
   from: string;
-  sparing: 'near' | 'armed';
   phone: PhoneStatus;
 }
 
 /** The holds from the open morning on, in date order, once the records have gone from `before` to `after`. */
-export function holdsAfter(before: Records, after: Records, { from, sparing, phone }: Occasion): Hold[] {
-  const armed = sparing === 'armed' && phone.alarm?.status === 'armed' ? phone.alarm.date : null;
-  const dates = new Set([from, addDays(from, 1), armed ?? from, ...before.holds.map(({ date }) => date)]);
+export function holdsAfter(before: Records, after: Records, { from, phone }: Occasion): Hold[] {
+  const dates = new Set([from, addDays(from, 1), ...before.holds.map(({ date }) => date)]);
   return [...dates]
     .filter((date) => date >= from)
     .sort()
@@ -35,7 +33,7 @@ export function holdsAfter(before: Records, after: Records, { from, sparing, pho
       const { contextId, wakeMinutes } = was;
       if (wakeMinutes === null) return [];
       // A decided morning follows its decision. Its hold stays beneath that, for an Undo to uncover.
-      const isSpared = planned === was && (date === armed || isNear(date, wakeMinutes, phone));
+      const isSpared = planned === was && isNear(date, wakeMinutes, phone);
       if (!isSpared && !was.isHeld) return [];
       const now = usualPlan(planOn(morning, { ...after, holds: [] }, phone));
       const beginsToAsk = now.kind === 'ask' && (was.kind !== 'ask' || was.isHeld);

@@ -28,10 +28,10 @@ export const planOn = (morning: MorningId, records: Records, phone: PhoneStatus)
 
 export function morningOn({ date, turn }: MorningId, records: Records, phone: PhoneStatus): Morning {
   const plan = planOn({ date, turn }, records, phone);
-  const { kind, source, contextId, wakeMinutes, reason } = plan;
+  const { kind, source, contextId, wakeMinutes } = plan;
   const context = records.contexts.find(({ id }) => id === (contextId ?? contextIdOf(plan)));
   return {
-    ...{ date, turn, kind, source, contextId, wakeMinutes, reason },
+    ...{ date, turn, kind, source, contextId, wakeMinutes },
     context: context ? { name: context.name, colour: context.colour } : null,
     shownMinutes: ringMinutes(unskipped(plan)),
     closingMinutes: closingMinutes(plan, weekdayOfDate(date), records.contexts),

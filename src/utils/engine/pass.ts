@@ -1,5 +1,5 @@
+import type { Faults } from '../planning/faults';
 import type { AlarmErrorCode } from '../../../plugins/system-alarm';
-import type { FieldErrors } from '../planning/types';
 import { type Database, StorageError } from '../storage/database';
 import { createStoredReader, type Stored } from '../storage/stored';
 import { afterChange, followTravel } from './calendars';
@@ -14,12 +14,10 @@ import { phoneReport, type Snapshot, statusOf } from './snapshot';
 import { unlocked } from './unlocked';
 import { createYearPlanner, type Year } from './year';
 
-export const NOT_SAVED = 'That could not be saved. Check that the phone has free space, then try again.';
-
 export interface PassResult {
   snapshot: Snapshot;
   /** Why the command was refused. */
-  errors: FieldErrors | null;
+  errors: Faults | null;
 }
 
 const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
@@ -33,21 +31,17 @@ export function createPass(device: EngineDevice) {
   let canSave = true;
   let lastRead: { db: Database; today: string; stored: Stored } | null = null;
 
-  const unlockedBy = (
-    { settings: { earlyUser }, phoneState: { entitlement } }: Stored,
-    { now }: PhoneStatus,
-  ) => unlocked({ hasStore: device.hasStore, earlyUser, entitlement }, now.epochMs);
-
-  async function load(db: Database, phone: PhoneStatus): Promise<Stored> {
-    const stored = await readStored(db, phone.now.date);
-    return { ...stored, isSyncLocked: unlockedBy(stored, phone).isConfirmedLocked };
-  }
+  const load = (db: Database, phone: PhoneStatus) => readStored(db, phone.now.date);
 
   /**
    * Past mornings are finished before the input is judged, so that an edit cannot rewrite them. If
    * nothing can be written, the pass goes on from memory, and the journal waits for the next.
    */
-  async function commit(db: Database, phone: PhoneStatus, command?: Command) {
+  async function commit(
+    db: Database,
+    phone: PhoneStatus,
+    command?: Command,
+  ): Promise<{ stored: Stored; errors: Faults | null }> {
     const today = phone.now.date;
     // Nobody else writes, so a tap starts from what the last pass left. A refresh reads the disk.
     const known = command && lastRead?.db === db && lastRead.today === today ? lastRead.stored : null;
@@ -80,7 +74,7 @@ export function createPass(device: EngineDevice) {
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
       canSave = false;
-      return { stored: caughtUp.stored, errors: input ? { form: NOT_SAVED } : errors };
+      return { stored: caughtUp.stored, errors: input ? { form: 'notSaved' } : errors };
     }
     lastRead = { db, today, stored };
     const newest = phone.journal.at(-1);
@@ -107,7 +101,10 @@ export function createPass(device: EngineDevice) {
     const { stored, errors } = await commit(db, before, command);
     const { contexts, rules, settings, calendarSources, phoneState } = stored;
     const { progress, onboardingDone, announced, entitlement } = phoneState;
-    const features = unlockedBy(stored, before);
+    const features = unlocked(
+      { hasStore: device.hasStore, earlyUser: settings.earlyUser, entitlement },
+      before.now.epochMs,
+    );
     const year = progress && planYear(stored, progress, before);
     const armThrough =
       year && !features.backgroundArming
@@ -129,6 +126,7 @@ export function createPass(device: EngineDevice) {
       inputs: year?.inputs ?? { ...planInputs(stored, [], phone), decisions: [] },
       upEarly: progress && upEarlyDate(stored, phone),
       missed: phone.missed,
+      armThrough: phone.list?.armThrough ?? null,
       alarmError: refusal ?? phone.error ?? unarmed,
       hindrances: phone.hindrances,
     };

@@ -4,14 +4,9 @@ import type { Records } from '../storage/stored';
 import { clockGaps } from './clockGaps';
 import type { PhoneStatus } from './phoneStatus';
 
-export const calendarInputs = ({
-  calendarSources,
-  calendarLinks,
-  isSyncLocked,
-}: Records): CalendarInputs => ({
+export const calendarInputs = ({ calendarSources, calendarLinks }: Records): CalendarInputs => ({
   sourceIds: calendarSources.map(({ id }) => id),
   links: calendarLinks,
-  isLocked: isSyncLocked ?? false,
 });
 
 export const planInputs = (
@@ -26,5 +21,4 @@ export const planInputs = (
   calendars: calendarInputs(records),
   holds: records.holds,
   clockGaps: clockGaps(phone),
-  hour12: phone.hour12,
 });

@@ -46,6 +46,8 @@ export interface Snapshot
   upEarly: string | null;
   missed: AlarmState['missed'];
   permission: Permission;
+  /** In limited mode, the last date that the alarm module will arm. */
+  armThrough: string | null;
   /** Why the alarm module could not do as asked. */
   alarmError: AlarmErrorCode | null;
   hindrances: Hindrance[];

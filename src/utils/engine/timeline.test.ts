@@ -23,7 +23,7 @@ describe('a morning is a local date and time', () => {
   test('in the repeated hour, a time that has come once is past', async () => {
     const phone = await setUpPhone('2027-10-31T02:10+01:00', { zone: 'Europe/Berlin' });
     const result = await phone.submit(decide('override', '2027-10-31', 'B', 150));
-    expect(result.errors.time).toBe('02:30 has already passed this morning.');
+    expect(result.errors.time).toBe('02:30 has already passed today.');
   });
 
   test('it follows travel while the app stays closed', async () => {
@@ -136,7 +136,7 @@ describe('nothing is armed in the past', () => {
     ]) {
       expect(await phone.submit(command)).toEqual({
         ok: false,
-        errors: { time: '06:15 has already passed this morning.' },
+        errors: { time: '06:15 has already passed today.' },
       });
     }
     expect(pending(phone)).toEqual(['2027-02-09T07:00Z']);
@@ -146,7 +146,7 @@ describe('nothing is armed in the past', () => {
     const phone = await setUpPhone('2027-02-09 05:30');
     await phone.submit(wakeB(300));
     phone.kill();
-    expect((await phone.open()).morning.reason).toContain('Alarm kept');
+    expect((await phone.open()).plans[0].reason).toEqual({ code: 'alarmKept' });
     expect(home(phone)).toBe('2027-02-09 06:15 B armed');
     await phone.waitUntil('2027-02-09 06:15');
     await phone.engine.stop();

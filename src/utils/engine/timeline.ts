@@ -10,7 +10,6 @@ import {
   type MorningId,
 } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
-import { ALARM_KEPT } from '../planning/reasons';
 import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
@@ -197,7 +196,7 @@ class Timeline {
     if (fresh.kind === 'off' || minutes === null || minutes === fresh.wakeMinutes) return null;
     const shownMinutes = this.phone.localTimeAt(this.phone.instantOf(fresh.date, minutes)).minutes;
     const times = { wakeMinutes: minutes, shownMinutes, closingMinutes: minutes };
-    return { ...open, ...times, kind: 'alarm', reason: ALARM_KEPT, kept: true };
+    return { ...open, ...times, kind: 'alarm', kept: true };
   }
 
   /** Finishes every morning that is over by the clock, and gives the first that is not. */

@@ -1,7 +1,7 @@
 // The coming year: as plans for the screens, and as the list for the alarm module.
 import type { AlarmList, ListedMorning, Wish } from '../../../plugins/system-alarm';
 import { addDays, dateOf, dayNumber } from '../planning/days';
-import type { Span } from '../planning/kinds/kind';
+import type { Span } from '../planning/ruleTypes/ruleType';
 import { planMornings } from '../planning/planMorning';
 import { usualPlan, wakeOn } from '../planning/plans';
 import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } from '../planning/types';
@@ -50,7 +50,8 @@ function spansFrom(openDates: string[]): Span[] {
 function openPlan(open: Morning, records: Records, phone: PhoneStatus): Plan {
   const plan = planOn(open, records, phone);
   if (plan.wakeMinutes === open.wakeMinutes && plan.contextId === open.contextId) return plan;
-  const { kind, source, contextId, wakeMinutes, reason, shownMinutes } = open;
+  const { kind, source, contextId, wakeMinutes, shownMinutes } = open;
+  const reason = open.kept ? ({ code: 'alarmKept' } as const) : plan.reason;
   return { ...plan, kind, source, contextId, wakeMinutes, reason, movedTo: shownMinutes ?? undefined };
 }
 
@@ -105,24 +106,10 @@ function planYear(records: Records, { open, openDates }: Progress, phone: PhoneS
 export function createYearPlanner() {
   let last: { sources: unknown[]; year: Year } | undefined;
   return (records: Records, progress: Progress, phone: PhoneStatus): Year => {
-    const { contexts, rules, decisions, settings, calendarLinks, holds, isSyncLocked } = records;
+    const { contexts, rules, decisions, settings, calendarLinks, holds } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
-    const calendars = [
-      calendarLinks,
-      holds,
-      isSyncLocked,
-      records.calendarSources.map(({ id }) => id).join(),
-    ];
-    const sources = [
-      contexts,
-      rules,
-      decisions,
-      settings,
-      ...calendars,
-      position,
-      phone.hour12,
-      clockGaps(phone),
-    ];
+    const calendars = [calendarLinks, holds, records.calendarSources.map(({ id }) => id).join()];
+    const sources = [contexts, rules, decisions, settings, ...calendars, position, clockGaps(phone)];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };
     }

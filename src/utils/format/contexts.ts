@@ -1,6 +1,6 @@
-import { weekdaysInWords } from '../planning/kinds/kind';
 import { formatTime } from '../planning/time';
 import { type Context, type Wake, WEEKDAYS } from '../planning/types';
+import { weekdaysInWords } from './weekdays';
 
 /** The days that differ from the usual time, as "Fri 07:30 · Weekends off". */
 export function exceptionsInWords({ weekdayWake }: Context, hour12: boolean): string {

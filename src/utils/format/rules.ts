@@ -1,10 +1,14 @@
-import { breakWake, kindOf } from '../planning/kinds';
+import { shortWeekdayName, weekdayBefore, weekdayName, weekdayOfDate } from '../planning/days';
 import { hasLink } from '../planning/links';
 import type { Loss, RuleMark } from '../planning/ruleOrder';
+import { breakWake } from '../planning/ruleTypes';
+import { cycleReason } from '../planning/ruleTypes/cycle';
 import { formatTime } from '../planning/time';
-import type { AllDayMeaning, RangeRepeat, Rule } from '../planning/types';
+import type { AllDayMeaning, RangeRepeat, Rule, RuleType } from '../planning/types';
 import type { LinkMark } from '../planning/votes';
 import { counted, dateSpan, fullDate } from './dates';
+import { cycleWords } from './reasons';
+import { weekdaysInWords } from './weekdays';
 
 export const RULE_MARKS: Record<RuleMark, string> = {
   off: 'Switched off',
@@ -43,7 +47,48 @@ export const REPEAT_NAMES: Record<RangeRepeat, string> = {
   oddYears: 'Odd years',
 };
 
-export const ruleTitle = (rule: Rule) => kindOf(rule).describe(rule);
+export const RULE_TYPE_NAMES: Record<RuleType, string> = {
+  alternatingWeeks: 'Alternating',
+  weekdays: 'Weekdays',
+  cycle: 'Cycle',
+  monthlyWeekends: 'Monthly weekends',
+  weekParity: 'Odd and even',
+  dateRange: 'Dates or break',
+  otherwise: 'All others',
+  calendar: 'Calendar',
+};
+
+export const ordinalName = (ordinal: number) => `${ordinal}${['st', 'nd', 'rd'][ordinal - 1] ?? 'th'}`;
+
+const weekendsInWords = (ordinals: number[]) =>
+  `${ordinals
+    .map(ordinalName)
+    .join(', ')
+    .replace(/, (?=\w+$)/, ' and ')} weekends`;
+
+/** Which mornings it covers, without its places and dates. */
+export function ruleTitle(rule: Rule): string {
+  switch (rule.type) {
+    case 'alternatingWeeks':
+      return rule.weekdays?.length && rule.weekdays.length < 7
+        ? `Alternating weeks: ${weekdaysInWords(rule.weekdays)}`
+        : `Alternating weeks, from ${weekdayName(weekdayBefore(weekdayOfDate(rule.anchorDate)))} night`;
+    case 'weekdays':
+      return weekdaysInWords(rule.weekdays);
+    case 'cycle':
+      return cycleWords(cycleReason(rule.contextIds));
+    case 'monthlyWeekends':
+      return `${weekendsInWords(rule.ordinals)}: ${rule.weekdays.map(shortWeekdayName).join(', ')}`;
+    case 'weekParity':
+      return `Odd and even weeks, from ${weekdayName(rule.handoverWeekday)} night`;
+    case 'dateRange':
+      return rule.name ?? (breakWake(rule) === null ? 'Date range' : 'Break');
+    case 'otherwise':
+      return 'All other mornings';
+    case 'calendar':
+      return 'Calendar events';
+  }
+}
 
 function datesOf({ startDate, endDate }: Rule) {
   if (startDate && endDate) return dateSpan(startDate, endDate);

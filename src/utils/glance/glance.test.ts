@@ -7,6 +7,7 @@ import { addDays } from '../planning/days';
 import { A, B, context, decide, everyDay, onBreak, onWeekdays, TWO_TWO_THREE } from '../testing/examples';
 import { linked, timed } from '../testing/fakes/FakeCalendars';
 import { setUpPhone } from '../testing/setUpPhone';
+import { reason } from '../testing/views';
 import { createGlance, watchLines } from '.';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
@@ -228,7 +229,7 @@ describe('acceptance check 7: nothing private is sent', () => {
       await pass({ type: 'saveRule', rule: linked('B', { keyword: 'Therapy' }) });
       await phone.app.calendars.syncNow();
       await pass();
-      expect(phone.state.snapshot.morning.reason).toContain('calendar event');
+      expect(reason(phone)).toContain('calendar event');
     },
     'a reason': async ({ phone, glance, pass }) => {
       await pass(decide('override', TUESDAY, 'A'));

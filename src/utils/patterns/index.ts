@@ -1,6 +1,6 @@
 import { counted } from '../format/dates';
 import { addDays, dayNumber, daysBetween, isoWeekOf, modulo } from '../planning/days';
-import { MAX_CYCLE_DAYS } from '../planning/kinds/cycle';
+import { MAX_CYCLE_DAYS } from '../planning/ruleTypes/cycle';
 import { MORNINGS_AHEAD } from '../planning/types';
 import {
   type Answers,

@@ -1,5 +1,5 @@
+import { ruleTitle } from '../format/rules';
 import { addDays } from '../planning/days';
-import { cycle as cycleKind } from '../planning/kinds/cycle';
 import { planMornings } from '../planning/planMorning';
 import { cleanRule, validateRule } from '../planning/validation';
 import { A, B, context } from '../testing/examples';
@@ -37,7 +37,7 @@ test.each(['2', '3'])('every other weekend of %s nights keeps its name with any 
   for (const midweek of [undefined, '1', '2', '3', '4']) {
     const answers = { first: 'B', weekends: `2027-01-08 ${length}`, midweek };
     const [rule] = interview(named('everyOtherWeekend'), setting, answers).rules;
-    expect(cycleKind.describe(rule)).toBe('Your every other weekend pattern');
+    expect(ruleTitle(rule)).toBe('Your every other weekend pattern');
   }
 });
 

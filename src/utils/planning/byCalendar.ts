@@ -1,50 +1,45 @@
 // What the calendars make of the rules' plans: agreement settles a morning, and disagreement asks.
 import { weekdayOf } from './days';
-import { readsSource, unreadBy } from './links';
+import { unreadBy } from './links';
 import { contextOf, question, settled } from './outcomes';
 import { wakeOn } from './plans';
-import * as reasons from './reasons';
+import type { QuestionCode, RuleReason } from './reasons';
 import type { CalendarInputs, Context, Hold, Plan, PlanInputs, Rule } from './types';
 import { type Votes, votesByDay, WEIGHTS } from './votes';
 
-/** Why "no event" cannot be taken to mean the usual place. Null if it can. */
-export function doubtAboutCalendars(rules: Rule[], calendars: CalendarInputs) {
-  const linked = rules.filter(
-    (rule) => rule.enabled && calendars.sourceIds.some((id) => readsSource(rule, id)),
-  );
-  if (linked.length > 0 && calendars.isLocked) return reasons.CALENDARS_LOCKED;
-  return linked.some((rule) => unreadBy(rule, calendars).length > 0) ? reasons.CALENDAR_UNREAD : null;
-}
+/** Whether "no event" may only mean that a calendar has not been read. */
+export const hasUnreadLink = (rules: Rule[], calendars: CalendarInputs) =>
+  rules.some((rule) => rule.enabled && unreadBy(rule, calendars).length > 0);
 
 function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, inputs: PlanInputs): Plan {
-  const between = (contexts: Context[], reason: string): Plan => ({
-    ...question(reason, weekday, inputs),
+  const between = (contexts: Context[], code: QuestionCode): Plan => ({
+    ...question(code, weekday, inputs),
     candidates: contexts.map(({ id }) => id),
   });
   const pointedTo = inputs.contexts.filter(({ id }) => votes.has(id));
   const [context] = pointedTo;
-  if (!context || pointedTo.length < votes.size) return question(reasons.CONTEXT_DELETED, weekday, inputs);
-  if (pointedTo.length > 1)
-    return between(pointedTo, reasons.eventConflictReason(pointedTo.map(({ name }) => name)));
+  if (!context || pointedTo.length < votes.size) return question('placeDeleted', weekday, inputs);
+  if (pointedTo.length > 1) return between(pointedTo, 'eventsDisagree');
 
   const weight = votes.get(context.id);
   const ruled = plan.kind === 'ask' ? undefined : contextOf(inputs, plan.contextId);
-  if (plan.reason === reasons.CONTEXT_DELETED && !(isUsual && weight === WEIGHTS.sure)) return plan;
+  if (plan.reason.code === 'placeDeleted' && !(isUsual && weight === WEIGHTS.sure)) return plan;
   if (ruled && !isUsual) {
-    if (ruled !== context)
-      return between([ruled, context], reasons.ruleConflictReason(ruled.name, context.name));
-    return plan.kind === 'off' ? plan : { ...plan, reason: reasons.agreementReason(plan.reason) };
+    if (ruled !== context) return between([ruled, context], 'ruleAgainstEvent');
+    return plan.kind === 'off'
+      ? plan
+      : { ...plan, reason: { code: 'ruleAndEvent', rule: plan.reason as RuleReason } };
   }
   if (ruled && ruled !== context && weight !== WEIGHTS.sure) {
-    return between([ruled, context], reasons.usualConflictReason(ruled.name, context.name));
+    return between([ruled, context], 'usualAgainstEvent');
   }
-  if (!ruled && weight === WEIGHTS.unsure) return between([context], reasons.unsureEventReason(context.name));
+  if (!ruled && weight === WEIGHTS.unsure) return between([context], 'unsureEvent');
   const wake = wakeOn(context, weekday);
   return settled(
     'auto',
     context.id,
     wake,
-    wake === 'off' ? reasons.dayOffReason(weekday) : reasons.BY_CALENDAR,
+    wake === 'off' ? { code: 'dayOff', weekday } : { code: 'calendar' },
   );
 }
 
@@ -53,7 +48,7 @@ export function weighEvents(plans: Plan[], first: number, usual: Set<Plan>, inpu
   const { calendars, rules } = inputs;
   if (!calendars?.sourceIds.length) return plans;
   const byDay = votesByDay(rules, calendars.links);
-  const doubt = usual.size > 0 && doubtAboutCalendars(rules, calendars);
+  const doubt = usual.size > 0 && hasUnreadLink(rules, calendars);
   // Mornings that do the same go on sharing one plan.
   const made = new Map<Plan, Record<string, Plan>>();
   return plans.map((plan, index) => {
@@ -64,11 +59,11 @@ export function weighEvents(plans: Plan[], first: number, usual: Set<Plan>, inpu
     made.set(plan, alike);
     return (alike[votes ? [...votes].join() : ''] ??= votes
       ? weighed(plan, usual.has(plan), votes, weekday, inputs)
-      : question(doubt || '', weekday, inputs));
+      : question('calendarUnread', weekday, inputs));
   });
 }
 
-/** What a plan does, without its words, which a new name for a context would change. */
+/** What a plan does, whatever its reason. */
 export const outcomeOf = ({ kind, contextId, wakeMinutes, candidates }: Plan) =>
   JSON.stringify([kind, contextId, wakeMinutes, candidates]);
 
@@ -76,8 +71,8 @@ export function heldPlan({ contextId, wakeMinutes, against }: Hold, plan: Plan, 
   if (outcomeOf(plan) !== against) return plan;
   const [was, now] = [contextOf(inputs, contextId), contextOf(inputs, plan.contextId)];
   const held = { ...plan, kind: 'ask', contextId: was?.id ?? null, wakeMinutes, isHeld: true } as const;
-  if (plan.kind === 'ask' && plan.reason !== reasons.NO_RULE) return held;
+  if (plan.kind === 'ask' && plan.reason.code !== 'noRule') return held;
   return plan.kind !== 'ask' && was && now && was !== now
-    ? { ...held, reason: reasons.calendarMovedReason(was.name, now.name), candidates: [was.id, now.id] }
-    : { ...held, reason: reasons.CALENDAR_CHANGED };
+    ? { ...held, reason: { code: 'calendarMoved' }, candidates: [was.id, now.id] }
+    : { ...held, reason: { code: 'calendarChanged' } };
 }

@@ -1,6 +1,6 @@
 // From events to days. The result does not depend on a link's place or its choice for all-day events.
 import { DAY_MS, dateOf } from './days';
-import type { Span } from './kinds/kind';
+import type { Span } from './ruleTypes/ruleType';
 import type { DayMarks } from './types';
 
 /** A timed event covers 04:00 on this day. */

@@ -1,10 +1,11 @@
 // A rule's link to calendars: whether it has one, and which calendars it reads.
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+import type { Faults } from './faults';
 import { cleanName, isBlank } from './names';
-import type { CalendarInputs, FieldErrors, Link, Rule, RuleDraft } from './types';
+import type { CalendarInputs, Link, Rule, RuleDraft } from './types';
 
-const MAX_KEYWORD_LENGTH = 60;
+export const MAX_KEYWORD_LENGTH = 60;
 /** Beyond it a keyword is refused without being counted. */
 const MAX_KEYWORD_CODE_UNITS = 1000;
 
@@ -22,21 +23,17 @@ export function cleanLink(link: Link): Link {
   };
 }
 
-export function linkErrors(draft: RuleDraft, sourceIds: string[]): FieldErrors {
+export function linkFaults(draft: RuleDraft, sourceIds: string[]): Faults {
   const { calendarSourceId, contextIds, keyword } = draft;
   if (!hasLink(draft)) return {};
   const isTooLong =
     (keyword ?? '').length > MAX_KEYWORD_CODE_UNITS ||
     countGraphemes(keywordOf(draft) ?? '') > MAX_KEYWORD_LENGTH;
   return {
-    contextIds: contextIds.length === 1 ? undefined : 'Choose the one place that its calendar events mark.',
-    keyword: isTooLong
-      ? `That keyword is too long. Use at most ${MAX_KEYWORD_LENGTH} characters.`
-      : undefined,
+    contextIds: contextIds.length === 1 ? undefined : 'linkPlaceMissing',
+    keyword: isTooLong ? 'keywordTooLong' : undefined,
     calendarSourceId:
-      calendarSourceId && !sourceIds.includes(calendarSourceId)
-        ? 'Its calendar was disconnected. Choose another, or remove the link.'
-        : undefined,
+      calendarSourceId && !sourceIds.includes(calendarSourceId) ? 'calendarDisconnected' : undefined,
   };
 }
 

@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-const MAX_NAME_LENGTH = 24;
+export const MAX_NAME_LENGTH = 24;
 /** Room for 24 of the longest emoji. Beyond it a name is refused without being counted. */
 const MAX_NAME_CODE_UNITS = 1000;
 
@@ -8,8 +8,6 @@ const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 /** All that Unicode says to draw as nothing, and the blank Braille cell. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/gu;
 const ONLY_MARKS = /^[\p{M} ]*$/u;
-
-export const NAME_TOO_LONG = `That name is too long. Use at most ${MAX_NAME_LENGTH} characters.`;
 
 export const cleanName = (name: string) => name.normalize('NFC').replace(SPACES_AND_CONTROLS, ' ').trim();
 

@@ -1,8 +1,8 @@
-import { breakWake, kindOf } from './kinds';
-import { NO_MATCH, type Span } from './kinds/kind';
+import { breakWake, logicOf } from './ruleTypes';
+import { NO_MATCH, type Span } from './ruleTypes/ruleType';
 import type { Rule } from './types';
 
-const rank = (rule: Rule) => (kindOf(rule).tier === 'last' ? Number.MAX_SAFE_INTEGER : rule.order);
+const rank = (rule: Rule) => (logicOf(rule).tier === 'last' ? Number.MAX_SAFE_INTEGER : rule.order);
 
 /** The rules that are on, first to last. A break stands in a list of its own, whether or not it has a place. */
 export function layersOf(rules: Rule[]): { placing: Rule[]; breaks: Rule[] } {
@@ -30,9 +30,9 @@ export function paint<Value>(
   const canvas = new Array<Value | undefined>(span[1] - origin + 1).fill(undefined);
   let blank = canvas.length;
   for (const rule of rules) {
-    const kind = kindOf(rule);
-    for (const [first, last] of kind.spans(rule, span)) {
-      const [match, period, end] = [kind.matcher(rule), kind.period(rule), last - origin];
+    const logic = logicOf(rule);
+    for (const [first, last] of logic.spans(rule, span)) {
+      const [match, period, end] = [logic.matcher(rule), logic.period(rule), last - origin];
       for (let day = first; day <= last && day - first < period; day++) {
         const position = match(day);
         if (position === NO_MATCH) continue;

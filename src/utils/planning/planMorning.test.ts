@@ -15,6 +15,7 @@ import {
   context,
   TWO_TWO_THREE,
   WEEK_ON_WEEK_OFF,
+  worded,
 } from '../testing/examples';
 import { addDays } from './days';
 import { planMorning, planMornings } from './planMorning';
@@ -28,10 +29,7 @@ const letters = (from, count, rules) =>
     .join('');
 const cycle = (places, anchorDate) => rule({ type: 'cycle', contextIds: [...places], anchorDate });
 const decided = (source, contextId, wakeMinutes, rules = [everyDay('B')], more = {}) =>
-  planMorning(
-    TUESDAY,
-    inputs(rules, { decisions: [{ date: TUESDAY, source, contextId, wakeMinutes }], ...more }),
-  );
+  worded(TUESDAY, inputs(rules, { decisions: [{ date: TUESDAY, source, contextId, wakeMinutes }], ...more }));
 
 describe('rules', () => {
   test('week on, week off with a Friday handover', () => {
@@ -99,7 +97,7 @@ describe('rules', () => {
     [{ 2: 'off' }, { kind: 'off', wakeMinutes: null, reason: 'Tuesdays are off' }],
   ])('weekday times %j', (weekdayWake, expected) => {
     const contexts = [A, { ...B, weekdayWake }];
-    expect(planMorning(TUESDAY, inputs([everyDay('B')], { contexts }))).toMatchObject(expected);
+    expect(worded(TUESDAY, inputs([everyDay('B')], { contexts }))).toMatchObject(expected);
   });
 
   test.each([
@@ -110,7 +108,7 @@ describe('rules', () => {
     [alternating(['B', 'A'], TUESDAY), 'Your alternating weeks'],
     [between('B', TUESDAY, TUESDAY), 'One of your date ranges'],
   ])('gives its reason (%#)', (each, reason) => {
-    expect(planMorning(TUESDAY, inputs([each])).reason).toBe(reason);
+    expect(worded(TUESDAY, inputs([each])).reason).toBe(reason);
   });
 });
 
@@ -213,9 +211,7 @@ describe('a break', () => {
   test('keeps its time when only the place is changed, and its name out of the reason', () => {
     const decisions = [{ date: '2028-12-23', source: 'override', contextId: 'B', wakeMinutes: null }];
     expect(week([everyDay('A'), holidays], decisions)[0]).toBe('B 510');
-    expect(planMorning('2028-12-23', inputs([{ ...holidays, name: 'Clinic' }])).reason).toBe(
-      'You are on a break',
-    );
+    expect(worded('2028-12-23', inputs([{ ...holidays, name: 'Clinic' }])).reason).toBe('You are on a break');
   });
 });
 

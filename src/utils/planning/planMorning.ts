@@ -1,19 +1,18 @@
 import { heldPlan, weighEvents } from './byCalendar';
 import { dayNumber, weekdayOf } from './days';
-import { breakWake, kindOf } from './kinds';
-import type { Span } from './kinds/kind';
+import { breakWake, logicOf } from './ruleTypes';
+import type { Span } from './ruleTypes/ruleType';
 import { contextOf, question, settled } from './outcomes';
 import { layersOf, paint } from './paint';
 import { contextIdOf, strength, wakeAt, wakeOn, wakesOn } from './plans';
-import * as reasons from './reasons';
-import { formatTime } from './time';
+import type { Reason } from './reasons';
 import type { ClockGap, Decision, Plan, PlanInputs, Rule } from './types';
 
 function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, rule.contextIds[position]);
-  if (!context) return question(reasons.CONTEXT_DELETED, weekday, inputs);
+  if (!context) return question('placeDeleted', weekday, inputs);
   const wake = wakeOn(context, weekday);
-  const reason = wake === 'off' ? reasons.dayOffReason(weekday) : kindOf(rule).reason(rule, weekday);
+  const reason: Reason = wake === 'off' ? { code: 'dayOff', weekday } : logicOf(rule).reason(rule, weekday);
   return settled('auto', context.id, wake, reason);
 }
 
@@ -22,28 +21,25 @@ function onBreak(plan: Plan, inBreak: Plan['inBreak'] & object, weekday: number,
   const context = contextOf(inputs, contextIdOf(plan));
   const isDayOff = wakesOn(context ? [context] : inputs.contexts, weekday).length === 0;
   const wake = isDayOff ? 'off' : inBreak.wake;
-  const reason = wake === inBreak.wake ? reasons.IN_BREAK : reasons.dayOffReason(weekday);
+  const reason: Reason = wake === inBreak.wake ? { code: 'inBreak' } : { code: 'dayOff', weekday };
   return { ...settled('auto', context?.id ?? null, wake, reason), inBreak };
 }
 
-function moved(wake: number, gap: ClockGap | undefined): number {
-  return gap && wake >= gap.start && wake < gap.start + gap.length ? (wake + gap.length) % 1440 : wake;
+function moved(wake: number, gap: ClockGap): number {
+  return wake >= gap.start && wake < gap.start + gap.length ? (wake + gap.length) % 1440 : wake;
 }
 
 function byDecision(decision: Decision, beneath: Plan, weekday: number, inputs: PlanInputs): Plan {
   const { source, wakeMinutes } = decision;
-  if (source === 'skip') return settled(source, null, 'off', reasons.SKIPPED);
+  if (source === 'skip') return settled(source, null, 'off', { code: 'skipped' });
   const isTimeOnly = decision.contextId === null && wakeMinutes !== null;
   if (source === 'prompt' && decision.contextId === null && !isTimeOnly) {
-    return settled(source, null, 'off', reasons.ANSWERED_NO_ALARM);
+    return settled(source, null, 'off', { code: 'answeredNoAlarm' });
   }
   const context = contextOf(inputs, isTimeOnly ? contextIdOf(beneath) : decision.contextId);
   const wake = wakeMinutes ?? (context && wakeAt(context, weekday, beneath));
-  if (wake === undefined)
-    return beneath.inBreak ? beneath : question(reasons.CONTEXT_DELETED, weekday, inputs);
-  const gap = inputs.clockGaps?.find(({ date }) => date === decision.date);
-  const time = wake === 'off' ? null : formatTime(moved(wake, gap), inputs.hour12);
-  return settled(source, context?.id ?? null, wake, reasons.decisionReason(source, context?.name, time));
+  if (wake === undefined) return beneath.inBreak ? beneath : question('placeDeleted', weekday, inputs);
+  return settled(source, context?.id ?? null, wake, { code: source === 'override' ? 'changed' : 'answered' });
 }
 
 /** The plans of `count` mornings in a row. */
@@ -54,13 +50,13 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
   const usual = new Set<Plan>();
   const painted = paint(placing, span, (rule, position, day) => {
     const plan = byRule(rule, position, weekdayOf(day), inputs);
-    if (kindOf(rule).tier === 'last') usual.add(plan);
+    if (logicOf(rule).tier === 'last') usual.add(plan);
     return plan;
   });
 
   const uncovered: Plan[] = [];
   for (let index = painted.indexOf(undefined); index !== -1; index = painted.indexOf(undefined, index + 1)) {
-    painted[index] = uncovered[index % 7] ??= question(reasons.NO_RULE, weekdayOf(first + index), inputs);
+    painted[index] = uncovered[index % 7] ??= question('noRule', weekdayOf(first + index), inputs);
   }
   const plans = weighEvents(painted as Plan[], first, usual, inputs);
 

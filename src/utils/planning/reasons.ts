@@ -1,32 +1,30 @@
-import { weekdayName } from './days';
+// Why a morning does what it does. `format/reasons.ts` has the words.
 
-export const NO_RULE = 'No rule covers this date';
-export const CONTEXT_DELETED = 'The place for this date was deleted';
-export const SKIPPED = 'You skipped this alarm';
-export const ANSWERED_NO_ALARM = 'You answered: no alarm';
-export const IN_BREAK = 'You are on a break';
-export const ALARM_KEPT = 'Alarm kept: your change comes too late for this morning';
-export const BY_CALENDAR = 'From a calendar event';
-export const CALENDAR_UNREAD = 'A linked calendar has not been read yet';
-export const CALENDARS_LOCKED = 'Your calendars are no longer being read';
-export const CALENDAR_CHANGED = 'Your calendar changed';
+/** The cycles that have a name. */
+export type CycleName = '2-2-3' | '2-2-5-5' | '3-4-4-3' | 'weekOnWeekOff' | 'everyOtherWeekend';
 
-export const agreementReason = (ruleReason: string) => `${ruleReason}, and a calendar event`;
-export const ruleConflictReason = (rule: string, event: string) =>
-  `Rule says ${rule}, calendar event says ${event}`;
-export const usualConflictReason = (usual: string, event: string) =>
-  `Usually ${usual}, calendar event says ${event}`;
-export const eventConflictReason = (names: string[]) =>
-  names.length > 2
-    ? 'Calendar events point to all three places'
-    : `Calendar events say ${names.join(' and ')}`;
-export const unsureEventReason = (name: string) => `A calendar event may mean ${name}`;
-export const calendarMovedReason = (was: string, now: string) => `Calendar changed from ${was} to ${now}`;
+/** Which rule decided. It holds nothing that the user has typed. */
+export type RuleReason =
+  | { code: 'alternatingWeeks' | 'monthlyWeekends' | 'weekParity' | 'dateRange' | 'otherwise' | 'calendar' }
+  | { code: 'weekdays'; weekday: number }
+  | { code: 'cycle'; name: CycleName | null; nights: number };
 
-export const dayOffReason = (weekday: number) => `${weekdayName(weekday)}s are off`;
+/** A reason that names places takes them from its plan: `contextId`, or else the `candidates` in order. */
+export type Reason =
+  | RuleReason
+  | { code: 'ruleAndEvent'; rule: RuleReason }
+  | { code: 'dayOff'; weekday: number }
+  | { code: 'inBreak' | 'changed' | 'answered' | 'answeredNoAlarm' | 'skipped' | 'alarmKept' }
+  | { code: QuestionCode };
 
-export function decisionReason(source: 'override' | 'prompt', name: string | undefined, time: string | null) {
-  const lead = source === 'override' ? 'You changed this' : 'You answered';
-  if (time === null) return `${lead}: ${name}, no alarm`;
-  return name === undefined ? `${lead}: ${time}` : `${lead}: ${name} at ${time}`;
-}
+/** Why a morning asks. */
+export type QuestionCode =
+  | 'noRule'
+  | 'placeDeleted'
+  | 'calendarUnread'
+  | 'ruleAgainstEvent'
+  | 'usualAgainstEvent'
+  | 'eventsDisagree'
+  | 'unsureEvent'
+  | 'calendarMoved'
+  | 'calendarChanged';

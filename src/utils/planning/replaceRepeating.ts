@@ -1,5 +1,5 @@
 import { addDays } from './days';
-import { kindOf } from './kinds';
+import { logicOf } from './ruleTypes';
 import { cleanLink, hasLink } from './links';
 import { renumbered } from './ruleOrder';
 import { type Rule, WEEKDAYS } from './types';
@@ -10,7 +10,7 @@ import { type Rule, WEEKDAYS } from './types';
  */
 function endingBefore(rule: Rule, date: string, rules: Rule[]): Rule {
   const endDate = rule.endDate && rule.endDate < date ? rule.endDate : addDays(date, -1);
-  return kindOf(rule).tier === 'last' && !rules.some(hasLink)
+  return logicOf(rule).tier === 'last' && !rules.some(hasLink)
     ? { ...rule, type: 'weekdays', weekdays: [...WEEKDAYS], endDate }
     : { ...rule, endDate };
 }
@@ -28,7 +28,7 @@ const linkOf = (rule: Rule): Rule => {
 export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, first: string): Rule[] {
   const isLater = from > first;
   const staying = rules.flatMap((rule) => {
-    if (kindOf(rule).tier === 'range') return rule;
+    if (logicOf(rule).tier === 'range') return rule;
     const isSpent = !isLater || (rule.startDate ?? '') >= from || pattern.some(({ id }) => id === rule.id);
     if (!isSpent) return endingBefore(rule, from, rules);
     return hasLink(rule) ? linkOf(rule) : [];

@@ -1,7 +1,7 @@
 // Which rule wins which morning, and so where a new one goes and which can never win.
 import { dateOf, dayNumber } from './days';
-import { kindOf } from './kinds';
-import type { Span } from './kinds/kind';
+import { logicOf } from './ruleTypes';
+import type { Span } from './ruleTypes/ruleType';
 import { hasLink } from './links';
 import { layersOf, paint } from './paint';
 import { MORNINGS_AHEAD, type Rule } from './types';
@@ -30,7 +30,7 @@ function winnersIn(rules: Rule[], span: Span) {
 const winningIds = (rules: Rule[], spans: Span[]) =>
   new Set(spans.flatMap((span) => winnersIn(rules, span).flatMap((layer) => [...new Set(layer)])));
 
-const isLast = (rule: Rule) => kindOf(rule).tier === 'last';
+const isLast = (rule: Rule) => logicOf(rule).tier === 'last';
 
 /** Numbers the list as it stands, with `otherwise` at its end. */
 export const renumbered = (rules: Rule[]) =>
@@ -44,13 +44,13 @@ const insertAt = (rules: Rule[], index: number, rule: Rule) =>
 
 /** As high as it can go without wholly hiding another, unless it could then never win. */
 function withNewRule(rules: Rule[], rule: Rule, from: string): Rule[] {
-  const { tier } = kindOf(rule);
-  const leadingRanges = [...rules, null].findIndex((each) => !each || kindOf(each).tier !== 'range');
+  const { tier } = logicOf(rule);
+  const leadingRanges = [...rules, null].findIndex((each) => !each || logicOf(each).tier !== 'range');
   const onTop = insertAt(rules, tier === 'range' ? 0 : leadingRanges, rule);
   const spans = sampleSpans(onTop, from);
   const [before, after] = [winningIds(rules, spans), winningIds(onTop, spans)];
   const lastHidden = rules.findLastIndex(
-    (each) => kindOf(each).tier === tier && before.has(each.id) && !after.has(each.id),
+    (each) => logicOf(each).tier === tier && before.has(each.id) && !after.has(each.id),
   );
   if (lastHidden === -1) return onTop;
   const lower = insertAt(rules, lastHidden + 1, rule);
@@ -60,7 +60,7 @@ function withNewRule(rules: Rule[], rule: Rule, from: string): Rule[] {
 /** The list with this rule saved. An edited one keeps its position, unless it has become another tier. */
 export function withRule(rules: Rule[], rule: Rule, from: string): Rule[] {
   const others = rules.filter(({ id }) => id !== rule.id);
-  const index = rules.findIndex((old) => old.id === rule.id && kindOf(old).tier === kindOf(rule).tier);
+  const index = rules.findIndex((old) => old.id === rule.id && logicOf(old).tier === logicOf(rule).tier);
   return index === -1 ? withNewRule(others, rule, from) : insertAt(others, index, rule);
 }
 

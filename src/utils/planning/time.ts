@@ -18,5 +18,3 @@ export const formatWake = (wake: Wake, hour12 = false) =>
 
 /** A time field that is empty or half typed holds NaN. */
 export const isTimeOfDay = (minutes: number) => Number.isInteger(minutes) && minutes >= 0 && minutes < 1440;
-
-export const ENTER_A_TIME = 'Enter a wake time.';

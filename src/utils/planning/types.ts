@@ -1,3 +1,5 @@
+import type { Reason } from './reasons';
+
 /** In the order they are offered: the first three stay apart under common colour blindness. */
 export const CONTEXT_COLOURS = ['amber', 'sky', 'iris', 'teal', 'rose', 'lemon'] as const;
 export type ContextColour = (typeof CONTEXT_COLOURS)[number];
@@ -47,7 +49,7 @@ interface RuleBase extends Link {
 export const RANGE_REPEATS = ['yearly', 'evenYears', 'oddYears'] as const;
 export type RangeRepeat = (typeof RANGE_REPEATS)[number];
 
-/** What each kind of rule adds. `kinds/index.ts` says what each does. */
+/** What each type of rule adds. `ruleTypes/index.ts` says what each does. */
 interface RuleFields {
   /** A context for each week from the anchor. With no weekdays it covers them all. */
   alternatingWeeks: { anchorDate: string; weekdays?: number[] | null };
@@ -75,7 +77,7 @@ export type RuleType = keyof RuleFields;
 export type RuleOf<Type extends RuleType> = RuleBase & { type: Type } & RuleFields[Type];
 export type Rule = { [Type in RuleType]: RuleOf<Type> }[RuleType];
 
-/** A rule as the editor holds it: any field may be missing, or left over from another kind. */
+/** A rule as the editor holds it: any field may be missing, or left over from another type. */
 export interface RuleDraft extends RuleBase {
   type: RuleType;
   anchorDate?: string | null;
@@ -122,8 +124,6 @@ export interface LinkMarks {
 export interface CalendarInputs {
   sourceIds: string[];
   links: LinkMarks[];
-  /** The store has confirmed that syncing is locked, so the marks can only grow staler. */
-  isLocked: boolean;
 }
 
 /** An alarm that stays although the calendar has changed, because its owner may be asleep. */
@@ -143,8 +143,6 @@ export interface PlanInputs {
   calendars?: CalendarInputs;
   holds?: Hold[];
   clockGaps?: ClockGap[];
-  /** Writes times in reasons as 6:15 AM. */
-  hour12?: boolean;
 }
 
 export type PlanSource = 'auto' | DecisionSource;
@@ -156,7 +154,7 @@ export interface Plan {
   contextId: string | null;
   /** Null for no alarm. A morning that asks has a time if it rings even without an answer. */
   wakeMinutes: number | null;
-  reason: string;
+  reason: Reason;
   /** When it really rings, where the wake time falls in a clock gap. */
   movedTo?: number;
   /** The break that the morning lies in. */
@@ -168,6 +166,3 @@ export interface Plan {
   /** For a decided morning: the plan that Undo would uncover. */
   beneath?: Plan;
 }
-
-/** A message for each field that is wrong. `form` is about the whole. */
-export type FieldErrors = Partial<Record<string, string>>;

@@ -1,13 +1,16 @@
+import { fieldErrors } from '../format/faults';
 import { A, alternating, B, between, onBreak, onWeekdays, otherwise, context } from '../testing/examples';
 import { cleanName } from './names';
 import { cleanRule, validateContext, validateRule } from './validation';
 
 const nameError = (name, others = []) =>
-  validateContext(
-    { ...context('new', 420), name },
-    others.map((other) => context(other, 420)),
+  fieldErrors(
+    validateContext(
+      { ...context('new', 420), name },
+      others.map((other) => context(other, 420)),
+    ),
   ).name;
-const ruleErrors = (rule, rules = []) => validateRule(rule, { contexts: [A, B], rules });
+const ruleErrors = (rule, rules = []) => fieldErrors(validateRule(rule, { contexts: [A, B], rules }));
 
 describe('names', () => {
   test.each(['', '   ', '\u00a0\u3000', '\u200b', '\n\t', '\u2800', '\u115f', '\u034f', '\u3164 \u0301'])(

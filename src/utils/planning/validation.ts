@@ -1,63 +1,51 @@
-import { weekdayName } from './days';
-import { kindOf } from './kinds';
-import { dateError } from './kinds/kind';
-import { cleanLink, linkErrors } from './links';
-import { isBlank, isTooLong, NAME_TOO_LONG, nameKey } from './names';
-import { ENTER_A_TIME, isTimeOfDay } from './time';
-import {
-  type Context,
-  type FieldErrors,
-  type PlanInputs,
-  type Rule,
-  type RuleDraft,
-  WEEKDAYS,
-} from './types';
+import type { Fault, Faults } from './faults';
+import { logicOf } from './ruleTypes';
+import { dateFault } from './ruleTypes/ruleType';
+import { cleanLink, linkFaults } from './links';
+import { isBlank, isTooLong, nameKey } from './names';
+import { isTimeOfDay } from './time';
+import { type Context, type PlanInputs, type Rule, type RuleDraft, WEEKDAYS } from './types';
 
 export const MIN_CONTEXTS = 2;
 export const MAX_CONTEXTS = 3;
 export const MAX_RULES = 200;
 
-export const TOO_MANY_RULES = `You have reached the limit of ${MAX_RULES} rules. Delete one to add another.`;
-export const TOO_FEW_CONTEXTS = `You need at least ${MIN_CONTEXTS} places, so this one cannot be deleted. You can rename it instead.`;
-
-export const hasErrors = (errors: FieldErrors) => Object.values(errors).some(Boolean);
-
-/** The first message for each field. */
-const merged = (...all: FieldErrors[]): FieldErrors =>
+/** The first fault for each field. */
+const merged = (...all: Faults[]): Faults =>
   Object.fromEntries(
     all
       .reverse()
       .flatMap(Object.entries)
-      .filter(([, message]) => message),
+      .filter(([, fault]) => fault),
   );
 
-function nameError({ name }: Context, others: Context[]): string | undefined {
-  if (isTooLong(name)) return NAME_TOO_LONG;
-  if (isBlank(name)) return 'Enter a name for this place.';
+function nameFault({ name }: Context, others: Context[]): Fault | undefined {
+  if (isTooLong(name)) return 'nameTooLong';
+  if (isBlank(name)) return 'nameMissing';
   const twin = others.find((other) => nameKey(other.name) === nameKey(name));
-  return twin && `You already have a place called ${twin.name}.`;
+  return twin && { code: 'nameTaken', name: twin.name };
 }
 
-export function validateContext(context: Context, contexts: Context[]): FieldErrors {
-  const errors: FieldErrors = {};
+export function validateContext(context: Context, contexts: Context[]): Faults {
+  const faults: Faults = {};
   const others = contexts.filter(({ id }) => id !== context.id);
-  const name = nameError(context, others);
-  if (name) errors.name = name;
-  if (others.length >= MAX_CONTEXTS) errors.form = `You can have at most ${MAX_CONTEXTS} places.`;
-  if (!isTimeOfDay(context.defaultWake)) errors.defaultWake = ENTER_A_TIME;
+  const name = nameFault(context, others);
+  if (name) faults.name = name;
+  if (others.length >= MAX_CONTEXTS) faults.form = 'tooManyPlaces';
+  if (!isTimeOfDay(context.defaultWake)) faults.defaultWake = 'timeMissing';
   for (const weekday of WEEKDAYS) {
     const wake = context.weekdayWake[weekday];
     if (typeof wake === 'number' && !isTimeOfDay(wake)) {
-      errors[`weekday${weekday}`] = `Enter a wake time for ${weekdayName(weekday)}.`;
+      faults[`weekday${weekday}`] = { code: 'weekdayTimeMissing', weekday };
     }
   }
-  return errors;
+  return faults;
 }
 
 /** A lone context can go, since nothing is planned yet. The last pair cannot. */
 export const canDeleteContext = (contexts: Context[]) => contexts.length !== MIN_CONTEXTS;
 
-/** The rule that a valid draft stands for, without the fields that its kind does not use. */
+/** The rule that a valid draft stands for, without the fields that its type does not use. */
 export function cleanRule(draft: RuleDraft): Rule {
   const { id, order, enabled, type, contextIds, startDate, endDate } = draft;
   const dates = { ...(startDate && { startDate }), ...(endDate && { endDate }) };
@@ -69,11 +57,11 @@ export function cleanRule(draft: RuleDraft): Rule {
     contextIds,
     ...dates,
     ...cleanLink(draft),
-    ...kindOf(draft).clean(draft),
+    ...logicOf(draft).clean(draft),
   } as Rule;
 }
 
-const isLast = (rule: RuleDraft) => kindOf(rule).tier === 'last';
+const isLast = (rule: RuleDraft) => logicOf(rule).tier === 'last';
 const endsBefore = ({ endDate }: RuleDraft, { startDate }: RuleDraft) =>
   Boolean(endDate && startDate && endDate < startDate);
 
@@ -86,19 +74,16 @@ export function validateRule(draft: RuleDraft, inputs: Pick<PlanInputs, 'context
     others.some((other) => isLast(other) && !endsBefore(other, draft) && !endsBefore(draft, other));
   const isKnown = contextIds.every((contextId) => contexts.some(({ id }) => id === contextId));
   return merged(
-    { form: others.length >= MAX_RULES ? TOO_MANY_RULES : undefined },
+    { form: others.length >= MAX_RULES ? 'tooManyRules' : undefined },
     {
-      form: isSecondLast
-        ? 'You already have a rule for all other mornings. Change that one instead.'
-        : undefined,
+      form: isSecondLast ? 'secondOtherwise' : undefined,
     },
-    { startDate: dateError(startDate), endDate: dateError(endDate) },
-    kindOf(draft).validate(draft),
-    linkErrors(draft, calendars?.sourceIds ?? []),
-    { contextIds: isKnown ? undefined : 'Choose a place instead of the one that was deleted.' },
+    { startDate: dateFault(startDate), endDate: dateFault(endDate) },
+    logicOf(draft).validate(draft),
+    linkFaults(draft, calendars?.sourceIds ?? []),
+    { contextIds: isKnown ? undefined : 'placeToReplace' },
     {
-      endDate:
-        startDate && endDate && endDate < startDate ? 'The end cannot be before the start.' : undefined,
+      endDate: startDate && endDate && endDate < startDate ? 'endBeforeStart' : undefined,
     },
   );
 }

@@ -1,7 +1,7 @@
 // Which contexts the calendars point to on each morning, and how firmly.
 import { dayNumber } from './days';
 import { ALL_DAY, DAYTIME, OVERNIGHT } from './eventMarks';
-import { betweenItsDates } from './kinds/kind';
+import { betweenItsDates } from './ruleTypes/ruleType';
 import { hasLink, readsSource, unreadBy } from './links';
 import { type CalendarInputs, type LinkMarks, MORNINGS_AHEAD, type Rule, type RuleDraft } from './types';
 

@@ -1,14 +1,8 @@
 // Holds every value of a backup to the schemas, and to the limits that the editors keep.
+import { hasFaults } from '../planning/faults';
 import { isTooLong } from '../planning/names';
 import { type CalendarInputs, type Context, type Rule, WEEKDAYS } from '../planning/types';
-import {
-  hasErrors,
-  MAX_CONTEXTS,
-  MAX_RULES,
-  MIN_CONTEXTS,
-  validateContext,
-  validateRule,
-} from '../planning/validation';
+import { MAX_CONTEXTS, MAX_RULES, MIN_CONTEXTS, validateContext, validateRule } from '../planning/validation';
 import { BackupError } from './backupError';
 import type { Database } from './database';
 import { HistorySchema, parseStored, SettingsSchema } from './schema';
@@ -64,7 +58,7 @@ async function checkHistory(copy: Database): Promise<Contents['mornings']> {
 }
 
 const isValidContext = (context: Context, contexts: Context[]) =>
-  !hasErrors(validateContext(context, contexts)) &&
+  !hasFaults(validateContext(context, contexts)) &&
   Object.keys(context.weekdayWake).every((key) => WEEKDAYS.some((weekday) => String(weekday) === key));
 
 /** A saved rule may outlive its contexts and its calendar, so it is checked as if they were still there. */
@@ -72,7 +66,7 @@ function isValidRule(rule: Rule, { contexts, rules }: Records) {
   const contextIds = rule.contextIds.map((id, index) => id ?? `deleted ${index}`);
   const deleted = contextIds.filter((id) => !rule.contextIds.includes(id)).map((id) => ({ id }) as Context);
   const calendars = { sourceIds: [rule.calendarSourceId ?? ''] } as CalendarInputs;
-  return !hasErrors(
+  return !hasFaults(
     validateRule({ ...rule, contextIds }, { contexts: [...contexts, ...deleted], rules, calendars }),
   );
 }

@@ -133,7 +133,10 @@ test('a database of format 3 opens whole', async () => {
   expect(pending(phone)).toEqual(['2027-02-10T07:00Z']);
   // Only the stored events can say that the Tuesday night in London is a Wednesday daytime here.
   phone.travelTo('Pacific/Auckland');
-  expect((await phone.open()).plans[6].reason).toBe('Usually A, calendar event says B');
+  expect((await phone.open()).plans[6]).toMatchObject({
+    reason: { code: 'usualAgainstEvent' },
+    candidates: ['A', 'B'],
+  });
   phone.kill();
 });
 

@@ -1,27 +1,15 @@
 // The shape of all that is read from the database. A restored file is outside input, so nothing is cast.
 import * as v from 'valibot';
 
-import { isRealDate } from '../planning/days';
-import {
-  ALL_DAY_MEANINGS,
-  type Context,
-  CONTEXT_COLOURS,
-  DECISION_SOURCES,
-  RANGE_REPEATS,
-  type Rule,
-  type RuleOf,
-  type RuleType,
-} from '../planning/types';
+import { type Context, CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
 import { StorageError } from './database';
+import { EntitlementSchema } from './schemas/entitlement';
+import { between, count, date, minutes, wake } from './schemas/values';
 
-const between = (least: number, most: number) =>
-  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+export * from './schemas/calendars';
+export type { Entitlement } from './schemas/entitlement';
+export { RulesSchema } from './schemas/rules';
 
-const date = v.pipe(v.string(), v.check(isRealDate));
-const minutes = between(0, 1439);
-const count = between(0, Number.MAX_SAFE_INTEGER);
-const wake = v.union([minutes, v.literal('off')]);
-const weekday = between(1, 7);
 const colour = v.picklist(CONTEXT_COLOURS);
 const planSource = v.picklist(['auto', ...DECISION_SOURCES]);
 const choice = { contextId: v.nullable(v.string()), wakeMinutes: v.nullable(minutes) };
@@ -37,40 +25,6 @@ export const ContextsSchema = v.array(
   }),
 ) satisfies v.GenericSchema<unknown, Context[]>;
 
-const rule = <Type extends RuleType, Fields extends v.ObjectEntries>(type: Type, fields: Fields) =>
-  v.object({
-    type: v.literal(type),
-    id: v.string(),
-    order: count,
-    enabled: v.boolean(),
-    contextIds: v.array(v.nullable(v.string())),
-    startDate: v.nullish(date),
-    endDate: v.nullish(date),
-    calendarSourceId: v.nullish(v.string()),
-    keyword: v.nullish(v.string()),
-    allDay: v.nullish(v.picklist(ALL_DAY_MEANINGS)),
-    ...fields,
-  });
-
-const RULES = {
-  alternatingWeeks: rule('alternatingWeeks', { anchorDate: date, weekdays: v.nullish(v.array(weekday)) }),
-  weekdays: rule('weekdays', { weekdays: v.array(weekday) }),
-  cycle: rule('cycle', { anchorDate: date }),
-  monthlyWeekends: rule('monthlyWeekends', { ordinals: v.array(between(1, 5)), weekdays: v.array(weekday) }),
-  weekParity: rule('weekParity', { handoverWeekday: weekday }),
-  dateRange: rule('dateRange', {
-    startDate: date,
-    endDate: date,
-    wake: v.nullish(wake),
-    name: v.nullish(v.string()),
-    repeat: v.nullish(v.picklist(RANGE_REPEATS)),
-  }),
-  otherwise: rule('otherwise', {}),
-  calendar: rule('calendar', {}),
-} satisfies { [Type in RuleType]: v.GenericSchema<unknown, RuleOf<Type>> };
-
-export const RulesSchema: v.GenericSchema<unknown, Rule[]> = v.array(v.variant('type', Object.values(RULES)));
-
 export const DecisionsSchema = v.array(
   v.object({
     date,
@@ -83,60 +37,6 @@ export const DecisionsSchema = v.array(
   }),
 );
 export type StoredDecision = v.InferOutput<typeof DecisionsSchema>[number];
-
-export const CALENDAR_KINDS = ['device', 'google'] as const;
-export type CalendarKind = (typeof CALENDAR_KINDS)[number];
-
-/** Why a calendar could not be read. Only the code is kept, since an error's text can quote an event or a token. */
-const CALENDAR_PROBLEMS = [
-  ...['denied', 'signedOut', 'refused', 'missing', 'hidden', 'popupBlocked'],
-  ...['offline', 'unreachable', 'busy', 'timedOut', 'failed'],
-  ...['incomplete', 'malformed', 'tooMany', 'notCalendar', 'tooBig', 'unknownZone'],
-] as const;
-export type CalendarProblem = (typeof CALENDAR_PROBLEMS)[number];
-
-export const CalendarSourcesSchema = v.array(
-  v.object({
-    id: v.string(),
-    kind: v.picklist(CALENDAR_KINDS),
-    title: v.string(),
-    /** Null on a phone that has the calendar only from a backup. */
-    connection: v.nullable(v.object({ externalId: v.string(), salt: v.string() })),
-    lastSyncAt: v.nullable(v.number()),
-    lastError: v.fallback(v.nullable(v.picklist(CALENDAR_PROBLEMS)), 'failed'),
-  }),
-);
-export type CalendarSource = v.InferOutput<typeof CalendarSourcesSchema>[number];
-
-export const CalendarLinksSchema = v.array(
-  v.object({
-    sourceId: v.string(),
-    ruleId: v.string(),
-    /** Changes whenever the events or their span do. */
-    digest: v.string(),
-    /** Where the phone was when the events were turned into days. */
-    zone: v.string(),
-    /** The day numbers that the last sync covered. */
-    span: v.tuple([v.number(), v.number()]),
-    days: v.record(v.string(), count),
-  }),
-);
-export type StoredLink = v.InferOutput<typeof CalendarLinksSchema>[number];
-
-export const EventTimesSchema = v.array(
-  v.object({
-    start: v.number(),
-    end: v.number(),
-    allDay: v.pipe(
-      v.number(),
-      v.transform((flag) => flag === 1),
-    ),
-  }),
-);
-
-export const HoldsSchema = v.array(
-  v.object({ date, contextId: v.nullable(v.string()), wakeMinutes: minutes, against: v.string() }),
-);
 
 export const EARLIEST_EVENING = 17 * 60;
 export const LATEST_EVENING = 23 * 60 + 30;
@@ -165,7 +65,6 @@ const MorningSchema = v.object({
   kind: v.picklist(['alarm', 'off', 'ask']),
   source: planSource,
   ...choice,
-  reason: v.string(),
   /** As it is called and coloured now, so that the morning outlives a change to it. Skipped mornings have it too. */
   context: v.nullable(v.object({ name: v.string(), colour })),
   /** The time that really rings, or that would have but for a skip. */
@@ -190,20 +89,6 @@ const ProgressSchema = v.object({
   snoozes: count,
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
-
-const EntitlementSchema = v.object({
-  active: v.boolean(),
-  trial: v.boolean(),
-  willRenew: v.boolean(),
-  hasBillingIssue: v.boolean(),
-  expiresAt: v.nullable(v.number()),
-  managementUrl: v.nullable(v.string()),
-  /** When the store answered: by its own clock, and by the phone's. */
-  lastCheckedAt: v.number(),
-  heardAt: v.number(),
-});
-/** The store's last word on the subscription. */
-export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 
 /** This phone's own state. It can all be worked out again, so what cannot be read is dropped. */
 export const PhoneStateSchema = v.object({

@@ -28,8 +28,6 @@ export interface Records {
   calendarSources: CalendarSource[];
   calendarLinks: StoredLink[];
   holds: Hold[];
-  /** Not stored: the pass works it out from the entitlement. */
-  isSyncLocked?: boolean;
 }
 
 /** All that a pass reads. None of it grows with the years. */

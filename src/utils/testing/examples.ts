@@ -1,5 +1,7 @@
 import type { Command } from '../engine/commands';
-import type { Context, DecisionSource, Rule, Wake } from '../planning/types';
+import { reasonWords } from '../format/reasons';
+import { planMorning } from '../planning/planMorning';
+import type { Context, DecisionSource, PlanInputs, Rule, Wake } from '../planning/types';
 
 /** A context whose id is its name. */
 export const context = (name: string, defaultWake: number, more: Partial<Context> = {}): Context => ({
@@ -52,3 +54,9 @@ export const decide = (
   contextId: string | null = null,
   wakeMinutes: number | null = null,
 ): Command => ({ type: 'decide', decision: { date, source, contextId, wakeMinutes } });
+
+/** A morning's plan, with its reason in words. */
+export function worded(date: string, inputs: PlanInputs & { hour12?: boolean }) {
+  const plan = planMorning(date, inputs);
+  return { ...plan, reason: reasonWords(plan, inputs) };
+}

@@ -1,4 +1,5 @@
 // One-line views of a test phone, so that tests read as short stories.
+import { reasonWords } from '../format/reasons';
 import { formatTime } from '../planning/time';
 import type { Phone } from './phone';
 
@@ -17,6 +18,12 @@ export function home({ state }: Phone) {
         morning.status,
       )
     : null;
+}
+
+/** Home's reason, or that of the morning so many days after Home's. */
+export function reason({ state: { snapshot } }: Phone, days = 0) {
+  const plan = snapshot?.plans[days];
+  return snapshot && plan && reasonWords(plan, snapshot);
 }
 
 export const pending = ({ system }: Phone) => system.pending.map(({ at }) => utc(at));

@@ -54,8 +54,8 @@ describe('decisions', () => {
   });
 
   test.each([
-    ['banana', 'Choose a real date.'],
-    ['2027-02-30', 'Choose a real date.'],
+    ['banana', 'Enter a real date, with a four-digit year from 1970 on.'],
+    ['2027-02-30', 'Enter a real date, with a four-digit year from 1970 on.'],
     ['2027-02-08', 'That morning is already over.'],
     ['2028-02-10', 'Mornings can be changed up to a year ahead, until Wed 9 Feb 2028.'],
   ])('the date %s is refused', async (date, form) => {

@@ -1,10 +1,10 @@
 // The commands that change single mornings.
 import type { MorningId } from '../../../../plugins/system-alarm';
-import { shortDate } from '../../format/dates';
 import { addDays, isRealDate } from '../../planning/days';
+import type { Fault, Faults } from '../../planning/faults';
 import { contextIdOf, strength } from '../../planning/plans';
-import { ENTER_A_TIME, formatTime, isTimeOfDay } from '../../planning/time';
-import { type Decision, type DecisionSource, type FieldErrors, MORNINGS_AHEAD } from '../../planning/types';
+import { isTimeOfDay } from '../../planning/time';
+import { type Decision, type DecisionSource, MORNINGS_AHEAD } from '../../planning/types';
 import { doubtRings } from '../../storage/history';
 import { deleteDecisions, saveDecisions } from '../../storage/inputs';
 import type { StoredDecision } from '../../storage/schema';
@@ -13,26 +13,23 @@ import { currentTurn, decisionsOn, isOver, morningOn, planOn } from '../mornings
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from '../phoneStatus';
 import { unless, type Verdict } from './verdict';
 
-export const MORNING_IS_OVER = 'That morning is already over.';
-
-function dateFault(date: string, stored: Stored, phone: PhoneStatus): string | undefined {
+function dateFault(date: string, stored: Stored, phone: PhoneStatus): Fault | undefined {
   const open = stored.phoneState.progress?.open;
-  if (!isRealDate(date)) return 'Choose a real date.';
-  if (!open || date < open.date) return MORNING_IS_OVER;
+  if (!isRealDate(date)) return 'unrealDate';
+  if (!open || date < open.date) return 'morningOver';
   const last = addDays(open.date, MORNINGS_AHEAD - 1);
-  if (date > last)
-    return `Mornings can be changed up to a year ahead, until ${shortDate(last)} ${last.slice(0, 4)}.`;
+  if (date > last) return { code: 'tooFarAhead', lastDate: last };
   const morning = currentTurn(date, stored, phone);
-  return isSounding(phone, morning) ? 'This alarm has already rung. Stop it first.' : undefined;
+  return isSounding(phone, morning) ? 'alreadyRung' : undefined;
 }
 
 /** Nothing is armed in the past. */
-function pastErrors(id: MorningId, stored: Stored, phone: PhoneStatus): FieldErrors {
+function pastErrors(id: MorningId, stored: Stored, phone: PhoneStatus): Faults {
   const morning = morningOn(id, stored, phone);
   if (morning.kind === 'off' || !isOver(morning, phone)) return {};
   return morning.kind === 'alarm'
-    ? { time: `${formatTime(morning.closingMinutes, phone.hour12)} has already passed this morning.` }
-    : { form: 'The usual wake times have already passed this morning.' };
+    ? { time: { code: 'timePassed', minutes: morning.closingMinutes } }
+    : { form: 'usualTimesPassed' };
 }
 
 /** Takes some decisions away and adds others, unless that leaves a morning with a time already past. */
@@ -49,7 +46,7 @@ function exchange(
   const changed = [...removed, ...added].filter((each) =>
     isSameMorning(each, currentTurn(each.date, after, phone)),
   );
-  const errors = Object.assign({}, ...changed.map((each) => pastErrors(each, after, phone))) as FieldErrors;
+  const errors = Object.assign({}, ...changed.map((each) => pastErrors(each, after, phone))) as Faults;
   return unless(errors, async (db) => {
     if (removed.length > 0) await deleteDecisions(db, removed);
     if (added.length > 0) await saveDecisions(db, added);
@@ -58,12 +55,11 @@ function exchange(
   });
 }
 
-function choiceErrors({ source, contextId, wakeMinutes }: Decision, { contexts }: Stored): FieldErrors {
-  if (wakeMinutes !== null && !isTimeOfDay(wakeMinutes)) return { time: ENTER_A_TIME };
-  if (contextId !== null && !contexts.some(({ id }) => id === contextId))
-    return { form: 'That place was deleted.' };
+function choiceErrors({ source, contextId, wakeMinutes }: Decision, { contexts }: Stored): Faults {
+  if (wakeMinutes !== null && !isTimeOfDay(wakeMinutes)) return { time: 'timeMissing' };
+  if (contextId !== null && !contexts.some(({ id }) => id === contextId)) return { form: 'placeDeleted' };
   const isEmpty = source === 'override' && contextId === null && wakeMinutes === null;
-  return isEmpty ? { time: 'Choose a place or enter a time.' } : {};
+  return isEmpty ? { time: 'timeMissing' } : {};
 }
 
 function decideOn(morning: MorningId, decision: Decision, stored: Stored, phone: PhoneStatus): Verdict {
@@ -115,10 +111,10 @@ export function judgeUndo(
 
 /** Each morning gets the other's context, and keeps a time of its own if it has one. */
 export function judgeSwap(dates: [string, string], stored: Stored, phone: PhoneStatus): Verdict {
-  const refusal = (swap: string) => ({ errors: { swap } });
+  const refusal = (swap: Fault) => ({ errors: { swap } });
   const fault = dateFault(dates[0], stored, phone) ?? dateFault(dates[1], stored, phone);
   if (fault) return refusal(fault);
-  if (dates[0] === dates[1]) return refusal('Choose another morning to swap with.');
+  if (dates[0] === dates[1]) return refusal('swapWithItself');
 
   function sideOf(date: string) {
     const morning = currentTurn(date, stored, phone);
@@ -132,12 +128,11 @@ export function judgeSwap(dates: [string, string], stored: Stored, phone: PhoneS
   const [first, second] = [sideOf(dates[0]), sideOf(dates[1])];
   // The second of a double tap must not swap them back.
   if (first.override?.swap?.date === dates[1] && second.override?.swap?.date === dates[0]) {
-    return refusal('These two are already swapped. Undo puts them back.');
+    return refusal('alreadySwapped');
   }
   const unplaced = [first, second].find(({ contextId }) => contextId === null);
-  if (unplaced)
-    return refusal(`${shortDate(unplaced.morning.date)} has no place yet, so there is nothing to swap.`);
-  if (first.contextId === second.contextId) return refusal('Both mornings are at the same place already.');
+  if (unplaced) return refusal({ code: 'swapWithoutPlace', date: unplaced.morning.date });
+  if (first.contextId === second.contextId) return refusal('swapSamePlace');
 
   const half = ({ morning, timed, override }: typeof first, other: typeof first): StoredDecision => ({
     ...morning,

@@ -77,10 +77,10 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
     case 'putBack':
       return judgeUndo(command.date, null, stored, phone);
     case 'changeSettings':
-      return judgeSettings(command.change, phone);
+      return judgeSettings(command.change);
     case 'noteEntitlement': {
       const entitlement = { ...command.entitlement, heardAt: phone.now.epochMs };
-      return { write: (db) => savePhoneState(db, { entitlement }), spares: 'armed' };
+      return { write: (db) => savePhoneState(db, { entitlement }), spares: 'near' };
     }
     case 'connectCalendar':
       return judgeConnect(command, stored, phone);

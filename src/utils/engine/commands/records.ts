@@ -1,16 +1,14 @@
 // The commands that change contexts, rules and settings.
 import { isRealDate } from '../../planning/days';
+import type { Faults } from '../../planning/faults';
 import { cleanName } from '../../planning/names';
 import { replaceRepeating } from '../../planning/replaceRepeating';
 import { withRule } from '../../planning/ruleOrder';
-import { formatTime } from '../../planning/time';
-import type { Context, FieldErrors, Rule, RuleDraft } from '../../planning/types';
+import type { Context, Rule, RuleDraft } from '../../planning/types';
 import {
   canDeleteContext,
   cleanRule,
   MAX_RULES,
-  TOO_FEW_CONTEXTS,
-  TOO_MANY_RULES,
   validateContext,
   validateRule,
 } from '../../planning/validation';
@@ -21,7 +19,6 @@ import { saveSettings, type Stored } from '../../storage/stored';
 import type { PhoneStatus } from '../phoneStatus';
 import { calendarInputs } from '../planInputs';
 import { saveFound } from './calendars';
-import { MORNING_IS_OVER } from './decisions';
 import { unless, type Verdict } from './verdict';
 
 const firstMorning = ({ phoneState }: Stored, phone: PhoneStatus) =>
@@ -40,7 +37,7 @@ export function judgeDeleteContext(id: string, { contexts, rules, settings }: St
     contextIds: rule.contextIds.map((old) => (old === id ? null : old)),
   }));
   const blocked = !canDeleteContext(contexts) && contexts.some((context) => context.id === id);
-  return unless(blocked ? { form: TOO_FEW_CONTEXTS } : {}, async (db) => {
+  return unless(blocked ? { form: 'tooFewPlaces' } : {}, async (db) => {
     await inputs.deleteContext(db, id);
     await inputs.replaceRules(db, unassigned);
     const { unanswered } = settings;
@@ -59,21 +56,20 @@ export function judgeRule(draft: RuleDraft, found: FoundLink[], stored: Stored, 
 
 export function judgePattern(drafts: RuleDraft[], from: string, stored: Stored, phone: PhoneStatus): Verdict {
   const first = firstMorning(stored, phone);
-  if (!isRealDate(from)) return { errors: { from: 'Choose a real date.' } };
+  if (!isRealDate(from)) return { errors: { from: 'unrealDate' } };
   // Today stays allowed: its morning may have closed while the pattern was being chosen.
-  if (from < first && from < phone.now.date) return { errors: { from: MORNING_IS_OVER } };
+  if (from < first && from < phone.now.date) return { errors: { from: 'morningOver' } };
   const faults = drafts.flatMap((draft) => Object.values(validateRule(draft, { ...stored, rules: [] })));
   if (faults.length > 0) return { errors: { form: faults[0] } };
   const rules = replaceRepeating(stored.rules, drafts.map(cleanRule), from, first);
-  return rules.length > MAX_RULES ? { errors: { form: TOO_MANY_RULES } } : havingRules(rules);
+  return rules.length > MAX_RULES ? { errors: { form: 'tooManyRules' } } : havingRules(rules);
 }
 
-export function judgeSettings(change: Partial<Settings>, { hour12 }: PhoneStatus): Verdict {
+export function judgeSettings(change: Partial<Settings>): Verdict {
   const { eveningMinutes: minutes = EARLIEST_EVENING } = change;
-  const errors: FieldErrors = {};
+  const errors: Faults = {};
   if (!(Number.isInteger(minutes) && minutes >= EARLIEST_EVENING && minutes <= LATEST_EVENING)) {
-    const [earliest, latest] = [formatTime(EARLIEST_EVENING, hour12), formatTime(LATEST_EVENING, hour12)];
-    errors.eveningMinutes = `Choose a time from ${earliest} to ${latest}.`;
+    errors.eveningMinutes = { code: 'eveningOutOfRange', earliest: EARLIEST_EVENING, latest: LATEST_EVENING };
   }
   return unless(errors, (db) => saveSettings(db, change));
 }

@@ -1,8 +1,8 @@
 import { dayIn, daysBetween, yearOf } from '../days';
-import { cleanName, isBlank, isTooLong, NAME_TOO_LONG } from '../names';
-import { ENTER_A_TIME, isTimeOfDay } from '../time';
+import { cleanName, isBlank, isTooLong } from '../names';
+import { isTimeOfDay } from '../time';
 import type { RuleDraft, RuleOf } from '../types';
-import { betweenItsDates, type Kind, oneContextError, type Span } from './kind';
+import { betweenItsDates, type RuleLogic, oneContextFault, type Span } from './ruleType';
 
 const LONGEST_YEARLY_DAYS = 366;
 
@@ -25,25 +25,24 @@ function yearlySpans({ startDate, endDate, repeat }: RuleOf<'dateRange'>, [from,
 
 const isBreak = ({ wake }: RuleDraft) => wake !== null && wake !== undefined;
 
-function endError({ startDate, endDate, repeat }: RuleDraft) {
-  if (!endDate) return 'Choose the last morning.';
+function endFault({ startDate, endDate, repeat }: RuleDraft) {
+  if (!endDate) return 'lastMorningMissing';
   return repeat && startDate && daysBetween(startDate, endDate) >= LONGEST_YEARLY_DAYS
-    ? 'Dates that repeat can span at most a year.'
+    ? 'repeatTooLong'
     : undefined;
 }
 
-export const dateRange: Kind<'dateRange'> = {
-  name: 'Dates or break',
+export const dateRange: RuleLogic<'dateRange'> = {
   tier: 'range',
   spans: (rule, within) => (rule.repeat ? yearlySpans(rule, within) : betweenItsDates(rule, within)),
   matcher: () => () => 0,
   period: () => 7,
   validate: (draft) => ({
-    contextIds: isBreak(draft) && draft.contextIds.length === 0 ? undefined : oneContextError(draft),
-    startDate: draft.startDate ? undefined : 'Choose the first morning.',
-    endDate: endError(draft),
-    wake: typeof draft.wake === 'number' && !isTimeOfDay(draft.wake) ? ENTER_A_TIME : undefined,
-    name: isTooLong(draft.name ?? '') ? NAME_TOO_LONG : undefined,
+    contextIds: isBreak(draft) && draft.contextIds.length === 0 ? undefined : oneContextFault(draft),
+    startDate: draft.startDate ? undefined : 'firstMorningMissing',
+    endDate: endFault(draft),
+    wake: typeof draft.wake === 'number' && !isTimeOfDay(draft.wake) ? 'timeMissing' : undefined,
+    name: isTooLong(draft.name ?? '') ? 'nameTooLong' : undefined,
   }),
   clean: (draft) => ({
     startDate: draft.startDate ?? '',
@@ -52,6 +51,5 @@ export const dateRange: Kind<'dateRange'> = {
     ...(draft.name && !isBlank(draft.name) && { name: cleanName(draft.name) }),
     ...(draft.repeat && { repeat: draft.repeat }),
   }),
-  describe: (rule) => rule.name ?? (isBreak(rule) ? 'Break' : 'Date range'),
-  reason: () => 'One of your date ranges',
+  reason: () => ({ code: 'dateRange' }),
 };

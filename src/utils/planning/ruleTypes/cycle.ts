@@ -1,5 +1,6 @@
 import { dayNumber, modulo } from '../days';
-import { betweenItsDates, dateError, type Kind } from './kind';
+import type { CycleName } from '../reasons';
+import { betweenItsDates, dateFault, type RuleLogic } from './ruleType';
 
 export const MIN_CYCLE_DAYS = 2;
 export const MAX_CYCLE_DAYS = 56;
@@ -11,15 +12,15 @@ const EVERY_OTHER_WEEKEND = [
 ];
 
 /** The cycles that have a name, by the nights of each stay in turn. */
-const NAMES = new Map([
+const NAMES = new Map<string, CycleName>([
   ['2 2 3 2 2 3', '2-2-3'],
   ['2 2 5 5', '2-2-5-5'],
   ['3 4 4 3', '3-4-4-3'],
-  ['7 7', 'week on, week off'],
-  ...EVERY_OTHER_WEEKEND.map((stays) => [stays, 'every other weekend'] as const),
+  ['7 7', 'weekOnWeekOff'],
+  ...EVERY_OTHER_WEEKEND.map((stays) => [stays, 'everyOtherWeekend'] as const),
 ]);
 
-function nameOf(contextIds: (string | null)[]): string | undefined {
+function nameOf(contextIds: (string | null)[]): CycleName | undefined {
   const starts = contextIds.flatMap((id, index) => (id === contextIds.at(index - 1) ? [] : [index]));
   const stays = starts.map((start, index) =>
     modulo((starts[index + 1] ?? starts[0] ?? 0) - start, contextIds.length),
@@ -30,15 +31,14 @@ function nameOf(contextIds: (string | null)[]): string | undefined {
 }
 
 // Asked for each weekday of each pass, and a saved rule's list never changes.
-const known = new WeakMap<object, string>();
+const known = new WeakMap<object, CycleName | null>();
 
-function patternName(contextIds: (string | null)[]): string {
-  if (!known.has(contextIds)) known.set(contextIds, nameOf(contextIds) ?? `${contextIds.length}-night`);
-  return known.get(contextIds) ?? '';
+export function cycleReason(contextIds: (string | null)[]) {
+  if (!known.has(contextIds)) known.set(contextIds, nameOf(contextIds) ?? null);
+  return { code: 'cycle', name: known.get(contextIds) ?? null, nights: contextIds.length } as const;
 }
 
-export const cycle: Kind<'cycle'> = {
-  name: 'Cycle',
+export const cycle: RuleLogic<'cycle'> = {
   tier: 'repeating',
   spans: betweenItsDates,
   matcher({ anchorDate, contextIds }) {
@@ -47,13 +47,9 @@ export const cycle: Kind<'cycle'> = {
   },
   period: ({ contextIds: { length } }) => Math.max(7, length % 7 === 0 ? length : 7 * length),
   validate: ({ anchorDate, contextIds: { length } }) => ({
-    contextIds:
-      length >= MIN_CYCLE_DAYS && length <= MAX_CYCLE_DAYS
-        ? undefined
-        : `A cycle has ${MIN_CYCLE_DAYS} to ${MAX_CYCLE_DAYS} nights, each with a place.`,
-    anchorDate: dateError(anchorDate, 'Choose the first morning of the cycle.'),
+    contextIds: length >= MIN_CYCLE_DAYS && length <= MAX_CYCLE_DAYS ? undefined : 'cycleLength',
+    anchorDate: dateFault(anchorDate, 'cycleStartMissing'),
   }),
   clean: ({ anchorDate }) => ({ anchorDate: anchorDate ?? '' }),
-  describe: ({ contextIds }) => `Your ${patternName(contextIds)} pattern`,
-  reason: ({ contextIds }) => `Your ${patternName(contextIds)} pattern`,
+  reason: ({ contextIds }) => cycleReason(contextIds),
 };

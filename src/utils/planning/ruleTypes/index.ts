@@ -3,13 +3,13 @@ import { alternatingWeeks } from './alternatingWeeks';
 import { calendar } from './calendar';
 import { cycle } from './cycle';
 import { dateRange } from './dateRange';
-import type { Kind } from './kind';
+import type { RuleLogic } from './ruleType';
 import { monthlyWeekends } from './monthlyWeekends';
 import { otherwise } from './otherwise';
 import { weekdays } from './weekdays';
 import { weekParity } from './weekParity';
 
-const KINDS: { [Type in RuleType]: Kind<Type> } = {
+const RULE_TYPES: { [Type in RuleType]: RuleLogic<Type> } = {
   alternatingWeeks,
   weekdays,
   cycle,
@@ -20,7 +20,7 @@ const KINDS: { [Type in RuleType]: Kind<Type> } = {
   calendar,
 };
 
-export const kindOf = <Type extends RuleType>({ type }: { type: Type }): Kind<Type> => KINDS[type];
+export const logicOf = <Type extends RuleType>({ type }: { type: Type }): RuleLogic<Type> => RULE_TYPES[type];
 
 /** What rings during the rule if it is a break, or else null. */
 export const breakWake = (rule: Rule): Wake | null => ('wake' in rule ? (rule.wake ?? null) : null);
