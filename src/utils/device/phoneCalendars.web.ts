@@ -16,10 +16,10 @@ function unlessMissing(error: unknown) {
 async function calendarIn(file: File): Promise<OfferedCalendar> {
   if (file.size > MAX_FILE_MB * 1e6) throw new CalendarError('tooBig');
   const { title, events } = readCalendarFile(new Uint8Array(await file.arrayBuffer()));
-  return { id: HELD, title, account: null, events: async (period) => events(period) };
+  return { id: HELD, title, account: null, events };
 }
 
-/** A large file takes seconds to parse, so that is done once for each. */
+/** Decoding a large file holds the page up for a moment, so that is done once for each. */
 let parsed: { stamp: string; calendar: OfferedCalendar } | null = null;
 const stampOf = ({ size, lastModified }: File) => `${size} ${lastModified}`;
 

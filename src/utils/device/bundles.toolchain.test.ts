@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { storesIn } from '../testing/bundles';
+import { fileLibrariesIn, storesIn } from '../testing/bundles';
 
 const ROOT = resolve(__dirname, '../../..');
 const EXPORT = resolve(ROOT, '.cache/phones');
@@ -22,3 +22,7 @@ test.each(['ios', 'android'])(
     expect(storesIn(EXPORT, platform)).toEqual(['phoneSdk']);
   },
 );
+
+test.each(['ios', 'android'])('the %s bundle has no library for calendar files', (platform) => {
+  expect(fileLibrariesIn(EXPORT, platform)).toEqual([]);
+});
