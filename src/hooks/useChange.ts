@@ -1,100 +1,121 @@
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { type ChangeParts, decisionsOf, noChange, withParts } from '../utils/planning/changes';
+import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
+import { planMorning } from '../utils/planning/planMorning';
+import { contextIdOf, ringMinutes, unskipped, wakesOn } from '../utils/planning/plans';
+import type { Plan } from '../utils/planning/types';
 import { haptics } from './haptics';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 import { type Command, useSubmit } from './useSubmit';
-import { chosenSoFar, noAlarm, sourceFor } from '../utils/planning/changes';
-import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
-import { contextIdOf, ringMinutes, unskipped, wakeAt } from '../utils/planning/plans';
-import type { Plan } from '../utils/planning/types';
-
-interface Edit {
-  contextId?: string;
-  /** NaN while the field is empty. */
-  minutes?: number;
-  isOff?: boolean;
-  day?: 'today' | 'tomorrow';
-}
 
 /** What the change sheet shows and saves. It holds only what the user has touched. */
-export function useChange(date: string) {
+export function useChange(openedOn: string) {
   const isSaving = useRef(false);
-  // A save, or the end of the morning, closes the sheet. Neither needs to draw it again first.
-  const { plan, inputs } = useSnapshot(
-    ({ plans, morning, inputs: given }) => ({
-      plan: plans[daysBetween(morning?.date ?? date, date)] as Plan,
-      inputs: given,
-    }),
-    (old, fresh) => isSaving.current || !fresh.plan || shallowEqual(old, fresh),
-  );
-  const { contexts, decisions } = inputs;
-  const now = useSnapshot(({ now: { date: today, minutes } }) => ({ date: today, minutes }));
-  const isHomesTomorrow = useFirstMorning() === date && date === addDays(now.date, 1);
   const { submit, errors, refuse, clearErrors } = useSubmit();
-  const [edit, setEdit] = useState<Edit>({});
+  const [touched, setTouched] = useState<Partial<ChangeParts>>({});
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const date = chosenDate ?? openedOn;
+  const first = useFirstMorning();
+  const now = useSnapshot(({ now: { date: today, minutes } }) => ({ date: today, minutes }));
+  // A save, or the end of the morning, closes the sheet. Neither needs to draw it again first.
+  const { planned, inputs, stored } = useSnapshot(
+    (snapshot) => ({
+      planned: snapshot.plans[daysBetween(first, date)],
+      inputs: snapshot.inputs,
+      stored: snapshot.changes[date],
+      date,
+    }),
+    (old, fresh) => isSaving.current || shallowEqual(old, fresh),
+  );
+  const isOver = date < first;
+  const plan = planned ?? planMorning(date, inputs);
+  const isTouched = Object.keys(touched).length > 0;
 
-  const chosen = chosenSoFar(date, decisions);
-  const contextId = edit.contextId ?? contextIdOf(plan);
-  const context = contexts.find(({ id }) => id === contextId);
-  const ownTime = edit.minutes ?? chosen.wakeMinutes;
-  // The time follows the place until it has been set for this morning.
-  const follows = context && edit.contextId ? wakeAt(context, weekdayOfDate(date), plan) : null;
-  const shown = edit.minutes ?? (edit.contextId ? (ownTime ?? follows) : ringMinutes(unskipped(plan)));
-  const isOff = edit.isOff ?? plan.kind === 'off';
-  const couldBeToday = isHomesTomorrow && !isOff && (edit.minutes ?? -1) > now.minutes;
-  const day = couldBeToday ? edit.day : undefined;
+  function previewed(): Plan {
+    // Another alarm for today keeps only the place of the morning that is over.
+    const base = isOver ? { ...noChange(date), contextId: contextIdOf(plan) } : stored?.change;
+    const decisions = decisionsOf(withParts(base ?? noChange(date), touched, 'override'));
+    return planMorning(date, { ...inputs, decisions });
+  }
+  const preview = isTouched ? previewed() : plan;
+  const shown = unskipped(preview);
+  const { contextId } = shown;
+  // A question that would ring nothing starts the dial at the earliest time of any place.
+  const [earliest = NaN] = wakesOn(inputs.contexts, weekdayOfDate(date)).sort((a, b) => a - b);
+  const minutes = touched.wakeMinutes ?? ringMinutes(shown) ?? (shown.kind === 'ask' ? earliest : NaN);
+  const offersToday = openedOn === first && openedOn === addDays(now.date, 1);
 
-  function change(fields: Edit) {
-    setEdit((old) => ({ ...old, ...fields }));
+  function touch(parts: Partial<ChangeParts>) {
+    setTouched((old) => ({ ...old, ...parts }));
     clearErrors();
   }
 
-  async function send(chosenCommand: Command) {
+  async function send(command: Command) {
     isSaving.current = true;
-    return (isSaving.current = await submit(chosenCommand));
+    return (isSaving.current = await submit(command));
   }
 
-  /** Null when nothing has changed, so that the morning goes on following the rules. */
-  function command(): Command | null {
-    if (isOff) return plan.kind === 'off' ? null : { type: 'decide', decision: noAlarm(date, plan) };
-    if (day === 'today' && ownTime !== null) {
-      return { type: 'alarmToday', date: now.date, contextId: edit.contextId ?? null, wakeMinutes: ownTime };
-    }
-    const isAsPlanned = contextId === contextIdOf(plan) && shown === ringMinutes(plan);
-    if (plan.kind === 'ask' ? edit.contextId === undefined && edit.minutes === undefined : isAsPlanned)
-      return null;
-    const choice = { contextId: edit.contextId ?? chosen.contextId, wakeMinutes: ownTime };
-    return { type: 'decide', decision: { date, source: sourceFor(plan), ...choice } };
+  /** A question is answered with all that the sheet shows, and so is another alarm for today. */
+  function partsToSave(): Partial<ChangeParts> {
+    if (touched.isOff || (plan.kind !== 'ask' && !isOver)) return touched;
+    const isDayOff = shown.kind === 'off' && !isOver;
+    return { ...(contextId && { contextId }), ...(!isDayOff && { wakeMinutes: minutes }), ...touched };
   }
 
+  /** A time that is still ahead today could mean either day. */
+  function isDayClear() {
+    const isClear =
+      !offersToday || chosenDate !== null || touched.isOff || !((touched.wakeMinutes ?? NaN) > now.minutes);
+    if (!isClear) refuse({ day: 'Choose Today or Tomorrow.' });
+    return isClear;
+  }
+
+  const request = { type: 'change', date, isForToday: chosenDate !== null } as const;
   return {
-    plan,
-    inputs,
-    errors,
-    putBack: () => send({ type: 'putBack', date }),
-    contextId,
-    minutes: typeof shown === 'number' ? shown : NaN,
-    /** The place that was picked has no alarm on this weekday. */
-    isDayOff: shown === 'off',
-    isOff,
-    couldBeToday,
-    day,
+    ...{
+      date,
+      plan,
+      errors,
+      refuse,
+      clearErrors,
+      stored,
+      contextId,
+      minutes,
+      offersToday,
+      chosenDate,
+      isDayClear,
+    },
+    /** The plan that Save would give. */
+    preview,
     pickContext(id: string) {
       haptics.choose();
-      change({ contextId: id, isOff: false, ...(Number.isNaN(edit.minutes) && { minutes: undefined }) });
+      touch({ contextId: id });
+      // An emptied field follows the place again.
+      setTouched(({ wakeMinutes, ...rest }) =>
+        Number.isNaN(wakeMinutes ?? NaN) ? rest : { ...rest, wakeMinutes },
+      );
     },
-    setMinutes: (minutes: number) => change({ minutes, isOff: false }),
-    switchOff: () => change({ isOff: true }),
-    pickDay: (picked: Edit['day']) => change({ day: picked }),
-    /** Tells whether the sheet is done. */
+    setMinutes: (wakeMinutes: number) => touch({ wakeMinutes, isOff: false }),
+    setOff(isOff: boolean) {
+      // A time that was entered and then switched off is not saved beneath it.
+      setTouched(({ contextId: picked }) => ({ ...(picked && { contextId: picked }), isOff }));
+      clearErrors();
+    },
+    pickDate(picked: string) {
+      setChosenDate(picked);
+      clearErrors();
+    },
+    // Each of these tells whether the sheet is done.
     async save() {
-      if (couldBeToday && !day) {
-        refuse({ day: 'Choose Today or Tomorrow.' });
-        return false;
-      }
-      const chosenCommand = command();
-      return chosenCommand === null || send(chosenCommand);
+      const parts = partsToSave();
+      return isDayClear() && (Object.keys(parts).length === 0 || send({ ...request, parts }));
     },
+    swapWith: (other: string) =>
+      send({ ...request, parts: isOver ? partsToSave() : touched, swapWith: other }),
+    takeBack: (type: 'undo' | 'putBack' | 'putBothBack') => send({ type, date }),
   };
 }
+
+export type Change = ReturnType<typeof useChange>;

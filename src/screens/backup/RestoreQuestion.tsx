@@ -2,13 +2,19 @@ import { Button, Card, ContextName, Dialog, Fill, Remark, Row, Text } from '../.
 import type { Offer, Restoring } from '../../hooks/useBackupRestore';
 import { phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { counted, fullDate } from '../../utils/format/dates';
+import { hasParts } from '../../utils/planning/changes';
 import { formatTime } from '../../utils/planning/time';
 import { whenMade } from './words';
 
 function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: boolean }) {
-  const { contexts, rules, decisions, mornings, calendarSources } = contents;
+  const { contexts, rules, changes, mornings, calendarSources } = contents;
   const today = useAppState((state) => phoneReport(state)?.now.date ?? '');
-  const changed = new Set(decisions.map(({ date }) => date).filter((date) => date > today)).size;
+  const changed = new Set(
+    changes
+      .filter(hasParts)
+      .map(({ date }) => date)
+      .filter((date) => date > today),
+  ).size;
   return (
     <Card $gap="s" testID="backup-contents">
       {contexts.map(({ id, name, colour, defaultWake }) => (

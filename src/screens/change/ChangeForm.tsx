@@ -1,28 +1,29 @@
 import { View } from 'react-native';
 
-import { Button, Chip, Chips, ErrorText, Field, Remark, Row, Sheet, Text, WakeDial } from '../../components';
-import { useChange } from '../../hooks/useChange';
+import { Button, Chip, Chips, ErrorText, Remark, Row, Sheet, Stack, WakeDial } from '../../components';
+import type { Change } from '../../hooks/useChange';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { outcomeWords } from '../../utils/format/cells';
 import { longDate, nightName, shortDate } from '../../utils/format/dates';
 import { reasonWords } from '../../utils/format/reasons';
 import { contextIdOf, usualPlan } from '../../utils/planning/plans';
-import { space, target } from '../../utils/theme/theme';
-
-const LINK = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
+import { BreakLink } from './BreakLink';
+import { WaysBack } from './WaysBack';
 
 interface Props {
-  date: string;
+  change: Change;
   onSwap: () => void;
   close: () => void;
 }
 
-export function ChangeForm({ date, onSwap, close }: Props) {
-  const change = useChange(date);
-  const { plan, inputs, errors } = change;
-  const { contexts, decisions } = inputs;
-  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const today = useSnapshot(({ now }) => now.date);
+/** All that comes and goes stands above the dial. The sheet grows upwards, so nothing moves under the finger. */
+export function ChangeForm({ change, onSwap, close }: Props) {
+  const { date, plan, preview, errors } = change;
+  const { contexts, hour12, today } = useSnapshot((snapshot) => ({
+    contexts: snapshot.contexts,
+    hour12: snapshot.hour12,
+    today: snapshot.now.date,
+  }));
   const first = useFirstMorning();
   const usual = usualPlan(plan);
   const usualName = contexts.find(({ id }) => id === contextIdOf(usual))?.name;
@@ -30,102 +31,87 @@ export function ChangeForm({ date, onSwap, close }: Props) {
     usual.kind === 'ask'
       ? ''
       : ` · usually ${[usualName, outcomeWords(usual, hour12)].filter(Boolean).join(' ')}`;
-  const isSwapped = decisions.some((decision) => decision.date === date && decision.swap);
-  const explanation =
-    plan.reason.code === 'alarmKept' || (plan.kind === 'ask' && plan.reason.code !== 'noRule')
-      ? reasonWords(plan, { contexts, hour12 })
-      : null;
+  const needsExplaining =
+    plan.reason.code === 'alarmKept' || (plan.kind === 'ask' && plan.reason.code !== 'noRule');
+  const isOff = preview.kind === 'off';
+  const isSwitchedOff = ['skipped', 'answeredNoAlarm'].includes(preview.reason.code);
 
   return (
     <Sheet
-      title={longDate(change.day === 'today' ? today : date)}
+      title={longDate(date)}
       subtitle={
-        change.day === 'today'
-          ? `${shortDate(first)} keeps its own alarm`
-          : `After ${nightName(date, today)}${usually}`
+        date < first ? `${shortDate(first)} keeps its own alarm` : `After ${nightName(date, today)}${usually}`
       }
       onClose={close}
       actions={
-        <>
-          <ErrorText message={errors.form ?? errors.day} />
-          <Button
-            label="Save"
-            onPress={async () => (await change.save()) && close()}
-            testID="override-save"
-          />
-        </>
+        <Button label="Save" onPress={async () => (await change.save()) && close()} testID="override-save" />
       }
     >
-      {explanation && (
+      {needsExplaining && (
         <Remark icon="info" tone="answer">
-          {explanation}
+          {reasonWords(plan, { contexts, hour12 })}
         </Remark>
       )}
-      <Field error={errors.time}>
-        <View style={{ opacity: change.isOff ? 0.6 : 1 }}>
-          <WakeDial
-            label="Wake time"
-            minutes={change.minutes}
-            hour12={hour12}
-            invalid={Boolean(errors.time)}
-            onChange={change.setMinutes}
-            testID="override-time"
-          />
-        </View>
-        {change.isDayOff && (
-          <Text preset="caption" tone="answer" centred>
-            This weekday is off there. Enter a time to be woken.
-          </Text>
-        )}
-      </Field>
-      {change.couldBeToday && (
+      {plan.inBreak && <BreakLink ruleId={plan.inBreak.id} />}
+      {isOff && !isSwitchedOff && (
+        <Remark icon="bellOff" tone="soft">
+          {preview.inBreak?.wake === 'off'
+            ? 'This break has no alarm. Enter a time to be woken.'
+            : 'This weekday is off there. Enter a time to be woken.'}
+        </Remark>
+      )}
+      <WaysBack change={change} close={close} />
+      <ErrorText message={errors.form ?? errors.day ?? errors.time} />
+      {change.offersToday && (
         <Chips label="Which day" centred>
           <Chip
             label={`Today, ${shortDate(today)}`}
-            selected={change.day === 'today'}
-            onPress={() => change.pickDay('today')}
+            selected={change.chosenDate === today}
+            onPress={() => change.pickDate(today)}
             testID="override-today"
           />
           <Chip
-            label={`Tomorrow, ${shortDate(date)}`}
-            selected={change.day === 'tomorrow'}
-            onPress={() => change.pickDay('tomorrow')}
+            label={`Tomorrow, ${shortDate(first)}`}
+            selected={change.chosenDate === first}
+            onPress={() => change.pickDate(first)}
             testID="override-tomorrow"
           />
         </Chips>
       )}
-      <Chips label="Place" centred>
-        {contexts.map(({ id, name, colour }) => (
-          <Chip
-            key={id}
-            label={name}
-            colour={colour}
-            selected={!change.isOff && id === change.contextId}
-            onPress={() => change.pickContext(id)}
-            testID={`override-context-${name}`}
-          />
-        ))}
-        <Chip label="No alarm" selected={change.isOff} onPress={change.switchOff} testID="override-off" />
-      </Chips>
-      <Row $wrap style={{ gap: 0, justifyContent: 'space-evenly' }}>
-        <Button
-          {...LINK}
-          label="Swap"
-          aria-label="Swap with another morning"
-          icon="repeat"
-          onPress={onSwap}
-          testID="override-swap"
+      <View style={{ opacity: isOff ? 0.6 : 1 }}>
+        <WakeDial
+          label="Wake time"
+          minutes={change.minutes}
+          hour12={hour12}
+          invalid={Boolean(errors.time)}
+          onChange={change.setMinutes}
+          testID="override-time"
         />
-        {plan.source !== 'auto' && (
-          <Button
-            {...LINK}
-            label={isSwapped ? 'Put both back' : 'Put back'}
-            icon="undo"
-            onPress={async () => (await change.putBack()) && close()}
-            testID="override-put-back"
+      </View>
+      <Stack $gap="s">
+        <Chips label="Place" centred>
+          {contexts.map(({ id, name, colour }) => (
+            <Chip
+              key={id}
+              label={name}
+              colour={colour}
+              selected={id === change.contextId}
+              onPress={() => change.pickContext(id)}
+              testID={`override-context-${name}`}
+            />
+          ))}
+        </Chips>
+        <Row $wrap style={{ justifyContent: 'center' }}>
+          <Chip
+            label="No alarm"
+            role="checkbox"
+            selected={isOff}
+            onPress={() => change.setOff(!isSwitchedOff)}
+            testID="override-off"
           />
-        )}
-      </Row>
+          <Chip label="Swap" aria-label="Swap with another morning" onPress={onSwap} testID="override-swap" />
+        </Row>
+      </Stack>
     </Sheet>
   );
 }

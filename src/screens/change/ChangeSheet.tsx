@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useChange } from '../../hooks/useChange';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
 import type { ScreenProps } from '../routes';
@@ -16,6 +17,21 @@ function CloseSheet({ close }: { close: () => void }) {
   return null;
 }
 
+/** Both forms work on one change, so a time that was entered goes with the swap. */
+function Forms({ date, close }: { date: string; close: () => void }) {
+  const change = useChange(date);
+  const [isSwapping, setIsSwapping] = useState(false);
+  function showSwap(isShown: boolean) {
+    change.clearErrors();
+    setIsSwapping(isShown);
+  }
+  return isSwapping ? (
+    <SwapForm change={change} onBack={() => showSwap(false)} close={close} />
+  ) : (
+    <ChangeForm change={change} onSwap={() => change.isDayClear() && showSwap(true)} close={close} />
+  );
+}
+
 export function ChangeSheet({
   navigation,
   route: {
@@ -23,11 +39,8 @@ export function ChangeSheet({
   },
 }: ScreenProps<'Change'>) {
   const isPlanned = useSnapshot(({ morning, plans }) => morning && daysBetween(morning.date, date) in plans);
-  const [isSwapping, setIsSwapping] = useState(false);
   // A save can end the morning too, and then both would close the sheet.
   const close = () => navigation.isFocused() && navigation.goBack();
 
-  if (!isPlanned) return <CloseSheet close={close} />;
-  if (isSwapping) return <SwapForm date={date} onBack={() => setIsSwapping(false)} close={close} />;
-  return <ChangeForm date={date} onSwap={() => setIsSwapping(true)} close={close} />;
+  return isPlanned ? <Forms date={date} close={close} /> : <CloseSheet close={close} />;
 }

@@ -1,20 +1,28 @@
 import { useState } from 'react';
 
 import { Button, DateField, ErrorText, MorningGrid, Sheet } from '../../components';
+import type { Change } from '../../hooks/useChange';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { useSubmit } from '../../hooks/useSubmit';
 import { daysIntoWeek } from '../../utils/format/cells';
 import { shortDate } from '../../utils/format/dates';
 import { addDays, daysBetween } from '../../utils/planning/days';
 
 const WEEKS = 3;
 
-export function SwapForm({ date, onBack, close }: { date: string; onBack: () => void; close: () => void }) {
+export function SwapForm({
+  change,
+  onBack,
+  close,
+}: {
+  change: Change;
+  onBack: () => void;
+  close: () => void;
+}) {
   const first = useFirstMorning();
   const firstWeekday = useFirstWeekday();
-  const { submit, errors, refuse, clearErrors } = useSubmit();
+  const { date, errors, refuse, clearErrors } = change;
   const [other, setOther] = useState<string | null>(null);
   // From the week before this morning's, as far as that is still to come.
   const skipped = Math.max(0, daysBetween(first, date) - daysIntoWeek(date, firstWeekday) - 7);
@@ -30,7 +38,7 @@ export function SwapForm({ date, onBack, close }: { date: string; onBack: () => 
 
   async function save() {
     if (!other) return refuse({ swap: 'Choose the morning to swap with.' });
-    if (await submit({ type: 'swap', dates: [date, other] })) close();
+    if (await change.swapWith(other)) close();
   }
 
   const look = useGridLook('mornings', 'swap', choose);

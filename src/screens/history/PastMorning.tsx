@@ -59,7 +59,7 @@ export const PastMorning = memo(function PastMorning({ row, hour12, first, last 
   const [words, icon, tone] = outcomeOf(row);
   const time = row.wakeMinutes === null ? null : formatTime(row.wakeMinutes, hour12);
   const where = row.contextName ?? (row.source === null ? 'Not answered' : 'No place');
-  const source = row.source && SOURCES[row.source];
+  const source = row.source ? SOURCES[row.source] : row.contextName && 'not answered';
   const spoken = [fullDate(row.date), time, where, source, words].filter(Boolean).join(', ');
   return (
     <Frame

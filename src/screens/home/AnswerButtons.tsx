@@ -6,6 +6,7 @@ import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
+import { UndoButton } from './UndoButton';
 
 const SHARING = { flexGrow: 1, flexBasis: 96, paddingHorizontal: space.s };
 const SLIM = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
@@ -17,7 +18,7 @@ export function AnswerButtons({ date, submit }: { date: string; submit: Submit }
 
   function answer(contextId: string | null) {
     haptics.choose();
-    void submit({ type: 'decide', decision: { date, source: 'prompt', contextId, wakeMinutes: null } });
+    void submit({ type: 'change', date, parts: contextId ? { contextId } : { isOff: true } });
   }
 
   return (
@@ -43,6 +44,7 @@ export function AnswerButtons({ date, submit }: { date: string; submit: Submit }
           onPress={() => navigation.navigate('Change', { date })}
           testID="home-override"
         />
+        <UndoButton date={date} submit={submit} {...SLIM} />
         {!hasRules && (
           <Button label="Add a pattern" {...SLIM} onPress={() => navigation.navigate('Patterns')} />
         )}

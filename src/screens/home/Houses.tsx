@@ -2,34 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Village } from '../../components';
 import { haptics } from '../../hooks/haptics';
-import { usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
-import { chosenSoFar, movedTo } from '../../utils/planning/changes';
 import { weekdayOfDate } from '../../utils/planning/days';
-import { contextIdOf, ringMinutes, wakeAt } from '../../utils/planning/plans';
+import { contextIdOf, ringMinutes, usualPlan, wakeAt } from '../../utils/planning/plans';
 import { formatWake } from '../../utils/planning/time';
 import type { Navigation } from '../routes';
 
 /** A tap on a house moves Home's morning there. The lit one opens the change sheet. */
 export function Houses({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
-  const { contexts, decisions } = usePlanInputs();
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const plan = useSnapshot(({ plans }) => plans[0]);
+  const ownWake = useSnapshot(({ changes }) => {
+    const change = changes[date]?.change;
+    return change?.isOff ? 'off' : change?.wakeMinutes;
+  });
   if (!plan) return null;
-  const litId = contextIdOf(plan);
-  const ownTime = chosenSoFar(date, decisions).wakeMinutes;
+  const [litId, usualId] = [contextIdOf(plan), contextIdOf(usualPlan(plan))];
 
-  function choose(contextId: string) {
-    if (!plan || contextId === litId) return navigation.navigate('Change', { date });
+  function choose(id: string) {
+    if (id === litId) return navigation.navigate('Change', { date });
     haptics.choose();
-    const decision = movedTo(contextId, date, plan, decisions);
-    void submit(decision ? { type: 'decide', decision } : { type: 'putBack', date });
+    // At its usual place the morning follows the rules again.
+    void submit({ type: 'change', date, parts: { contextId: id === usualId ? null : id } });
   }
 
   const houses = contexts.map((context) => {
     const { id, name, colour } = context;
-    const wake = id === litId ? ringMinutes(plan) : (ownTime ?? wakeAt(context, weekdayOfDate(date), plan));
+    const wake = id === litId ? ringMinutes(plan) : (ownWake ?? wakeAt(context, weekdayOfDate(date), plan));
     return { id, name, colour, lit: id === litId, wake: formatWake(wake ?? 'off', hour12) };
   });
   return <Village houses={houses} onPress={choose} />;

@@ -48,12 +48,10 @@ export function MorningSummary({ morning }: { morning: HomeMorning }) {
   const headline = time === null ? silence : formatTime(time, hour12);
   const context = kind === 'ask' ? null : morning.context;
 
-  const ringsAt = alarm && status !== 'armed' ? formatTime(alarm.shownMinutes, hour12) : null;
-  const next =
-    alarm && alarm.date === date
-      ? ringsAt && `Rings at ${ringsAt} if you don’t answer`
-      : alarm && `Next alarm: ${nearDate(alarm.date, now.date)} ${ringsAt}`;
-  const outlook = next ?? (kind === 'ask' ? 'No alarm until you answer' : null);
+  const outlook =
+    alarm && alarm.date !== date
+      ? `Next alarm: ${nearDate(alarm.date, now.date)} ${formatTime(alarm.shownMinutes, hour12)}`
+      : null;
   const summary = [day, headline, context?.name].filter(Boolean).join(', ');
 
   return (

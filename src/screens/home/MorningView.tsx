@@ -12,6 +12,8 @@ import { MorningActions } from './MorningActions';
 import { MorningSummary } from './MorningSummary';
 import { NotArmedBanner } from './NotArmedBanner';
 import { PreviewCaption } from './PreviewCaption';
+import { UnansweredLine } from './UnansweredLine';
+import { UpEarlyButtons } from './UpEarlyButtons';
 import { WeekStrip } from './WeekStrip';
 
 /** On a shorter screen Home scrolls, and the buttons must not be what is out of view. */
@@ -21,6 +23,7 @@ const ROOM_FOR_ALL = 700;
 const MENU = <HomeMenu />;
 const CAPTION = <PreviewCaption />;
 const CAUTIONS = <Cautions />;
+const UP_EARLY = <UpEarlyButtons />;
 // With a key it is moved, not made anew, when an answer puts it above the buttons.
 const STRIP = <WeekStrip key="strip" />;
 
@@ -47,6 +50,7 @@ export function MorningView({ morning }: { morning: HomeMorning }) {
         <>
           {!buttonsFirst && STRIP}
           <ErrorText message={errors.form ?? errors.time} />
+          {UP_EARLY}
           <Buttons key={morning.date} date={morning.date} submit={submit} />
           {buttonsFirst && STRIP}
         </>
@@ -54,6 +58,7 @@ export function MorningView({ morning }: { morning: HomeMorning }) {
       pinned={MENU}
     >
       <MorningSummary morning={morning} />
+      {morning.kind === 'ask' && <UnansweredLine date={morning.date} />}
       {(notArmed || (cannotArm && morning.status !== 'armed')) && (
         <NotArmedBanner titleTestID={notArmed ? 'home-status' : undefined} />
       )}

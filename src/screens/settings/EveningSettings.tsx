@@ -1,18 +1,22 @@
 import { useState } from 'react';
 
-import { Card, Chip, Chips, Field, TimePicker } from '../../components';
+import { Card, Field, TimePicker } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
-import type { Unanswered } from '../../utils/planning/types';
+import { UnansweredField } from './UnansweredField';
 
 export function EveningSettings() {
-  const { eveningMinutes, unanswered } = useSnapshot(({ settings }) => settings);
-  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const eveningMinutes = useSnapshot(({ settings }) => settings.eveningMinutes);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const { submit, errors } = useSubmit();
-  // A time that is refused stays in the field, beside the reason.
+  const { submit, errors, clearErrors } = useSubmit();
+  // A time that is refused stays in the field, beside the reason, until the stored one changes.
   const [typed, setTyped] = useState<number | null>(null);
-  const choose = (choice: Unanswered) => submit({ type: 'changeSettings', change: { unanswered: choice } });
+  const [shown, setShown] = useState(eveningMinutes);
+  if (shown !== eveningMinutes) {
+    setShown(eveningMinutes);
+    setTyped(null);
+    clearErrors();
+  }
 
   return (
     <Field label="The evening question" error={errors.form}>
@@ -30,25 +34,7 @@ export function EveningSettings() {
             testID="settings-evening"
           />
         </Field>
-        <Field label="If I don’t answer">
-          <Chips label="If I don’t answer">
-            <Chip label="No alarm" selected={unanswered === 'off'} onPress={() => choose('off')} />
-            <Chip
-              label="Earliest time"
-              selected={unanswered === 'earliest'}
-              onPress={() => choose('earliest')}
-            />
-            {contexts.map(({ id, name, colour }) => (
-              <Chip
-                key={id}
-                label={name}
-                colour={colour}
-                selected={typeof unanswered === 'object' && unanswered.contextId === id}
-                onPress={() => choose({ contextId: id })}
-              />
-            ))}
-          </Chips>
-        </Field>
+        <UnansweredField />
       </Card>
     </Field>
   );

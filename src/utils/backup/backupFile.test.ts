@@ -15,6 +15,7 @@ import {
   onBreak,
   onWeekdays,
   otherwise,
+  swap,
 } from '../testing/examples';
 import { setUpPhone } from '../testing/setUpPhone';
 import { pending } from '../testing/views';
@@ -259,7 +260,7 @@ test('no run of edits, days, flights and wrong clocks leaves data that cannot be
     id.map((one) => ({ type: 'deleteContext', id: one })),
     id.map((one) => ({ type: 'saveContext', context: context(one, 400) })),
     fc.tuple(fc.constantFrom('skip', 'prompt', 'override'), date, id).map((fields) => decide(...fields)),
-    fc.tuple(date, date).map((dates) => ({ type: 'swap', dates })),
+    fc.tuple(date, date).map((dates) => swap(...dates)),
   );
   const act = fc.oneof(
     { weight: 6, arbitrary: command.map((each) => (phone) => phone.submit(each)) },

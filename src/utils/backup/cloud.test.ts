@@ -35,7 +35,7 @@ async function fridays(folder) {
   const reader = new Phone(MONDAY_NIGHT);
   const found = [];
   for (const name of names(folder))
-    found.push((await offerOf(reader, folder.get(name))).contents.decisions[0]?.wakeMinutes ?? null);
+    found.push((await offerOf(reader, folder.get(name))).contents.changes[0]?.wakeMinutes ?? null);
   return found;
 }
 

@@ -13,7 +13,7 @@ import {
   saveBackup,
   userRows,
 } from '../testing/backups';
-import { A, B, context, decide, everyDay } from '../testing/examples';
+import { A, B, context, decide, everyDay, swap } from '../testing/examples';
 import { Phone } from '../testing/phone';
 import { setUpPhone } from '../testing/setUpPhone';
 import { history, home, pending, rings } from '../testing/views';
@@ -37,7 +37,7 @@ async function oldPhone() {
   const phone = await setUpPhone('2027-02-08 22:00', { contexts: [B, A], rules: [everyDay('B')] });
   await phone.submit(decide('skip', '2027-02-09'));
   await phone.submit(decide('override', '2027-02-16', 'A', 330));
-  await phone.submit({ type: 'swap', dates: ['2027-02-16', '2027-03-01'] });
+  await phone.submit(swap('2027-02-16', '2027-03-01'));
   await phone.submit({ type: 'changeSettings', change: { eveningMinutes: 1260, unanswered: 'earliest' } });
   await liveUntil(phone, '2027-02-10T22:00Z');
   return phone;

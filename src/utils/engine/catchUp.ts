@@ -1,4 +1,5 @@
 import type { JournalEntry } from '../../../plugins/system-alarm';
+import { withParts } from '../planning/changes';
 import { addDays } from '../planning/days';
 import { MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
@@ -9,9 +10,9 @@ import {
   saveFinished,
   withdrawAfter,
 } from '../storage/history';
-import { deleteDecisions, saveDecisions } from '../storage/inputs';
-import type { StoredDecision } from '../storage/schema';
+import { saveChanges } from '../storage/inputs';
 import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
+import { changeOn, withChanges } from './changes';
 import { isSameMorning, type PhoneStatus } from './phoneStatus';
 import { advance, type Edit } from './timeline';
 
@@ -19,16 +20,13 @@ export type Write = (db: Database) => Promise<unknown>;
 
 const markOf = ({ id, at }: JournalEntry) => `${id} ${at}`;
 
-/** A notification's button answers without the app, and its answer replaces whatever made the morning ask. */
-function takeAnswers(decisions: StoredDecision[], journal: JournalEntry[]) {
-  const answers = journal.flatMap(({ date, turn, answerId }): StoredDecision[] =>
-    answerId ? [{ date, turn, source: 'prompt', contextId: answerId, wakeMinutes: null, swap: null }] : [],
+/** A notification's button answers without the app, and the module has armed that place's own time. */
+const answersIn = (journal: JournalEntry[], stored: Stored) =>
+  journal.flatMap(({ answerId: contextId, ...morning }) =>
+    contextId
+      ? withParts(changeOn(morning, stored), { contextId, wakeMinutes: null, isOff: false }, 'prompt')
+      : [],
   );
-  if (answers.length === 0) return { decisions, write: null };
-  const replaced = decisions.filter((old) => answers.some((answer) => isSameMorning(old, answer)));
-  const write: Write = (db) => deleteDecisions(db, replaced).then(() => saveDecisions(db, answers));
-  return { decisions: [...decisions.filter((old) => !replaced.includes(old)), ...answers], write };
-}
 
 /** The stored state once the journal is copied and past mornings are finished, and the write for it. */
 export function catchUp(
@@ -41,12 +39,12 @@ export function catchUp(
   const journal = phone.journal.slice(copiedThrough + 1);
   const newest = journal.at(-1);
   const journalMark = newest ? markOf(newest) : phoneState.journalMark;
-  const answers = takeAnswers(stored.decisions, journal);
-  const { decisions } = answers;
+  const answers = answersIn(journal, stored);
+  const answered = answers.length > 0 ? withChanges(stored, answers) : stored;
   const { progress, finished, setUp, doubted } =
     stored.contexts.length < MIN_CONTEXTS
       ? { progress: null, finished: [], setUp: settings.setUp, doubted: [] }
-      : advance(phoneState.progress, journal, { ...stored, decisions }, phone, edit);
+      : advance(phoneState.progress, journal, answered, phone, edit);
   if (!newest && doubted.length === 0 && progress === phoneState.progress) return { stored, write: null };
 
   const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');
@@ -59,7 +57,7 @@ export function catchUp(
     ({ witnessed, date, finishedAt }) => witnessed && phone.localTimeAt(finishedAt).date <= addDays(date, 1),
   );
   async function write(db: Database) {
-    await answers.write?.(db);
+    if (answers.length > 0) await saveChanges(db, answers);
     if (newest) await saveAlarmEvents(db, journal);
     if (undone.length > 0) await doubtUpEarly(db, undone);
     if (firstRing) await withdrawAfter(db, firstRing);
@@ -70,8 +68,7 @@ export function catchUp(
   }
   return {
     stored: {
-      ...stored,
-      decisions,
+      ...answered,
       settings: setUp === settings.setUp ? settings : { ...settings, setUp },
       phoneState: { ...phoneState, progress, journalMark },
     },

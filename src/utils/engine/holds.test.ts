@@ -68,7 +68,7 @@ test('an answer settles it, and Undo brings the alarm back, also after a sync', 
   await phone.submit(decide('prompt', TUESDAY, 'B'));
   await phone.wake();
   expect(stateOf(phone)).toEqual(['2027-01-12 06:15 B armed', ['2027-01-12T06:15Z']]);
-  await phone.submit({ type: 'undo', date: TUESDAY, source: 'prompt' });
+  await phone.submit({ type: 'undo', date: TUESDAY });
   expect(stateOf(phone)).toEqual(HELD);
 });
 

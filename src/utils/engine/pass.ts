@@ -6,7 +6,7 @@ import { afterChange, followTravel } from './calendars';
 import { catchUp } from './catchUp';
 import { type Command, judge } from './commands';
 import { lastDateToArm } from './manualArming';
-import { isOver, morningOn } from './mornings';
+import { changedTurn, isOver, morningOn } from './mornings';
 import { errorCode, type PhoneStatus, readPhone } from './phoneStatus';
 import { planInputs } from './planInputs';
 import type { EngineDevice } from './ports';
@@ -20,9 +20,14 @@ export interface PassResult {
   errors: Faults | null;
 }
 
+/** While the date has another alarm, such as a nap, there is no morning for Undo to bring back. */
 const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
-  phone.finished.find((each) => each.how === 'upEarly' && !isOver(morningOn(each, stored, phone), phone))
-    ?.date ?? null;
+  phone.finished.find(
+    (each) =>
+      each.how === 'upEarly' &&
+      each.turn >= changedTurn(each.date, stored) &&
+      !isOver(morningOn(each, stored, phone), phone),
+  )?.date ?? null;
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
 export function createPass(device: EngineDevice) {
@@ -123,7 +128,8 @@ export function createPass(device: EngineDevice) {
       unlocked: features,
       morning: progress && { ...progress.open, status: statusOf(progress.open, phone.alarm) },
       plans: year?.plans ?? [],
-      inputs: year?.inputs ?? { ...planInputs(stored, [], phone), decisions: [] },
+      inputs: year?.inputs ?? planInputs(stored, [], phone),
+      changes: year?.changes ?? {},
       upEarly: progress && upEarlyDate(stored, phone),
       missed: phone.missed,
       armThrough: phone.list?.armThrough ?? null,

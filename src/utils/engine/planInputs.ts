@@ -1,5 +1,5 @@
+import { decisionsOf, type MorningChange } from '../planning/changes';
 import type { CalendarInputs, PlanInputs } from '../planning/types';
-import type { StoredDecision } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { clockGaps } from './clockGaps';
 import type { PhoneStatus } from './phoneStatus';
@@ -9,14 +9,10 @@ export const calendarInputs = ({ calendarSources, calendarLinks }: Records): Cal
   links: calendarLinks,
 });
 
-export const planInputs = (
-  records: Records,
-  decisions: StoredDecision[],
-  phone: PhoneStatus,
-): PlanInputs => ({
+export const planInputs = (records: Records, changes: MorningChange[], phone: PhoneStatus): PlanInputs => ({
   contexts: records.contexts,
   rules: records.rules,
-  decisions,
+  decisions: changes.flatMap(decisionsOf),
   unanswered: records.settings.unanswered,
   calendars: calendarInputs(records),
   holds: records.holds,

@@ -42,6 +42,7 @@ export interface Snapshot
   /** A year of plans, from that morning on. */
   plans: Plan[];
   inputs: Year['inputs'];
+  changes: Year['changes'];
   /** The date of a morning that ended with "I'm up", while that can still be undone. */
   upEarly: string | null;
   missed: AlarmState['missed'];

@@ -132,7 +132,7 @@ describe('nothing is armed in the past', () => {
     for (const command of [
       decide('override', TUESDAY, 'A', 375),
       decide('prompt', TUESDAY, 'B'),
-      { type: 'undo', date: TUESDAY, source: 'override' },
+      { type: 'undo', date: TUESDAY },
     ]) {
       expect(await phone.submit(command)).toEqual({
         ok: false,

@@ -14,7 +14,7 @@ import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storag
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { datesLeft, Looks, recentOpenDates } from './looks';
-import { closesAt, currentTurn, decidedTurn, isOver, morningOn } from './mornings';
+import { changedTurn, closesAt, currentTurn, isOver, morningOn } from './mornings';
 import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
 import { isBeforeSetUp, setUpAfterPassing, setUpAfterReopening, setUpAfterRing } from './setUp';
 
@@ -104,7 +104,7 @@ class Timeline {
       const { open } = this.before;
       const isOpen = open.date === this.cursor;
       // A date came twice only if it was seen to.
-      const turn = Math.max(decidedTurn(this.cursor, this.records.decisions), isOpen ? open.turn : 0);
+      const turn = Math.max(changedTurn(this.cursor, this.records), isOpen ? open.turn : 0);
       this.conclude(
         isOpen && open.kept ? open : morningOn({ date: this.cursor, turn }, this.records, this.phone),
         at,

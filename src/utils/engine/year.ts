@@ -1,12 +1,14 @@
 // The coming year: as plans for the screens, and as the list for the alarm module.
 import type { AlarmList, ListedMorning, Wish } from '../../../plugins/system-alarm';
+import { decisionsOf, hasParts } from '../planning/changes';
 import { addDays, dateOf, dayNumber } from '../planning/days';
 import type { Span } from '../planning/ruleTypes/ruleType';
 import { planMornings } from '../planning/planMorning';
 import { usualPlan, wakeOn } from '../planning/plans';
 import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } from '../planning/types';
-import type { Morning, Progress, StoredDecision } from '../storage/schema';
-import type { Records } from '../storage/stored';
+import type { Morning, Progress } from '../storage/schema';
+import type { Records, Stored } from '../storage/stored';
+import { shownChanges } from './changes';
 import { clockGaps } from './clockGaps';
 import { fingerprintOf } from './fingerprint';
 import { currentTurn, planOn } from './mornings';
@@ -17,7 +19,8 @@ const LABEL_WITHOUT_CONTEXT = 'Wake up';
 
 export interface Year {
   /** What the planner was given, so that a preview can plan with a change to it. */
-  inputs: Omit<PlanInputs, 'decisions'> & { decisions: StoredDecision[] };
+  inputs: PlanInputs;
+  changes: ReturnType<typeof shownChanges>;
   /** From the open morning on. */
   plans: Plan[];
   list: Omit<AlarmList, 'key' | 'armThrough'>;
@@ -55,12 +58,13 @@ function openPlan(open: Morning, records: Records, phone: PhoneStatus): Plan {
   return { ...plan, kind, source, contextId, wakeMinutes, reason, movedTo: shownMinutes ?? undefined };
 }
 
-function planYear(records: Records, { open, openDates }: Progress, phone: PhoneStatus): Year {
+function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneStatus): Year {
   const { contexts, settings } = records;
   const turns = new Map<string, number>();
-  for (const { date, turn } of records.decisions) turns.set(date, Math.max(turn, turns.get(date) ?? 0));
+  const changed = records.changes.filter(hasParts);
+  for (const { date, turn } of changed) turns.set(date, Math.max(turn, turns.get(date) ?? 0));
   // The module turns a date that comes twice into its next turn by itself.
-  const decided = records.decisions.filter(({ date, turn }) => turn === turns.get(date));
+  const decided = changed.filter(({ date, turn }) => turn === turns.get(date));
   const inputs = planInputs(records, decided, phone);
   const first = openPlan(open, records, phone);
 
@@ -95,7 +99,8 @@ function planYear(records: Records, { open, openDates }: Progress, phone: PhoneS
     ({ date, turn }) => date > addDays(open.date, 1) || turn === currentTurn(date, records, phone).turn,
   );
   return {
-    inputs: { ...inputs, decisions: shown },
+    inputs: { ...inputs, decisions: shown.flatMap(decisionsOf) },
+    changes: shownChanges(records, phone),
     plans,
     list,
     fingerprint: fingerprintOf(JSON.stringify(list)),
@@ -105,11 +110,11 @@ function planYear(records: Records, { open, openDates }: Progress, phone: PhoneS
 /** Plans again only when something that the plan depends on is no longer the very same object or value. */
 export function createYearPlanner() {
   let last: { sources: unknown[]; year: Year } | undefined;
-  return (records: Records, progress: Progress, phone: PhoneStatus): Year => {
-    const { contexts, rules, decisions, settings, calendarLinks, holds } = records;
+  return (records: Stored, progress: Progress, phone: PhoneStatus): Year => {
+    const { contexts, rules, changes, settings, calendarLinks, holds } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
     const calendars = [calendarLinks, holds, records.calendarSources.map(({ id }) => id).join()];
-    const sources = [contexts, rules, decisions, settings, ...calendars, position, clockGaps(phone)];
+    const sources = [contexts, rules, changes, settings, ...calendars, position, clockGaps(phone)];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };
     }

@@ -4,7 +4,17 @@ import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { BLANK_MESSAGE, OPEN_PHONE } from '../../../plugins/watch';
 import { faceOf, FakeWatch, wordsOf } from '../../../plugins/watch/testing';
 import { addDays } from '../planning/days';
-import { A, B, context, decide, everyDay, onBreak, onWeekdays, TWO_TWO_THREE } from '../testing/examples';
+import {
+  A,
+  alarmToday,
+  B,
+  context,
+  decide,
+  everyDay,
+  onBreak,
+  onWeekdays,
+  TWO_TWO_THREE,
+} from '../testing/examples';
 import { linked, timed } from '../testing/fakes/FakeCalendars';
 import { setUpPhone } from '../testing/setUpPhone';
 import { reason } from '../testing/views';
@@ -172,7 +182,7 @@ describe('a morning', () => {
   test("with a second alarm shows it, and then tomorrow's", async () => {
     const { pass, onWatch, sleepUntil } = await wear();
     await sleepUntil('2027-02-09T13:00Z');
-    await pass({ type: 'alarmToday', date: TUESDAY, contextId: 'A', wakeMinutes: 15 * 60 });
+    await pass(alarmToday(TUESDAY, 15 * 60, 'A'));
     expect(onWatch()).toBe('Today, 15:00, A');
     await sleepUntil('2027-02-09T15:00Z');
     expect(onWatch()).toBe('Tomorrow, 06:15, B');

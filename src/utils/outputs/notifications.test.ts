@@ -1,4 +1,4 @@
-import { A, B, decide, onWeekdays } from '../testing/examples';
+import { A, alarmToday, B, decide, onWeekdays } from '../testing/examples';
 import { history, home, news, pending, rings } from '../testing/views';
 import { setUpPhone } from '../testing/setUpPhone';
 
@@ -22,15 +22,15 @@ describe('"Tomorrow is ready"', () => {
     phone.kill();
     await phone.open();
     expect(news(phone)).toEqual([]);
-    await phone.submit({ type: 'undo', date: TUESDAY, source: 'override' });
-    expect([news(phone), phone.shown.body]).toEqual([[READY], '06:15 · B']);
+    await phone.submit({ type: 'undo', date: TUESDAY });
+    expect([news(phone), phone.shown.body]).toEqual([[READY], '08:00 · A']);
   });
 
   test('is sent for a change that was made once before, while it was switched off', async () => {
     const phone = await setUpPhone('2027-02-08 22:00');
     await phone.submit({ type: 'changeSettings', change: { notificationsOn: false } });
     await phone.submit(decide('override', TUESDAY, 'A'));
-    await phone.submit({ type: 'undo', date: TUESDAY, source: 'override' });
+    await phone.submit({ type: 'undo', date: TUESDAY });
     await phone.submit({ type: 'changeSettings', change: { notificationsOn: true } });
     expect(news(phone)).toEqual([]);
     await phone.submit(decide('override', TUESDAY, 'A'));
@@ -146,7 +146,7 @@ describe.each(['android', 'iphone'])('in the evening on %s', (make) => {
 
   test('an alarm today at 21:00 brings no warning at 20:00', async () => {
     const phone = await setUpPhone('2027-02-08 12:00', { make });
-    await phone.submit({ type: 'alarmToday', date: '2027-02-08', contextId: null, wakeMinutes: 21 * 60 });
+    await phone.submit(alarmToday('2027-02-08', 21 * 60));
     news(phone);
     phone.kill();
     await phone.waitUntil('2027-02-08 21:01');

@@ -13,7 +13,8 @@ export const hasUnreadLink = (rules: Rule[], calendars: CalendarInputs) =>
 
 function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, inputs: PlanInputs): Plan {
   const between = (contexts: Context[], code: QuestionCode): Plan => ({
-    ...question(code, weekday, inputs),
+    // An event that may mean one place may as well mean any other.
+    ...question(code, weekday, inputs, contexts.length > 1 ? contexts : undefined),
     candidates: contexts.map(({ id }) => id),
   });
   const pointedTo = inputs.contexts.filter(({ id }) => votes.has(id));

@@ -1,31 +1,109 @@
-// What a tap on a house, or the change sheet, makes of one morning.
-import { contextIdOf, strength, unskipped, usualPlan } from './plans';
-import type { Decision, Plan } from './types';
+// What the user has changed about single mornings, and the steps that change it further or take it back.
+import equal from 'fast-deep-equal';
 
-/** What the user has chosen for the morning so far, beneath any skip. Null leaves a part to the rules. */
-export function chosenSoFar(
-  date: string,
-  decisions: Decision[],
-): Pick<Decision, 'contextId' | 'wakeMinutes'> {
-  const [top] = decisions
-    .filter((decision) => decision.date === date && decision.source !== 'skip')
-    .sort((a, b) => strength(b) - strength(a));
-  return { contextId: top?.contextId ?? null, wakeMinutes: top?.wakeMinutes ?? null };
+import type { Decision } from './types';
+
+/** Setting one part leaves the others. Null leaves a part to the rules. */
+export interface ChangeParts {
+  contextId: string | null;
+  wakeMinutes: number | null;
+  /** No alarm. The time stays beneath it, because a skipped morning is over at that time. */
+  isOff: boolean;
 }
 
-/** A choice for a morning that asks is its answer. */
-export const sourceFor = (plan: Plan) => (unskipped(plan).kind === 'ask' ? 'prompt' : 'override');
+interface ChangeFields extends ChangeParts {
+  /** `prompt` if the latest step answered a question. */
+  source: 'override' | 'prompt';
+  /** While the place is the one that a swap gave: the other date, and the place part from before. */
+  swap: { date: string; contextIdBefore: string | null } | null;
+}
 
-export const noAlarm = (date: string, plan: Plan): Decision => ({
-  date,
-  source: plan.kind === 'ask' ? 'prompt' : 'skip',
+export interface MorningChange extends ChangeFields {
+  date: string;
+  /** Which of the date's mornings it is about. Only the latest turn is still planned. */
+  turn: number;
+  /** The fields that the latest step altered, as they were, and the other date if it changed two mornings. */
+  undo: { before: Partial<ChangeFields>; otherDate: string | null } | null;
+}
+
+const UNCHANGED: ChangeFields = {
+  source: 'override',
   contextId: null,
   wakeMinutes: null,
+  isOff: false,
+  swap: null,
+};
+
+export const noChange = (date: string, turn = 0): MorningChange => ({ date, turn, ...UNCHANGED, undo: null });
+
+/** A morning that was put back has none, but keeps its record for Undo. */
+export const hasParts = ({ contextId, wakeMinutes, isOff }: ChangeParts) =>
+  contextId !== null || wakeMinutes !== null || isOff;
+
+/** The change as the planner takes it. */
+export function decisionsOf({ date, source, contextId, wakeMinutes, isOff }: MorningChange): Decision[] {
+  const none = { date, contextId: null, wakeMinutes: null };
+  if (contextId === null && wakeMinutes === null) {
+    return isOff ? [{ ...none, source: source === 'prompt' ? source : 'skip' }] : [];
+  }
+  const chosen = { date, source, contextId, wakeMinutes };
+  return isOff ? [chosen, { ...none, source: 'skip' }] : [chosen];
+}
+
+function step(old: MorningChange, fields: Partial<ChangeFields>, otherDate: string | null = null) {
+  const fresh: MorningChange = { ...old, ...fields };
+  const altered = Object.entries(old).filter(
+    ([name, was]) => !equal(was, fresh[name as keyof MorningChange]),
+  );
+  return { ...fresh, undo: { before: Object.fromEntries(altered), otherDate } };
+}
+
+/** A time switches the alarm on. */
+const completed = (parts: Partial<ChangeParts>) =>
+  typeof parts.wakeMinutes === 'number' ? { isOff: false, ...parts } : parts;
+
+/** Another place ends a swap. Parts that are so already make no step, and so leave Undo as it is. */
+export function withParts(old: MorningChange, parts: Partial<ChangeParts>, source: ChangeFields['source']) {
+  const fresh = { ...old, ...completed(parts) };
+  if (equal(fresh, old)) return old;
+  return step(old, { ...completed(parts), source, ...(fresh.contextId !== old.contextId && { swap: null }) });
+}
+
+export const putBack = (old: MorningChange) => (hasParts(old) ? step(old, UNCHANGED) : old);
+
+/** One half of a swap, in one step with any other parts that were set for this morning. */
+export function swappedWith(
+  old: MorningChange,
+  { date, contextId }: { date: string; contextId: string },
+  parts: Partial<ChangeParts> = {},
+): MorningChange {
+  const swap = { date, contextIdBefore: old.contextId };
+  return step(old, { ...completed(parts), source: 'override', contextId, swap }, date);
+}
+
+/** Neither place has changed since the two were swapped. */
+export const areSwapped = (one: MorningChange, other: MorningChange) =>
+  one.swap?.date === other.date && other.swap?.date === one.date;
+
+const placeBeforeSwap = ({ swap }: MorningChange) => ({
+  contextId: swap?.contextIdBefore ?? null,
+  swap: null,
 });
 
-/** The morning moved to a context, keeping a time of its own. Null if that is just what the rules give. */
-export function movedTo(contextId: string, date: string, plan: Plan, decisions: Decision[]): Decision | null {
-  const { wakeMinutes } = chosenSoFar(date, decisions);
-  const isUsual = wakeMinutes === null && contextIdOf(usualPlan(plan)) === contextId;
-  return isUsual ? null : { date, source: sourceFor(plan), contextId, wakeMinutes };
+export const putBothBack = (one: MorningChange, other: MorningChange) => [
+  step(one, placeBeforeSwap(one), other.date),
+  step(other, placeBeforeSwap(other), one.date),
+];
+
+const steppedBack = (change: MorningChange) => ({ ...change, ...change.undo?.before, undo: null });
+
+/**
+ * The mornings that Undo changes, as it leaves them. `other` is the one that the step changed too. It goes
+ * back whole if it has had no step since, by its place alone if it still has the swap's, and else not at all.
+ */
+export function undone(change: MorningChange, other: MorningChange | null): MorningChange[] {
+  if (other?.undo?.otherDate === change.date) return [steppedBack(change), steppedBack(other)];
+  if (other && areSwapped(change, other))
+    return [steppedBack(change), { ...other, ...placeBeforeSwap(other) }];
+  return [steppedBack(change)];
 }

@@ -11,11 +11,17 @@ export const settled = (source: PlanSource, contextId: string | null, wake: Wake
     ? { kind: 'off', source, contextId, wakeMinutes: null, reason }
     : { kind: 'alarm', source, contextId, wakeMinutes: wake, reason };
 
-export function question(code: QuestionCode, weekday: number, inputs: PlanInputs): Plan {
-  const { unanswered = 'off', contexts } = inputs;
+/** "Earliest time" is the earliest `among` the places that the question is between. */
+export function question(
+  code: QuestionCode,
+  weekday: number,
+  inputs: PlanInputs,
+  among = inputs.contexts,
+): Plan {
+  const { unanswered = 'off' } = inputs;
   const context = typeof unanswered === 'object' ? contextOf(inputs, unanswered.contextId) : undefined;
   // A context that has since been deleted must not turn a promised alarm into silence.
-  const wakes = unanswered === 'off' ? [] : wakesOn(context ? [context] : contexts, weekday);
+  const wakes = unanswered === 'off' ? [] : wakesOn(context ? [context] : among, weekday);
   const wakeMinutes = wakes.length > 0 ? Math.min(...wakes) : null;
   const contextId = wakeMinutes === null ? null : (context?.id ?? null);
   return { kind: 'ask', source: 'auto', contextId, wakeMinutes, reason: { code } };

@@ -89,7 +89,7 @@ export interface RuleDraft extends RuleBase {
   repeat?: RangeRepeat | null;
 }
 
-/** Weakest first. Undoing a decision uncovers the one beneath it. */
+/** Weakest first. A date's decisions are applied in this order. */
 export const DECISION_SOURCES = ['prompt', 'override', 'skip'] as const;
 export type DecisionSource = (typeof DECISION_SOURCES)[number];
 
@@ -163,6 +163,6 @@ export interface Plan {
   candidates?: string[];
   /** It asks without sound, and its alarm stays meanwhile. */
   isHeld?: boolean;
-  /** For a decided morning: the plan that Undo would uncover. */
+  /** For a decided morning: the plan without that decision. */
   beneath?: Plan;
 }

@@ -1,6 +1,6 @@
+import { hasParts, type MorningChange } from '../planning/changes';
 import type { Context, Rule } from '../planning/types';
 import { type Database, fromJsonRows } from './database';
-import type { StoredDecision } from './schema';
 
 export const saveContext = (db: Database, context: Context) =>
   db.runAsync(
@@ -28,15 +28,19 @@ export async function replaceRules(db: Database, rules: Rule[]) {
   ]);
 }
 
-export const saveDecisions = (db: Database, decisions: StoredDecision[]) =>
-  db.runAsync(
-    `INSERT OR REPLACE INTO decisions (date, turn, source, context_id, wake_minutes, swap)
-     ${fromJsonRows('date', 'turn', 'source', 'contextId', 'wakeMinutes', 'swap')}`,
-    [JSON.stringify(decisions)],
+/** A morning with nothing left to plan or undo loses its row. */
+export async function saveChanges(db: Database, changes: MorningChange[]) {
+  const spent = changes.filter((change) => !hasParts(change) && !change.undo);
+  const kept = changes.filter((change) => !spent.includes(change));
+  if (spent.length > 0) {
+    await db.runAsync(`DELETE FROM decisions WHERE (date, turn) IN (${fromJsonRows('date', 'turn')})`, [
+      JSON.stringify(spent),
+    ]);
+  }
+  if (kept.length === 0) return;
+  await db.runAsync(
+    `INSERT OR REPLACE INTO decisions (date, turn, source, context_id, wake_minutes, is_off, swap, undo)
+     ${fromJsonRows('date', 'turn', 'source', 'contextId', 'wakeMinutes', 'isOff', 'swap', 'undo')}`,
+    [JSON.stringify(kept)],
   );
-
-export const deleteDecisions = (db: Database, decisions: StoredDecision[]) =>
-  db.runAsync(
-    `DELETE FROM decisions WHERE (date, turn, source) IN (${fromJsonRows('date', 'turn', 'source')})`,
-    [JSON.stringify(decisions)],
-  );
+}

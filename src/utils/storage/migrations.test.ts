@@ -2,8 +2,11 @@ import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { addDays } from '../planning/days';
 import { A, alternating, B, between, inOrder, onWeekdays } from '../testing/examples';
+import { fixture, liveUntil, restore } from '../testing/backups';
 import { history, home, news, pending, rings } from '../testing/views';
+import { allDay, timed } from '../testing/fakes/FakeCalendars';
 import { Phone } from '../testing/phone';
 import { SqliteDisk } from '../testing/sqlite';
 import { formatVersion, migrate, MIGRATIONS } from './migrations';
@@ -14,9 +17,9 @@ let folder;
 beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'migrations-'))));
 afterEach(() => rmSync(folder, { recursive: true }));
 
-function copyOf(fixture) {
-  copyFileSync(join(FIXTURES, fixture), join(folder, fixture));
-  return join(folder, fixture);
+function copyOf(name) {
+  copyFileSync(join(FIXTURES, name), join(folder, name));
+  return join(folder, name);
 }
 
 test('every format has a fixture, and migrates to the schema of a new install', async () => {
@@ -24,10 +27,10 @@ test('every format has a fixture, and migrates to the schema of a new install', 
     await migrate(disk.connect(), await formatVersion(disk.connect()));
     return disk.raw.prepare('SELECT sql FROM sqlite_schema ORDER BY name').all();
   };
-  const fixtures = readdirSync(FIXTURES);
+  const fixtures = readdirSync(FIXTURES).filter((name) => name.endsWith('.db'));
   expect(fixtures).toEqual(expect.arrayContaining(MIGRATIONS.map((_, index) => `format-${index + 1}.db`)));
-  for (const fixture of fixtures) {
-    expect(await schemaOf(new SqliteDisk(copyOf(fixture)))).toEqual(await schemaOf(new SqliteDisk()));
+  for (const name of fixtures) {
+    expect(await schemaOf(new SqliteDisk(copyOf(name)))).toEqual(await schemaOf(new SqliteDisk()));
   }
 });
 
@@ -136,6 +139,73 @@ test('a database of format 3 opens whole', async () => {
   expect((await phone.open()).plans[6]).toMatchObject({
     reason: { code: 'usualAgainstEvent' },
     candidates: ['A', 'B'],
+  });
+  phone.kill();
+});
+
+describe('what 2.0.2 stored, with a swap, a break and a calendar', () => {
+  const THEN = '2027-02-09 18:00';
+  const AS_PLANNED = String(fixture('2.0.2-mornings.txt')).trimEnd().split('\n');
+  const mornings = ({ state: { snapshot } }) =>
+    snapshot.plans.map(
+      ({ kind, source, contextId, wakeMinutes }, days) =>
+        `${addDays(snapshot.morning.date, days)} ${kind} ${source} ${contextId} ${wakeMinutes}`,
+    );
+  const on = (phone, date) =>
+    mornings(phone)
+      .find((line) => line.startsWith(date))
+      .slice(11);
+  const PAST = ['2027-02-09 06:15 B auto rang', '2027-02-08 06:15 B auto rang'];
+
+  test('the database and the ledger give the same mornings and History', async () => {
+    const phone = new Phone(THEN, { file: copyOf('2.0.2.db') });
+    phone.system.ledgerFile = String(fixture('2.0.2-ledger.txt'));
+    expect(await history(phone)).toEqual(PAST);
+    expect([mornings(phone), pending(phone)]).toEqual([AS_PLANNED, ['2027-02-10T06:15Z']]);
+    phone.kill();
+  });
+
+  test('the ledger alone rings the swapped morning, and passes over the skipped one', async () => {
+    const phone = new Phone(THEN);
+    phone.system.ledgerFile = String(fixture('2.0.2-ledger.txt'));
+    phone.system.timeChanged();
+    await liveUntil(phone, '2027-02-13T12:00Z');
+    expect(rings(phone)).toEqual(['2027-02-10T06:15Z', '2027-02-11T04:30Z', '2027-02-13T09:00Z']);
+  });
+
+  test('the backup gives the same mornings, once its calendar is connected', async () => {
+    const phone = new Phone(THEN);
+    expect(await restore(phone, fixture('2.0.2.backup'))).toBeNull();
+    phone.calendars.device.add('Family', [
+      allDay('Kids', '2027-02-27', '2027-02-28'),
+      timed('kids', '2027-03-09 18:00', '2027-03-10 08:00'),
+    ]);
+    await phone.app.calendars.connect('device');
+    expect([await history(phone), mornings(phone)]).toEqual([PAST, AS_PLANNED]);
+  });
+
+  test.each([
+    ['undo', '2027-02-12', 'alarm override B 600'],
+    ['undo', '2027-02-15', 'alarm auto A 420'],
+    ['undo', '2027-02-27', 'alarm prompt B 375'],
+    ['undo', '2027-02-28', 'ask auto null null'],
+    ['undo', '2027-02-11', 'alarm override A 270', 'alarm auto B 375'],
+    ['putBothBack', '2027-02-11', 'alarm override A 270', 'alarm auto B 375'],
+  ])('%s on %s still works', async (type, date, plan, otherHalf = 'alarm override A 420') => {
+    const phone = new Phone(THEN, { file: copyOf('2.0.2.db') });
+    await phone.submit({ type, date });
+    expect([on(phone, date), on(phone, '2027-02-22')]).toEqual([plan, otherHalf]);
+    phone.kill();
+  });
+});
+
+test('a database of format 4 opens whole', async () => {
+  const phone = new Phone('2027-02-08 22:00', { file: copyOf('format-4.db') });
+  const { changes } = await phone.open();
+  expect(home(phone)).toBe('2027-02-09 04:30 A armed');
+  expect(changes).toMatchObject({
+    '2027-02-09': { swappedWith: '2027-02-13', undo: { otherDate: '2027-02-13' } },
+    '2027-02-10': { change: { wakeMinutes: 600, isOff: true }, undo: { otherDate: null } },
   });
   phone.kill();
 });

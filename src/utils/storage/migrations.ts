@@ -178,6 +178,43 @@ export const MIGRATIONS = [
      wake_minutes INTEGER NOT NULL,
      against TEXT NOT NULL
    ) WITHOUT ROWID;`,
+
+  `-- A morning's stack of answer, override and skip becomes one row. Its top is what Undo takes back.
+   ALTER TABLE decisions RENAME TO old_decisions;
+   CREATE TABLE decisions (
+     date TEXT NOT NULL,
+     turn INTEGER NOT NULL,
+     source TEXT NOT NULL,
+     context_id TEXT,
+     wake_minutes INTEGER,
+     is_off INTEGER NOT NULL,
+     swap TEXT,
+     undo TEXT,
+     PRIMARY KEY (date, turn)
+   ) WITHOUT ROWID;
+   WITH stacks AS (
+     SELECT m.date, m.turn, s.date NOT NULL AS is_skipped, o.date NOT NULL AS is_overridden, o.swap,
+       p.date NOT NULL AS is_answered, p.context_id AS answer_id, p.wake_minutes AS answer_minutes,
+       p.date NOT NULL AND coalesce(p.context_id, p.wake_minutes) IS NULL AS is_answered_off,
+       coalesce(o.context_id, p.context_id) AS context_id,
+       iif(o.date NOT NULL, o.wake_minutes, p.wake_minutes) AS wake_minutes,
+       coalesce(o.swap ->> '$.replaced.contextId', p.context_id) AS context_id_before
+     FROM (SELECT DISTINCT date, turn FROM old_decisions) m
+       LEFT JOIN old_decisions p ON (p.date, p.turn, p.source) = (m.date, m.turn, 'prompt')
+       LEFT JOIN old_decisions o ON (o.date, o.turn, o.source) = (m.date, m.turn, 'override')
+       LEFT JOIN old_decisions s ON (s.date, s.turn, s.source) = (m.date, m.turn, 'skip'))
+   INSERT INTO decisions SELECT date, turn, iif(is_answered AND NOT is_overridden, 'prompt', 'override'),
+     context_id, wake_minutes, is_skipped OR (is_answered_off AND NOT is_overridden),
+     iif(swap IS NULL, NULL, json_object('date', swap ->> '$.date', 'contextIdBefore', context_id_before)),
+     json_object('otherDate', iif(is_skipped, NULL, swap ->> '$.date'), 'before', CASE
+       WHEN is_skipped THEN json_object('isOff', json('false'))
+       WHEN swap NOT NULL THEN json_object('contextId', context_id_before, 'swap', NULL)
+       WHEN is_overridden THEN json_object('source', iif(is_answered, 'prompt', 'override'), 'contextId', answer_id,
+         'wakeMinutes', answer_minutes, 'isOff', json(iif(is_answered_off, 'true', 'false')))
+       ELSE json_object('contextId', NULL, 'wakeMinutes', NULL, 'isOff', json('false')) END)
+   FROM stacks;
+   DROP TABLE old_decisions;
+   UPDATE phone_state SET value = json_remove(value, '$.open.reason') WHERE name = 'progress' AND json_valid(value);`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

@@ -1,6 +1,7 @@
 // The shape of all that is read from the database. A restored file is outside input, so nothing is cast.
 import * as v from 'valibot';
 
+import type { MorningChange } from '../planning/changes';
 import { type Context, CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
 import { StorageError } from './database';
 import { EntitlementSchema } from './schemas/entitlement';
@@ -25,18 +26,21 @@ export const ContextsSchema = v.array(
   }),
 ) satisfies v.GenericSchema<unknown, Context[]>;
 
-export const DecisionsSchema = v.array(
+const changeFields = v.object({
+  source: v.picklist(['override', 'prompt']),
+  ...choice,
+  isOff: v.boolean(),
+  swap: v.nullable(v.object({ date, contextIdBefore: v.nullable(v.string()) })),
+});
+
+export const ChangesSchema: v.GenericSchema<unknown, MorningChange[]> = v.array(
   v.object({
     date,
-    /** Which of the date's mornings it is about. Only the latest turn is still planned. */
     turn: count,
-    source: v.picklist(DECISION_SOURCES),
-    ...choice,
-    /** For half of a swap: the other date, and the override that it replaced. */
-    swap: v.nullable(v.object({ date, replaced: v.nullable(v.object(choice)) })),
+    ...changeFields.entries,
+    undo: v.nullable(v.object({ before: v.partial(changeFields), otherDate: v.nullable(date) })),
   }),
 );
-export type StoredDecision = v.InferOutput<typeof DecisionsSchema>[number];
 
 export const EARLIEST_EVENING = 17 * 60;
 export const LATEST_EVENING = 23 * 60 + 30;

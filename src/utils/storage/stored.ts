@@ -1,13 +1,14 @@
 import type { GenericSchema } from 'valibot';
 
+import type { MorningChange } from '../planning/changes';
 import type { Context, Hold, Rule } from '../planning/types';
 import { type Database, fromJsonRows, StorageError } from './database';
 import {
   CalendarLinksSchema,
   type CalendarSource,
   CalendarSourcesSchema,
+  ChangesSchema,
   ContextsSchema,
-  DecisionsSchema,
   HoldsSchema,
   parseStored,
   type PhoneState,
@@ -15,7 +16,6 @@ import {
   RulesSchema,
   type Settings,
   SettingsSchema,
-  type StoredDecision,
   type StoredLink,
 } from './schema';
 
@@ -23,7 +23,7 @@ import {
 export interface Records {
   contexts: Context[];
   rules: Rule[];
-  decisions: StoredDecision[];
+  changes: MorningChange[];
   settings: Settings;
   calendarSources: CalendarSource[];
   calendarLinks: StoredLink[];
@@ -48,7 +48,8 @@ const SELECT_STORED = `
     (SELECT json_group_array(json_set(fields, '$.id', id, '$.order', position) ORDER BY position) FROM rules) AS rules,
     (SELECT json_group_array(json_object(
       'date', date, 'turn', turn, 'source', source, 'contextId', context_id, 'wakeMinutes', wake_minutes,
-      'swap', json(swap))) FROM decisions WHERE date >= (SELECT date FROM since)) AS decisions,
+      'isOff', json(iif(is_off, 'true', 'false')), 'swap', json(swap), 'undo', json(undo)))
+      FROM decisions WHERE date >= (SELECT date FROM since)) AS changes,
     (SELECT json_group_array(json_object(
       'id', id, 'kind', kind, 'title', title, 'lastSyncAt', last_sync_at, 'lastError', last_error,
       'connection', json(iif(salt IS NULL, NULL, json_object('externalId', external_id, 'salt', salt))))
@@ -77,7 +78,7 @@ function remembering<Output>(schema: GenericSchema<unknown, Output>) {
 
 export function createStoredReader() {
   const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
-  const [decisions, settings] = [remembering(DecisionsSchema), remembering(SettingsSchema)];
+  const [changes, settings] = [remembering(ChangesSchema), remembering(SettingsSchema)];
   const [sources, links] = [remembering(CalendarSourcesSchema), remembering(CalendarLinksSchema)];
   const [holds, phoneState] = [remembering(HoldsSchema), remembering(PhoneStateSchema)];
 
@@ -88,7 +89,7 @@ export function createStoredReader() {
     return {
       contexts: contexts(row.contexts),
       rules: rules(row.rules),
-      decisions: decisions(row.decisions),
+      changes: changes(row.changes),
       settings: settings(row.settings),
       calendarSources: sources(row.calendarSources),
       calendarLinks: links(row.calendarLinks),

@@ -45,8 +45,7 @@ export function createApp(device: Device) {
   const features: Feature[] = [readyNotice, subscription, calendars, backup, glance];
 
   device.notifier.onAnswer(async ({ date, contextId }) => {
-    const decision = { date, source: 'prompt', contextId, wakeMinutes: null } as const;
-    const result = await engine.submit({ type: 'decide', decision });
+    const result = await engine.submit({ type: 'change', date, parts: { contextId } });
     if (!result.ok) store.dispatch(answerRefused(result.errors.form ?? result.errors.time ?? ''));
   });
 

@@ -1,5 +1,6 @@
 import type { Command } from '../engine/commands';
 import { reasonWords } from '../format/reasons';
+import type { ChangeParts } from '../planning/changes';
 import { planMorning } from '../planning/planMorning';
 import type { Context, DecisionSource, PlanInputs, Rule, Wake } from '../planning/types';
 
@@ -48,12 +49,36 @@ export const inOrder = (...rules: Rule[]) => rules.map((each, order) => ({ ...ea
 export const WEEK_ON_WEEK_OFF = [alternating(['A', 'B'], '2027-01-09')];
 export const TWO_TWO_THREE = inOrder(alternating(['B', 'A'], '2027-01-09', [2, 3]), ...WEEK_ON_WEEK_OFF);
 
+export const change = (date: string, parts: Partial<ChangeParts>): Command => ({
+  type: 'change',
+  date,
+  parts,
+});
+
+/** A skip, an answer of "No alarm", or a whole new choice of place and time. */
 export const decide = (
   source: DecisionSource,
   date: string,
   contextId: string | null = null,
   wakeMinutes: number | null = null,
-): Command => ({ type: 'decide', decision: { date, source, contextId, wakeMinutes } });
+) =>
+  source === 'skip' || (contextId ?? wakeMinutes) === null
+    ? change(date, { isOff: true })
+    : change(date, { contextId, wakeMinutes, isOff: false });
+
+export const swap = (date: string, swapWith: string, parts: Partial<ChangeParts> = {}): Command => ({
+  type: 'change',
+  date,
+  parts,
+  swapWith,
+});
+
+export const alarmToday = (date: string, wakeMinutes: number, contextId?: string): Command => ({
+  type: 'change',
+  date,
+  parts: { wakeMinutes, ...(contextId && { contextId }) },
+  isForToday: true,
+});
 
 /** A morning's plan, with its reason in words. */
 export function worded(date: string, inputs: PlanInputs & { hour12?: boolean }) {

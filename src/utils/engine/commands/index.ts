@@ -1,5 +1,5 @@
 import { renumbered, withRuleMoved } from '../../planning/ruleOrder';
-import type { Context, Decision, DecisionSource, RuleDraft } from '../../planning/types';
+import type { Context, RuleDraft } from '../../planning/types';
 import type { FoundLink } from '../../storage/calendars';
 import type { Entitlement, Settings } from '../../storage/schema';
 import { savePhoneState, type Stored } from '../../storage/stored';
@@ -11,7 +11,7 @@ import {
   judgeDisconnect,
   judgeReadings,
 } from './calendars';
-import { judgeAlarmToday, judgeDecision, judgeSwap, judgeUndo } from './decisions';
+import { type ChangeRequest, judgeChange, judgeWayBack, type WayBack } from './changes';
 import {
   havingRules,
   judgeContext,
@@ -33,11 +33,8 @@ export type Command =
   | { type: 'moveRule'; id: string; index: number }
   /** These rules take the place of the repeating ones, from this morning on. */
   | { type: 'choosePattern'; rules: RuleDraft[]; from: string }
-  | { type: 'decide'; decision: Decision }
-  | { type: 'alarmToday'; date: string; contextId: string | null; wakeMinutes: number }
-  | { type: 'swap'; dates: [string, string] }
-  | { type: 'undo'; date: string; source: DecisionSource }
-  | { type: 'putBack'; date: string }
+  | ({ type: 'change' } & ChangeRequest)
+  | { type: WayBack; date: string }
   | { type: 'changeSettings'; change: Partial<Settings> }
   | { type: 'noteEntitlement'; entitlement: Omit<Entitlement, 'heardAt'> }
   | ({ type: 'connectCalendar' } & Connecting)
@@ -66,16 +63,12 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return havingRules(withRuleMoved(rules, command.id, command.index));
     case 'choosePattern':
       return judgePattern(command.rules, command.from, stored, phone);
-    case 'decide':
-      return judgeDecision(command.decision, stored, phone);
-    case 'alarmToday':
-      return judgeAlarmToday({ ...command, source: 'override' }, stored, phone);
-    case 'swap':
-      return judgeSwap(command.dates, stored, phone);
+    case 'change':
+      return judgeChange(command, stored, phone);
     case 'undo':
-      return judgeUndo(command.date, command.source, stored, phone);
     case 'putBack':
-      return judgeUndo(command.date, null, stored, phone);
+    case 'putBothBack':
+      return judgeWayBack(command.type, command.date, stored, phone);
     case 'changeSettings':
       return judgeSettings(command.change);
     case 'noteEntitlement': {

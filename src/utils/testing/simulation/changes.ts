@@ -1,5 +1,4 @@
 // What people do in the app of an evening. A change enters their wishes only once it is saved.
-import { DECISION_SOURCES } from '../../planning/types';
 import { between, decide, onBreak } from '../examples';
 import { after } from './dates';
 import type { Life } from './life';
@@ -37,20 +36,19 @@ const swap: Change = async (life, tomorrow) => {
   const second = after(tomorrow, life.dice.between(1, 14));
   const [here, there] = [wishes.on(first).contextId, wishes.on(second).contextId];
   if (!here || !there || here === there || wishes.isDecided(first) || wishes.isDecided(second)) return;
-  if (!(await life.submit({ type: 'swap', dates: [first, second] }))) return;
-  wishes.override(first, { contextId: there, minutes: null, swappedWith: second });
-  wishes.override(second, { contextId: here, minutes: null, swappedWith: first });
+  if (!(await life.submit({ type: 'change', date: first, parts: {}, swapWith: second }))) return;
+  wishes.swap(first, second);
   life.count('swaps');
 };
 
 const undo: Change = async (life, tomorrow) => {
   const { wishes } = life;
   const date = Array.from({ length: 15 }, (_, days) => after(tomorrow, days)).find(wishes.isDecided);
-  const source = date && wishes.on(date).source;
-  if (!source || source === 'auto') return;
+  if (!date) return;
   const isWhole = life.dice.chance(0.3);
-  if (!(await life.submit(isWhole ? { type: 'putBack', date } : { type: 'undo', date, source }))) return;
-  wishes.undo(date, isWhole ? DECISION_SOURCES : [source], tomorrow);
+  if (!(await life.submit({ type: isWhole ? 'putBack' : 'undo', date }))) return;
+  if (isWhole) wishes.putBack(date);
+  else wishes.undo(date, tomorrow);
   life.count('undos');
 };
 

@@ -1,3 +1,4 @@
+import { alarmToday } from '../examples';
 import { HOUR, local, MINUTE, NOON } from './dates';
 import type { Life } from './life';
 import { switchOff } from './mishaps';
@@ -46,7 +47,7 @@ export async function takeNap(life: Life) {
   const contextId = dice.oneOf([...life.wishes.contexts.keys()]);
   let isSet = false;
   await life.useApp(async () => {
-    isSet = await life.submit({ type: 'alarmToday', date, contextId, wakeMinutes: minutes });
+    isSet = await life.submit(alarmToday(date, minutes, contextId));
   });
   if (!isSet) return;
   life.count('second alarms');

@@ -1,3 +1,5 @@
+import equal from 'fast-deep-equal';
+
 import type { Context, DecisionSource, Wake } from '../../planning/types';
 import { after, weekdayOf } from './dates';
 import { contextsByDate } from './people';
@@ -14,11 +16,20 @@ export interface Wish {
   skippedMinutes?: number | null;
 }
 
-export interface Choice {
-  contextId: string;
+interface Choice {
+  contextId: string | null;
   minutes: number | null;
-  swappedWith?: string;
 }
+
+/** What a person has said about one morning, and what they had said one step before. */
+interface Said extends Choice {
+  source: 'override' | 'prompt';
+  isOff: boolean;
+  swappedWith?: string;
+  before?: Said;
+}
+
+const NOTHING_SAID: Said = { contextId: null, minutes: null, source: 'override', isOff: false };
 
 /** A stay elsewhere or a break, added along the way. */
 export interface Range {
@@ -39,7 +50,7 @@ export class Wishes {
   readonly calendar: Map<string, string>;
   ranges: Range[] = [];
   private readonly holidays = new Map<string, Wake | undefined>();
-  private readonly decided = new Map<string, { prompt?: Choice; override?: Choice; skip?: true }>();
+  private readonly decided = new Map<string, Said>();
 
   constructor(
     private readonly wants: Wants,
@@ -53,7 +64,7 @@ export class Wishes {
     }
   }
 
-  isDecided = (date: string) => Object.values(this.decided.get(date) ?? {}).some(Boolean);
+  isDecided = (date: string) => !['auto', null].includes(this.on(date).source);
 
   /** Which of two ranges wins is the rule editor's business, so these people keep theirs apart. */
   isInNoRange(first: string, last: string) {
@@ -61,45 +72,72 @@ export class Wishes {
     return this.ranges.every((range) => range.last < first || last < range.first);
   }
 
-  answer(date: string, contextId: string) {
-    this.decided.set(date, { prompt: { contextId, minutes: null } });
+  private saidOf = (date: string) => this.decided.get(date) ?? NOTHING_SAID;
+
+  private say(date: string, more: Partial<Said>) {
+    const old = this.saidOf(date);
+    const fresh = { ...old, ...more };
+    if (equal(fresh, old)) return;
+    const swappedWith = more.swappedWith ?? (fresh.contextId === old.contextId ? old.swappedWith : undefined);
+    const asks = this.unskipped(date, old, old.source).source === null;
+    const source = asks ? 'prompt' : 'override';
+    this.decided.set(date, { ...fresh, swappedWith, source, before: { ...old, before: undefined } });
   }
 
-  override(date: string, override: Choice) {
-    this.decided.set(date, { prompt: this.decided.get(date)?.prompt, override });
+  answer = (date: string, contextId: string) => this.override(date, { contextId, minutes: null });
+
+  override = (date: string, choice: Choice) => this.say(date, { ...choice, isOff: false });
+
+  skip = (date: string) => this.say(date, { isOff: true });
+
+  putBack = (date: string) => this.say(date, { contextId: null, minutes: null, isOff: false });
+
+  /** For two mornings of which nothing has been said. */
+  swap(first: string, second: string) {
+    const [here, there] = [this.on(first).contextId, this.on(second).contextId];
+    this.say(first, { contextId: there, swappedWith: second });
+    this.say(second, { contextId: here, swappedWith: first });
   }
 
-  skip(date: string) {
-    this.decided.set(date, { ...this.decided.get(date), skip: true });
-  }
-
-  /** A swap is taken back on both its dates, unless the other is before `firstOpen`. */
-  undo(date: string, sources: readonly DecisionSource[], firstOpen: string) {
-    const decided = this.decided.get(date) ?? {};
-    const other = sources.includes('override') ? decided.override?.swappedWith : undefined;
-    const partner = other && other >= firstOpen ? this.decided.get(other) : undefined;
-    if (partner?.override?.swappedWith === date) delete partner.override;
-    for (const source of sources) delete decided[source];
+  /** A swap is taken back on both its dates, unless the other is before `firstOpen` or has moved since. */
+  undo(date: string, firstOpen: string) {
+    const { before, swappedWith } = this.saidOf(date);
+    if (!before) return;
+    this.decided.set(date, before);
+    if (!swappedWith || before.swappedWith === swappedWith || swappedWith < firstOpen) return;
+    const other = this.saidOf(swappedWith);
+    if (other.swappedWith !== date) return;
+    const unswapped = { contextId: null, swappedWith: undefined };
+    const isLatest = other.before?.contextId !== other.contextId;
+    this.decided.set(swappedWith, {
+      ...other,
+      ...unswapped,
+      before: isLatest ? undefined : other.before && { ...other.before, ...unswapped },
+    });
   }
 
   /** For a date that comes twice. */
   forget = (date: string) => this.decided.delete(date);
 
   on(date: string): Wish {
-    const { prompt, override, skip } = this.decided.get(date) ?? {};
-    const wish = this.unskipped(date, override ?? prompt, override ? 'override' : prompt ? 'prompt' : 'auto');
-    return skip ? { ...wish, minutes: null, source: 'skip', skippedMinutes: wish.minutes } : wish;
+    const said = this.saidOf(date);
+    const hasChoice = (said.contextId ?? said.minutes) !== null;
+    const wish = this.unskipped(date, said, hasChoice ? said.source : 'auto');
+    if (!said.isOff) return wish;
+    return said.source === 'prompt' && !hasChoice
+      ? { minutes: null, contextId: null, source: 'prompt' }
+      : { ...wish, minutes: null, source: 'skip', skippedMinutes: wish.minutes };
   }
 
-  private unskipped(date: string, choice: Choice | undefined, source: Wish['source']): Wish {
+  private unskipped(date: string, choice: Choice, source: Wish['source']): Wish {
     const range = this.ranges.find(({ first, last, enabled }) => enabled && first <= date && date <= last);
     const breakWake = range?.wake ?? this.holidays.get(date);
     const weekday = weekdayOf(date);
     const usualAt = (context: Context) => context.weekdayWake[weekday] ?? context.defaultWake;
-    const context = this.contexts.get(choice?.contextId ?? range?.contextId ?? this.calendar.get(date) ?? '');
+    const context = this.contexts.get(choice.contextId ?? range?.contextId ?? this.calendar.get(date) ?? '');
     if (context) {
       const wake = usualAt(context) === 'off' ? 'off' : (breakWake ?? usualAt(context));
-      return { minutes: choice?.minutes ?? minutesOf(wake), contextId: context.id, source };
+      return { minutes: choice.minutes ?? minutesOf(wake), contextId: context.id, source };
     }
     if (breakWake !== undefined) return { minutes: minutesOf(breakWake), contextId: null, source };
     const wakes = [...this.contexts.values()].flatMap((each) => minutesOf(usualAt(each)) ?? []);

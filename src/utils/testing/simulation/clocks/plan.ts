@@ -1,6 +1,5 @@
 // The plan that every story starts from, and its edits: as the app is given them, and as the oracle is.
 import type { Command } from '../../../engine/commands';
-import { DECISION_SOURCES } from '../../../planning/types';
 import { A, B, decide, onWeekdays } from '../../examples';
 import { after, weekdayOf } from '../dates';
 import { Wishes } from '../wishes';
@@ -29,7 +28,7 @@ export function editOf({ what, contextId, minutes }: Extract<Step, { type: 'edit
       decide('override', date, contextId, minutes),
       (wishes) => wishes.override(date, { contextId, minutes }),
     ],
-    putBack: [{ type: 'putBack', date }, (wishes) => wishes.undo(date, DECISION_SOURCES, '')],
+    putBack: [{ type: 'putBack', date }, (wishes) => wishes.putBack(date)],
     wakeTime: [{ type: 'saveContext', context }, (wishes) => wishes.contexts.set(contextId, context)],
   };
   return edits[what];

@@ -1,44 +1,62 @@
-import { A, B, decide, everyDay, onWeekdays } from '../../testing/examples';
+import {
+  A,
+  alarmToday as today,
+  B,
+  between,
+  change,
+  decide,
+  everyDay,
+  onWeekdays,
+  swap,
+} from '../../testing/examples';
 import { setUpPhone } from '../../testing/setUpPhone';
 import { history, home, pending, rings } from '../../testing/views';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
 const [TUESDAY, WEDNESDAY, SATURDAY] = ['2027-02-09', '2027-02-10', '2027-02-13'];
-const undo = (source, date = TUESDAY) => ({ type: 'undo', date, source });
-const today = (date, wakeMinutes) => ({ type: 'alarmToday', date, contextId: null, wakeMinutes });
+const [undo, putBack, putBothBack] = ['undo', 'putBack', 'putBothBack'].map((type) => (date = TUESDAY) => ({
+  type,
+  date,
+}));
 const week = ({ state }) =>
   state.snapshot.plans.slice(0, 6).map(({ contextId, wakeMinutes }) => `${contextId} ${wakeMinutes}`);
 
-describe('decisions', () => {
-  test('outlast planning again, and each undo uncovers the one beneath', async () => {
+describe('changes', () => {
+  test('outlast planning again, and Undo takes back one step only', async () => {
     const phone = await setUpPhone(MONDAY_NIGHT, { rules: [] });
-    await phone.submit(decide('prompt', TUESDAY, 'A'));
-    await phone.submit(decide('override', TUESDAY, 'B', 300));
-    await phone.submit(decide('skip', TUESDAY));
+    await phone.submit(change(TUESDAY, { contextId: 'A' }));
+    await phone.submit(change(TUESDAY, { wakeMinutes: 300 }));
     await phone.submit({ type: 'saveRule', rule: everyDay('B') });
     phone.kill();
     await phone.open();
     const seen = [home(phone)];
-    for (const source of ['skip', 'skip', 'override', 'prompt']) {
-      await phone.submit(undo(source));
+    for (const command of [undo(), undo(), putBack(), putBack(), undo()]) {
+      await phone.submit(command);
       seen.push(home(phone));
     }
     expect(seen.map((line) => line.slice(11))).toEqual([
-      'off',
-      '05:00 B armed',
-      '05:00 B armed',
+      '05:00 A armed',
+      '07:00 A armed',
       '07:00 A armed',
       '06:15 B armed',
+      '06:15 B armed',
+      '07:00 A armed',
     ]);
   });
 
-  test('an override replaces a skip, and putting back removes them all', async () => {
+  test('a place leaves a skip, and a time ends it and leaves the place', async () => {
     const phone = await setUpPhone(MONDAY_NIGHT);
-    await phone.submit(decide('skip', TUESDAY));
-    await phone.submit(decide('override', TUESDAY, 'A'));
-    expect(home(phone)).toBe('2027-02-09 07:00 A armed');
-    await phone.submit(decide('skip', TUESDAY));
-    await phone.submit({ type: 'putBack', date: TUESDAY });
+    await phone.submit(change(TUESDAY, { isOff: true }));
+    await phone.submit(change(TUESDAY, { contextId: 'A' }));
+    expect(home(phone)).toBe('2027-02-09 off');
+    await phone.submit(change(TUESDAY, { wakeMinutes: 300 }));
+    expect(home(phone)).toBe('2027-02-09 05:00 A armed');
+  });
+
+  test('a double tap leaves Undo as the first tap made it', async () => {
+    const phone = await setUpPhone(MONDAY_NIGHT);
+    for (const command of [change(TUESDAY, { isOff: true }), change(TUESDAY, { isOff: true }), undo()])
+      await phone.submit(command);
     expect(home(phone)).toBe('2027-02-09 06:15 B armed');
   });
 
@@ -70,14 +88,13 @@ describe('decisions', () => {
     await phone.waitUntil('2027-02-09 10:45');
     await phone.submit(decide('skip', TUESDAY));
     expect(home(phone)).toBe('2027-02-09 off');
-    await phone.submit(undo('skip'));
+    await phone.submit(undo());
     expect(home(phone)).toBe('2027-02-09 11:00 B armed');
   });
 });
 
 describe('a swap', () => {
   const rules = [onWeekdays('B'), onWeekdays('A', [6])];
-  const swap = (...dates) => ({ type: 'swap', dates });
 
   test('exchanges two places, keeps a time of its own, and is undone as one', async () => {
     const phone = await setUpPhone(MONDAY_NIGHT, { rules });
@@ -86,8 +103,58 @@ describe('a swap', () => {
     await phone.submit(swap(WEDNESDAY, SATURDAY));
     expect(week(phone)).toEqual(['B 375', 'A 270', 'B 375', 'B 375', 'B 375', 'null null']);
     expect((await phone.submit(swap(WEDNESDAY, SATURDAY))).errors.swap).toContain('already swapped');
-    await phone.submit(undo('override', SATURDAY));
+    await phone.submit(undo(SATURDAY));
     expect(week(phone)).toEqual(before);
+  });
+
+  describe('between the 14th at A and the 15th at B, with the 16th at A', () => {
+    const [D14, D15, D16] = ['2027-02-14', '2027-02-15', '2027-02-16'];
+    async function after(...commands) {
+      const phone = await setUpPhone('2027-02-13 22:00', { rules: [everyDay('A'), between('B', D15, D15)] });
+      for (const command of commands) expect((await phone.submit(command)).ok).toBe(true);
+      const { changes } = phone.state.snapshot;
+      return { phone, changes, mornings: week(phone).slice(0, 3) };
+    }
+
+    test.each([
+      [{ wakeMinutes: 270 }, 'A 270'],
+      [{ isOff: true }, 'null null'],
+    ])('%j from before it stays when both are put back', async (parts, first) => {
+      const { mornings } = await after(change(D14, parts), swap(D14, D15), putBothBack(D14));
+      expect(mornings).toEqual([first, 'B 375', 'A 420']);
+    });
+
+    test('a time given since stays when both are put back', async () => {
+      const { mornings } = await after(swap(D14, D15), change(D15, { wakeMinutes: 300 }), putBothBack(D14));
+      expect(mornings).toEqual(['A 420', 'B 300', 'A 420']);
+    });
+
+    test('only the later of two swaps that share a morning can be put back as a pair', async () => {
+      const twice = [swap(D14, D15), change(D16, { contextId: 'B' }), swap(D15, D16)];
+      const { phone, changes } = await after(...twice);
+      expect([D14, D15, D16].map((date) => changes[date].swappedWith)).toEqual([null, D16, D15]);
+      expect((await phone.submit(putBothBack(D14))).errors.form).toContain('cannot be put back together');
+      expect((await after(...twice, putBothBack(D16))).mornings).toEqual(['B 375', 'A 420', 'B 375']);
+    });
+
+    test.each([[change(D14, { contextId: null })], [putBack(D14)]])(
+      '%j leaves the other half',
+      async (command) => {
+        expect((await after(swap(D14, D15), command)).mornings).toEqual(['A 420', 'A 420', 'A 420']);
+      },
+    );
+
+    test('a time that is entered with it is kept, and undone with it from either side', async () => {
+      const swapping = swap(D14, D15, { wakeMinutes: 270 });
+      expect((await after(swapping)).mornings).toEqual(['B 270', 'A 420', 'A 420']);
+      expect((await after(swapping, undo(D15))).mornings).toEqual(['A 420', 'B 375', 'A 420']);
+    });
+
+    test('Undo names the other morning only while it would change it', async () => {
+      const undoOf = async (...more) => (await after(swap(D14, D15), ...more)).changes[D14].undo;
+      expect(await undoOf(change(D15, { wakeMinutes: 300 }))).toEqual({ otherDate: D15, isSwap: true });
+      expect(await undoOf(putBack(D15))).toEqual({ otherDate: null, isSwap: true });
+    });
   });
 
   test.each([
@@ -144,12 +211,35 @@ describe.each(['android', 'iphone'])('today on %s', (make) => {
     expect((await phone.submit(today(TUESDAY, 360))).errors.time).toContain('06:00 has already passed');
     await phone.submit(today(TUESDAY, 600));
     expect(home(phone)).toBe('2027-02-09 10:00 B armed');
-    await phone.submit(undo('override'));
+    await phone.submit(undo());
     await phone.waitUntil('2027-02-09 12:00');
     expect([await history(phone), rings(phone)]).toEqual([
       ['2027-02-09 06:15 B auto rang'],
       ['2027-02-09T06:15Z'],
     ]);
+  });
+
+  test('such an alarm can be put back, and that undone', async () => {
+    const phone = await setUpPhone(MONDAY_NIGHT, { make });
+    await phone.waitUntil('2027-02-09 06:15');
+    await phone.engine.stop();
+    expect((await phone.submit(putBack())).errors.form).toBe('That morning is already over.');
+    await phone.submit(today(TUESDAY, 600));
+    await phone.submit(putBack());
+    expect(home(phone)).toBe('2027-02-10 06:15 B armed');
+    await phone.submit(undo());
+    expect(home(phone)).toBe('2027-02-09 10:00 B armed');
+  });
+
+  test('"I’m up" can be undone after another alarm for today was set', async () => {
+    const phone = await setUpPhone('2027-02-09 05:00', { make });
+    await phone.engine.finishEarly(TUESDAY);
+    await phone.submit(today(TUESDAY, 600));
+    expect([home(phone), phone.state.snapshot.upEarly]).toEqual(['2027-02-09 10:00 B armed', null]);
+    await phone.submit(undo());
+    expect(phone.state.snapshot.upEarly).toBe(TUESDAY);
+    await phone.engine.undoFinishEarly(TUESDAY);
+    expect(home(phone)).toBe('2027-02-09 06:15 B armed');
   });
 
   test('a weekday switched off and on again is armed again', async () => {
