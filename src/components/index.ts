@@ -18,6 +18,7 @@ export { TimePicker } from './forms/TimePicker';
 export { WakeDial } from './forms/WakeDial';
 export { WeekdayPicker } from './forms/WeekdayPicker';
 export { Card, column, Dot, Fill, Row, Stack } from './layout/boxes';
+export { Cover } from './layout/Cover';
 export { FadeIn } from './layout/FadeIn';
 export { Icon, type IconName } from './layout/Icon';
 export { Intro } from './layout/Intro';

@@ -5,11 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { useCallback } from 'react';
 import { useTheme } from 'styled-components/native';
 
-import { useIsRinging } from '../hooks/useRing';
 import { useWidgetTap } from '../hooks/useWatch';
 import { fixedColours } from '../utils/theme/theme';
 import { BackupScreen } from './backup/BackupScreen';
@@ -21,7 +19,6 @@ import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { MonthScreen } from './month/MonthScreen';
 import { PatternsScreen } from './patterns/PatternsScreen';
-import { RingScreen } from './ring/RingScreen';
 import type { Routes } from './routes';
 import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
@@ -36,14 +33,6 @@ const CONTEXTS_OVER_HOME = { routes: [{ name: 'Home' }, { name: 'Contexts' }] };
 export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
   const navigation = useNavigationContainerRef<Routes>();
   const { reduceMotion } = useTheme();
-  const isRinging = useIsRinging();
-
-  // Going back to Home instead would throw away what is typed in an open editor.
-  useEffect(() => {
-    if (!isRinging || !navigation.isReady() || navigation.getCurrentRoute()?.name === 'Home') return;
-    Keyboard.dismiss();
-    navigation.navigate('Ring');
-  }, [isRinging, navigation]);
 
   useWidgetTap(useCallback(() => navigation.dispatch(StackActions.popTo('Home')), [navigation]));
 
@@ -68,12 +57,11 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Group
-          screenOptions={{ presentation: 'transparentModal', animation: reduceMotion ? 'none' : 'fade' }}
-        >
-          <Stack.Screen name="Change" component={ChangeSheet} />
-          <Stack.Screen name="Ring" component={RingScreen} />
-        </Stack.Group>
+        <Stack.Screen
+          name="Change"
+          component={ChangeSheet}
+          options={{ presentation: 'transparentModal', animation: reduceMotion ? 'none' : 'fade' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
-import { ErrorBoundary, Interrupted, Sky } from '../components';
+import { ErrorBoundary, Sky } from '../components';
 import { useKeepFresh } from '../hooks/useKeepFresh';
-import { useIsRinging } from '../hooks/useRing';
 import { useSkyTheme } from '../hooks/useSkyTheme';
 import { useAppState, useFailure } from '../hooks/useSnapshot';
 import { FailureView } from './failure/FailureView';
 import { Navigator } from './Navigator';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { RingLayer } from './ring/RingLayer';
 
 function Content() {
   const failure = useFailure();
@@ -31,11 +31,11 @@ export function Root() {
   return (
     <ThemeProvider theme={useSkyTheme()}>
       <StatusBar barStyle="light-content" />
-      <Interrupted value={useIsRinging()}>
+      <RingLayer>
         <ErrorBoundary fallback={(retry) => <FailureView problem="unexpected" onRetry={retry} />}>
           <Content />
         </ErrorBoundary>
-      </Interrupted>
+      </RingLayer>
     </ThemeProvider>
   );
 }

@@ -2,8 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Routes = {
   Home: undefined;
-  /** The ringing card, over a screen that is not Home. */
-  Ring: undefined;
   /** The change sheet, for one morning. */
   Change: { date: string };
   Month: undefined;

@@ -1,25 +1,32 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { Button, Intro, Scene } from '../../components';
-import { useHasRing } from '../../hooks/useRing';
+import { useHasRing, useIsRinging } from '../../hooks/useRing';
 import { useFailure, useSnapshot } from '../../hooks/useSnapshot';
 import { FailureView } from '../failure/FailureView';
+import { useRingCover } from '../ring/RingLayer';
 import { RingView } from '../ring/RingView';
 import type { ScreenProps } from '../routes';
 import { HomeMenu } from './HomeMenu';
 import { MorningView } from './MorningView';
 import { NotArmedBanner } from './NotArmedBanner';
 
+/** Home shows a snooze itself, with the menu. */
+function HomeRing() {
+  const { isUp, lift } = useRingCover();
+  const [isOnTop, isRinging] = [useIsFocused(), useIsRinging()];
+  useEffect(() => void (isOnTop && !isRinging && lift()), [isOnTop, isRinging, lift]);
+  return isUp ? null : <RingView menu={<HomeMenu />} />;
+}
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const failure = useFailure();
   const hasRing = useHasRing();
   const morning = useSnapshot((snapshot) => snapshot.morning);
   const permission = useSnapshot((snapshot) => snapshot.permission);
-  const ringIsShownAbove = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Ring'));
-
-  if (ringIsShownAbove) return null;
   if (failure) return <FailureView problem={failure.problem} />;
-  if (hasRing) return <RingView menu={<HomeMenu />} />;
+  if (hasRing) return <HomeRing />;
   if (morning) return <MorningView morning={morning} />;
   return (
     <Scene
