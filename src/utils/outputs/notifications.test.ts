@@ -1,4 +1,6 @@
 import { A, alarmToday, B, decide, onWeekdays } from '../testing/examples';
+import { allDay } from '../testing/fakes/FakeCalendars';
+import { setUpCalendar } from '../testing/fakes/setUpCalendar';
 import { history, home, news, pending, rings } from '../testing/views';
 import { setUpPhone } from '../testing/setUpPhone';
 
@@ -54,6 +56,35 @@ describe('"Tomorrow is ready"', () => {
     expect(phone.shown.body).toBe('7:00 AM · A');
     await phone.submit(decide('skip', TUESDAY));
     expect(phone.shown).toBeNull();
+  });
+
+  test('is withdrawn when its place gets another name', async () => {
+    const phone = await setUpPhone('2027-02-08 22:00');
+    expect(phone.shown.body).toBe('06:15 · B');
+    await phone.submit({ type: 'saveContext', context: { ...B, name: 'Kids' } });
+    expect([phone.shown, news(phone)]).toEqual([null, []]);
+  });
+
+  test('says when a sync has taken the alarm away, until the morning has one again', async () => {
+    const contexts = [{ ...A, weekdayWake: { 6: 'off' } }, B];
+    const events = [allDay('Kids', '2027-02-13')];
+    const { phone, calendar } = await setUpCalendar('2027-02-12 15:00', events, { contexts });
+    phone.kill();
+    await phone.waitUntil('2027-02-12 21:05');
+    calendar.events = [];
+    await phone.wake('background');
+    expect([home(phone), news(phone)]).toEqual(['2027-02-13 A off', ['No alarm tomorrow (soundless)']]);
+    phone.kill();
+    await phone.open();
+    expect([phone.shown.body, news(phone)]).toEqual(['Your calendar changed: A has no alarm that day.', []]);
+    await phone.submit(decide('override', '2027-02-13', 'B'));
+    expect(phone.shown.title).toBe('Tomorrow is ready');
+  });
+
+  test('says nothing when the user switches the day off', async () => {
+    const phone = await setUpPhone('2027-02-08 22:00');
+    await phone.submit({ type: 'saveContext', context: { ...B, weekdayWake: { 2: 'off' } } });
+    expect([phone.shown, news(phone)]).toEqual([null, []]);
   });
 
   test('is the only one that the switch turns off', async () => {
@@ -153,6 +184,26 @@ describe.each(['android', 'iphone'])('in the evening on %s', (make) => {
     phone.press('stop');
     await phone.waitUntil('2027-02-08 23:00');
     expect([news(phone), pending(phone)]).toEqual([[], ['2027-02-09T06:15Z']]);
+  });
+
+  test('the question says what will ring after a nap at 21:00', async () => {
+    const phone = await setUpPhone('2027-02-08 12:00', { make, rules: [] });
+    await phone.submit({ type: 'changeSettings', change: { unanswered: 'earliest' } });
+    await phone.submit(alarmToday('2027-02-08', 21 * 60, 'A'));
+    phone.kill();
+    await phone.waitUntil('2027-02-08 20:00');
+    expect(phone.system.delivered.at(-1).body).toMatch(/If you do not answer, it rings at 0?6:15/);
+  });
+
+  test('a question that would be soundless has sound while its alarm is not armed', async () => {
+    const phone = await setUpPhone('2027-02-08 12:00', { make });
+    phone.kill();
+    const mornings = [{ date: TUESDAY, turn: 0, minutes: 375, label: 'B', asks: 'quietly' }];
+    const list = { key: '', mornings, homeDate: TUESDAY, eveningMinutes: 1200, answers: [] };
+    await phone.system.module.schedule({ ...list, armThrough: '2027-02-08' });
+    news(phone);
+    await phone.waitUntil('2027-02-08 20:00');
+    expect(news(phone)).toEqual([QUESTION]);
   });
 
   test('a button answers the question, and one for a morning that is over changes nothing', async () => {

@@ -1,3 +1,5 @@
+import equal from 'fast-deep-equal';
+
 import type { Engine } from '../engine/engine';
 import type { Snapshot } from '../engine/snapshot';
 import { capitalise, morningName } from '../format/dates';
@@ -14,24 +16,58 @@ export interface Notifier {
   onAnswer(listener: (answer: { date: string; contextId: string }) => void): void;
 }
 
-/** "Tomorrow is ready", once for each change of the armed date, time or context. */
+/** Home's morning had an alarm and now has none, and only what the calendars say has changed. */
+const isTakenBySync = (before: Snapshot, { morning, rules, inputs }: Snapshot) =>
+  morning?.kind === 'off' &&
+  morning.source === 'auto' &&
+  before.morning?.date === morning.date &&
+  before.morning.wakeMinutes !== null &&
+  equal(before.rules, rules) &&
+  !equal(before.inputs.calendars?.links, inputs.calendars?.links);
+
+/** What there is to say of Home's morning. The key changes when that is news, and the name when it is only stale. */
+function noticeOf({ morning, alarm, now, hour12 }: Snapshot, isTaken: (key: string) => boolean) {
+  if (!morning) return null;
+  const [day, name] = [morningName(morning, now.date), morning.context?.name ?? ''];
+  const key = `${morning.date} ${morning.wakeMinutes} ${morning.contextId}`;
+  if (morning.status === 'off' && isTaken(key)) {
+    return {
+      key,
+      name,
+      title: `No alarm ${day}`,
+      body: `Your calendar changed: ${name} has no alarm that day.`,
+    };
+  }
+  if (morning.status !== 'armed' || !alarm) return null;
+  const body = [formatTime(alarm.shownMinutes, hour12), name].filter(Boolean).join(' · ');
+  return { key, name, title: `${capitalise(day)} is ready`, body };
+}
+
+/** "Tomorrow is ready", once for each change of the armed date, time or context, and when a sync takes it away. */
 export function createReadyNotice(notifier: Notifier, engine: Pick<Engine, 'remember'>) {
   let announced: string | null | undefined;
+  let last: Snapshot | undefined;
+  let wasTaken = false;
 
-  return latestWins(async ({ morning, alarm, settings, now, hour12, ...snapshot }: Snapshot) => {
+  const announce = latestWins(async (snapshot: Snapshot) => {
     if (announced === undefined) announced = snapshot.announced;
-    if (alarm && alarm.status !== 'armed') return;
-    const armed = morning?.status === 'armed' ? morning : null;
-    const key = armed && `${armed.date} ${armed.wakeMinutes} ${armed.contextId}`;
-    if (key === announced) return;
-    if (armed && alarm && settings.notificationsOn) {
-      await notifier.show({
-        title: `${capitalise(morningName(armed, now.date))} is ready`,
-        body: [formatTime(alarm.shownMinutes, hour12), armed.context?.name].filter(Boolean).join(' · '),
-      });
+    if (snapshot.alarm && snapshot.alarm.status !== 'armed') return;
+    const isAnnounced = (key: string) => announced?.split('\n')[0] === key;
+    const notice = noticeOf(snapshot, (key) => wasTaken || isAnnounced(key));
+    const mark = notice && `${notice.key}\n${notice.name}`;
+    if (mark === announced) return;
+    if (notice && !isAnnounced(notice.key) && snapshot.settings.notificationsOn) {
+      await notifier.show({ title: notice.title, body: notice.body });
       // A notice about a plan that no longer holds would be a quiet lie on the lock screen.
     } else await notifier.dismiss();
-    announced = key;
-    await engine.remember({ announced: key });
+    announced = mark;
+    await engine.remember({ announced: mark });
   });
+
+  return (snapshot: Snapshot) => {
+    const isSameMorning = equal(last?.morning, snapshot.morning);
+    wasTaken = isSameMorning ? wasTaken : last !== undefined && isTakenBySync(last, snapshot);
+    last = snapshot;
+    return announce(snapshot);
+  };
 }
