@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../plugins/system-alarm';
+import { createQueue } from '../engine/queue';
 import type { FeatureHost } from '../outputs/feature';
 import { makeBackup } from './backupFile';
 import { backupsAmong, type CloudBackup, nameOf, outdatedBy } from './names';
@@ -16,7 +17,7 @@ export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCl
   const { engine } = host;
   const notebook = createNotebook(cloud, port.randomId);
   const report = (change: Partial<BackupStatus>) => host.dispatch(backupChanged(change));
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
   let waiting: Promise<void> | null = null;
   /** The revision that was last backed up, or tried. A failure waits for a change or a waking. */
   let triedRevision: number | null = null;
@@ -24,12 +25,6 @@ export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCl
   let mustLook = false;
   let lastWriteAt: number | undefined;
   let callOffTimer = () => {};
-
-  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const done = queue.then(job);
-    queue = done.catch(() => {});
-    return done;
-  }
 
   /** Without a morning the app is not set up, and has nothing that a backup should be replaced with. */
   function isOn() {

@@ -16,7 +16,7 @@ import {
 import { A, B, context, decide, everyDay, swap } from '../testing/examples';
 import { Phone } from '../testing/phone';
 import { setUpPhone } from '../testing/setUpPhone';
-import { history, home, pending, rings } from '../testing/views';
+import { history, home, news, pending, rings } from '../testing/views';
 
 const FIVE_DAYS_ON = '2027-02-15 15:00';
 const LIVED = ['2027-02-10 06:15 B auto rang', '2027-02-09 06:15 B skip skipped'];
@@ -66,6 +66,53 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     expect(phone.state.snapshot.onboardingDone).toBe(false);
     await liveUntil(phone, '2027-02-16T12:00Z');
     expect(await history(phone)).toEqual(['2027-02-16 05:30 B override rang', ...LIVED]);
+  });
+
+  describe('a restore on the first screen, before alarms are allowed,', () => {
+    // Android has no "undetermined".
+    const permission = make === 'android' ? 'denied' : 'undetermined';
+
+    async function unaskedPhone(options = {}) {
+      const phone = new Phone('2027-02-15 22:00', { make, ...options });
+      phone.system.permission = permission;
+      expect(await restore(phone, backup)).toBeNull();
+      return phone;
+    }
+
+    test('warns of nothing, and arms at the next pass once they are', async () => {
+      const phone = await unaskedPhone();
+      phone.kill();
+      await phone.wake('background');
+      expect([news(phone), pending(phone)]).toEqual([[], []]);
+      phone.system.permission = 'granted';
+      await phone.wake('background');
+      expect([phone.state.snapshot.onboardingDone, pending(phone)]).toEqual([false, ['2027-02-16T05:30Z']]);
+    });
+
+    test('warns once the user has refused, and arms without the app if they relent', async () => {
+      const phone = await unaskedPhone();
+      phone.system.permission = 'denied';
+      await phone.engine.requestAlarmPermission();
+      expect(news(phone)).toEqual(['Alarm not armed', 'Tomorrow is not armed']);
+      phone.kill();
+      await phone.open();
+      phone.kill();
+      phone.system.permission = 'granted';
+      phone.system.module.handle({ type: 'tick' });
+      expect(pending(phone)).toEqual(['2027-02-16T05:30Z']);
+    });
+
+    test('warns if onboarding ends without them', async () => {
+      const phone = await unaskedPhone();
+      await phone.submit({ type: 'finishOnboarding' });
+      expect(news(phone)).toContain('Alarm not armed');
+    });
+
+    test('tries to arm if the phone does not say whether they are', async () => {
+      const permissionStatus = () => Promise.reject(new Error('No answer'));
+      const tamper = (device) => ({ ...device, alarm: { ...device.alarm, permissionStatus } });
+      expect(news(await unaskedPhone({ tamper }))).toContain('Alarm not armed');
+    });
   });
 
   test('today’s morning is armed if it is still ahead', async () => {

@@ -8,13 +8,22 @@ import type { EngineDevice } from './ports';
 export function createConnection(device: EngineDevice) {
   let open: Database | null = null;
   let commits = 0;
+  /** A statement has failed since the file was last found sound. */
+  let isSuspect = false;
 
   async function openFile(): Promise<Database> {
-    const db = withStorageErrors(await device.openDatabase().catch(blaming('unreadable')));
+    const file = await device.openDatabase().catch(blaming('unreadable'));
+    const db = withStorageErrors(file, () => void (isSuspect = true));
     return {
       ...db,
       withTransactionAsync: (work) => db.withTransactionAsync(work).then(() => void commits++),
     };
+  }
+
+  /** A write that meets a damaged page fails as one on a full disk does, and a browser's error names neither. */
+  async function refuseIfDamaged(db: Database) {
+    isSuspect &&= await isDamaged(db).catch(() => false);
+    if (isSuspect) throw new StorageError('unreadable');
   }
 
   async function connect(): Promise<Database> {
@@ -29,7 +38,7 @@ export function createConnection(device: EngineDevice) {
       await db.execAsync('PRAGMA journal_mode = TRUNCATE');
       return db;
     } catch (error) {
-      await db.closeAsync();
+      await refuseIfDamaged(db).finally(db.closeAsync);
       throw error;
     }
   }
@@ -42,6 +51,7 @@ export function createConnection(device: EngineDevice) {
 
   return {
     get: async () => (open ??= await connect()),
+    refuseIfDamaged,
     close,
     commits: () => commits,
 

@@ -11,6 +11,7 @@ import { createConnection } from './connection';
 import { createPass } from './pass';
 import { errorCode, readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
+import { createQueue } from './queue';
 import { type Restoring, restoreInto } from './restore';
 import { type Failure, phoneReport, type Snapshot } from './snapshot';
 import { FREE_HISTORY_DAYS } from './unlocked';
@@ -33,21 +34,19 @@ const refusal = (form: Fault): Result => ({ ok: false, errors: fieldErrors({ for
 /** The only writer: one connection, one queue, one pass at a time. */
 export function createEngine(device: EngineDevice, listener: PassListener) {
   const connection = createConnection(device);
-  const runPass = createPass(device);
-  let queue: Promise<unknown> = Promise.resolve();
+  let hasAskedForAlarms = false;
+  const runPass = createPass(device, () => hasAskedForAlarms);
+  const enqueue = createQueue();
   let waitingRefresh: Promise<Snapshot | null> | null = null;
   let latest: Snapshot | null = null;
   /** From the deletion of the data until a pass succeeds. */
   let isDeleted = false;
 
-  function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const done = queue.then(job);
-    queue = done.catch(() => {});
-    return done;
-  }
-
+  /** A damaged file takes no command. While its places and rules can be read, it still plans and arms. */
   async function pass(command?: Command) {
-    const result = await runPass(await connection.get(), command);
+    const db = await connection.get();
+    if (command) await connection.refuseIfDamaged(db);
+    const result = await runPass(db, command).finally(() => connection.refuseIfDamaged(db));
     isDeleted = false;
     listener.published((latest = result.snapshot));
     return result;
@@ -88,7 +87,8 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
     },
     finishEarly: (date: string) => tellPhone(device.alarm.finishEarly(date)),
     undoFinishEarly: (date: string) => tellPhone(device.alarm.undoFinishEarly(date)),
-    requestAlarmPermission: () => tellPhone(device.alarm.requestPermission()),
+    requestAlarmPermission: () =>
+      tellPhone(device.alarm.requestPermission().finally(() => (hasAskedForAlarms = true))),
     openSettings: (topic: 'alarms' | Hindrance) => tellPhone(device.alarm.openSettings(topic)),
 
     submit: (command: Command) =>
@@ -96,9 +96,9 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
         const { snapshot, errors } = await pass(command);
         return errors ? { ok: false, errors: fieldErrors(errors, snapshot.hour12) } : { ok: true, snapshot };
       }).catch((error: unknown) => {
-        if (error instanceof StorageError) return refusal('notSaved');
-        console.error(error);
-        return refusal('bug');
+        if (!(error instanceof StorageError)) return (console.error(error), refusal('bug'));
+        void refresh();
+        return refusal(error.problem === 'unreadable' ? 'dataUnreadable' : 'notSaved');
       }),
 
     /** Saves something that no plan depends on, without a pass. */
@@ -114,6 +114,10 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
         const since = setUp && setUp.at <= latest.now.epochMs ? setUp.date : '';
         const free = latest.unlocked.wholeHistory ? '' : addDays(latest.now.date, 1 - FREE_HISTORY_DAYS);
         return loadHistoryPage(await connection.get(), before ?? latest.morning, since > free ? since : free);
+      }).catch((error: unknown) => {
+        // No pass reads History, so this may be the first word of damage.
+        void refresh();
+        throw error;
       }),
 
     /** Rises whenever the records may have changed. Asking costs nothing. */

@@ -30,7 +30,7 @@ const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
   )?.date ?? null;
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
-export function createPass(device: EngineDevice) {
+export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolean) {
   const readStored = createStoredReader();
   const planYear = createYearPlanner();
   let canSave = true;
@@ -115,10 +115,13 @@ export function createPass(device: EngineDevice) {
       year && !features.backgroundArming
         ? lastDateToArm(year, progress, before, device.isInUse(), entitlement)
         : null;
-    const [{ phone, refusal }, permission] = await Promise.all([
-      reconcile(year, armThrough, before),
-      device.alarm.permissionStatus().catch(() => 'undetermined' as const),
-    ]);
+    const allowing = device.alarm.permissionStatus().catch(() => null);
+    // A restore on the first screen gives a plan before onboarding asks for the permission. Given the list
+    // then, the module would notify "Alarm not armed".
+    const isYetToAsk = !onboardingDone && !before.list && !hasAskedForAlarms();
+    const withholdsList = isYetToAsk && ((await allowing) ?? 'granted') !== 'granted';
+    const { phone, refusal } = await reconcile(withholdsList ? null : year, armThrough, before);
+    const permission = (await allowing) ?? 'undetermined';
     const wantsAlarm = year?.plans.some(({ wakeMinutes }) => wakeMinutes !== null);
     const unarmed: AlarmErrorCode | null = wantsAlarm && !phone.alarm ? 'ERR_ALARM_REFUSED' : null;
     const snapshot: Snapshot = {

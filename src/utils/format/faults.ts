@@ -50,9 +50,13 @@ const WORDS: Record<Extract<Fault, string>, string> = {
   swapSamePlace: 'Both mornings are at the same place already.',
 
   notSaved: 'That could not be saved. Check that the phone has free space, then try again.',
+  dataUnreadable:
+    'That was not saved, because your data cannot be opened. Go back to Home for what you can do.',
   bug: 'That was not saved, because of a fault in the app. Your data and your alarm are as they were.',
   notRestored:
     'The backup could not be written. Your data and your alarm are as they were. Check that the phone has free space, then try again.',
+  replacedNotKept:
+    'What is on this phone could not be kept after all, so nothing was changed. Check that the phone has free space, then try again.',
   restoredButUnplanned: 'The backup is restored, but the app could not plan from it yet.',
   notDeleted: 'Nothing could be deleted. Try again.',
   deletedButStopped: 'Your data is deleted, but the app could not start afresh.',

@@ -46,7 +46,14 @@ type ChangeFault =
   | 'swapSamePlace';
 
 type StorageFault =
-  'notSaved' | 'bug' | 'notRestored' | 'restoredButUnplanned' | 'notDeleted' | 'deletedButStopped';
+  | 'notSaved'
+  | 'dataUnreadable'
+  | 'bug'
+  | 'notRestored'
+  | 'replacedNotKept'
+  | 'restoredButUnplanned'
+  | 'notDeleted'
+  | 'deletedButStopped';
 
 export type Fault =
   | PlaceFault

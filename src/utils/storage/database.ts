@@ -36,23 +36,26 @@ export const blaming = (problem: StorageProblem) => (error: unknown) => {
 };
 
 /** The same database, failing with a `StorageError` wherever the file or the disk is to blame. */
-export function withStorageErrors(db: Database): Database {
-  const execAsync = (sql: string) => db.execAsync(sql).catch(blaming('unwritable'));
+export function withStorageErrors(db: Database, onFailure = () => {}): Database {
+  const failingAs = (problem: StorageProblem) => (error: unknown) => {
+    onFailure();
+    return blaming(problem)(error);
+  };
   return {
-    execAsync,
-    runAsync: (sql, params) => db.runAsync(sql, params).catch(blaming('unwritable')),
+    execAsync: (sql) => db.execAsync(sql).catch(failingAs('unwritable')),
+    runAsync: (sql, params) => db.runAsync(sql, params).catch(failingAs('unwritable')),
     getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
-      db.getAllAsync<Row>(sql, params).catch(blaming('unreadable')),
+      db.getAllAsync<Row>(sql, params).catch(failingAs('unreadable')),
     async withTransactionAsync(work) {
       let failure: { error: unknown } | undefined;
       const watched = () => work().catch((error: unknown) => Promise.reject((failure = { error }).error));
       // The work's own error stands, also when SQLite has already rolled back and says so.
       await db.withTransactionAsync(watched).catch((error: unknown) => {
         if (failure) throw failure.error;
-        blaming('unwritable')(error);
+        failingAs('unwritable')(error);
       });
     },
-    serializeAsync: () => db.serializeAsync().catch(blaming('unreadable')),
+    serializeAsync: () => db.serializeAsync().catch(failingAs('unreadable')),
     closeAsync: () => db.closeAsync(),
   };
 }

@@ -29,6 +29,15 @@ export function altered(file: Uint8Array, sql: string): Buffer {
   return bytes;
 }
 
+/** A database file in which this table's first page is overwritten. */
+export function withDamagedTable(file: Uint8Array, table: string): Buffer {
+  const db = new Sqlite(Buffer.from(file));
+  const page = Number(db.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').pluck().get(table));
+  const size = Number(db.pragma('page_size', { simple: true }));
+  db.close();
+  return Buffer.from(file).fill(0xff, (page - 1) * size, page * size);
+}
+
 /** What the app offers to restore from this file, or why it refuses it. */
 export async function offerOf(phone: Phone, file: Uint8Array): Promise<Offer | string> {
   phone.cloud.picked = file;
