@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { queryOf, type Trial } from '../utils/calendars';
+import type { FieldErrors } from '../utils/format/faults';
 import type { CalendarInputs, RuleDraft } from '../utils/planning/types';
 import { firstAllDayStay } from '../utils/planning/votes';
 import { useApp } from './useApp';
@@ -56,7 +57,10 @@ export function useCalendarLink(draft: RuleDraft) {
       if (onScreen.current !== draft) return null;
       const needsMeaning =
         !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
-      return { found: last.found, needsMeaning };
+      const errors: FieldErrors | null = needsMeaning
+        ? { allDay: 'Choose what an all-day event means.' }
+        : null;
+      return { found: last.found, needsMeaning, errors };
     },
   };
 }

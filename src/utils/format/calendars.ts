@@ -1,0 +1,2 @@
+/** A calendar from a backup has no title if that was an email address. */
+export const calendarName = ({ title }: { title: string }) => title || 'Personal calendar';
