@@ -89,6 +89,8 @@ export function useChange(openedOn: string) {
     },
     /** The plan that Save would give. */
     preview,
+    /** By the user, and not by a break or the weekday. */
+    isSwitchedOff: ['skipped', 'answeredNoAlarm'].includes(preview.reason.code),
     pickContext(id: string) {
       haptics.choose();
       touch({ contextId: id });

@@ -62,6 +62,8 @@ describe.each([
     await user.tap('override-context-B', 'override-save');
     await user.sees('You changed this: B at 08:00', 'home-reason');
     await user.tap('home-undo');
+    await user.sees('You changed this: A at 08:00', 'home-reason');
+    await user.tap('home-override', 'override-put-back');
     await user.sees('Your usual Tuesday', 'home-reason');
     await user.tap('home-override', 'override-context-A', 'override-save');
     await user.sees('You changed this: A at 07:00', 'home-reason');

@@ -14,10 +14,10 @@ import { NotArmedBanner } from './NotArmedBanner';
 
 /** Home shows a snooze itself, with the menu. */
 function HomeRing() {
-  const { isUp, lift } = useRingCover();
+  const { lift } = useRingCover();
   const [isOnTop, isRinging] = [useIsFocused(), useIsRinging()];
   useEffect(() => void (isOnTop && !isRinging && lift()), [isOnTop, isRinging, lift]);
-  return isUp ? null : <RingView menu={<HomeMenu />} />;
+  return <RingView menu={<HomeMenu />} />;
 }
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {

@@ -3,11 +3,10 @@ import { Keyboard } from 'react-native';
 
 import { Cover, IconButton, Interrupted, Row } from '../../components';
 import { useHasRing, useIsRinging } from '../../hooks/useRing';
-import { RingView } from './RingView';
+import { RingScene } from './RingScene';
 
 const RingCover = createContext({ isUp: false, lift() {} });
 
-/** For a screen that shows a snooze itself. */
 export const useRingCover = () => use(RingCover);
 
 /** Shows a ring over every screen. After Snooze it stays until lifted, so that a second tap hits nothing. */
@@ -29,7 +28,7 @@ export function RingLayer({ children }: { children: ReactNode }) {
       <Interrupted value={isUp}>{children}</Interrupted>
       {isUp && (
         <Cover label="Alarm" onBack={cover.lift}>
-          <RingView top={back} />
+          <RingScene top={back} />
         </Cover>
       )}
     </RingCover>

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { ErrorText, Text } from '../../components';
+import type { Change } from '../../hooks/useChange';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { nightName, shortDate } from '../../utils/format/dates';
+import { reasonWords } from '../../utils/format/reasons';
+import { contextIdOf, ringMinutes, usualPlan } from '../../utils/planning/plans';
+import { formatWake } from '../../utils/planning/time';
+import { typePresets } from '../../utils/theme/theme';
+
+/** Room for two lines is always kept, so that a new message does not move the dial. */
+const ROOM = {
+  minHeight: 2 * typePresets.body.line,
+  justifyContent: 'center',
+  alignItems: 'center',
+} as const;
+
+/** The one thing that the sheet most needs to say: a refusal, why nothing rings, why it asks, or what is usual. */
+export function SheetMessage({ change: { date, plan, preview, errors, isSwitchedOff } }: { change: Change }) {
+  const first = useFirstMorning();
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const today = useSnapshot(({ now }) => now.date);
+  const error = errors.form ?? errors.day ?? errors.time;
+
+  function warning() {
+    if (preview.kind === 'off' && !isSwitchedOff) {
+      return preview.inBreak?.wake === 'off'
+        ? 'This break has no alarm. Enter a time to be woken.'
+        : 'This weekday is off there. Enter a time to be woken.';
+    }
+    const { code } = plan.reason;
+    const isTelling = code === 'alarmKept' || (plan.kind === 'ask' && code !== 'noRule');
+    return isTelling && date >= first ? reasonWords(plan, { contexts, hour12 }) : null;
+  }
+
+  function usually() {
+    if (date < first) return `${shortDate(first)} keeps its own alarm`;
+    const [usual, night] = [usualPlan(plan), nightName(date, today)];
+    if (usual.kind === 'ask') return `After ${night}`;
+    const place = contexts.find(({ id }) => id === contextIdOf(usual))?.name;
+    const wake = formatWake(ringMinutes(usual) ?? 'off', hour12);
+    return place ? `After ${night} · usually ${place} ${wake}` : `After ${night} · usually ${wake}`;
+  }
+
+  return (
+    <View style={ROOM}>
+      {error ? (
+        <ErrorText message={error} />
+      ) : (
+        <Text preset="caption" tone={warning() ? 'answer' : 'soft'} centred>
+          {warning() ?? usually()}
+        </Text>
+      )}
+    </View>
+  );
+}
