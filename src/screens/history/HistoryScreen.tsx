@@ -3,10 +3,11 @@ import { SectionList } from 'react-native';
 
 import { Choice, Intro, Note, Page, pageContent, Stack, Text } from '../../components';
 import { FREE_HISTORY_DAYS, type HistoryRow, useHistory, useHistoryLock } from '../../hooks/useHistory';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useFailure, useSnapshot } from '../../hooks/useSnapshot';
 import { dateSpan, mondayOf } from '../../utils/format/dates';
 import { addDays } from '../../utils/planning/days';
 import { space } from '../../utils/theme/theme';
+import { FailureView } from '../failure/FailureView';
 import type { ScreenProps } from '../routes';
 import { PastMorning } from './PastMorning';
 
@@ -31,6 +32,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const thisMonday = useSnapshot(({ now }) => mondayOf(now.date));
   const weeks = useMemo(() => byWeek(rows), [rows]);
+  const failure = useFailure();
+  if (failure) return <FailureView problem={failure.problem} />;
   return (
     <Page title="History" onBack={navigation.goBack}>
       <SectionList
