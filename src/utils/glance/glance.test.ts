@@ -106,7 +106,7 @@ describe.each(['android', 'iphone'])('what the watch of an %s shows', (make) => 
     expect(watch.onWatch).not.toContain(' alarm ');
   });
 
-  test('in limited mode, the widgets show only the alarm that is held', async () => {
+  test('in limited mode, the widgets show no time for a morning that is not armed', async () => {
     const { onWidgets, sleepUntil, pass } = await wear(MONDAY_NIGHT, { make, hasStore: true });
     expect(onWidgets()).toBe('Tomorrow, 06:15, B');
     await sleepUntil('2027-02-09T22:00Z');
@@ -115,7 +115,16 @@ describe.each(['android', 'iphone'])('what the watch of an %s shows', (make) => 
     expect(onWidgets()).toBe('Tomorrow, 06:15, B');
   });
 
-  test('over random fortnights, every time shown is the next to ring, and a day off is silent', async () => {
+  test("in limited mode, opening the app before today's ring puts tomorrow's time on the widgets", async () => {
+    const { phone, onWidgets, sleepUntil } = await wear('2027-02-09 05:00', { make, hasStore: true });
+    expect(onWidgets()).toBe('Today, 06:15, B');
+    await sleepUntil('2027-02-09T12:00Z');
+    expect(onWidgets()).toBe('Tomorrow, 06:15, B');
+    await sleepUntil('2027-02-10T12:00Z');
+    expect([onWidgets(), phone.system.rings.length]).toEqual([OPEN_PHONE, 2]);
+  });
+
+  test('over random fortnights, the times shown are those that ring, and a day off is silent', async () => {
     const change = fc.tuple(
       fc.nat(13),
       fc.constantFrom('skip', 'override'),
@@ -128,16 +137,24 @@ describe.each(['android', 'iphone'])('what the watch of an %s shows', (make) => 
       rules: fc.constantFrom(TWO_TWO_THREE, [onWeekdays('B')]),
       unanswered: fc.constantFrom('off', 'earliest'),
       hasStore: fc.boolean(),
+      openedAt: fc.constantFrom('05:00', '22:00'),
       changes: fc.array(change, { maxLength: 8 }),
     });
     let timesShown = 0;
-    for (const { eve, unanswered, changes, ...setUp } of fc.sample(fortnight, { seed: 7, numRuns: 25 })) {
-      const { phone, watch, pass, faceNow, sleepUntil } = await wear(`${eve} 22:00`, { make, ...setUp });
+    for (const { eve, openedAt, unanswered, changes, ...setUp } of fc.sample(fortnight, {
+      seed: 7,
+      numRuns: 25,
+    })) {
+      const { phone, watch, pass, faceNow, sleepUntil } = await wear(`${eve} ${openedAt}`, {
+        make,
+        ...setUp,
+      });
       await pass({ type: 'changeSettings', change: { unanswered } });
       for (const [day, source, contextId, minutes] of changes) {
         const date = addDays(eve, day + 1);
         await pass(source === 'skip' ? decide(source, date) : decide(source, date, contextId, minutes));
       }
+      const { snapshot } = phone.state;
       const looks = [];
       for (const end = phone.system.now + 15 * DAY; phone.system.now < end;) {
         looks.push({ now: phone.system.now, ...faceNow(watch.onWidgets) });
@@ -148,6 +165,14 @@ describe.each(['android', 'iphone'])('what the watch of an %s shows', (make) => 
         const [date, time] = new Date(at + offsetAt(at) * MINUTE).toJSON().slice(0, 16).split('T');
         return { at, date, headline: time, name: entry.label };
       });
+      const { morning, plans } = snapshot;
+      const answered = Array.from(
+        { length: 14 },
+        (_, days) => plans[days].kind !== 'ask' && addDays(morning.date, days),
+      );
+      for (const { date } of rings) {
+        if (answered.includes(date)) expect(watch.onWidgets).toContain(`${date} alarm`);
+      }
       for (const { now, kind, date, headline, name } of looks) {
         if (kind === 'off') expect(rings.map((ring) => ring.date)).not.toContain(date);
         if (kind !== 'alarm') continue;

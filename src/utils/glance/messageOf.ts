@@ -8,10 +8,11 @@ import type { Plan } from '../planning/types';
 const FORTNIGHT = 14;
 
 /** The module holds this alarm now, or will come to it without the app. */
-function willRing(date: string, plan: Plan, { alarm, unlocked, permission, alarmError }: Snapshot) {
+function willRing(date: string, plan: Plan, { alarm, armThrough, permission, alarmError }: Snapshot) {
   if (!alarm) return false;
   if (date === alarm.date) return alarm.minutes === plan.wakeMinutes;
-  return date > alarm.date && unlocked.backgroundArming && permission === 'granted' && alarmError === null;
+  const mayArm = armThrough === null || date <= armThrough;
+  return date > alarm.date && mayArm && permission === 'granted' && alarmError === null;
 }
 
 function morningOf(date: string, plan: Plan, snapshot: Snapshot): GlanceMorning {
