@@ -20,6 +20,14 @@ const FREE = 'Always free: places, rules, changes, widgets and backup. Opening t
 const FREE_FOR_EARLY_USERS =
   'You were here before the subscription, so your alarms arm themselves and your whole History stays free.';
 
+/** Where a purchase leads. A feature without a screen of its own is on the one that opened the Paywall. */
+const SCREEN_OF = {
+  calendars: 'Calendars',
+  watch: 'Watch',
+  wholeHistory: null,
+  backgroundArming: null,
+} as const;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const wanted = route.params?.wanted;
   const paywall = usePaywall();
@@ -31,8 +39,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
 
   const goOn = useCallback(() => {
-    if (wanted === 'calendars') navigation.replace('Calendars');
-    else if (wanted === 'watch') navigation.replace('Watch');
+    const screen = wanted && SCREEN_OF[wanted];
+    const cameFrom = navigation.getState().routes.at(-2)?.name;
+    if (screen && screen !== cameFrom) navigation.replace(screen);
     else navigation.goBack();
   }, [navigation, wanted]);
   // A ringing alarm may be on top, and must stay there.
