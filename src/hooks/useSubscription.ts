@@ -12,6 +12,7 @@ function kindOf({ entitlement, unlocked }: Snapshot) {
   if (!entitlement) return 'unknown';
   if (!entitlement.active) return entitlement.expiresAt === null ? 'never' : 'ended';
   if (!unlocked.calendars) return 'unheard';
+  if (entitlement.doubtedSince !== undefined) return 'unconfirmed';
   if (entitlement.hasBillingIssue) return 'billingIssue';
   return entitlement.trial ? 'trial' : 'paid';
 }
@@ -32,6 +33,12 @@ function statusOf(snapshot: Snapshot) {
 export type Status = ReturnType<typeof statusOf>;
 
 export const useSubscriptionStatus = () => useSnapshot(statusOf);
+
+/** False until an attempt has failed: after three days unopened, the store's answer is only a moment away. */
+export function useIsLockedBySilence() {
+  const isSilent = useAppState(({ subscription }) => subscription.isSilent);
+  return useSnapshot(kindOf) === 'unheard' && isSilent;
+}
 
 /** False for a build without a store key. */
 export const useHasStore = () => useApp().subscription.shop !== null;

@@ -1,9 +1,10 @@
 // The states that the preview's store never reaches, as a phone draws them.
 import 'react-native-gesture-handler/jestSetup';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { setSubscribed, setUpCalendar } from '../../utils/testing/fakes/setUpCalendar';
 import { settle, show, tap } from '../../utils/testing/phoneScreens';
 import { setUpPhone } from '../../utils/testing/setUpPhone';
 
@@ -17,10 +18,17 @@ jest.setTimeout(120_000);
 
 const shown = (testID) => expect(screen.getByTestId(testID));
 
-async function inSettings(options = {}) {
-  const make = Platform.OS === 'ios' ? 'iphone' : 'android';
-  const phone = await setUpPhone('2027-02-08 22:00', { make, hasStore: true, ...options });
+const MONDAY_NIGHT = '2027-02-08 22:00';
+const withStore = { make: Platform.OS === 'ios' ? 'iphone' : 'android', hasStore: true };
+
+async function atHome(options = {}) {
+  const phone = await setUpPhone(MONDAY_NIGHT, { ...withStore, ...options });
   await show(phone.app);
+  return phone;
+}
+
+async function inSettings(options) {
+  const phone = await atHome(options);
   await tap('home-settings');
   return phone;
 }
@@ -69,6 +77,79 @@ test('a pending purchase is still waiting after Close, and its approval leads to
   shown('paywall-message').toHaveTextContent(/^Waiting for approval/);
   await settle(() => store.approve());
   shown('watch-status').toBeOnTheScreen();
+});
+
+describe('a purchase leaves no screen behind', () => {
+  /** Goes Back until Home shows, and gives the title of each screen on the way. */
+  async function titlesOnTheWayHome() {
+    const titles = [];
+    while (!screen.queryByTestId('home-settings')) {
+      titles.push(screen.getAllByRole('heading')[0].props.children);
+      await tap(screen.getByLabelText('Back'));
+    }
+    return titles;
+  }
+
+  test.each([
+    [['home-manual-arming'], []],
+    [['home-history', 'history-locked'], ['History']],
+    [['home-settings', 'settings-subscription'], ['Settings']],
+    [
+      ['home-settings', 'settings-watch'],
+      ['Watch', 'Settings'],
+    ],
+    [
+      ['home-settings', 'settings-calendars'],
+      ['Calendars', 'Settings'],
+    ],
+  ])('by way of %j', async (way, titles) => {
+    await atHome();
+    await tap(...way, 'paywall-subscribe');
+    expect(await titlesOnTheWayHome()).toEqual(titles);
+  });
+
+  test('by way of a new rule, which keeps what was typed', async () => {
+    await atHome();
+    await tap('home-rules', 'rule-add', 'rule-type-calendar');
+    fireEvent.changeText(screen.getByTestId('rule-keyword'), 'kids');
+    await tap('rule-connect', 'paywall-subscribe');
+    shown('calendar-connect-device').toBeOnTheScreen();
+    await tap(screen.getByLabelText('Back'));
+    shown('rule-keyword').toHaveDisplayValue('kids');
+  });
+
+  test('by way of Calendars, after a lapse', async () => {
+    const { phone } = await setUpCalendar(MONDAY_NIGHT, [], withStore);
+    await setSubscribed(phone, false);
+    await show(phone.app);
+    await tap('home-settings', 'settings-calendars', 'calendar-sync', 'paywall-subscribe');
+    expect(await titlesOnTheWayHome()).toEqual(['Calendars', 'Settings']);
+  });
+});
+
+test('after three days without the store Home says why features are locked, but not while it first asks', async () => {
+  const phone = await setUpPhone(MONDAY_NIGHT, withStore);
+  await setSubscribed(phone, true);
+  phone.switchOffUntil('2027-02-12 12:00');
+  phone.store.connection = 'hanging';
+  await show(phone.app);
+  expect(screen.queryByTestId('home-store-silent')).toBeNull();
+  await settle(undefined, 15_000);
+  shown('home-store-silent').toHaveTextContent(/not answered for 3 days, so paid features are locked/);
+  phone.store.connection = 'online';
+  await tap('home-store-silent', 'paywall-close');
+  shown('home-status').toHaveTextContent(/Armed/);
+  expect(screen.queryByTestId('home-store-silent')).toBeNull();
+});
+
+test('Settings names no past day of renewal while the store has yet to confirm one', async () => {
+  const phone = await setUpPhone(MONDAY_NIGHT, withStore);
+  await setSubscribed(phone, true);
+  phone.store.behindSince = phone.system.now;
+  phone.switchOffUntil('2027-03-11 12:00');
+  await show(phone.app);
+  await tap('home-settings');
+  shown('settings-subscription').toHaveTextContent(/Waiting for the store.*Nothing is locked/);
 });
 
 test('a purchase that ends under a ringing alarm leaves the alarm on top', async () => {

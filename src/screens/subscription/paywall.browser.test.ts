@@ -85,13 +85,16 @@ test('a trial is announced before it ends, ends with the alarm still armed, and 
   ]);
 });
 
-test('after three days without the store the watch locks, and Restore leads back to it', async () => {
-  const user = await visit();
+test('after three days without the store Home says why the watch is locked, and Restore leads back to it', async () => {
+  const user = await visit(MONDAY_NIGHT, SMALL_PHONE);
   await user.setUpWeekdays();
   await user.tap('home-settings', 'settings-subscription', 'practice-unreachable', 'paywall-close');
   await user.waitUntil('2027-02-15T12:00:00Z');
-  await user.sees('The store has not answered for 3 days. Your alarms go on.', 'settings-subscription');
-  await user.tap('settings-watch');
+  await user.sees('The store has not answered for 3 days', 'settings-subscription');
+  await user.press('Back');
+  await user.sees('so paid features are locked. Your alarms go on.', 'home-store-silent');
+  expect(await accessFaults(user, 'home-store-silent')).toEqual([]);
+  await user.tap('home-settings', 'settings-watch');
   await user.find('paywall-retry').waitFor();
   await user.tap('practice-unreachable', 'paywall-restore');
   await user.sees('Subscription restored', 'paywall-message');

@@ -23,6 +23,8 @@ export function renewalTerms(offer: Offer, storeName: string): string {
   return `Subscribing is optional. ${start} It renews by itself unless you cancel in ${storeName} at least 24 hours before ${end}.`;
 }
 
+export const LOCKED_BY_SILENCE = `The store has not answered for ${DAYS_WITHOUT_STORE} days, so paid features are locked. Your alarms go on.`;
+
 export function statusLine({ kind, willRenew, until }: Status): string {
   const day = until && fullDate(until);
   switch (kind) {
@@ -33,7 +35,9 @@ export function statusLine({ kind, willRenew, until }: Status): string {
     case 'ended':
       return `Limited mode since ${day}`;
     case 'unheard':
-      return `The store has not answered for ${DAYS_WITHOUT_STORE} days. Your alarms go on.`;
+      return LOCKED_BY_SILENCE;
+    case 'unconfirmed':
+      return 'Waiting for the store to confirm your subscription. Nothing is locked.';
     case 'billingIssue':
       return 'The store could not take your payment. Update it to stay subscribed.';
     case 'trial':

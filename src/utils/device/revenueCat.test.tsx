@@ -106,6 +106,7 @@ test.each([
   ['a trial', { periodType: 'TRIAL' }, { active: true, trial: true, willRenew: true }],
   ['an expiry that only the phone’s clock has seen', { isActive: false }, { active: true }],
   ['an expiry that the phone’s clock has not reached', { expirationDate: iso(0) }, { active: false }],
+  ['a renewal that it has not heard of', { expirationDate: iso(0) }, { active: false, willRenew: true }],
   [
     'grace after a failed payment',
     { expirationDate: iso(0), billingIssueDetectedAt: iso(0) },
@@ -122,9 +123,23 @@ test.each([
   expect(await store.status()).toMatchObject(expected);
 });
 
-test('a reply that the SDK worked out on the phone is no answer', async () => {
-  native.verification = 'VERIFIED_ON_DEVICE';
-  await expect(store.restore()).rejects.toMatchObject({ problem: 'unconfirmed' });
+test.each([null, { isActive: false }])(
+  'a reply that the SDK worked out on the phone, with %j, is no answer',
+  async (pro) => {
+    Object.assign(native, { pro, verification: 'VERIFIED_ON_DEVICE' });
+    await expect(store.restore()).rejects.toMatchObject({ problem: 'unconfirmed' });
+  },
+);
+
+test("a purchase that the phone's own store vouches for is active, and has none of the phone's dates", async () => {
+  await store.offers();
+  Object.assign(native, { pro: {}, verification: 'VERIFIED_ON_DEVICE' });
+  expect(await store.purchase('monthly')).toMatchObject({
+    isVouched: true,
+    active: true,
+    expiresAt: null,
+    lastCheckedAt: 0,
+  });
 });
 
 const WEEK = { count: 1, unit: 'week' };

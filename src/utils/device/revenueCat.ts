@@ -32,11 +32,10 @@ export function createRevenueCat(apiKey: string, proxyUrl?: string): StorePort {
     });
 
   function heard(info: CustomerInfo) {
-    // While RevenueCat is down the SDK makes a reply up on the phone, and stamps it by the phone's clock.
-    const isMadeUp = info.entitlements.verification === Purchases.VERIFICATION_RESULT.VERIFIED_ON_DEVICE;
-    if (isMadeUp) throw new StoreError('unconfirmed');
+    const reply = replyOf(info);
+    if (!reply) throw new StoreError('unconfirmed');
     lastReplyAt = performance.now();
-    return replyOf(info);
+    return reply;
   }
 
   return {
@@ -70,6 +69,10 @@ export function createRevenueCat(apiKey: string, proxyUrl?: string): StorePort {
 
     restore: () => call(async () => heard(await Purchases.restorePurchases())),
 
-    onReply: (listener) => Purchases.addCustomerInfoUpdateListener((info) => listener(replyOf(info))),
+    onReply: (listener) =>
+      Purchases.addCustomerInfoUpdateListener((info) => {
+        const reply = replyOf(info);
+        if (reply) listener(reply);
+      }),
   };
 }

@@ -1,5 +1,5 @@
 // RevenueCat's customers, packages and errors, in the app's own terms.
-import {
+import Purchases, {
   type CustomerInfo,
   INTRO_ELIGIBILITY_STATUS,
   type IntroEligibility,
@@ -7,12 +7,25 @@ import {
   type PurchasesPackage,
 } from 'react-native-purchases';
 
-import { type Offer, type Period, StoreError, type StoreProblem, type StoreReply } from '../subscription';
+import {
+  type Offer,
+  type Period,
+  StoreError,
+  type StoreProblem,
+  type StoreReply,
+  VOUCHED,
+} from '../subscription';
 
 const ENTITLEMENT = 'pro';
 
-export function replyOf({ entitlements, requestDate, managementURL }: CustomerInfo): StoreReply {
+/**
+ * While RevenueCat is down, the SDK works a reply out from the phone's own store, and dates it by the
+ * phone's clock. That can show a purchase, but never an end, so without a purchase it gives null.
+ */
+export function replyOf({ entitlements, requestDate, managementURL }: CustomerInfo): StoreReply | null {
   const pro = entitlements.all[ENTITLEMENT];
+  if (entitlements.verification === Purchases.VERIFICATION_RESULT.VERIFIED_ON_DEVICE)
+    return pro?.isActive ? VOUCHED : null;
   const lastCheckedAt = Date.parse(requestDate);
   const expiresAt = pro?.expirationDate ? Date.parse(pro.expirationDate) : null;
   const hasBillingIssue = Boolean(pro?.billingIssueDetectedAt);

@@ -2,15 +2,19 @@ import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import * as fc from 'fast-check';
+
 import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { addDays } from '../planning/days';
-import { between, decide, everyDay, onWeekdays } from '../testing/examples';
+import { between, decide, everyDay, onBreak, onWeekdays, TWO_TWO_THREE } from '../testing/examples';
 import { Phone } from '../testing/phone';
 import { setUpPhone } from '../testing/setUpPhone';
 import { history, home, news, pending, rings } from '../testing/views';
 import { lastDateToArm } from './manualArming';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
+
+const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /** With the app closed, stopping each ring on the lock screen. */
 async function sleepUntil(phone, time) {
@@ -148,6 +152,64 @@ describe.each(['android', 'iphone'])('in limited mode on %s', (make) => {
     expect(phone.system.timesSet - timesSet).toBe(make === 'iphone' ? 1 : 0);
     await sleepUntil(phone, '2027-02-12 12:00');
     expect([rings(phone).at(-1), warnedOf(phone)]).toEqual(['2027-02-11T06:15Z', ['2027-02-12']]);
+  });
+
+  test.each([3, 7, 40])('a lapse leaves an armed alarm that is %i days off', async (days) => {
+    const date = addDays('2027-02-08', days);
+    const phone = await limited(MONDAY_NIGHT, {
+      rules: [onBreak('off', '2027-02-09', addDays(date, -1)), everyDay('B')],
+    });
+    for (const change of ['subscribe', 'expire']) {
+      phone.store[change]();
+      await phone.wake();
+    }
+    await sleepUntil(phone, `${addDays(date, -1)} 12:00`);
+    await phone.wake('background');
+    await sleepUntil(phone, `${addDays(date, 1)} 12:00`);
+    expect([rings(phone), warnedOf(phone)]).toEqual([[`${date}T06:15Z`], [addDays(date, 1)]]);
+  });
+
+  test('a lapse leaves the armed alarm while the system refuses every new one', async () => {
+    const phone = await limited();
+    phone.store.subscribe();
+    await phone.wake();
+    phone.system.refusing = true;
+    phone.store.expire();
+    await phone.wake();
+    expect([home(phone), pending(phone)]).toEqual(['2027-02-09 06:15 B armed', ['2027-02-09T06:15Z']]);
+  });
+
+  test('over random weeks, no change of entitlement changes a plan or the armed alarm', async () => {
+    const week = fc.record({
+      rules: fc.constantFrom([onWeekdays('B')], [onWeekdays('A', [4])], TWO_TWO_THREE),
+      unanswered: fc.constantFrom('off', 'earliest'),
+      times: fc.array(fc.option(fc.nat(1439), { freq: 2 }), { maxLength: 9 }),
+      steps: fc.array(fc.nat(30), { minLength: 4, maxLength: 4 }),
+    });
+    let alarmsCompared = 0;
+    for (const { rules, unanswered, times, steps } of fc.sample(week, { seed: 3, numRuns: 15 })) {
+      const phone = await limited(MONDAY_NIGHT, { rules });
+      await phone.submit({ type: 'changeSettings', change: { unanswered } });
+      for (const [days, minutes] of times.entries()) {
+        const date = addDays('2027-02-09', days);
+        await phone.submit(minutes === null ? decide('skip', date) : decide('override', date, 'A', minutes));
+      }
+      for (const [step, hours] of steps.entries()) {
+        await sleepUntil(phone, new Date(phone.system.now + hours * 60 * MINUTE).toJSON().slice(0, 16));
+        phone.isInUse = hours % 2 === 0;
+        const { plans, alarm } = await phone.open();
+        await settle();
+        const isBuying = step % 2 === 0;
+        phone.store[isBuying ? 'subscribe' : 'expire']();
+        await phone.app.subscription.woken('foreground');
+        const { snapshot } = phone.state;
+        expect([snapshot.unlocked.backgroundArming, snapshot.plans]).toEqual([isBuying, plans]);
+        if (!alarm) continue;
+        expect([snapshot.alarm, phone.system.pending[0].at]).toEqual([alarm, alarm.at]);
+        alarmsCompared += 1;
+      }
+    }
+    expect(alarmsCompared).toBeGreaterThan(45);
   });
 
   test.each(['ringing', 'snoozed'])('a lapse does not disturb an alarm that is %s', async (status) => {

@@ -1,6 +1,7 @@
 // Telling the store's own word from what its SDK remembers.
 import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
+import { isNewer, isUnconfirmed } from './belief';
 import { StoreError, type StorePort, type StoreReply } from './port';
 
 const JUST_NOW = 5 * MINUTE;
@@ -13,25 +14,23 @@ export function within<T>(timeoutMs: number, call: Promise<T>): Promise<T> {
   });
 }
 
-export const isNewer = (reply: StoreReply, known: StoreReply | null | undefined) =>
-  reply.lastCheckedAt > (known?.lastCheckedAt ?? -Infinity);
-
 /** Rejects unless the store has a still later reply, which shows that it can be heard whatever the clock says. */
 export async function askAgain(port: StorePort, reply: StoreReply): Promise<StoreReply> {
   const again = await port.status();
-  if (!isNewer(again, reply)) throw new StoreError('unreachable');
+  if (!again.isVouched && !isNewer(again, reply)) throw new StoreError('unreachable');
   return again;
 }
 
 /** A reply that the store gave just now. One from another time is cached, or else the phone's clock is wrong. */
 export async function confirmed(port: StorePort, reply: StoreReply, known: Snapshot | null) {
+  if (reply.isVouched) return reply;
   const isJustNow = known !== null && Math.abs(known.now.epochMs - reply.lastCheckedAt) <= JUST_NOW;
   return isJustNow && isNewer(reply, known.entitlement) ? reply : askAgain(port, reply);
 }
 
-/** The store's last word is old, or the period that it spoke of has run out since. */
+/** The store's last word is old or unconfirmed, or the period that it spoke of has run out since. */
 export function isDue({ entitlement, now }: Snapshot): boolean {
-  if (!entitlement) return true;
+  if (!entitlement || isUnconfirmed(entitlement)) return true;
   const { active, expiresAt, lastCheckedAt, heardAt } = entitlement;
   const age = now.epochMs - heardAt;
   const left = active && expiresAt !== null ? expiresAt - lastCheckedAt : Infinity;

@@ -1,7 +1,8 @@
 import { MINUTE } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
-import { confirmed, isDue, isNewer, within } from './hearing';
+import { beliefAfter, isNewer } from './belief';
+import { confirmed, isDue, within } from './hearing';
 import { createNotices } from './notices';
 import type { StorePort, StoreReply } from './port';
 import { actions } from './state';
@@ -9,31 +10,34 @@ import { actions } from './state';
 export const STORE_TIMEOUT_MS = 15_000;
 const RETRY_AFTER = 15 * MINUTE;
 
-const saysTheSame = (a: StoreReply, b: StoreReply | null | undefined) =>
-  a.active === b?.active && a.willRenew === b.willRenew && a.expiresAt === b.expiresAt;
+const saysTheSame = (a: StoreReply, b: StoreReply) =>
+  a.active === b.active && a.willRenew === b.willRenew && a.expiresAt === b.expiresAt;
 
 /** Keeps the stored entitlement at the store's latest word. */
 export function createKeeper(host: FeatureHost, port: StorePort) {
   const notices = createNotices(port.notices);
-  let saving: Promise<unknown> = Promise.resolve();
+  let saving = Promise.resolve(false);
   let checking: Promise<void> | null = null;
   let askedAt = -Infinity;
 
   async function saveIfNewer(reply: StoreReply) {
     const before = host.snapshot();
-    if (!before || !isNewer(reply, before.entitlement)) return;
-    await notices.tellNews({ reply, before });
-    const { ok } = await host.engine.submit({ type: 'noteEntitlement', entitlement: reply });
-    if (ok && reply.active && !before.entitlement?.active) host.dispatch(actions.activated());
+    const entitlement = before && beliefAfter(before.entitlement, reply);
+    if (!entitlement) return false;
+    await notices.tellNews({ entitlement, before });
+    const { ok } = await host.engine.submit({ type: 'noteEntitlement', entitlement });
+    if (ok && entitlement.active && !before.entitlement?.active) host.dispatch(actions.activated());
+    return ok;
   }
 
-  /** One at a time, so that a slow reply is held against the one that overtook it. */
+  /** Says whether it was saved. One at a time, so that a slow reply is held against the one that overtook it. */
   const save = (reply: StoreReply) => (saving = saving.then(() => saveIfNewer(reply)));
 
   async function hear() {
     askedAt = host.snapshot()?.now.epochMs ?? askedAt;
     const asking = port.status().then((reply) => confirmed(port, reply, host.snapshot()));
-    await within(STORE_TIMEOUT_MS, asking).then(save, () => {});
+    const wasHeard = await within(STORE_TIMEOUT_MS, asking).then(save, () => false);
+    host.dispatch(actions.asked(wasHeard));
   }
 
   /** Asks the store. Silence changes nothing. */
@@ -43,7 +47,10 @@ export function createKeeper(host: FeatureHost, port: StorePort) {
   port.onReply(async (reply) => {
     await checking;
     const known = host.snapshot()?.entitlement;
-    if (known && isNewer(reply, known) && !saysTheSame(reply, known)) await check();
+    const isNews = reply.isVouched
+      ? !known?.active
+      : known && isNewer(reply, known) && !saysTheSame(reply, known);
+    if (isNews) await check();
   });
 
   return {

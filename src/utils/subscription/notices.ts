@@ -3,26 +3,22 @@ import equal from 'fast-deep-equal';
 
 import { clockAt, DAY, type LocalTime, localTime } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
-import { shortDate } from '../format/dates';
 import { latestWins } from '../outputs/latestWins';
+import { endedWords, endingWords } from './noticeWords';
 import type { StoreNotices, StoreReply } from './port';
 
 const REMIND_BEFORE = 3 * DAY;
 
 export const dayAt = (at: number, now: LocalTime) => localTime({ ...clockAt(now), now: at }).date;
 
-const nameOf = ({ trial }: StoreReply) => (trial ? 'Your free trial' : 'Your subscription');
+/** Nothing is notified before set-up, or after Delete all data. */
+const isSetUp = ({ morning }: Snapshot) => morning !== null;
 
-function reminderOf(reply: StoreReply | null, { now, settings }: Snapshot) {
-  if (!reply?.active || reply.expiresAt === null || (reply.willRenew && !reply.trial)) return null;
-  const afterwards = settings.earlyUser
-    ? 'After that, calendars and the watch are locked. Your alarms go on as before.'
-    : 'After that, open the app each day to arm your next alarm.';
-  return {
-    title: `${nameOf(reply)} ends on ${shortDate(dayAt(reply.expiresAt, now))}`,
-    body: reply.willRenew ? 'The subscription then begins, unless you cancel it a day before.' : afterwards,
-    at: reply.expiresAt - REMIND_BEFORE,
-  };
+function reminderOf(reply: StoreReply | null, snapshot: Snapshot) {
+  if (!isSetUp(snapshot) || !reply?.active || reply.expiresAt === null) return null;
+  if (reply.willRenew && !reply.trial) return null;
+  const words = endingWords(reply, dayAt(reply.expiresAt, snapshot.now), snapshot.settings.earlyUser);
+  return { ...words, at: reply.expiresAt - REMIND_BEFORE };
 }
 
 export function createNotices(port: StoreNotices) {
@@ -48,19 +44,14 @@ export function createNotices(port: StoreNotices) {
     published: (snapshot: Snapshot) => (inStep = keepInStep(snapshot)),
 
     /** Tells what a reply changes, before it is saved: dying in between then repeats a notice, and loses none. */
-    tellNews: latestWins(async ({ reply, before }: { reply: StoreReply; before: Snapshot }) => {
+    tellNews: latestWins(async ({ entitlement, before }: { entitlement: StoreReply; before: Snapshot }) => {
       const { entitlement: known, settings } = before;
       await inStep;
-      if (known?.active && !reply.active) {
-        return port.show('subscription-ended', {
-          title: `${nameOf(reply)} has ended`,
-          body: settings.earlyUser
-            ? 'Calendars and the watch are locked. Your alarms go on as before.'
-            : 'Your next alarm is not affected. From then on, open the app each day to arm the next.',
-        });
+      if (known?.active && !entitlement.active && isSetUp(before)) {
+        return port.show('subscription-ended', endedWords(entitlement, settings.earlyUser));
       }
-      const reminder = reminderOf(reply, before);
-      const isLate = reminder !== null && reminder.at <= reply.lastCheckedAt;
+      const reminder = reminderOf(entitlement, before);
+      const isLate = reminder !== null && reminder.at <= entitlement.lastCheckedAt;
       if (isLate && !equal(reminder, reminderOf(known, before))) {
         await port.show('subscription-ending', { title: reminder.title, body: reminder.body });
       }

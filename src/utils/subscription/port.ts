@@ -1,7 +1,13 @@
 import type { Entitlement } from '../storage/schema';
 
 /** What the store says of the subscription. `lastCheckedAt` is the store's own time when it said so. */
-export type StoreReply = Omit<Entitlement, 'heardAt'>;
+export type StoreReply = Omit<Entitlement, 'heardAt' | 'doubtedSince'>;
+
+/** The reply while RevenueCat is down and the phone's own store knows of a purchase. It has no dates to rely on. */
+export const VOUCHED: StoreReply = {
+  ...{ isVouched: true, active: true, trial: false, willRenew: true, hasBillingIssue: false },
+  ...{ expiresAt: null, managementUrl: null, lastCheckedAt: 0 },
+};
 
 export interface Period {
   count: number;

@@ -13,6 +13,8 @@ export interface SubscriptionState {
   /** It outlasts the Paywall, and ends when the store says that the subscription is active. */
   isPending: boolean;
   isPaywallOpen: boolean;
+  /** The latest attempt to ask the store brought nothing. */
+  isSilent: boolean;
 }
 
 const initialState: SubscriptionState = {
@@ -21,6 +23,7 @@ const initialState: SubscriptionState = {
   outcome: null,
   isPending: false,
   isPaywallOpen: false,
+  isSilent: false,
 };
 
 export const { reducer: subscriptionReducer, actions } = createSlice({
@@ -28,7 +31,10 @@ export const { reducer: subscriptionReducer, actions } = createSlice({
   initialState,
   reducers: {
     opened: (state) => ({ ...state, isPaywallOpen: true }),
-    closed: ({ busy, isPending }) => ({ ...initialState, busy, isPending }),
+    closed: ({ busy, isPending, isSilent }) => ({ ...initialState, busy, isPending, isSilent }),
+    asked(state, { payload: wasHeard }: PayloadAction<boolean>) {
+      state.isSilent = !wasHeard;
+    },
     reloading: (state) => ({ ...state, offers: 'loading', outcome: null }),
     offersLoaded: (state, { payload }: PayloadAction<Offer[] | 'unreachable'>) => ({
       ...state,

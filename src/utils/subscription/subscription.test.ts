@@ -1,4 +1,4 @@
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { A, B, everyDay } from '../testing/examples';
 import { setUpPhone } from '../testing/setUpPhone';
 import { news, pending } from '../testing/views';
@@ -89,6 +89,26 @@ describe('buying', () => {
     expect([await buy(phone), open(phone)]).toEqual(['unconfirmed', LOCKED]);
   });
 
+  test('a purchase unlocks under a wrong clock, though the store then falls silent', async () => {
+    const thenSilent = (store) => ({
+      purchase: (id) => store.purchase(id).finally(() => (phone.store.connection = 'offline')),
+    });
+    const phone = await limited(withStore(thenSilent));
+    phone.store.realTime = () => phone.system.now + DAY;
+    expect([await buy(phone), open(phone)]).toEqual(['subscribed', ALL]);
+  });
+
+  test('a purchase unlocks when its reply has the same stamp as the reply before', async () => {
+    const sameStamp = (store) => ({
+      purchase: async (id) => ({
+        ...(await store.purchase(id)),
+        lastCheckedAt: phone.state.snapshot.entitlement.lastCheckedAt,
+      }),
+    });
+    const phone = await limited(withStore(sameStamp));
+    expect([await buy(phone), open(phone)]).toEqual(['subscribed', ALL]);
+  });
+
   test('a pending purchase outlasts the Paywall, and unlocks once it is approved', async () => {
     const phone = await limited();
     phone.store.refusal = 'pending';
@@ -111,6 +131,131 @@ describe('buying', () => {
     ]);
     phone.disk.isFull = false;
     expect([await restore(phone), open(phone)]).toEqual(['restored', ALL]);
+  });
+});
+
+describe('while RevenueCat is down', () => {
+  async function boughtInAnOutage(prepare) {
+    const phone = await limited();
+    await prepare?.(phone);
+    phone.store.connection = 'revenueCatDown';
+    expect([await buy(phone), open(phone)]).toEqual(['subscribed', ALL]);
+    return phone;
+  }
+
+  test("a purchase unlocks, and stays unlocked for as long as the phone's store vouches for it", async () => {
+    const phone = await boughtInAnOutage();
+    await reopenOn(phone, '2027-02-12 12:00', 'background');
+    expect([open(phone), await restore(phone)]).toEqual([ALL, 'restored']);
+  });
+
+  test("a purchase under a clock that is years ahead does not shut out RevenueCat's later word", async () => {
+    const phone = await boughtInAnOutage(async (each) => {
+      const { now } = each.system;
+      each.store.realTime = () => now;
+      each.setClock('2031-05-05 12:00');
+      await each.wake();
+    });
+    phone.setClock(MONDAY_NIGHT);
+    phone.store.connection = 'online';
+    await phone.wake('background');
+    expect(phone.store.notices).toMatchObject([{ title: 'Your free trial ends on Mon 15 Feb' }]);
+    phone.store.expire();
+    await phone.wake();
+    expect(open(phone)).toBe(LOCKED);
+  });
+
+  test('a purchase stays unlocked for a day if RevenueCat comes back without it', async () => {
+    const phone = await boughtInAnOutage();
+    Object.assign(phone.store, { connection: 'online', isLinked: false });
+    const seen = [];
+    for (const time of ['2027-02-09 12:00', '2027-02-10 11:59', '2027-02-10 12:00']) {
+      await reopenOn(phone, time);
+      seen.push(open(phone));
+    }
+    expect(seen).toEqual([ALL, ALL, LOCKED]);
+  });
+
+  test('a pending purchase unlocks once it is approved', async () => {
+    const phone = await limited();
+    Object.assign(phone.store, { connection: 'revenueCatDown', refusal: 'pending' });
+    await buy(phone);
+    phone.store.approve();
+    await settle();
+    expect([phone.state.subscription.outcome, open(phone)]).toEqual(['subscribed', ALL]);
+  });
+
+  test('a cancelled subscription keeps its reminder, and its end is not confirmed', async () => {
+    const phone = await subscribed();
+    phone.store.cancel();
+    await phone.wake();
+    phone.store.connection = 'revenueCatDown';
+    await reopenOn(phone, '2027-03-09 12:00');
+    expect(phone.store.notices).toMatchObject([{ title: 'Your subscription ends on Wed 10 Mar' }]);
+    await reopenOn(phone, '2027-03-11 12:00');
+    expect([open(phone), await restore(phone)]).toEqual([ALL, 'unreachable']);
+  });
+});
+
+describe('when the store says "expired, will renew"', () => {
+  /** The first month ended on 10 March at 22:00. */
+  async function renewalUnseen(time) {
+    const phone = await subscribed();
+    phone.store.behindSince = phone.system.now;
+    await reopenOn(phone, time, 'background');
+    expect(phone.store.cached).toMatchObject({ active: false, willRenew: true });
+    return phone;
+  }
+
+  test('for five minutes, nothing locks and nothing is notified', async () => {
+    const phone = await renewalUnseen('2027-03-10 22:01');
+    expect([open(phone), phone.state.snapshot.armThrough]).toEqual([ALL, null]);
+    phone.store.behindSince = null;
+    await reopenOn(phone, '2027-03-10 22:06', 'background');
+    expect([open(phone), phone.store.notified]).toEqual([ALL, []]);
+    expect(phone.state.snapshot.entitlement.expiresAt).toBeGreaterThan(phone.system.now);
+  });
+
+  test('it is believed 24 hours after it was first heard, by the clock of the store', async () => {
+    const phone = await renewalUnseen('2027-03-14 12:00');
+    const firstHeard = phone.store.cached.lastCheckedAt;
+    phone.store.realTime = () => firstHeard + DAY - MINUTE;
+    await reopenOn(phone, '2027-03-16 12:00');
+    expect([open(phone), phone.store.notified]).toEqual([ALL, []]);
+    phone.store.realTime = () => firstHeard + DAY;
+    await phone.wake();
+    expect([open(phone), phone.store.notified]).toMatchObject([
+      LOCKED,
+      [{ title: 'Your subscription has ended' }],
+    ]);
+  });
+
+  test('a day of silence afterwards confirms nothing', async () => {
+    const phone = await renewalUnseen('2027-03-10 22:01');
+    phone.store.connection = 'offline';
+    await reopenOn(phone, '2027-03-12 12:00');
+    expect(open(phone)).toBe(ALL);
+  });
+
+  test('a later renewal that is reported late gets 24 hours of its own', async () => {
+    const phone = await renewalUnseen('2027-03-10 22:01');
+    phone.store.behindSince = phone.system.now;
+    for (const time of ['2027-03-11 08:00', '2027-04-10 08:00']) await reopenOn(phone, time);
+    expect([phone.store.cached.active, open(phone)]).toEqual([false, ALL]);
+  });
+
+  test('it is asked again at each waking, and four times an hour while the app is open', async () => {
+    const phone = await renewalUnseen('2027-03-10 22:01');
+    phone.store.timesAsked = 0;
+    await phone.waitUntil('2027-03-10 22:02');
+    await phone.wake('background');
+    expect(phone.store.timesAsked).toBe(1);
+    for (let minutes = 0; minutes < 60; minutes++) await phone.waitUntil(phone.system.now + MINUTE);
+    expect(phone.store.timesAsked).toBe(5);
+  });
+
+  test('Restore claims neither a subscription nor that there is none', async () => {
+    expect(await restore(await renewalUnseen('2027-03-10 22:01'))).toBe('unreachable');
   });
 });
 
@@ -291,6 +436,17 @@ describe('hearing from the store', () => {
     expect(phone.store.timesAsked).toBe(4);
   });
 
+  test('an entitlement as 2.0.2 stored it is read whole, with no store to ask', async () => {
+    const phone = await limited();
+    const stored =
+      '{"active":true,"trial":true,"willRenew":false,"hasBillingIssue":false,"expiresAt":1802728800000,"managementUrl":null,"lastCheckedAt":1802124000000,"heardAt":1802124000000}';
+    phone.kill();
+    phone.disk.raw.prepare(`UPDATE phone_state SET value = ? WHERE name = 'entitlement'`).run(stored);
+    phone.store.connection = 'offline';
+    await reopenOn(phone, '2027-02-10 12:00');
+    expect([open(phone), phone.state.snapshot.entitlement]).toEqual([ALL, JSON.parse(stored)]);
+  });
+
   test('Delete all data forgets the entitlement, and the next answer brings it back', async () => {
     const phone = await subscribed();
     expect((await phone.app.deleteAllData()).snapshot.entitlement).toBeNull();
@@ -341,8 +497,8 @@ describe('the notifications', () => {
     for (const day of ['02-20', '03-09', '03-11', '03-12'])
       await reopenOn(phone, `2027-${day} 12:00`, 'background');
     expect(written(phone.store.notified)).toEqual([
-      '03-07T22:00 Your subscription ends on Wed 10 Mar. After that, open the app each day to arm your next alarm.',
-      '03-11T12:00 Your subscription has ended. Your next alarm is not affected. From then on, open the app each day to arm the next.',
+      '03-07T22:00 Your subscription ends on Wed 10 Mar. After that, open the app each day to arm your next alarm. Calendars will no longer be read, and the watch and History beyond 7 days will be locked.',
+      '03-11T12:00 Your subscription has ended. Your next alarm is not affected. After it, open the app each day to arm the next. Calendars are no longer read, and the watch and History beyond 7 days are locked.',
     ]);
     expect(phone.store.notices).toHaveLength(1);
     await buy(phone);
@@ -373,6 +529,33 @@ describe('the notifications', () => {
     expect([...waiting, phone.store.notices.length]).toEqual([1, 0, 1, 0]);
   });
 
+  test.each(['2027-02-12 12:00', '2027-02-14 12:00'])(
+    "Delete all data on %s, in a trial's last days, is followed by no notification",
+    async (time) => {
+      const phone = await limited();
+      await buy(phone);
+      phone.store.cancel();
+      await reopenOn(phone, time);
+      const earlier = phone.store.notified;
+      await phone.app.deleteAllData();
+      await settle();
+      expect([open(phone), phone.store.notices]).toEqual([ALL, []]);
+      await reopenOn(phone, '2027-02-16 12:00', 'background');
+      expect([open(phone), phone.store.notified]).toEqual([LOCKED, earlier]);
+    },
+  );
+
+  test('setting up again after Delete all data brings back a reminder that is still ahead', async () => {
+    const phone = await limited();
+    await buy(phone);
+    await phone.app.deleteAllData();
+    for (const context of [A, B]) await phone.submit({ type: 'saveContext', context });
+    await settle();
+    expect(written(phone.store.notices)).toEqual([
+      expect.stringMatching(/^02-12T22:00 Your free trial ends/),
+    ]);
+  });
+
   test('a pass between the telling of a lapse and its saving leaves the notice up', async () => {
     const passAfter = ({ notices }) => ({
       notices: { ...notices, show: (...notice) => notices.show(...notice).then(() => duringShow()) },
@@ -393,7 +576,7 @@ describe('the notifications', () => {
     phone.store.expire();
     await phone.wake();
     expect(phone.store.notified).toMatchObject([
-      { body: 'Calendars and the watch are locked. Your alarms go on as before.' },
+      { body: 'Calendars are no longer read, and the watch is locked. Your alarms go on as before.' },
     ]);
   });
 

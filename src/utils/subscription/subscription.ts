@@ -1,4 +1,5 @@
 import type { Feature, FeatureHost } from '../outputs/feature';
+import { isUnconfirmed } from './belief';
 import { askAgain, confirmed, within } from './hearing';
 import { createKeeper, STORE_TIMEOUT_MS } from './keeper';
 import { StoreError, type StorePort } from './port';
@@ -24,8 +25,8 @@ function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeo
   }
 
   async function buy(offerId: string): Promise<Outcome> {
-    const reply = await port.purchase(offerId);
-    await within(STORE_TIMEOUT_MS, confirmed(port, reply, host.snapshot())).then(keeper.save, () => {});
+    // A purchase's reply is never a cached one, but its stamp can fall in the same second as the last.
+    if (!(await keeper.save(await port.purchase(offerId)))) await keeper.checkAfresh();
     return isSubscribed() ? 'subscribed' : 'unconfirmed';
   }
 
@@ -34,8 +35,9 @@ function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeo
     // "No purchase found" needs proof that the store was heard, however recent the reply looks.
     const reply = await (found.active ? confirmed(port, found, host.snapshot()) : askAgain(port, found));
     await keeper.save(reply);
-    if (!reply.active) return 'noPurchase';
-    return isSubscribed() ? 'restored' : 'unreachable';
+    // They differ after a failed save, and while an end is not yet believed.
+    if (reply.active !== isSubscribed()) return 'unreachable';
+    return reply.active ? 'restored' : 'noPurchase';
   }
 
   return {
@@ -78,7 +80,8 @@ export function createSubscription(
     shop: createShop(host, port, keeper),
     published: keeper.published,
     // The background task's own pass has asked already, if that was due.
-    woken: (why) => (why === 'foreground' ? keeper.check() : keeper.idle()),
+    woken: (why) =>
+      why === 'foreground' || isUnconfirmed(host.snapshot()?.entitlement) ? keeper.check() : keeper.idle(),
     erased: keeper.checkAfresh,
   };
 }

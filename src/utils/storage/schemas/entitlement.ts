@@ -10,6 +10,10 @@ export const EntitlementSchema = v.object({
   /** When the store answered: by its own clock, and by the phone's. */
   lastCheckedAt: v.number(),
   heardAt: v.number(),
+  /** Only the phone's own store has vouched for the purchase, because RevenueCat was down. */
+  isVouched: v.optional(v.boolean()),
+  /** When, by its own clock, the store first reported an end that is not yet believed. */
+  doubtedSince: v.optional(v.number()),
 });
 /** The store's last word on the subscription. */
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;

@@ -6,6 +6,7 @@ import {
   type StorePort,
   type StoreProblem,
   type StoreReply,
+  VOUCHED,
 } from '../../subscription';
 import { type Account, afterPurchase, replyAt, TRIAL_DAYS } from '../../subscription/practiceAccount';
 import type { Step } from './step';
@@ -18,8 +19,13 @@ interface Notice {
 
 /** An app store, the SDK's cache of it, and the phone's notifications about it. All outlive the app. */
 export class FakeStore {
-  /** `offline` answers from the SDK's cache, if there is one. `hanging` never answers. */
-  connection: 'online' | 'offline' | 'hanging' = 'online';
+  /**
+   * `offline` answers from the SDK's cache, if there is one. `hanging` never answers. With `revenueCatDown`
+   * the phone's own store still sells, and vouches for what it has sold.
+   */
+  connection: 'online' | 'offline' | 'hanging' | 'revenueCatDown' = 'online';
+  /** RevenueCat has heard of no renewal since this time. */
+  behindSince: number | null = null;
   /** How each purchase fails. */
   refusal: StoreProblem | null = null;
   account: Account = null;
@@ -87,9 +93,15 @@ export class FakeStore {
   }
 
   private answer(): StoreReply {
-    this.answeredAt = Math.max(this.realTime(), this.answeredAt + 1);
-    const reply = replyAt(this.isLinked ? this.account : null, this.answeredAt);
-    return (this.cached = { ...reply, managementUrl: reply.active ? 'https://store.example/manage' : null });
+    if (this.connection === 'revenueCatDown') {
+      if (!replyAt(this.account, this.realTime()).active) throw new StoreError('unconfirmed');
+      return VOUCHED;
+    }
+    const lastCheckedAt = (this.answeredAt = Math.max(this.realTime(), this.answeredAt + 1));
+    const reply = replyAt(this.isLinked ? this.account : null, this.behindSince ?? lastCheckedAt);
+    const active = lastCheckedAt < (reply.expiresAt ?? 0);
+    const managementUrl = active ? 'https://store.example/manage' : null;
+    return (this.cached = { ...reply, active, lastCheckedAt, managementUrl });
   }
 
   /** Nothing marks it as cached, and after three days its expiry is judged by the phone's clock. */
@@ -109,7 +121,7 @@ export class FakeStore {
       step(() => {
         this.timesAsked += 1;
         if (this.connection === 'hanging') return new Promise<T>(() => {});
-        return this.connection === 'online' ? online() : offline();
+        return this.connection === 'offline' ? offline() : online();
       });
     return {
       links: { terms: 'https://app.example/terms', privacy: 'https://app.example/privacy' },
