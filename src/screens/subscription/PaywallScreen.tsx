@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -44,8 +43,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     if (screen && screen !== cameFrom) navigation.replace(screen);
     else navigation.goBack();
   }, [navigation, wanted]);
-  // A ringing alarm may be on top, and must stay there.
-  const hasBought = useIsFocused() && paywall.outcome === 'subscribed';
+  const hasBought = paywall.outcome === 'subscribed';
   useEffect(() => {
     if (hasBought) goOn();
   }, [hasBought, goOn]);

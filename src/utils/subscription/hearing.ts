@@ -23,7 +23,6 @@ export async function askAgain(port: StorePort, reply: StoreReply): Promise<Stor
 
 /** A reply that the store gave just now. One from another time is cached, or else the phone's clock is wrong. */
 export async function confirmed(port: StorePort, reply: StoreReply, known: Snapshot | null) {
-  if (reply.isVouched) return reply;
   const isJustNow = known !== null && Math.abs(known.now.epochMs - reply.lastCheckedAt) <= JUST_NOW;
   return isJustNow && isNewer(reply, known.entitlement) ? reply : askAgain(port, reply);
 }
