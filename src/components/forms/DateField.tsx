@@ -1,5 +1,7 @@
 import { nightAndMorning } from '../../utils/format/dates';
 import { isRealDate } from '../../utils/planning/days';
+import { IconButton } from '../controls/Button';
+import { Fill, Row } from '../layout/boxes';
 import { Text } from '../layout/Text';
 import { Field } from './Form';
 import { Picker } from './Picker';
@@ -9,21 +11,35 @@ interface Props {
   date: string | null | undefined;
   onChange: (date: string | null) => void;
   error?: string;
+  /** Gives it a button that empties it, since the phones' own pickers have none. */
+  optional?: boolean;
   testID: string;
 }
 
 /** A morning's date. People count nights, so it names the night before too. */
-export function DateField({ label, date, onChange, error, testID }: Props) {
+export function DateField({ label, date, onChange, error, optional, testID }: Props) {
   return (
     <Field label={label} error={error}>
-      <Picker
-        mode="date"
-        label={label}
-        value={date ?? ''}
-        invalid={Boolean(error)}
-        onChange={(picked) => onChange(picked || null)}
-        testID={testID}
-      />
+      <Row $gap="xs">
+        <Fill>
+          <Picker
+            mode="date"
+            label={label}
+            value={date ?? ''}
+            invalid={Boolean(error)}
+            onChange={(picked) => onChange(picked || null)}
+            testID={testID}
+          />
+        </Fill>
+        {optional && date ? (
+          <IconButton
+            icon="close"
+            label={`Clear: ${label}`}
+            onPress={() => onChange(null)}
+            testID={`${testID}-clear`}
+          />
+        ) : null}
+      </Row>
       {date && isRealDate(date) ? (
         <Text preset="caption" tone="soft">
           {nightAndMorning(date)}

@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -9,7 +10,9 @@ import { target } from '../../utils/theme/theme';
 import { fieldFrame } from './Input';
 import { type PickerProps } from './pickerProps';
 import { Text } from '../layout/Text';
+import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
+import { Dialog } from '../feedback/Dialog';
 
 const Frame = styled(Touchable)<{ $invalid?: boolean }>`
   ${fieldFrame}
@@ -19,6 +22,7 @@ const PATTERNS = { time: 'HH:mm', date: 'YYYY-MM-DD' };
 
 /** The phone's own time or date picker. It works in UTC, where no time is skipped and no zone is stale. */
 export function Picker({ mode, value, onChange, label, hour12, invalid, large, testID }: PickerProps) {
+  const [isChoosing, setIsChoosing] = useState(false);
   const startingPoint = value || (mode === 'time' ? '07:00' : moment().format(PATTERNS.date));
   const shown = moment.utc(startingPoint, PATTERNS[mode]);
   const picker = {
@@ -28,26 +32,41 @@ export function Picker({ mode, value, onChange, label, hour12, invalid, large, t
     onValueChange: (_event: unknown, picked: Date) => onChange(moment.utc(picked).format(PATTERNS[mode])),
   };
 
-  if (Platform.OS === 'ios' && value) {
-    const style = { alignSelf: large ? 'center' : 'flex-start', minHeight: target.least } as const;
+  const written =
+    mode === 'time' ? formatTime(shown.hours() * 60 + shown.minutes(), hour12) : fullDate(startingPoint);
+  const onIphone = { ...picker, themeVariant: 'dark', accessibilityLabel: label, testID } as const;
+
+  function close(chosen: string) {
+    setIsChoosing(false);
+    if (chosen !== value) onChange(chosen);
+  }
+
+  // An iPhone's picker cannot be empty, and says nothing if what it opens on is already right.
+  if (isChoosing) {
     return (
-      <DateTimePicker
-        {...picker}
-        display={large ? 'spinner' : 'compact'}
-        themeVariant="dark"
-        accessibilityLabel={label}
-        style={style}
-        testID={testID}
-      />
+      <Dialog
+        title={label}
+        onClose={() => close('')}
+        actions={<Button label={`Use ${written}`} onPress={() => close(startingPoint)} testID="picker-use" />}
+      >
+        <DateTimePicker
+          {...onIphone}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          style={{ alignSelf: 'center' }}
+        />
+      </Dialog>
     );
   }
 
-  const written =
-    mode === 'time' ? formatTime(shown.hours() * 60 + shown.minutes(), hour12) : fullDate(startingPoint);
+  if (Platform.OS === 'ios' && value) {
+    const style = { alignSelf: large ? 'center' : 'flex-start', minHeight: target.least } as const;
+    return <DateTimePicker {...onIphone} display={large ? 'spinner' : 'compact'} style={style} />;
+  }
+
   const text = value ? written : `Choose a ${mode}`;
   const open = () =>
     Platform.OS === 'ios'
-      ? onChange(startingPoint)
+      ? setIsChoosing(true)
       : DateTimePickerAndroid.open({ ...picker, is24Hour: !hour12 });
   if (large && value) {
     return (

@@ -1,6 +1,8 @@
 // The screens as a phone loads them. The test file must use fake timers.
 import { jest } from '@jest/globals';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { AppContext } from '../../hooks/useApp';
@@ -29,4 +31,20 @@ export async function tap(...controls: (string | ReturnType<typeof screen.getByT
     fireEvent.press(element, { nativeEvent: { pageX: 0, pageY: 0 } });
     await settle();
   }
+}
+
+/** Opens a date or time field as its phone does, and chooses this instant, in UTC. For Android, the test file mocks `open`. */
+export async function pick(testID: string, instant: string) {
+  if (Platform.OS === 'android') {
+    jest
+      .mocked(DateTimePickerAndroid.open)
+      .mockImplementationOnce(({ onValueChange }) => onValueChange?.({} as never, new Date(instant)));
+    return tap(testID);
+  }
+  const isEmpty = screen.getByTestId(testID).props.role === 'button';
+  if (isEmpty) await tap(testID);
+  await settle(() =>
+    fireEvent(screen.getByTestId(testID), 'change', { nativeEvent: { timestamp: Date.parse(instant) } }),
+  );
+  if (isEmpty) await tap('picker-use');
 }
