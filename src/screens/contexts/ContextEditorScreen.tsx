@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import {
   Button,
@@ -6,7 +7,6 @@ import {
   Chips,
   ColourPicker,
   ConfirmDiscard,
-  ConfirmedButton,
   ErrorText,
   Field,
   Form,
@@ -19,6 +19,7 @@ import { useSnapshot } from '../../hooks/useSnapshot';
 import { type Context, CONTEXT_COLOURS } from '../../utils/planning/types';
 import { canDeleteContext } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
+import { ConfirmEdit } from '../rules/ConfirmEdit';
 import { WeekdayWakes } from './WeekdayWakes';
 
 const SUGGESTED_NAMES = ['With the kids', 'On my own', 'Partner’s'];
@@ -32,17 +33,16 @@ const newContext = (others: Context[]): Context => ({
   createdAt: new Date().toISOString(),
 });
 
-const deleteQuestion = ({ name }: Context) => ({
-  title: `Delete ${name}?`,
-  detail: 'On mornings that pointed to it, the app will ask you where you wake up. History keeps its name.',
-  confirmLabel: 'Delete',
-});
+const AFTER_DELETING =
+  'Where a rule points to it, the app will ask. A break, or a time that you set for a morning, still applies. History keeps its name.';
 
 export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextEditor'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const saved = contexts.find(({ id }) => id === route.params.id);
   const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newContext(contexts));
+  const [isDeleting, setIsDeleting] = useState(false);
+  const remove = () => finish({ type: 'deleteContext', id: draft.id });
 
   return (
     <Page
@@ -103,15 +103,26 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
           <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>
         {saved && (
-          <ConfirmedButton
+          <Button
             label="Delete this place"
+            kind="plain"
+            tone="failed"
             // With too few places there is nothing to confirm: the engine's refusal is the message.
-            question={canDeleteContext(contexts) ? deleteQuestion(saved) : null}
-            onPress={() => finish({ type: 'deleteContext', id: saved.id })}
+            onPress={canDeleteContext(contexts) ? () => setIsDeleting(true) : remove}
             testID="context-delete"
           />
         )}
       </Form>
+      {saved && isDeleting && (
+        <ConfirmEdit
+          title={`Delete ${saved.name}?`}
+          edit={{ contexts: contexts.filter((context) => context !== saved) }}
+          note={AFTER_DELETING}
+          confirmLabel="Delete"
+          onConfirm={remove}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
       {discarding && <ConfirmDiscard {...discarding} />}
     </Page>
   );

@@ -46,9 +46,9 @@ export function MonthScreen({ navigation }: ScreenProps<'Month'>) {
           <Text preset="strong" role="heading" aria-level={2}>
             {item.title}
           </Text>
-          {item.breaks.length > 0 && (
+          {item.ranges.length > 0 && (
             <Text preset="caption" tone="soft">
-              {item.breaks.join(' · ')}
+              {item.ranges.join(' · ')}
             </Text>
           )}
           <WeekdayHeader firstWeekday={firstWeekday} />

@@ -2,13 +2,13 @@ import { previewSuite } from '../../utils/testing/previewSuite';
 
 const visit = previewSuite();
 
-test('ten days off take five taps, and Home says until when', async () => {
+test('ten days off take six taps, and Home says until when', async () => {
   const user = await visit();
   await user.setUpWeekdays();
   await user.tap('home-month', 'month-break');
   await user.find('rule-start').fill('2027-02-09');
   await user.find('rule-end').fill('2027-02-18');
-  await user.tap('rule-save');
+  await user.tap('rule-wake-off', 'rule-save');
   await user.sees('Break, 9 – 18 Feb');
   expect([await user.morning('2027-02-13'), await user.morning('2027-02-18')]).toEqual([
     'Saturday 13 February, no alarm',

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Form, Page, Text } from '../../components';
 import { useSnapshot, useSnapshotOnce } from '../../hooks/useSnapshot';
 import { NO_PATTERN, type Pattern } from '../../utils/patterns';
-import { logicOf } from '../../utils/planning/ruleTypes';
+import { isRange } from '../../utils/planning/ruleTypes';
 import { hasEnded } from '../../utils/planning/ruleOrder';
 import type { ScreenProps } from '../routes';
 import { PatternCards } from './PatternCards';
@@ -12,7 +12,7 @@ import { PatternForm } from './PatternForm';
 export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const replaced = useSnapshotOnce(({ rules, morning, now }) =>
-    rules.filter((rule) => logicOf(rule).tier !== 'range' && !hasEnded(rule, morning?.date ?? now.date)),
+    rules.filter((rule) => !isRange(rule) && !hasEnded(rule, rules, morning?.date ?? now.date)),
   );
   const [pattern, setPattern] = useState<Pattern | null>(null);
   const goHome = () => navigation.popTo('Home');

@@ -1,25 +1,24 @@
 import { MorningGrid, Remark } from '../../components';
+import { type Edit, useEditedInputs } from '../../hooks/useChangedMornings';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
 import { useKeptPlan } from '../../hooks/useKeptPlan';
-import { usePlanInputs } from '../../hooks/useSnapshot';
 import { daysIntoWeek } from '../../utils/format/cells';
 import { monthName } from '../../utils/format/dates';
 import { planMornings } from '../../utils/planning/planMorning';
 import { ALARM_KEPT } from '../../utils/format/reasons';
-import type { PlanInputs } from '../../utils/planning/types';
 
-interface Props extends Pick<PlanInputs, 'rules' | 'calendars' | 'holds'> {
+interface Props extends Edit {
   from: string;
   weeks: number;
 }
 
 /** What these rules would make of the mornings from a date to the end of some weeks. */
-export function MorningsPreview({ from, weeks, ...changed }: Props) {
-  const inputs = usePlanInputs();
+export function MorningsPreview({ from, weeks, ...edit }: Props) {
+  const inputs = useEditedInputs(edit);
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('mornings', 'preview');
-  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), { ...inputs, ...changed });
+  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), inputs);
   const kept = useKeptPlan(from, planned[0]);
   return (
     <>

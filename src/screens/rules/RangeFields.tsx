@@ -1,18 +1,44 @@
-import { Chip, Chips, Field, Input, TimePicker } from '../../components';
+import { Chip, Chips, Choice, Field, Input, Stack, TimePicker } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { REPEAT_NAMES } from '../../utils/format/rules';
-import { RANGE_REPEATS } from '../../utils/planning/types';
+import { formatTime } from '../../utils/planning/time';
+import { RANGE_REPEATS, type Wake } from '../../utils/planning/types';
+import type { FieldsProps } from './editorDraft';
 import { OneContext } from './RuleContexts';
 import { StartAndEnd } from './RuleDates';
-import type { FieldsProps } from './RuleFields';
 
 const LIE_IN = 8 * 60 + 30;
+
+function KeepsLater({ draft: { keepsLater }, errors, change, time }: FieldsProps & { time: string }) {
+  const label = `Some of these mornings are usually later than ${time}`;
+  return (
+    <Field label={label} error={errors.keepsLater}>
+      <Stack $gap="xs" role="radiogroup" aria-label={label}>
+        <Choice
+          label="Keep their later times"
+          selected={keepsLater === true}
+          onPress={() => change({ keepsLater: true })}
+          testID="rule-later-keep"
+        />
+        <Choice
+          label={`Wake at ${time} on those too`}
+          selected={keepsLater === false}
+          onPress={() => change({ keepsLater: false })}
+          testID="rule-later-wake"
+        />
+      </Stack>
+    </Field>
+  );
+}
 
 export function RangeFields(props: FieldsProps) {
   const { draft, errors, change } = props;
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const { wake = null, repeat = null } = draft;
+  const { wake = null, repeat = null, needsAlarm } = draft;
   const hasTime = typeof wake === 'number';
+  // Another time is asked about afresh: 05:00 with the later mornings kept would wake nobody.
+  const choose = (chosen: Wake | null) =>
+    change({ wake: chosen, needsAlarm: false, ...(chosen !== wake && { keepsLater: null }) }, 'contextIds');
   return (
     <>
       <StartAndEnd {...props} required />
@@ -20,20 +46,20 @@ export function RangeFields(props: FieldsProps) {
         <Chips label="Alarm">
           <Chip
             label="As usual"
-            selected={wake === null}
-            onPress={() => change({ wake: null })}
+            selected={wake === null && !needsAlarm}
+            onPress={() => choose(null)}
             testID="rule-wake-usual"
           />
           <Chip
             label="No alarm"
             selected={wake === 'off'}
-            onPress={() => change({ wake: 'off' }, 'contextIds')}
+            onPress={() => choose('off')}
             testID="rule-wake-off"
           />
           <Chip
             label="One time"
             selected={hasTime}
-            onPress={() => change({ wake: hasTime ? wake : LIE_IN }, 'contextIds')}
+            onPress={() => choose(hasTime ? wake : LIE_IN)}
             testID="rule-wake-one"
           />
         </Chips>
@@ -43,12 +69,15 @@ export function RangeFields(props: FieldsProps) {
             minutes={wake}
             hour12={hour12}
             invalid={Boolean(errors.wake)}
-            onChange={(minutes) => change({ wake: minutes })}
+            onChange={choose}
             testID="rule-wake"
           />
         )}
       </Field>
-      <OneContext {...props} optional={wake !== null} />
+      {hasTime && (props.asksAboutLater || draft.keepsLater) && (
+        <KeepsLater {...props} time={formatTime(wake, hour12)} />
+      )}
+      <OneContext {...props} optional={wake !== null || needsAlarm} />
       <Chips label="Repeats" scrolls>
         <Chip label="Once" selected={repeat === null} onPress={() => change({ repeat: null }, 'endDate')} />
         {RANGE_REPEATS.map((each) => (

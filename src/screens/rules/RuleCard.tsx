@@ -5,7 +5,14 @@ import { styled } from 'styled-components/native';
 
 import { ContextName, Fill, Icon, IconButton, Remark, Row, Text, Toggle, Touchable } from '../../components';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { LINK_MARKS, linkInWords, RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
+import {
+  LINK_MARKS,
+  linkInWords,
+  replacementInWords,
+  RULE_MARKS,
+  ruleDetail,
+  ruleTitle,
+} from '../../utils/format/rules';
 import type { RuleMark } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
 import { markLink } from '../../utils/planning/votes';
@@ -43,11 +50,13 @@ function OrderControls({ name, onUp, onDown }: Moves & { name: string }) {
 interface Props extends Moves {
   rule: Rule;
   mark: RuleMark | null;
+  /** The rule of a later pattern that takes its place. */
+  replacement: Rule | undefined;
   onEdit: () => void;
   onSwitch: (enabled: boolean) => void;
 }
 
-export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) {
+export function RuleCard({ rule, mark, replacement, onEdit, onSwitch, onUp, onDown }: Props) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const [title, detail] = [ruleTitle(rule), ruleDetail(rule, hour12)];
@@ -86,8 +95,13 @@ export function RuleCard({ rule, mark, onEdit, onSwitch, onUp, onDown }: Props) 
         </Fill>
         {(onUp ?? onDown) && <OrderControls name={name} onUp={onUp} onDown={onDown} />}
       </Row>
-      {mark && mark !== 'off' && mark !== 'ended' && (
-        <Remark icon="warning" tone="answer">
+      {replacement && (
+        <Remark icon="info" tone="soft">
+          {replacementInWords(replacement)}
+        </Remark>
+      )}
+      {mark && mark !== 'off' && (
+        <Remark icon="warning" tone={mark === 'ended' ? 'soft' : 'answer'}>
           {RULE_MARKS[mark]}
         </Remark>
       )}

@@ -2,7 +2,7 @@ import { Chip, Chips, Field, IconButton } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { initialsOf } from '../../utils/format/cells';
-import type { FieldsProps } from './RuleFields';
+import type { FieldsProps } from './editorDraft';
 
 /** For a rule with one context. With `optional`, a second tap takes the choice back. */
 export function OneContext({ draft, errors, change, optional }: FieldsProps & { optional?: boolean }) {

@@ -2,15 +2,16 @@ import { Chip, Chips, DateField, Field, Fill, Row } from '../../components';
 import { useFirstMorning } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { isRealDate } from '../../utils/planning/days';
-import type { EditorDraft, FieldsProps } from './RuleFields';
+import type { FieldsProps } from './editorDraft';
 
 export function StartAndEnd({ draft, errors, change, required }: FieldsProps & { required?: boolean }) {
   const field = (name: 'startDate' | 'endDate', label: string, testID: string) => (
-    <Fill style={{ flexBasis: 150 }}>
+    <Fill style={{ flexBasis: required ? 150 : 220 }}>
       <DateField
         label={label}
         date={draft[name]}
         error={errors[name]}
+        optional={!required}
         onChange={(date) => change({ [name]: date }, 'endDate', 'start')}
         testID={testID}
       />
@@ -23,10 +24,6 @@ export function StartAndEnd({ draft, errors, change, required }: FieldsProps & {
     </Row>
   );
 }
-
-/** A rule runs backwards from its anchor too, which nobody expects of a date next month. */
-export const mustSayWhenItStarts = ({ anchorDate, startDate, startsNow }: EditorDraft, first: string) =>
-  Boolean(anchorDate && isRealDate(anchorDate) && anchorDate > first && !startDate && !startsNow);
 
 export function Anchor({ draft, errors, change, label }: FieldsProps & { label: string }) {
   const first = useFirstMorning();

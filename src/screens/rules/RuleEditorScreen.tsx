@@ -1,84 +1,66 @@
 import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  Chips,
-  ConfirmDiscard,
-  ConfirmedButton,
-  ErrorText,
-  Form,
-  Page,
-} from '../../components';
+import { Button, Chip, Chips, ConfirmDiscard, ErrorText, Form, Note, Page } from '../../components';
 import { useCalendarLink } from '../../hooks/useCalendarLink';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
-import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { RULE_TYPE_NAMES } from '../../utils/format/rules';
+import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { replacementInWords, RULE_TYPE_NAMES } from '../../utils/format/rules';
+import { liesBetweenItsMornings } from '../../utils/planning/lookAhead';
+import { replacementOf } from '../../utils/planning/replacement';
+import { isBreak, isRange } from '../../utils/planning/ruleTypes';
 import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
+import { ConfirmRemoval } from './ConfirmRemoval';
+import { asType, blank, draftOf, type EditorDraft, LINKABLE, mustSayWhenItStarts } from './editorDraft';
 import { LinkFields } from './LinkFields';
-import { mustSayWhenItStarts } from './RuleDates';
-import { type EditorDraft, RULE_FIELDS } from './RuleFields';
-import { RuleOutcome, RuleSummary } from './RuleOutcome';
+import { RULE_FIELDS } from './RuleFields';
+import { RuleChanges, RuleLosses, RulePreview, RuleSummary, useOnceSaved } from './RuleOutcome';
 
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
-/** The types with one place. */
-const LINKABLE: Record<RuleType, boolean> = {
-  ...{ weekdays: true, dateRange: true, monthlyWeekends: true, otherwise: true, calendar: true },
-  ...{ alternatingWeeks: false, cycle: false, weekParity: false },
-};
 /** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
-const PINS_PREVIEW_FROM = 640;
-
-const blank = (id: string, type: RuleType): EditorDraft => ({
-  id,
-  type,
-  order: 0,
-  enabled: true,
-  contextIds: [],
-});
-
-/** Another kind starts from its own empty fields, so that nothing out of view is saved. */
-const asKind = (draft: EditorDraft, type: RuleType): EditorDraft => ({
-  ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
-  ...blank(draft.id, type),
-  ...(type !== 'calendar' && { startDate: draft.startDate, endDate: draft.endDate }),
-  ...(LINKABLE[type] && {
-    calendarSourceId: draft.calendarSourceId,
-    keyword: draft.keyword,
-    allDay: draft.allDay,
-  }),
-});
+const PINS_PREVIEW_FROM = 720;
 
 export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
-  const first = useFirstMorning();
-  const saved = useSnapshot(({ rules }) => rules.find(({ id }) => id === params.id));
+  const [inputs, first] = [usePlanInputs(), useFirstMorning()];
+  const stored = inputs.rules.find(({ id }) => id === params.id);
   const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
-    if (saved) return { ...saved, startsNow: true };
+    if (stored) return draftOf(stored, inputs, first);
     const { calendarSourceId } = params;
     if (calendarSourceId) return { ...blank(randomUUID(), 'calendar'), calendarSourceId };
     return params.isBreak
-      ? { ...blank(randomUUID(), 'dateRange'), wake: 'off' }
+      ? { ...blank(randomUUID(), 'dateRange'), needsAlarm: true }
       : blank(randomUUID(), 'weekdays');
   });
+  const [isDeleting, setIsDeleting] = useState(false);
   const { height, fontScale } = useWindowDimensions();
-  const pinsPreview = !useIsTyping() && height >= PINS_PREVIEW_FROM * fontScale;
+  const isTyping = useIsTyping();
+  const pinsPreview = !isTyping && height >= PINS_PREVIEW_FROM * fontScale;
   const Fields = RULE_FIELDS[draft.type];
   const link = useCalendarLink(draft);
-  const outcome = <RuleOutcome draft={draft} link={link} />;
+  const saved = useOnceSaved(draft);
+  const asksAboutLater = useMemo(
+    () => saved !== null && liesBetweenItsMornings(saved.rule, inputs, first),
+    [saved, inputs, first],
+  );
+  const replacement = !isRange(draft) && replacementOf(draft, inputs.rules);
+  const preview = <RulePreview saved={saved} link={link} />;
+  const changes = saved && <RuleChanges saved={saved} link={link} />;
 
   async function save() {
+    if (draft.needsAlarm) return refuse({ wake: 'Choose what the alarm does on these mornings.' });
+    // A past rule folds away, so a break with the wrong year would seem to be saved.
+    if (!stored && saved?.mark === 'ended' && isBreak(saved.rule))
+      return refuse({ endDate: 'These dates are past, so the break would do nothing.' });
+    if (asksAboutLater && typeof draft.keepsLater !== 'boolean')
+      return refuse({ keepsLater: 'Choose whether the later mornings keep their times.' });
     if (mustSayWhenItStarts(draft, first)) return refuse({ start: 'Choose whether it starts then or now.' });
     const tried = await link.settled();
     if (!tried) return;
-    if (tried.needsMeaning) return refuse({ allDay: 'Choose what an all-day event means.' });
-    await finish({
-      type: 'saveRule',
-      rule: { ...draft, enabled: saved?.enabled ?? true },
-      found: tried.found,
-    });
+    if (tried.errors) return refuse(tried.errors);
+    await finish({ type: 'saveRule', rule: draft, found: tried.found });
   }
 
   return (
@@ -87,43 +69,56 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
       onBack={navigation.goBack}
       footer={
         <>
-          <RuleSummary draft={draft} />
-          {pinsPreview && outcome}
+          {saved && <RuleSummary rule={saved.rule} />}
+          {pinsPreview && preview}
+          {!isTyping && changes}
           <ErrorText message={errors.form} />
           <Button label="Save" onPress={save} testID="rule-save" />
         </>
       }
     >
       <Form compact>
+        {replacement && (
+          <Note action={{ label: 'Keep this rule going', onPress: () => change({ replacedBy: null }) }}>
+            {replacementInWords(replacement)}
+          </Note>
+        )}
         {!params.isBreak && (
-          <Chips label="Kind of rule" scrolls>
+          <Chips label="Type of rule" scrolls>
             {TYPES.map((type) => (
               <Chip
                 key={type}
                 label={RULE_TYPE_NAMES[type]}
                 selected={type === draft.type}
-                onPress={() => type !== draft.type && change(asKind(draft, type), ...Object.keys(errors))}
+                onPress={() => type !== draft.type && change(asType(draft, type), ...Object.keys(errors))}
                 testID={`rule-type-${type}`}
               />
             ))}
           </Chips>
         )}
-        <Fields draft={draft} errors={errors} change={change} />
+        <Fields draft={draft} errors={errors} change={change} asksAboutLater={asksAboutLater} />
         {LINKABLE[draft.type] && <LinkFields draft={draft} errors={errors} change={change} link={link} />}
-        {!pinsPreview && outcome}
-        {saved && (
-          <ConfirmedButton
+        {isTyping && changes}
+        {!pinsPreview && preview}
+        {saved && <RuleLosses saved={saved} />}
+        {stored && (
+          <Button
             label="Delete this rule"
-            question={{
-              title: 'Delete this rule?',
-              detail: 'Its mornings go to the next rule that matches. If none does, the app asks.',
-              confirmLabel: 'Delete',
-            }}
-            onPress={() => finish({ type: 'deleteRule', id: draft.id })}
+            kind="plain"
+            tone="failed"
+            onPress={() => setIsDeleting(true)}
             testID="rule-delete"
           />
         )}
       </Form>
+      {isDeleting && (
+        <ConfirmRemoval
+          id={draft.id}
+          action="delete"
+          onConfirm={() => finish({ type: 'deleteRule', id: draft.id })}
+          onCancel={() => setIsDeleting(false)}
+        />
+      )}
       {discarding && <ConfirmDiscard {...discarding} />}
     </Page>
   );

@@ -1,28 +1,18 @@
-// The editor's fields for each kind of rule.
+// The editor's fields for each type of rule.
 import type { ReactNode } from 'react';
 
 import { Chip, Chips, Field, WeekdayPicker } from '../../components';
-import type { FieldErrors } from '../../utils/format/faults';
 import { ordinalName } from '../../utils/format/rules';
 import { MAX_ALTERNATING_WEEKS } from '../../utils/planning/ruleTypes/alternatingWeeks';
 import { MAX_CYCLE_DAYS } from '../../utils/planning/ruleTypes/cycle';
 import { ORDINALS, WEEKEND_MORNINGS } from '../../utils/planning/ruleTypes/monthlyWeekends';
-import type { RuleDraft, RuleType } from '../../utils/planning/types';
+import type { RuleType } from '../../utils/planning/types';
+import type { FieldsProps } from './editorDraft';
 import { RangeFields } from './RangeFields';
 import { ContextSequence, OneContext } from './RuleContexts';
 import { Anchor, StartAndEnd } from './RuleDates';
 
-export interface EditorDraft extends RuleDraft {
-  /** The user has said that the rule holds before its anchor too. */
-  startsNow?: boolean;
-}
-
-export interface FieldsProps {
-  draft: EditorDraft;
-  errors: FieldErrors;
-  /** Also clears the errors of these fields, and of those named as `mended`. */
-  change: (fields: Partial<EditorDraft>, ...mended: string[]) => void;
-}
+export type { FieldsProps };
 
 const toggled = (chosen: number[] | null | undefined, value: number) =>
   chosen?.includes(value) ? chosen.filter((each) => each !== value) : [...(chosen ?? []), value];

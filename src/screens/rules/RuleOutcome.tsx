@@ -1,27 +1,38 @@
+// What saving the editor's draft would do.
 import { useMemo } from 'react';
 
 import { Remark, Stack, Text } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
+import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
 import { linkInWords, lossesInWords, RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
 import { dateOf, daysBetween } from '../../utils/planning/days';
-import { linksIn } from '../../utils/planning/links';
-import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
-import type { RuleDraft } from '../../utils/planning/types';
 import { hasFaults } from '../../utils/planning/faults';
+import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
+import type { Rule, RuleDraft } from '../../utils/planning/types';
 import { cleanRule, validateRule } from '../../utils/planning/validation';
 import { markedBy } from '../../utils/planning/votes';
 import { DoubleOddWeekNote } from './DoubleOddWeekNote';
 import { LinkOutcome } from './LinkOutcome';
 import { MorningsPreview } from './MorningsPreview';
 
-/** The whole draft in a line beside Save, so that no field that has scrolled away is saved unseen. */
-export function RuleSummary({ draft }: { draft: RuleDraft }) {
-  const inputs = usePlanInputs();
+/** The rule that the draft stands for, the list with it saved, and its mark there. Null until the draft is whole. */
+export function useOnceSaved(draft: RuleDraft) {
+  const [inputs, first] = [usePlanInputs(), useFirstMorning()];
+  return useMemo(() => {
+    if (hasFaults(validateRule(draft, inputs))) return null;
+    const rule = cleanRule(draft);
+    const rules = withRule(inputs.rules, rule, first);
+    return { rule, rules, mark: markRules(rules, first)[rules.findIndex(({ id }) => id === rule.id)] };
+  }, [draft, inputs, first]);
+}
+
+export type OnceSaved = NonNullable<ReturnType<typeof useOnceSaved>>;
+
+/** The whole rule in a line beside Save, so that no field that has scrolled away is saved unseen. */
+export function RuleSummary({ rule }: { rule: Rule }) {
   const sources = useSnapshot(({ calendarSources }) => calendarSources);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  if (hasFaults(validateRule(draft, inputs))) return null;
-  const rule = cleanRule(draft);
   return (
     <Text preset="label" testID="rule-summary">
       {[ruleTitle(rule), ruleDetail(rule, hour12), linkInWords(rule, sources)].filter(Boolean).join(' · ')}
@@ -29,39 +40,48 @@ export function RuleSummary({ draft }: { draft: RuleDraft }) {
   );
 }
 
-/** What saving the draft would do: its first mornings, and which rule loses mornings to which. */
-export function RuleOutcome({ draft, link }: { draft: RuleDraft; link: TriedLink }) {
-  const { calendars } = link;
-  const inputs = usePlanInputs();
+/** Which mornings change, and why the rule does nothing if that is so. */
+export function RuleChanges({ saved: { rules, mark }, link }: { saved: OnceSaved; link: TriedLink }) {
+  const changes = useChangedMornings({ rules, calendars: link.calendars });
+  return (
+    <Stack $gap="xs" testID="rule-changes">
+      {mark && (
+        <Remark icon="warning" tone="answer">
+          {RULE_MARKS[mark]}
+        </Remark>
+      )}
+      <Text preset="caption">{changes}</Text>
+    </Stack>
+  );
+}
+
+/** Which rule loses mornings to which. */
+export function RuleLosses({ saved: { rule, rules, mark } }: { saved: OnceSaved }) {
   const first = useFirstMorning();
-  const { rule, rules, from, mark, losses } = useMemo(() => {
-    if (hasFaults(validateRule(draft, inputs))) return { rules: inputs.rules, from: first };
-    const cleaned = cleanRule(draft);
-    const all = withRule(inputs.rules, cleaned, first);
-    const [firstMarked] = cleaned.type === 'calendar' ? markedBy(cleaned, calendars.links, first) : [];
-    const covered = firstMarked === undefined ? firstCovered(cleaned, first) : dateOf(firstMarked);
-    return {
-      rule: cleaned,
-      rules: all,
-      // Unless its first morning is in view from Home's, the preview goes to where it is.
-      from: daysBetween(first, covered) < 7 ? first : covered,
-      mark: markRules(all, first)[all.findIndex(({ id }) => id === draft.id)],
-      losses: lossesInWords(lossesAround(cleaned, all, first), draft.id),
-    };
-  }, [draft, inputs, first, calendars]);
-  // An edit to a link takes effect at once, also on an alarm that was being held.
-  const holds = linksIn(rules) === linksIn(inputs.rules) ? inputs.holds : [];
-  const words = mark ? RULE_MARKS[mark] : losses;
+  const words = useMemo(() => lossesInWords(lossesAround(rule, rules, first), rule.id), [rule, rules, first]);
+  return words && !mark ? (
+    <Remark icon="info" tone="soft">
+      {words}
+    </Remark>
+  ) : null;
+}
+
+/** Unless the rule's first morning is in view from Home's, the preview goes to where it is. */
+function previewStart(rule: Rule, { calendars }: TriedLink, first: string) {
+  const [firstMarked] = rule.type === 'calendar' ? markedBy(rule, calendars.links, first) : [];
+  const covered = firstMarked === undefined ? firstCovered(rule, first) : dateOf(firstMarked);
+  return covered && daysBetween(first, covered) >= 7 ? covered : first;
+}
+
+/** The rule's first mornings, or the coming ones as they are while the draft is not whole. */
+export function RulePreview({ saved, link }: { saved: OnceSaved | null; link: TriedLink }) {
+  const first = useFirstMorning();
+  const from = saved ? previewStart(saved.rule, link, first) : first;
   return (
     <Stack $gap="xs">
-      <MorningsPreview from={from} weeks={2} rules={rules} calendars={calendars} holds={holds} />
-      {rule && <LinkOutcome rule={rule} rules={rules} link={link} />}
-      {words ? (
-        <Remark icon={mark ? 'warning' : 'info'} tone={mark ? 'answer' : 'soft'}>
-          {words}
-        </Remark>
-      ) : null}
-      {rule && <DoubleOddWeekNote rules={[rule]} from={from} />}
+      <MorningsPreview from={from} weeks={2} rules={saved?.rules} calendars={link.calendars} />
+      {saved && <LinkOutcome rule={saved.rule} rules={saved.rules} link={link} />}
+      {saved && <DoubleOddWeekNote rules={[saved.rule]} from={from} />}
     </Stack>
   );
 }

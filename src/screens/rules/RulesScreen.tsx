@@ -7,31 +7,34 @@ import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { counted } from '../../utils/format/dates';
 import { faultWords } from '../../utils/format/faults';
-import { logicOf } from '../../utils/planning/ruleTypes';
+import { replacementOf } from '../../utils/planning/replacement';
+import { isLast } from '../../utils/planning/ruleTypes';
 import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
 import { MAX_RULES } from '../../utils/planning/validation';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
+import { ConfirmRemoval } from './ConfirmRemoval';
 import { MorningsPreview } from './MorningsPreview';
 import { RuleCard } from './RuleCard';
 
-const isMovable = (rule: Rule | undefined) => rule !== undefined && logicOf(rule).tier !== 'last';
+const isMovable = (rule: Rule | undefined) => rule !== undefined && !isLast(rule);
 
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
   const saved = useSnapshot((snapshot) => snapshot.rules);
   const from = useFirstMorning();
   const { submit, errors, refuse } = useSubmit();
-  const panGesture = useDragGesture();
+  const dragging = useDragGesture(move);
   // A dropped rule stays where it was dropped while the move is being saved.
   const [moving, setMoving] = useState<Rule[] | null>(null);
   const [showsPast, setShowsPast] = useState(false);
+  const [switchingOff, setSwitchingOff] = useState<string | null>(null);
   const rules = moving ?? saved;
   const marks = useMemo(() => markRules(rules, from), [rules, from]);
-  const current = useMemo(() => rules.filter((rule) => !hasEnded(rule, from)), [rules, from]);
+  const current = useMemo(() => rules.filter((rule) => !hasEnded(rule, rules, from)), [rules, from]);
   const past = rules.length - current.length;
   const listed = useMemo(
-    () => (showsPast ? [...current, ...rules.filter((rule) => hasEnded(rule, from))] : current),
+    () => (showsPast ? [...current, ...rules.filter((rule) => hasEnded(rule, rules, from))] : current),
     [showsPast, current, rules, from],
   );
 
@@ -77,9 +80,7 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
     >
       <ReorderableList
         data={listed}
-        keyExtractor={({ id }) => id}
-        panGesture={panGesture}
-        onReorder={({ from: position, to }) => move(position, to)}
+        {...dragging}
         initialNumToRender={4}
         contentContainerStyle={pageContent}
         ListHeaderComponent={
@@ -114,13 +115,24 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
           <RuleCard
             rule={item}
             mark={marks[rules.indexOf(item)] ?? null}
+            replacement={replacementOf(item, rules)}
             onEdit={() => navigation.navigate('RuleEditor', { id: item.id })}
-            onSwitch={(enabled) => submit({ type: 'switchRule', id: item.id, enabled })}
+            onSwitch={(enabled) =>
+              enabled ? submit({ type: 'switchRule', id: item.id, enabled }) : setSwitchingOff(item.id)
+            }
             onUp={mover(index, index - 1)}
             onDown={mover(index, index + 1)}
           />
         )}
       />
+      {switchingOff && (
+        <ConfirmRemoval
+          id={switchingOff}
+          action="switchOff"
+          onConfirm={() => submit({ type: 'switchRule', id: switchingOff, enabled: false })}
+          onCancel={() => setSwitchingOff(null)}
+        />
+      )}
     </Page>
   );
 }

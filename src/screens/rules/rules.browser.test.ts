@@ -12,6 +12,31 @@ async function atRules(time, options) {
   return user;
 }
 
+async function dragLastRuleUp(user, pointer, distance) {
+  const grip = await user.find('rule-grip').last().boundingBox();
+  const session = await user.page.context().newCDPSession(user.page);
+  const types = {
+    touch: ['touchStart', 'touchMove', 'touchEnd'],
+    mouse: ['mousePressed', 'mouseMoved', 'mouseReleased'],
+  };
+  async function act(phase, moved) {
+    const [type, point] = [types[pointer][phase], { x: grip.x + 24, y: grip.y + 24 - moved }];
+    await (pointer === 'touch'
+      ? session.send('Input.dispatchTouchEvent', { type, touchPoints: phase === 2 ? [] : [point] })
+      : session.send('Input.dispatchMouseEvent', {
+          type,
+          ...point,
+          button: 'left',
+          buttons: 1,
+          clickCount: 1,
+        }));
+    await user.page.waitForTimeout(phase === 1 ? 20 : 250);
+  }
+  await act(0, 0);
+  for (let moved = 10; moved < distance + 10; moved += 10) await act(1, Math.min(moved, distance));
+  await act(2, distance);
+}
+
 test('a new rule goes where it wins, and the editor says what it takes, beside Save', async () => {
   const user = await atRules();
   await user.tap('rule-add');
@@ -71,29 +96,7 @@ test.each(['mouse', 'touch'])(
       '2027-02-09T07:00Z',
     ]);
 
-    const grip = await user.find('rule-grip').last().boundingBox();
-    const session = await user.page.context().newCDPSession(user.page);
-    async function act(phase, y) {
-      const point = { x: grip.x + 24, y };
-      const types = {
-        touch: ['touchStart', 'touchMove', 'touchEnd'],
-        mouse: ['mousePressed', 'mouseMoved', 'mouseReleased'],
-      };
-      const type = types[pointer][phase];
-      await (pointer === 'touch'
-        ? session.send('Input.dispatchTouchEvent', { type, touchPoints: phase === 2 ? [] : [point] })
-        : session.send('Input.dispatchMouseEvent', {
-            type,
-            ...point,
-            button: 'left',
-            buttons: 1,
-            clickCount: 1,
-          }));
-      await user.page.waitForTimeout(phase === 1 ? 20 : 250);
-    }
-    await act(0, grip.y + 24);
-    for (let moved = 10; moved <= 140; moved += 10) await act(1, grip.y + 24 - moved);
-    await act(2, grip.y - 116);
+    await dragLastRuleUp(user, pointer, 140);
     await user.sees('Never wins');
     await user.page.waitForTimeout(300);
     await user.page.reload();
@@ -109,6 +112,70 @@ test.each(['mouse', 'touch'])(
     expect(await user.text('home-reason')).toBe('One of your date ranges');
   },
 );
+
+test('a rule that is dropped exactly on its new slot is saved, and drawn there', async () => {
+  const user = await atRules();
+  await user.addRule('weekdays', { places: ['A'], weekdays: [2] });
+  const tops = async () =>
+    (await Promise.all((await user.find('rule-card').all()).map((card) => card.boundingBox()))).map(
+      ({ y }) => y,
+    );
+  const slots = await tops();
+  // The drag starts to count once it has moved its first 10 points.
+  await dragLastRuleUp(user, 'mouse', slots[1] - slots[0] + 10);
+  await user.sees('Never wins');
+  expect([await order(user), await tops()]).toEqual([['Weekdays', 'Tue'], slots]);
+  await user.tap('rules-done');
+  await user.sees('06:15', 'home-time');
+});
+
+test('moving a running rule’s handover to next month names the weeks that it gives up, beside Save', async () => {
+  const user = await visit(undefined, { viewport: { width: 320, height: 568 } });
+  await user.setUpPlaces();
+  await user.tap('home-rules');
+  await user.addRule('alternatingWeeks', { places: ['A', 'B'], anchor: '2027-02-06' });
+  await user.tap('rule-edit');
+  await user.find('rule-anchor').fill('2027-03-06');
+  await user.tap('rule-starts-then');
+  expect(await user.text('rule-changes')).toBe('25 mornings will change:\nTue 9 Feb – Fri 5 Mar: will ask');
+  const [changes, save] = await Promise.all(
+    ['rule-changes', 'rule-save'].map((id) => user.find(id).boundingBox()),
+  );
+  expect(save.y - changes.y - changes.height).toBeLessThan(20);
+});
+
+test('switching a rule off, or deleting it, first says which mornings change', async () => {
+  const user = await atRules();
+  await user.addRule('dateRange', { places: ['A'], start: '2027-02-09', end: '2027-02-10' });
+  const LOST = /2 mornings will change:\s+Tue 9 Feb – Wed 10 Feb: B, 06:15/;
+  await user.find('rule-switch').first().click();
+  await user.sees(LOST);
+  await user.press('Cancel');
+  await user.find('rule-edit').first().click();
+  await user.tap('rule-delete');
+  await user.sees(LOST);
+  expect(await user.systemAlarm()).toBe('2027-02-09T07:00Z');
+});
+
+test('Christmas in even years stays when a longer stay is added around it, though that is years off', async () => {
+  const user = await atRules();
+  await user.tap('rule-add');
+  await user.fillRule('dateRange', { places: ['B'], start: '2028-12-24', end: '2028-12-26' });
+  await user.tap('rule-repeat-evenYears', 'rule-save', 'rule-add');
+  await user.fillRule('dateRange', { places: ['A'], start: '2030-12-19', end: '2031-01-03' });
+  await user.sees('The first morning to change is Thu 19 Dec 2030.', 'rule-changes');
+  await user.sees('Loses 3 mornings to');
+  expect(await user.previewed()).toBe('AAAAABBBAAA');
+});
+
+test('a Saturday rule dated Monday to Wednesday says why it does nothing', async () => {
+  const user = await atRules();
+  await user.tap('rule-add');
+  await user.fillRule('weekdays', { places: ['A'], weekdays: [6], start: '2027-02-15', end: '2027-02-17' });
+  await user.sees('none of its days comes between its dates', 'rule-changes');
+  await user.tap('rule-save');
+  await user.sees('none of its days comes between its dates', 'rule-card');
+});
 
 test('a rule whose place was deleted asks, can be switched off, and takes another place', async () => {
   const user = await visit();
@@ -128,6 +195,7 @@ test('a rule whose place was deleted asks, can be switched off, and takes anothe
   await user.sees('The place for this date was deleted', 'home-reason');
   await user.tap('home-rules');
   await user.find('rule-switch').first().click();
+  await user.tap('confirm');
   await user.page.getByLabel('Tuesday 9 February, B, 06:15').last().waitFor();
   await user.find('rule-switch').first().click();
   await user.page.getByRole('switch', { checked: false }).waitFor({ state: 'detached' });
@@ -154,6 +222,7 @@ test('an edit that comes too late for this morning says so wherever the morning 
   for (const next of ['rule-save', 'rules-done', 'home-month', 'day-2027-02-09', 'override-save']) {
     await user.find(next).waitFor();
     await user.sees('Alarm kept');
+    if (next === 'rule-save') await user.sees(/will change:\s+Tue 16 Feb/, 'rule-changes');
     await user.tap(next);
   }
   expect(await user.systemAlarm()).toBe('2027-02-09T07:00Z');

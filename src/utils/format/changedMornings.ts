@@ -1,31 +1,63 @@
 import { addDays } from '../planning/days';
-import { contextIdOf, ringMinutes } from '../planning/plans';
+import { doTheSame } from '../planning/lookAhead';
+import { contextIdOf } from '../planning/plans';
 import type { Context, Plan } from '../planning/types';
 import { outcomeWords } from './cells';
-import { counted, shortDate } from './dates';
+import { counted, fullDate, shortDate } from './dates';
 
-const NAMED = 3;
+const NAMED_RUNS = 3;
 
-/** Which mornings differ between two years of plans, and what the first few become. */
+/** Mornings in a row that move to one place, or that stay where they are and get one time. */
+interface Run {
+  start: number;
+  change: string;
+  plans: Plan[];
+}
+
+function runsOf(before: Plan[], after: Plan[], hour12: boolean): Run[] {
+  const runs: Run[] = [];
+  after.forEach((plan, day) => {
+    const [was, run] = [before[day], runs.at(-1)];
+    if (doTheSame(plan, was)) return;
+    const movedTo = was && contextIdOf(was) === contextIdOf(plan) ? null : contextIdOf(plan);
+    const change = movedTo ?? outcomeWords(plan, hour12);
+    if (run?.change === change && run.start + run.plans.length === day) run.plans.push(plan);
+    else runs.push({ start: day, change, plans: [plan] });
+  });
+  return runs;
+}
+
+function restInWords(plans: Plan[]) {
+  const asking = plans.filter(({ kind }) => kind === 'ask').length;
+  return asking > 0
+    ? `and ${plans.length} more in the coming year, of which ${asking} will ask`
+    : `and ${plans.length} more in the coming year`;
+}
+
+/** Which mornings differ between two years of plans, the next one first, and what they become. */
 export function changedMornings(
   from: string,
   [before, after]: [Plan[], Plan[]],
   contexts: Context[],
   hour12: boolean,
 ) {
-  const changed = after.flatMap((plan, day) => {
-    const was = before[day];
-    const isSame =
-      was?.kind === plan.kind &&
-      contextIdOf(was) === contextIdOf(plan) &&
-      ringMinutes(was) === ringMinutes(plan);
-    return isSame ? [] : { plan, day };
+  const runs = runsOf(before, after, hour12);
+  if (runs.length === 0) return 'No morning changes.';
+  const dateName = (date: string) => (date.startsWith(from.slice(0, 4)) ? shortDate(date) : fullDate(date));
+  const lines = runs.slice(0, NAMED_RUNS).map(({ start, plans }) => {
+    const ends = new Set([start, start + plans.length - 1].map((day) => dateName(addDays(from, day))));
+    const place = contexts.find(({ id }) => plans.every((plan) => contextIdOf(plan) === id));
+    const outcomes = new Set(plans.map((plan) => outcomeWords(plan, hour12)));
+    return `${[...ends].join(' – ')}: ${[place?.name, [...outcomes].join(' or ')].filter(Boolean).join(', ')}`;
   });
-  if (changed.length === 0) return 'No morning changes.';
-  const lines = changed.slice(0, NAMED).map(({ plan, day }) => {
-    const name = contexts.find(({ id }) => id === contextIdOf(plan))?.name;
-    return `${shortDate(addDays(from, day))}: ${[name, outcomeWords(plan, hour12)].filter(Boolean).join(', ')}`;
-  });
-  const more = changed.length > NAMED ? [`and ${changed.length - NAMED} more`] : [];
-  return [`${counted(changed.length, 'morning')} will change:`, ...lines, ...more].join('\n');
+  const rest = runs.slice(NAMED_RUNS).flatMap(({ plans }) => plans);
+  const count = runs.flatMap(({ plans }) => plans).length;
+  return [
+    `${counted(count, 'morning')} will change:`,
+    ...lines,
+    ...(rest.length > 0 ? [restInWords(rest)] : []),
+  ].join('\n');
 }
+
+/** For a change that leaves the coming year alone. */
+export const laterChange = (date: string) => `The first morning to change is ${fullDate(date)}.`;

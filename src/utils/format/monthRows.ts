@@ -1,30 +1,38 @@
 import { type Week, weeksOf } from './cells';
 import { dateSpan, monthName } from './dates';
 import { ruleTitle } from './rules';
-import { addDays, dateOf, dayIn, daysBetween } from '../planning/days';
+import { addDays, dateOf, dayIn, dayNumber, daysBetween } from '../planning/days';
+import { winnersIn } from '../planning/paint';
+import { isBreak } from '../planning/ruleTypes';
 import type { Plan, Rule } from '../planning/types';
 
-export type MonthRow = { key: string } & ({ week: Week } | { title: string; breaks: string[] });
+export type MonthRow = { key: string } & ({ week: Week } | { title: string; ranges: string[] });
 
-/** Each break that the mornings lie in, with its dates among them. */
-function breaksIn(from: string, plans: Plan[], rules: Rule[]): string[] {
-  const ids = plans.map(({ inBreak }) => inBreak?.id);
-  return [...new Set(ids)].flatMap((id) => {
+type Winners = ReturnType<typeof winnersIn>;
+
+/** Each break and each named range that decides some of these mornings, with its dates among them. */
+function rangesIn(from: string, [places = [], breaks = []]: Winners, rules: Rule[]): string[] {
+  const inDateOrder = new Set(places.flatMap((id, day) => [breaks[day], id]));
+  return [...inDateOrder].flatMap((id) => {
     const rule = id && rules.find((each) => each.id === id);
-    const span = () => dateSpan(addDays(from, ids.indexOf(id)), addDays(from, ids.lastIndexOf(id)));
-    return rule ? `${ruleTitle(rule)}, ${span().replace(/ \d{4}$/, '')}` : [];
+    if (!rule || rule.type !== 'dateRange' || !(isBreak(rule) || rule.name)) return [];
+    const days = places.flatMap((place, day) => (place === id || breaks[day] === id ? day : []));
+    const span = dateSpan(addDays(from, Math.min(...days)), addDays(from, Math.max(...days)));
+    return `${ruleTitle(rule)}, ${span.replace(/ \d{4}$/, '')}`;
   });
 }
 
 /** The year as a title and its weeks for each month. */
 export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekday: number): MonthRow[] {
   const rows: MonthRow[] = [];
+  const winners = winnersIn(rules, [dayNumber(from), dayNumber(from) + plans.length - 1]);
   for (let start = from, done = 0; done < plans.length; done = daysBetween(from, start)) {
     const [year, month] = [Number(start.slice(0, 4)), Number(start.slice(5, 7))];
     const next = dateOf(dayIn(year, month + 1, 1));
     const own = plans.slice(done, daysBetween(from, next));
+    const ownWinners = winners.map((layer) => layer.slice(done, done + own.length));
     const title = start.startsWith(from.slice(0, 4)) ? monthName(start) : `${monthName(start)} ${year}`;
-    rows.push({ key: `${year} ${month}`, title, breaks: breaksIn(start, own, rules) });
+    rows.push({ key: `${year} ${month}`, title, ranges: rangesIn(start, ownWinners, rules) });
     rows.push(...weeksOf(start, own, firstWeekday).map((week) => ({ key: `${month} ${week.start}`, week })));
     start = next;
   }

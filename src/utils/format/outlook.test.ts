@@ -1,5 +1,15 @@
 import { planMornings } from '../planning/planMorning';
-import { A, alternating, B, context, everyDay, inOrder, onBreak, onWeekdays } from '../testing/examples';
+import {
+  A,
+  alternating,
+  B,
+  between,
+  context,
+  everyDay,
+  inOrder,
+  onBreak,
+  onWeekdays,
+} from '../testing/examples';
 import { initialsOf } from './cells';
 import { exceptionsInWords } from './contexts';
 import { monthRows } from './monthRows';
@@ -25,12 +35,17 @@ test('only a break without an alarm is off until a date', () => {
   expect(offUntil(TUESDAY, plans(onBreak(510, TUESDAY, '2027-02-14'), everyDay('A')))).toBeNull();
 });
 
-test('the months hold every morning once, and name their breaks', () => {
-  const rules = [{ ...onBreak('off', '2027-02-27', '2027-03-02'), name: 'Skiing' }];
+test('the months hold every morning once, and name their breaks and named ranges', () => {
+  const rules = inOrder(
+    { ...onBreak('off', '2027-02-27', '2027-03-02'), name: 'Skiing' },
+    { ...between('B', '2027-02-13', '2027-02-14'), name: 'Wedding' },
+    between('B', '2027-04-03', '2027-04-04'),
+    everyDay('A'),
+  );
   const rows = monthRows(TUESDAY, plans(...rules), rules, 7);
-  const titles = rows.filter(({ title }) => title).map(({ title, breaks }) => [title, ...breaks].join(': '));
+  const titles = rows.filter(({ title }) => title).map(({ title, ranges }) => [title, ...ranges].join(': '));
   expect([...titles.slice(0, 3), titles.at(-1)]).toEqual([
-    'February: Skiing, 27 – 28 Feb',
+    'February: Wedding, 13 – 14 Feb: Skiing, 27 – 28 Feb',
     'March: Skiing, 1 – 2 Mar',
     'April',
     'February 2028',

@@ -51,6 +51,8 @@ function wordsOf(reason: Reason, values: Values): string {
       return `${weekdayName(reason.weekday)}s are off`;
     case 'inBreak':
       return 'You are on a break';
+    case 'laterInBreak':
+      return 'Your break leaves later mornings as they are';
     case 'changed':
       if (time === null) return `You changed this: ${place}, no alarm`;
       return place === undefined ? `You changed this: ${time}` : `You changed this: ${place} at ${time}`;

@@ -1,20 +1,23 @@
 import { shortWeekdayName, weekdayBefore, weekdayName, weekdayOfDate } from '../planning/days';
 import { hasLink } from '../planning/links';
 import type { Loss, RuleMark } from '../planning/ruleOrder';
-import { breakWake } from '../planning/ruleTypes';
+import { type Break, isBreak } from '../planning/ruleTypes';
 import { cycleReason } from '../planning/ruleTypes/cycle';
 import { formatTime } from '../planning/time';
 import type { AllDayMeaning, RangeRepeat, Rule, RuleType } from '../planning/types';
 import type { LinkMark } from '../planning/votes';
+import { calendarName } from './calendars';
 import { counted, dateSpan, fullDate } from './dates';
 import { cycleWords } from './reasons';
 import { weekdaysInWords } from './weekdays';
 
 export const RULE_MARKS: Record<RuleMark, string> = {
   off: 'Switched off',
-  ended: 'Ended: its dates are past',
-  hidden: 'Never wins: the rules above cover all its mornings',
+  ended: 'Does nothing: its dates are past',
+  noMorning: 'Does nothing: none of its days comes between its dates',
+  hidden: 'Never wins: other rules cover all its mornings',
   unassigned: 'Its place was deleted, so the app will ask',
+  unassignedBreak: 'Its place was deleted. The break still applies, without a place',
 };
 
 export const LINK_MARKS: Record<LinkMark, string> = {
@@ -34,9 +37,12 @@ export const MEANING_NAMES: Record<AllDayMeaning, string> = {
 export function linkInWords(rule: Rule, sources: { id: string; title: string }[]): string | null {
   if (!hasLink(rule)) return null;
   const { calendarSourceId, keyword, allDay } = rule;
-  const calendar = calendarSourceId
-    ? (sources.find(({ id }) => id === calendarSourceId)?.title ?? 'a disconnected calendar')
-    : 'any calendar';
+  const source = sources.find(({ id }) => id === calendarSourceId);
+  const calendar = source
+    ? calendarName(source)
+    : calendarSourceId
+      ? 'a disconnected calendar'
+      : 'any calendar';
   const events = keyword ? `“${keyword}” in ${calendar}` : `Every event in ${calendar}`;
   return allDay ? `${events} · All-day: ${MEANING_NAMES[allDay].toLowerCase()}` : events;
 }
@@ -82,7 +88,7 @@ export function ruleTitle(rule: Rule): string {
     case 'weekParity':
       return `Odd and even weeks, from ${weekdayName(rule.handoverWeekday)} night`;
     case 'dateRange':
-      return rule.name ?? (breakWake(rule) === null ? 'Date range' : 'Break');
+      return rule.name ?? (isBreak(rule) ? 'Break' : 'Date range');
     case 'otherwise':
       return 'All other mornings';
     case 'calendar':
@@ -95,13 +101,24 @@ function datesOf({ startDate, endDate }: Rule) {
   return startDate ? `From ${fullDate(startDate)}` : endDate && `Until ${fullDate(endDate)}`;
 }
 
+function alarmOf({ wake, keepsLater }: Break, hour12: boolean) {
+  if (wake === 'off') return 'No alarm';
+  const time = formatTime(wake, hour12);
+  return keepsLater ? `Wake at ${time}, or later where that is usual` : `Wake at ${time}`;
+}
+
 /** Its dates, how they repeat, and what rings if it is a break. */
 export function ruleDetail(rule: Rule, hour12: boolean): string {
-  const wake = breakWake(rule);
-  const alarm = wake === 'off' ? 'No alarm' : wake !== null && `Wake at ${formatTime(wake, hour12)}`;
+  const alarm = isBreak(rule) && alarmOf(rule, hour12);
   const repeat = 'repeat' in rule && rule.repeat && REPEAT_NAMES[rule.repeat];
   return [datesOf(rule), repeat, alarm].filter(Boolean).join(' · ');
 }
+
+/** For a rule that this one, of a later pattern, replaces. */
+export const replacementInWords = (replacement: Rule) =>
+  replacement.startDate
+    ? `Replaced by “${ruleTitle(replacement)}” from ${fullDate(replacement.startDate)}`
+    : `Replaced by “${ruleTitle(replacement)}”`;
 
 const LOSSES_NAMED = 2;
 

@@ -15,7 +15,7 @@ import { everyOtherWeekend, weekendsOfTheMonth } from './weekends';
 
 export type { Answers, Pattern, PatternRule, Question, Setting } from './pattern';
 
-const CYCLE_LENGTHS = [2, 3, 4, 6, 8, 7, 14, 21, 28, 42, MAX_CYCLE_DAYS];
+const CYCLE_LENGTHS = [2, 3, 4, 6, 8, 7, 14, 21, 28, 42, 56, MAX_CYCLE_DAYS];
 
 const paintMyOwn: Pattern = {
   id: 'paintMyOwn',

@@ -1,36 +1,52 @@
-import { breakWake, logicOf } from './ruleTypes';
+import { untilReplaced } from './replacement';
+import { type Break, isBreak, isLast, isRange, logicOf } from './ruleTypes';
 import { NO_MATCH, type Span } from './ruleTypes/ruleType';
-import type { Rule } from './types';
+import type { Rule, RuleType } from './types';
 
-const rank = (rule: Rule) => (logicOf(rule).tier === 'last' ? Number.MAX_SAFE_INTEGER : rule.order);
+/** The rules that are on, first to last. */
+interface Layers {
+  placing: Rule[];
+  /** Whether or not they have a place. */
+  breaks: Break[];
+  /** The breaks with a place that stand below a repeating rule. */
+  lowBreaks: Break[];
+}
 
-/** The rules that are on, first to last. A break stands in a list of its own, whether or not it has a place. */
-export function layersOf(rules: Rule[]): { placing: Rule[]; breaks: Rule[] } {
-  const [placing, breaks]: [Rule[], Rule[]] = [[], []];
+const rank = (rule: Rule) => (isLast(rule) ? Number.MAX_SAFE_INTEGER : rule.order);
+
+export function layersOf(rules: Rule[]): Layers {
+  const layers: Layers = { placing: [], breaks: [], lowBreaks: [] };
   const ordered = rules.length > 1 ? [...rules].sort((a, b) => rank(a) - rank(b)) : rules;
+  let isLow = false;
   for (const rule of ordered) {
     if (!rule.enabled) continue;
-    const isBreak = breakWake(rule) !== null;
-    if (isBreak) breaks.push(rule);
-    if (!isBreak || rule.contextIds.length > 0) placing.push(rule);
+    if (isBreak(rule)) {
+      layers.breaks.push(rule);
+      if (rule.contextIds.length === 0) continue;
+      if (isLow) layers.lowBreaks.push(rule);
+    }
+    layers.placing.push(untilReplaced(rule, rules));
+    isLow ||= !isRange(rule);
   }
-  return { placing, breaks };
+  return layers;
 }
+
+type Make<Each, Value> = (rule: Each, position: number, day: number) => Value;
 
 /**
  * For each day of the span, what `make` gives for the first rule that covers it. A rule is tried for
  * one period only, and what is made for a day is shared by the days that repeat it.
  */
-export function paint<Value>(
-  rules: Rule[],
+export function paint<Each extends Rule, Value>(
+  rules: Each[],
   span: Span,
-  make: (rule: Rule, position: number, day: number) => Value,
+  make: Make<Each, Value>,
 ): (Value | undefined)[] {
   const origin = span[0];
   const canvas = new Array<Value | undefined>(span[1] - origin + 1).fill(undefined);
   let blank = canvas.length;
   for (const rule of rules) {
-    const logic = logicOf(rule);
+    const logic = logicOf<RuleType>(rule);
     for (const [first, last] of logic.spans(rule, span)) {
       const [match, period, end] = [logic.matcher(rule), logic.period(rule), last - origin];
       for (let day = first; day <= last && day - first < period; day++) {
@@ -47,4 +63,20 @@ export function paint<Value>(
     if (blank === 0) break;
   }
   return canvas;
+}
+
+/** Paints with the rule that gives each day its place. During a break that has one, only date ranges count. */
+export function paintPlaces<Value>({ placing, lowBreaks }: Layers, span: Span, make: Make<Rule, Value>) {
+  const byOrder = paint(placing, span, make);
+  if (lowBreaks.length === 0) return byOrder;
+  const byRanges = paint(placing.filter(isRange), span, make);
+  return paint(lowBreaks, span, () => true).map(
+    (isInBreak, index) => (isInBreak ? byRanges : byOrder)[index],
+  );
+}
+
+/** For each day of the span: the id of the rule that gives its place, and of the break that it lies in. */
+export function winnersIn(rules: Rule[], span: Span) {
+  const layers = layersOf(rules);
+  return [paintPlaces(layers, span, ({ id }) => id), paint(layers.breaks, span, ({ id }) => id)];
 }

@@ -112,11 +112,15 @@ describe('rules', () => {
   });
 });
 
-describe('the other kinds', () => {
+describe('the other types', () => {
   const christmas = (repeat) => ({ ...between('B', '2026-12-24', '2026-12-26'), repeat });
 
   test('a cycle gives each morning its place, before its anchor too', () => {
     expect(letters('2027-02-06', 10, [cycle('ABB', TUESDAY)])).toBe('ABBABBABBA');
+  });
+
+  test('a cycle of 84 mornings repeats after twelve weeks', () => {
+    expect(letters(TUESDAY, 170, [cycle(`B${'A'.repeat(83)}`, TUESDAY)])).toMatch(/^(BA{83}){2}BA$/);
   });
 
   test('a weekend counts by its Friday', () => {
@@ -179,6 +183,7 @@ describe('the other kinds', () => {
         .tuple(date, fc.subarray([1, 2, 3, 6]))
         .map(([anchor, days]) => ({ ...alternating(['A', 'B', 'B'], anchor, days), endDate: anchor })),
       fc.tuple(date, fc.nat(30)).map(([start, days]) => onBreak(days, start, addDays(start, days))),
+      date.map((start) => ({ ...between('B', start, addDays(start, 40)), wake: 400, keepsLater: true })),
       fc.constantFrom(onWeekdays('A', [3]), otherwise('B'), christmas('oddYears')),
     );
     const property = fc.property(fc.array(anyRule, { maxLength: 5 }), (rules) => {
@@ -201,6 +206,60 @@ describe('a break', () => {
   test('gives the time wherever it stands, and the other rules give the place', () => {
     const rules = [between('B', '2028-12-25', '2028-12-26'), everyDay('A'), holidays];
     expect(week(rules)).toEqual(['A 510', 'A off', 'B 510', 'B 510', 'A 510']);
+  });
+
+  const atB = { ...onBreak(510, '2028-12-24', '2028-12-26'), contextIds: ['B'] };
+  const christmasDay = between('A', '2028-12-25', '2028-12-25');
+
+  test.each([
+    ['below a repeating rule', [everyDay('A'), atB], 'ABBBA'],
+    ['above a date range', [everyDay('A'), atB, christmasDay], 'ABBBA'],
+    ['below a date range', [christmasDay, everyDay('A'), atB], 'ABABA'],
+    ['below a date range that is below a repeating rule', [everyDay('B'), christmasDay, atB], 'BBABB'],
+    ['switched off', [everyDay('A'), { ...atB, enabled: false }], 'AAAAA'],
+  ])('gives its place unless a date range above it does: %s', (_where, rules, places) => {
+    expect(letters('2028-12-23', 5, inOrder(...rules))).toBe(places);
+  });
+
+  test('rings without a place once its own is deleted, and does not fall through', () => {
+    expect(week([everyDay('A'), { ...atB, contextIds: [null] }])[2]).toBe('null 510');
+  });
+
+  describe('at 06:40, where weekdays are 06:00 and weekends later', () => {
+    const places = [
+      context('A', 360, { weekdayWake: { 6: 'off', 7: 480 } }),
+      context('B', 360, { weekdayWake: { 6: 540, 7: 540 } }),
+    ];
+    const easter = (more, rules, decisions = []) =>
+      inputs(inOrder({ ...onBreak(400, '2027-03-26', '2027-03-29'), ...more }, ...rules), {
+        contexts: places,
+        decisions,
+      });
+    const wakes = (given) => planMornings('2027-03-26', 4, given).map(({ wakeMinutes }) => wakeMinutes);
+
+    test.each([
+      [{}, [400, null, 400, 400]],
+      [{ keepsLater: false }, [400, null, 400, 400]],
+      [{ keepsLater: true }, [400, null, 480, 400]],
+      [{ keepsLater: true, wake: 'off' }, [null, null, null, null]],
+    ])('leaves the later mornings only when told to: %j', (more, expected) => {
+      expect(wakes(easter(more, [everyDay('A')]))).toEqual(expected);
+    });
+
+    test('keeps the earliest later time of any place on a morning that has none', () => {
+      expect(wakes(easter({ keepsLater: true }, []))).toEqual([400, 540, 480, 400]);
+    });
+
+    test('keeps the later time of the place that a morning is changed to', () => {
+      const decisions = [{ date: '2027-03-28', source: 'override', contextId: 'B', wakeMinutes: null }];
+      expect(wakes(easter({ keepsLater: true }, [everyDay('A')], decisions))[2]).toBe(540);
+    });
+
+    test('says why a later morning is not at its time', () => {
+      expect(worded('2027-03-28', easter({ keepsLater: true }, [everyDay('A')])).reason).toBe(
+        'Your break leaves later mornings as they are',
+      );
+    });
   });
 
   test('needs no answer, and the higher of two wins', () => {

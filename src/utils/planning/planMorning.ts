@@ -1,12 +1,12 @@
 import { heldPlan, weighEvents } from './byCalendar';
 import { dayNumber, weekdayOf } from './days';
-import { breakWake, logicOf } from './ruleTypes';
+import { logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
 import { contextOf, question, settled } from './outcomes';
-import { layersOf, paint } from './paint';
-import { contextIdOf, strength, wakeAt, wakeOn, wakesOn } from './plans';
+import { layersOf, paint, paintPlaces } from './paint';
+import { contextIdOf, strength, wakeAt, wakeOn } from './plans';
 import type { Reason } from './reasons';
-import type { ClockGap, Decision, Plan, PlanInputs, Rule } from './types';
+import type { ClockGap, Decision, Plan, PlanInputs, Rule, Wake } from './types';
 
 function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, rule.contextIds[position]);
@@ -16,13 +16,19 @@ function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInput
   return settled('auto', context.id, wake, reason);
 }
 
-/** A break needs no answer. Without a context, it is off where every context would be. */
+function breakReason(wake: Wake, breakWake: Wake, weekday: number): Reason {
+  if (wake === breakWake) return { code: 'inBreak' };
+  return wake === 'off' ? { code: 'dayOff', weekday } : { code: 'laterInBreak' };
+}
+
+/** A break needs no answer. Without a context, it rings at the earliest time that any context would. */
 function onBreak(plan: Plan, inBreak: Plan['inBreak'] & object, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, contextIdOf(plan));
-  const isDayOff = wakesOn(context ? [context] : inputs.contexts, weekday).length === 0;
-  const wake = isDayOff ? 'off' : inBreak.wake;
-  const reason: Reason = wake === inBreak.wake ? { code: 'inBreak' } : { code: 'dayOff', weekday };
-  return { ...settled('auto', context?.id ?? null, wake, reason), inBreak };
+  const wakes = (context ? [context] : inputs.contexts)
+    .map((each) => wakeAt(each, weekday, { inBreak }))
+    .filter((wake) => wake !== 'off');
+  const wake = wakes.length > 0 ? Math.min(...wakes) : 'off';
+  return { ...settled('auto', context?.id ?? null, wake, breakReason(wake, inBreak.wake, weekday)), inBreak };
 }
 
 function moved(wake: number, gap: ClockGap): number {
@@ -46,9 +52,9 @@ function byDecision(decision: Decision, beneath: Plan, weekday: number, inputs: 
 export function planMornings(from: string, count: number, inputs: PlanInputs): Plan[] {
   const first = dayNumber(from);
   const span: Span = [first, first + count - 1];
-  const { placing, breaks } = layersOf(inputs.rules);
+  const layers = layersOf(inputs.rules);
   const usual = new Set<Plan>();
-  const painted = paint(placing, span, (rule, position, day) => {
+  const painted = paintPlaces(layers, span, (rule, position, day) => {
     const plan = byRule(rule, position, weekdayOf(day), inputs);
     if (logicOf(rule).tier === 'last') usual.add(plan);
     return plan;
@@ -64,8 +70,12 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
     const plan = plans[day - first];
     if (plan) plans[day - first] = change(plan, weekdayOf(day));
   }
-  if (breaks.length > 0) {
-    paint(breaks, span, (rule) => ({ id: rule.id, wake: breakWake(rule) ?? 'off' })).forEach(
+  if (layers.breaks.length > 0) {
+    paint(layers.breaks, span, ({ id, wake, keepsLater }) => ({
+      id,
+      wake,
+      keepsLater: Boolean(keepsLater),
+    })).forEach(
       (inBreak, index) =>
         inBreak && revise(first + index, (plan, weekday) => onBreak(plan, inBreak, weekday, inputs)),
     );

@@ -12,7 +12,8 @@ export const wakesOn = (contexts: Context[], weekday: number) =>
 /** What rings at a context, given the break that the morning may lie in. A weekday that is off stays off. */
 export function wakeAt(context: Context, weekday: number, { inBreak }: Pick<Plan, 'inBreak'>): Wake {
   const own = wakeOn(context, weekday);
-  return inBreak && own !== 'off' ? inBreak.wake : own;
+  if (!inBreak || own === 'off') return own;
+  return inBreak.keepsLater && inBreak.wake !== 'off' ? Math.max(own, inBreak.wake) : inBreak.wake;
 }
 
 export const strength = ({ source }: Pick<Decision, 'source'>) => DECISION_SOURCES.indexOf(source);

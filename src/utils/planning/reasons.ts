@@ -14,7 +14,9 @@ export type Reason =
   | RuleReason
   | { code: 'ruleAndEvent'; rule: RuleReason }
   | { code: 'dayOff'; weekday: number }
-  | { code: 'inBreak' | 'changed' | 'answered' | 'answeredNoAlarm' | 'skipped' | 'alarmKept' }
+  | {
+      code: 'inBreak' | 'laterInBreak' | 'changed' | 'answered' | 'answeredNoAlarm' | 'skipped' | 'alarmKept';
+    }
   | { code: QuestionCode };
 
 /** Why a morning asks. */

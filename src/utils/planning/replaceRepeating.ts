@@ -1,19 +1,10 @@
-import { addDays } from './days';
-import { logicOf } from './ruleTypes';
-import { cleanLink, hasLink } from './links';
-import { renumbered } from './ruleOrder';
-import { type Rule, WEEKDAYS } from './types';
+import equal from 'fast-deep-equal';
 
-/**
- * An `otherwise` that is ending becomes a rule for every weekday, to make room for the next. Beside a
- * link it stays what it is, since events would otherwise disagree with it instead of overruling it.
- */
-function endingBefore(rule: Rule, date: string, rules: Rule[]): Rule {
-  const endDate = rule.endDate && rule.endDate < date ? rule.endDate : addDays(date, -1);
-  return logicOf(rule).tier === 'last' && !rules.some(hasLink)
-    ? { ...rule, type: 'weekdays', weekdays: [...WEEKDAYS], endDate }
-    : { ...rule, endDate };
-}
+import { cleanLink, hasLink } from './links';
+import { endingBefore } from './replacement';
+import { renumbered } from './ruleOrder';
+import { isRange, logicOf } from './ruleTypes';
+import type { Rule } from './types';
 
 /** It keeps the rule's id, and with that the events already read. */
 const linkOf = (rule: Rule): Rule => {
@@ -21,17 +12,38 @@ const linkOf = (rule: Rule): Rule => {
   return { id, order, enabled, contextIds, type: 'calendar', ...cleanLink(rule) };
 };
 
+/** Equal for two choices of one pattern, such as 2-2-3 between the same places, whatever their dates. */
+const likeness = ([rule]: Rule[]) =>
+  rule && [logicOf(rule).reason(rule, 1), [...new Set(rule.contextIds)].sort()];
+
+/** The last pattern that waits to begin, if it is the one being chosen again. */
+function postponed(rules: Rule[], pattern: Rule[], first: string): Rule[] {
+  const scheduled = new Set(rules.flatMap(({ replacedBy }) => replacedBy ?? []));
+  const waiting = rules.filter(({ id, startDate }) => scheduled.has(id) && (startDate ?? '') > first);
+  const lastStart = waiting
+    .map(({ startDate }) => startDate)
+    .sort()
+    .at(-1);
+  const last = waiting.filter(({ startDate }) => startDate === lastStart);
+  return equal(likeness(last), likeness(pattern)) ? last : [];
+}
+
 /**
  * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges and links stay.
  * From the `first` morning that is still to come, the old rules have nothing left to do and go.
  */
 export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, first: string): Rule[] {
   const isLater = from > first;
+  const patternIds = pattern.map(({ id }) => id);
+  const spentIds = [...patternIds, ...postponed(rules, pattern, first).map(({ id }) => id)];
   const staying = rules.flatMap((rule) => {
-    if (logicOf(rule).tier === 'range') return rule;
-    const isSpent = !isLater || (rule.startDate ?? '') >= from || pattern.some(({ id }) => id === rule.id);
-    if (!isSpent) return endingBefore(rule, from, rules);
-    return hasLink(rule) ? linkOf(rule) : [];
+    if (isRange(rule)) return rule;
+    if (!isLater || (rule.startDate ?? '') >= from || spentIds.includes(rule.id)) {
+      return hasLink(rule) ? linkOf(rule) : [];
+    }
+    // "No pattern" has no rule to be replaced by.
+    if (pattern.length === 0) return endingBefore(rule, from);
+    return { ...rule, replacedBy: [...new Set([...(rule.replacedBy ?? []), ...patternIds])] };
   });
   return renumbered([...staying, ...pattern.map((rule) => (isLater ? { ...rule, startDate: from } : rule))]);
 }

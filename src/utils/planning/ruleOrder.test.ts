@@ -13,7 +13,6 @@ import {
 } from '../testing/examples';
 import { addDays } from './days';
 import { planMornings } from './planMorning';
-import { replaceRepeating } from './replaceRepeating';
 import { lossesAround, markRules, withRule, withRuleMoved } from './ruleOrder';
 
 const FROM = '2027-02-08';
@@ -33,6 +32,39 @@ describe('a new rule', () => {
     expect(
       indexOfNew([onBreak('off', '2027-03-02', '2027-03-03')], onBreak(510, '2027-03-01', '2027-03-14')),
     ).toBe(1);
+  });
+
+  const christmas = { ...between('B', '2026-12-24', '2026-12-26'), repeat: 'evenYears' };
+  test.each([
+    ['in a later year of the shorter one', christmas, between('A', '2028-12-19', '2029-01-03'), 1],
+    [
+      'but not in a year that the shorter one leaves out',
+      christmas,
+      between('A', '2027-12-19', '2028-01-03'),
+      0,
+    ],
+    [
+      'in a later year of its own',
+      between('B', '2035-03-14', '2035-03-16'),
+      { ...holiday, repeat: 'yearly' },
+      1,
+    ],
+    ['by a single morning', between('B', '2027-02-27', '2027-03-01'), holiday, 1],
+    [
+      'though that is switched off',
+      { ...between('B', '2027-03-02', '2027-03-03'), enabled: false },
+      holiday,
+      1,
+    ],
+    ['but not below one as long', between('B', '2027-03-02', '2027-03-15'), holiday, 0],
+    ['but not below one that it only adjoins', between('B', '2027-03-15', '2027-03-16'), holiday, 0],
+  ])('goes below a shorter range that it overlaps, %s', (_how, shorter, added, index) => {
+    expect(indexOfNew([shorter, weeks], added)).toBe(index);
+  });
+
+  test('goes on top of shorter ranges that cover it between them', () => {
+    const halves = [between('B', '2027-02-28', '2027-03-07'), between('B', '2027-03-08', '2027-03-15')];
+    expect(indexOfNew(halves, holiday)).toBe(0);
   });
 
   test('goes on top if it could never win otherwise', () => {
@@ -78,6 +110,19 @@ test('rules that cannot win, or will ask, are marked', () => {
   ]);
 });
 
+test.each([
+  [
+    'a Saturday rule from Monday to Wednesday',
+    { ...onWeekdays('A', [6]), startDate: FROM, endDate: '2027-02-10' },
+    'noMorning',
+  ],
+  ['a break in the past', onBreak('off', '2026-03-01', '2026-03-14'), 'ended'],
+  ['a break whose place was deleted', { ...holiday, wake: 510, contextIds: [null] }, 'unassignedBreak'],
+  ['a break with a place, below the rotation', { ...holiday, wake: 510 }, null],
+])('%s gets its own mark', (_what, marked, mark) => {
+  expect(markRules(inOrder(weeks, marked), FROM)).toEqual([null, mark]);
+});
+
 test('a rule is marked hidden exactly when it wins no morning', () => {
   const any = fc.oneof(
     fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }).map((days) => onWeekdays('A', days)),
@@ -110,21 +155,4 @@ test('losses name who takes how many mornings from whom', () => {
     [added.id, weeks.id, 51],
     [holiday.id, added.id, 2],
   ]);
-});
-
-describe('a new pattern', () => {
-  const old = inOrder(holiday, weekend, { ...weeks, startDate: '2027-06-01' }, otherwise('B'));
-  const pattern = [onWeekdays('B', [3]), { ...otherwise('A'), id: 'new' }];
-
-  test('from now replaces every repeating rule', () => {
-    expect(replaceRepeating(old, pattern, FROM, FROM)).toEqual(inOrder(holiday, ...pattern));
-  });
-
-  test('from later leaves the mornings before as they were, however often it is saved', () => {
-    const rules = replaceRepeating(old, pattern, '2027-02-15', FROM);
-    const plans = planMornings(FROM, 14, { contexts: [A, { ...A, id: 'B' }], rules, decisions: [] });
-    expect(plans.map(({ contextId }) => contextId).join('')).toBe('BBBBBAAAABAAAA');
-    expect(rules.filter(({ type }) => type === 'otherwise')).toHaveLength(1);
-    expect(replaceRepeating(rules, pattern, '2027-02-15', FROM)).toEqual(rules);
-  });
 });

@@ -1,16 +1,17 @@
 // Which rule wins which morning, and so where a new one goes and which can never win.
-import { dateOf, dayNumber } from './days';
-import { logicOf } from './ruleTypes';
+import { dateOf, dayNumber, daysBetween } from './days';
+import { untilReplaced } from './replacement';
+import { isBreak, isLast, isRange, logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
 import { hasLink } from './links';
-import { layersOf, paint } from './paint';
+import { winnersIn } from './paint';
 import { MORNINGS_AHEAD, type Rule } from './types';
 
 /** Long enough for even years, leap days and every way that weekends fall in a month. */
 const SAMPLE_DAYS = 4 * 366;
 
 /** Rules begin and end only on their dates, so the years after each date stand for all the rest. */
-function sampleSpans(rules: Rule[], from: string): Span[] {
+export function sampleSpans(rules: Rule[], from: string): Span[] {
   const dates = rules.flatMap(({ startDate, endDate }) => [startDate ?? from, endDate ?? from]);
   const spans: Span[] = [];
   for (const day of [from, ...dates.filter((date) => date > from).sort()].map(dayNumber)) {
@@ -21,16 +22,8 @@ function sampleSpans(rules: Rule[], from: string): Span[] {
   return spans;
 }
 
-/** For each day of the span: the id of the rule that gives its place, and of the break that it lies in. */
-function winnersIn(rules: Rule[], span: Span) {
-  const { placing, breaks } = layersOf(rules);
-  return [placing, breaks].map((layer) => paint(layer, span, ({ id }) => id));
-}
-
 const winningIds = (rules: Rule[], spans: Span[]) =>
   new Set(spans.flatMap((span) => winnersIn(rules, span).flatMap((layer) => [...new Set(layer)])));
-
-const isLast = (rule: Rule) => logicOf(rule).tier === 'last';
 
 /** Numbers the list as it stands, with `otherwise` at its end. */
 export const renumbered = (rules: Rule[]) =>
@@ -42,18 +35,30 @@ export const renumbered = (rules: Rule[]) =>
 const insertAt = (rules: Rule[], index: number, rule: Rule) =>
   renumbered([...rules.slice(0, index), rule, ...rules.slice(index)]);
 
-/** As high as it can go without wholly hiding another, unless it could then never win. */
+/** Whether both are date ranges, and the first is the shorter and shares a morning with the second. */
+function isShorterOverlap(short: Rule, long: Rule, spans: Span[]) {
+  if (short.type !== 'dateRange' || long.type !== 'dateRange') return false;
+  const { spans: spansOf } = logicOf(short);
+  return (
+    daysBetween(short.startDate, short.endDate) < daysBetween(long.startDate, long.endDate) &&
+    spans.flatMap((span) => spansOf(long, span)).some((span) => spansOf(short, span).length > 0)
+  );
+}
+
+/**
+ * As high as it can go without wholly hiding another, and a date range below the shorter ones that it overlaps:
+ * Christmas stays above the winter holidays. If it could then never win, it goes on top.
+ */
 function withNewRule(rules: Rule[], rule: Rule, from: string): Rule[] {
-  const { tier } = logicOf(rule);
-  const leadingRanges = [...rules, null].findIndex((each) => !each || logicOf(each).tier !== 'range');
-  const onTop = insertAt(rules, tier === 'range' ? 0 : leadingRanges, rule);
+  const leadingRanges = [...rules, null].findIndex((each) => !each || !isRange(each));
+  const onTop = insertAt(rules, isRange(rule) ? 0 : leadingRanges, rule);
   const spans = sampleSpans(onTop, from);
   const [before, after] = [winningIds(rules, spans), winningIds(onTop, spans)];
-  const lastHidden = rules.findLastIndex(
-    (each) => logicOf(each).tier === tier && before.has(each.id) && !after.has(each.id),
-  );
-  if (lastHidden === -1) return onTop;
-  const lower = insertAt(rules, lastHidden + 1, rule);
+  const isHidden = (each: Rule) =>
+    logicOf(each).tier === logicOf(rule).tier && before.has(each.id) && !after.has(each.id);
+  const lastAbove = rules.findLastIndex((each) => isHidden(each) || isShorterOverlap(each, rule, spans));
+  if (lastAbove === -1) return onTop;
+  const lower = insertAt(rules, lastAbove + 1, rule);
   return winningIds(lower, spans).has(rule.id) ? lower : onTop;
 }
 
@@ -64,37 +69,45 @@ export function withRule(rules: Rule[], rule: Rule, from: string): Rule[] {
   return index === -1 ? withNewRule(others, rule, from) : insertAt(others, index, rule);
 }
 
+export const withRuleSwitched = (rules: Rule[], id: string, enabled: boolean) =>
+  rules.map((rule) => (rule.id === id ? { ...rule, enabled } : rule));
+
 export function withRuleMoved(rules: Rule[], id: string, index: number): Rule[] {
   const rule = rules.find((candidate) => candidate.id === id);
   const others = rules.filter((candidate) => candidate !== rule);
   return rule ? insertAt(others, Math.max(0, index), rule) : rules;
 }
 
-export type RuleMark = 'off' | 'ended' | 'hidden' | 'unassigned';
+export type RuleMark = 'off' | 'ended' | 'noMorning' | 'hidden' | 'unassigned' | 'unassignedBreak';
 
 /** A link goes on after its rule's own dates, unless it is all that the rule is. */
-export const hasEnded = (rule: Rule, from: string) =>
-  Boolean(rule.endDate && rule.endDate < from) &&
-  !('repeat' in rule && rule.repeat) &&
-  (rule.type === 'calendar' || !hasLink(rule));
+export function hasEnded(rule: Rule, rules: Rule[], from: string) {
+  const { endDate } = untilReplaced(rule, rules);
+  return (
+    Boolean(endDate && endDate < from) &&
+    !('repeat' in rule && rule.repeat) &&
+    (rule.type === 'calendar' || !hasLink(rule))
+  );
+}
 
-/** Why each rule, in list order, can never win from this morning on or will ask; null if it is sound. */
+/** Why each rule, in list order, can never win from this morning on or has lost its place; null if it is sound. */
 export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
   const winning = winningIds(rules, sampleSpans(rules, from));
   return rules.map((rule) => {
-    if (hasEnded(rule, from)) return 'ended';
+    if (hasEnded(rule, rules, from)) return 'ended';
     if (!rule.enabled) return 'off';
-    if (!winning.has(rule.id) && !hasLink(rule)) return 'hidden';
-    return rule.contextIds.includes(null) ? 'unassigned' : null;
+    if (!winning.has(rule.id) && !hasLink(rule)) return firstCovered(rule, from) ? 'hidden' : 'noMorning';
+    if (!rule.contextIds.includes(null)) return null;
+    return isBreak(rule) ? 'unassignedBreak' : 'unassigned';
   });
 }
 
-/** The first morning from this one on that the rule covers, or this one if it covers none. */
-export function firstCovered(rule: Rule, from: string): string {
+/** The first morning from this one on that the rule covers, if there is one. */
+export function firstCovered(rule: Rule, from: string): string | null {
   const start = dayNumber(rule.startDate && rule.startDate > from ? rule.startDate : from);
   const layers = winnersIn([{ ...rule, enabled: true }], [start, start + SAMPLE_DAYS]);
   const days = Math.max(...layers.map((layer) => layer.indexOf(rule.id)));
-  return days === -1 ? from : dateOf(start + days);
+  return days === -1 ? null : dateOf(start + days);
 }
 
 export interface Loss {
@@ -105,7 +118,7 @@ export interface Loss {
 
 /** The mornings of its first year that this rule of the list takes from others, and loses to them. */
 export function lossesAround(rule: Rule, rules: Rule[], from: string): Loss[] {
-  const first = dayNumber(firstCovered(rule, from));
+  const first = dayNumber(firstCovered(rule, from) ?? from);
   const span: Span = [first, first + MORNINGS_AHEAD - 1];
   const others = rules.filter(({ id }) => id !== rule.id);
   const [alone, without, together] = [

@@ -44,6 +44,8 @@ interface RuleBase extends Link {
   /** Without a start, a rule also runs backwards. Both ends are included. */
   startDate?: string | null;
   endDate?: string | null;
+  /** The ids of the later patterns' rules. A repeating rule stops when the first of them begins. */
+  replacedBy?: string[] | null;
 }
 
 export const RANGE_REPEATS = ['yearly', 'evenYears', 'oddYears'] as const;
@@ -65,6 +67,8 @@ interface RuleFields {
     startDate: string;
     endDate: string;
     wake?: Wake | null;
+    /** In a break at 06:40, a Sunday that is usually 08:00 stays at 08:00. */
+    keepsLater?: boolean | null;
     name?: string | null;
     repeat?: RangeRepeat | null;
   };
@@ -85,6 +89,7 @@ export interface RuleDraft extends RuleBase {
   ordinals?: number[] | null;
   handoverWeekday?: number | null;
   wake?: Wake | null;
+  keepsLater?: boolean | null;
   name?: string | null;
   repeat?: RangeRepeat | null;
 }
@@ -158,7 +163,7 @@ export interface Plan {
   /** When it really rings, where the wake time falls in a clock gap. */
   movedTo?: number;
   /** The break that the morning lies in. */
-  inBreak?: { id: string; wake: Wake };
+  inBreak?: { id: string; wake: Wake; keepsLater: boolean };
   /** For a question that a calendar event raised: the contexts that it is between. */
   candidates?: string[];
   /** It asks without sound, and its alarm stays meanwhile. */

@@ -1,5 +1,6 @@
 import type { Fault, Faults } from './faults';
-import { logicOf } from './ruleTypes';
+import { untilReplaced } from './replacement';
+import { isLast, isRange, logicOf } from './ruleTypes';
 import { dateFault } from './ruleTypes/ruleType';
 import { cleanLink, linkFaults } from './links';
 import { isBlank, isTooLong, nameKey } from './names';
@@ -47,7 +48,7 @@ export const canDeleteContext = (contexts: Context[]) => contexts.length !== MIN
 
 /** The rule that a valid draft stands for, without the fields that its type does not use. */
 export function cleanRule(draft: RuleDraft): Rule {
-  const { id, order, enabled, type, contextIds, startDate, endDate } = draft;
+  const { id, order, enabled, type, contextIds, startDate, endDate, replacedBy } = draft;
   const dates = { ...(startDate && { startDate }), ...(endDate && { endDate }) };
   return {
     id,
@@ -56,28 +57,32 @@ export function cleanRule(draft: RuleDraft): Rule {
     type,
     contextIds,
     ...dates,
+    ...(replacedBy && !isRange(draft) && { replacedBy }),
     ...cleanLink(draft),
     ...logicOf(draft).clean(draft),
   } as Rule;
 }
 
-const isLast = (rule: RuleDraft) => logicOf(rule).tier === 'last';
 const endsBefore = ({ endDate }: RuleDraft, { startDate }: RuleDraft) =>
   Boolean(endDate && startDate && endDate < startDate);
+
+/** Two saved ones can come to overlap when the pattern between them goes. That does not make either invalid. */
+function isSecondLast(draft: RuleDraft, rules: Rule[]) {
+  if (!isLast(draft) || draft.replacedBy) return false;
+  const isSaved = rules.some(({ id }) => id === draft.id);
+  return rules
+    .filter((other) => isLast(other) && other.id !== draft.id && !(isSaved && other.replacedBy))
+    .some((other) => !endsBefore(untilReplaced(other, rules), draft) && !endsBefore(draft, other));
+}
 
 export function validateRule(draft: RuleDraft, inputs: Pick<PlanInputs, 'contexts' | 'rules' | 'calendars'>) {
   const { contexts, rules, calendars } = inputs;
   const { contextIds, startDate, endDate } = draft;
   const others = rules.filter(({ id }) => id !== draft.id);
-  const isSecondLast =
-    isLast(draft) &&
-    others.some((other) => isLast(other) && !endsBefore(other, draft) && !endsBefore(draft, other));
   const isKnown = contextIds.every((contextId) => contexts.some(({ id }) => id === contextId));
   return merged(
     { form: others.length >= MAX_RULES ? 'tooManyRules' : undefined },
-    {
-      form: isSecondLast ? 'secondOtherwise' : undefined,
-    },
+    { form: isSecondLast(draft, rules) ? 'secondOtherwise' : undefined },
     { startDate: dateFault(startDate), endDate: dateFault(endDate) },
     logicOf(draft).validate(draft),
     linkFaults(draft, calendars?.sourceIds ?? []),

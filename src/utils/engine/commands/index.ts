@@ -1,4 +1,4 @@
-import { renumbered, withRuleMoved } from '../../planning/ruleOrder';
+import { renumbered, withRuleMoved, withRuleSwitched } from '../../planning/ruleOrder';
 import type { Context, RuleDraft } from '../../planning/types';
 import type { FoundLink } from '../../storage/calendars';
 import type { Entitlement, Settings } from '../../storage/schema';
@@ -54,9 +54,7 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
     case 'saveRule':
       return judgeRule(command.rule, command.found ?? [], stored, phone);
     case 'switchRule':
-      return havingRules(
-        rules.map((rule) => (rule.id === command.id ? { ...rule, enabled: command.enabled } : rule)),
-      );
+      return havingRules(withRuleSwitched(rules, command.id, command.enabled));
     case 'deleteRule':
       return havingRules(renumbered(rules.filter(({ id }) => id !== command.id)));
     case 'moveRule':

@@ -3,7 +3,7 @@ import type { CycleName } from '../reasons';
 import { betweenItsDates, dateFault, type RuleLogic } from './ruleType';
 
 export const MIN_CYCLE_DAYS = 2;
-export const MAX_CYCLE_DAYS = 56;
+export const MAX_CYCLE_DAYS = 84;
 
 /** Of two nights and of three: alone, and then with each Monday, Tuesday, Wednesday or Thursday night. */
 const EVERY_OTHER_WEEKEND = [

@@ -23,7 +23,7 @@ function yearlySpans({ startDate, endDate, repeat }: RuleOf<'dateRange'>, [from,
   return spans;
 }
 
-const isBreak = ({ wake }: RuleDraft) => wake !== null && wake !== undefined;
+export const hasWake = ({ wake }: RuleDraft) => wake !== null && wake !== undefined;
 
 function endFault({ startDate, endDate, repeat }: RuleDraft) {
   if (!endDate) return 'lastMorningMissing';
@@ -38,7 +38,7 @@ export const dateRange: RuleLogic<'dateRange'> = {
   matcher: () => () => 0,
   period: () => 7,
   validate: (draft) => ({
-    contextIds: isBreak(draft) && draft.contextIds.length === 0 ? undefined : oneContextFault(draft),
+    contextIds: hasWake(draft) && draft.contextIds.length === 0 ? undefined : oneContextFault(draft),
     startDate: draft.startDate ? undefined : 'firstMorningMissing',
     endDate: endFault(draft),
     wake: typeof draft.wake === 'number' && !isTimeOfDay(draft.wake) ? 'timeMissing' : undefined,
@@ -47,7 +47,8 @@ export const dateRange: RuleLogic<'dateRange'> = {
   clean: (draft) => ({
     startDate: draft.startDate ?? '',
     endDate: draft.endDate ?? '',
-    ...(isBreak(draft) && { wake: draft.wake }),
+    ...(hasWake(draft) && { wake: draft.wake }),
+    ...(typeof draft.wake === 'number' && draft.keepsLater && { keepsLater: true }),
     ...(draft.name && !isBlank(draft.name) && { name: cleanName(draft.name) }),
     ...(draft.repeat && { repeat: draft.repeat }),
   }),

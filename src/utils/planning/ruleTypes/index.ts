@@ -1,8 +1,8 @@
-import type { Rule, RuleType, Wake } from '../types';
+import type { Rule, RuleOf, RuleType, Wake } from '../types';
 import { alternatingWeeks } from './alternatingWeeks';
 import { calendar } from './calendar';
 import { cycle } from './cycle';
-import { dateRange } from './dateRange';
+import { dateRange, hasWake } from './dateRange';
 import type { RuleLogic } from './ruleType';
 import { monthlyWeekends } from './monthlyWeekends';
 import { otherwise } from './otherwise';
@@ -22,5 +22,11 @@ const RULE_TYPES: { [Type in RuleType]: RuleLogic<Type> } = {
 
 export const logicOf = <Type extends RuleType>({ type }: { type: Type }): RuleLogic<Type> => RULE_TYPES[type];
 
-/** What rings during the rule if it is a break, or else null. */
-export const breakWake = (rule: Rule): Wake | null => ('wake' in rule ? (rule.wake ?? null) : null);
+export const isRange = (rule: { type: RuleType }) => logicOf(rule).tier === 'range';
+
+export const isLast = (rule: { type: RuleType }) => logicOf(rule).tier === 'last';
+
+/** A date range that says what rings. */
+export type Break = RuleOf<'dateRange'> & { wake: Wake };
+
+export const isBreak = (rule: Rule): rule is Break => rule.type === 'dateRange' && hasWake(rule);

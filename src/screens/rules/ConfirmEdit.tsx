@@ -1,0 +1,15 @@
+import type { ComponentProps } from 'react';
+
+import { Confirm } from '../../components';
+import { type Edit, useChangedMornings } from '../../hooks/useChangedMornings';
+
+interface Props extends Omit<ComponentProps<typeof Confirm>, 'detail'> {
+  edit: Edit;
+  note?: string | undefined;
+}
+
+/** A question that says which mornings the edit would change. */
+export function ConfirmEdit({ edit, note, ...question }: Props) {
+  const changes = useChangedMornings(edit);
+  return <Confirm {...question} detail={note ? `${changes}\n\n${note}` : changes} />;
+}

@@ -1,0 +1,63 @@
+// The rule editor's working copy, and what the editor asks beyond the rule's own validation.
+import type { FieldErrors } from '../../utils/format/faults';
+import { isRealDate } from '../../utils/planning/days';
+import { liesBetweenItsMornings } from '../../utils/planning/lookAhead';
+import { isBreak } from '../../utils/planning/ruleTypes';
+import type { PlanInputs, Rule, RuleDraft, RuleType } from '../../utils/planning/types';
+
+export interface EditorDraft extends RuleDraft {
+  /** The user has said that the rule holds before its anchor too. */
+  startsNow?: boolean;
+  /** A new break whose alarm has not been chosen yet. */
+  needsAlarm?: boolean;
+}
+
+export interface FieldsProps {
+  draft: EditorDraft;
+  errors: FieldErrors;
+  /** The draft is a break whose time is later than some of its mornings, and earlier than others. */
+  asksAboutLater?: boolean;
+  /** Also clears the errors of these fields, and of those named as `mended`. */
+  change: (fields: Partial<EditorDraft>, ...mended: string[]) => void;
+}
+
+/** The types with one place. */
+export const LINKABLE: Record<RuleType, boolean> = {
+  ...{ weekdays: true, dateRange: true, monthlyWeekends: true, otherwise: true, calendar: true },
+  ...{ alternatingWeeks: false, cycle: false, weekParity: false },
+};
+
+export const blank = (id: string, type: RuleType): EditorDraft => ({
+  id,
+  type,
+  order: 0,
+  enabled: true,
+  contextIds: [],
+});
+
+/** A saved rule has answered the editor's questions. A break can do without a place that was deleted. */
+export function draftOf(rule: Rule, inputs: PlanInputs, first: string): EditorDraft {
+  if (!isBreak(rule)) return { ...rule, startsNow: true };
+  const placed = { ...rule, contextIds: rule.contextIds.filter(Boolean) };
+  return liesBetweenItsMornings(placed, inputs, first)
+    ? { ...placed, keepsLater: Boolean(rule.keepsLater) }
+    : placed;
+}
+
+/** Another type starts from its own empty fields, so that nothing out of view is saved. */
+export const asType = (draft: EditorDraft, type: RuleType): EditorDraft => ({
+  ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
+  ...blank(draft.id, type),
+  enabled: draft.enabled,
+  replacedBy: draft.replacedBy,
+  ...(type !== 'calendar' && { startDate: draft.startDate, endDate: draft.endDate }),
+  ...(LINKABLE[type] && {
+    calendarSourceId: draft.calendarSourceId,
+    keyword: draft.keyword,
+    allDay: draft.allDay,
+  }),
+});
+
+/** A rule runs backwards from its anchor too, which nobody expects of a date next month. */
+export const mustSayWhenItStarts = ({ anchorDate, startDate, startsNow }: EditorDraft, first: string) =>
+  Boolean(anchorDate && isRealDate(anchorDate) && anchorDate > first && !startDate && !startsNow);
