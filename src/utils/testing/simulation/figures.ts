@@ -35,7 +35,9 @@ export function printColumns(columns: [title: string, counts: Tally][]) {
   console.table(Object.fromEntries([...rows].map((row) => [row, cells(row)])));
 }
 
-export function printFigures(results: (Result & { make: Make })[]) {
+export function printFigures(title: string, results: (Result & { make: Make })[]) {
+  if (results.length === 0) return;
+  console.log(title);
   const on = (make: Make) => results.filter((result) => result.make === make);
   printColumns(
     MAKES.flatMap((make): [string, Tally][] => [

@@ -1,6 +1,7 @@
-// npm run simulate -- [lives for each person and kind of phone] [first seed]
+// npm run simulate -- [lives for each person and kind of phone] [first seed] [only this person]
 import { EVERYONE } from './everyone';
 import { MAKES, printFigures } from './figures';
+import { NON_SUBSCRIBER } from './nonSubscriber';
 import { simulate } from './simulate';
 import { inWorkers } from './workers';
 
@@ -8,7 +9,7 @@ const YEARS = 2;
 /** One life in five has an absence that outlasts the list. */
 const LONG_ABSENCE_EVERY = 5;
 
-async function main(livesEach = 10, firstSeed = 1) {
+async function main(livesEach: number, firstSeed: number, onlyName?: string) {
   const lives = Array.from({ length: livesEach }, (_, round) => round).flatMap((round) =>
     EVERYONE.flatMap((person, index) =>
       MAKES.map((make) => {
@@ -19,16 +20,25 @@ async function main(livesEach = 10, firstSeed = 1) {
       }),
     ),
   );
-  const results = await inWorkers(lives, async ({ person, ...options }) => {
+  const chosen = lives.filter(({ person }) => !onlyName || person.name === onlyName);
+  const results = await inWorkers(chosen, async ({ person, ...options }) => {
     const result = await simulate(person, options);
     for (const fault of result.faults)
       console.error(`${person.name}, ${options.make}, seed ${options.seed}: ${fault}`);
-    return { ...result, make: options.make };
+    return { ...result, make: options.make, isLimited: person === NON_SUBSCRIBER };
   });
-  printFigures(results);
+  printFigures(
+    'With background arming',
+    results.filter(({ isLimited }) => !isLimited),
+  );
+  printFigures(
+    'Never subscribing',
+    results.filter(({ isLimited }) => isLimited),
+  );
   const faults = results.flatMap((result) => result.faults).length;
   console.log(`${results.length * YEARS} years, ${faults} faults`);
   process.exitCode = faults === 0 && results.length > 0 ? 0 : 1;
 }
 
-void main(...process.argv.slice(2).map(Number));
+const [livesEach = 10, firstSeed = 1, onlyName] = process.argv.slice(2);
+void main(Number(livesEach), Number(firstSeed), onlyName);

@@ -1,5 +1,5 @@
 import { alarmToday } from '../examples';
-import { HOUR, local, MINUTE, NOON } from './dates';
+import { after, HOUR, local, MINUTE, NOON } from './dates';
 import type { Life } from './life';
 import { switchOff } from './mishaps';
 import { sleepUntil } from './rings';
@@ -16,10 +16,17 @@ async function getUpEarly(life: Life, morning: Morning) {
   life.count(`presses of "I'm up"`);
 }
 
+const wasWarnedOf = (life: Life, date: string) =>
+  life.system.delivered.some(
+    ({ tag, title, at }) =>
+      tag === `evening-${date}` && title.endsWith('not armed') && at >= life.at(after(date, -1), 0),
+  );
+
 /** From the light going out until noon. Says whether an alarm was stopped. */
 export async function spendNight(life: Life, date: string) {
   const { dice, system } = life;
   const morning = awaitMorning(life, date, life.wishes.on(date));
+  const wasWarned = wasWarnedOf(life, date);
   const wakeAt = morning.dueAt ?? life.at(date, USUAL_WAKE);
   morning.heard = await sleepUntil(life, wakeAt - 30 * MINUTE);
   if (morning.heard.length === 0 && system.now < wakeAt - 25 * MINUTE) {
@@ -36,6 +43,9 @@ export async function spendNight(life: Life, date: string) {
     }
   }
   morning.heard.push(...(await sleepUntil(life, life.at(date, NOON))));
+  // These are owed to the guess of how often a warning is heeded, and not to the app.
+  if (wasWarned && !morning.notice && morning.heard.length > 0)
+    life.count('alarms that were armed only after a warning');
   judge(life, morning);
   return morning.heard.some(({ end }) => end === 'stopped');
 }

@@ -40,4 +40,8 @@ export interface Habits {
   setUp?(life: Life): void | Promise<void>;
   /** Runs each noon that the phone is on. It may use the app, and change `life.wishes`. */
   daily?(life: Life): void | Promise<void>;
+  /** Runs as the light goes out. */
+  atBedtime?(life: Life, tomorrow: string): void;
+  /** Runs after the last morning, before History is checked. */
+  atEnd?(life: Life): Promise<void>;
 }

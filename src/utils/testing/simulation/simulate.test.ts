@@ -2,6 +2,7 @@ import { planMornings } from '../../planning/planMorning';
 import { setUpPhone } from '../setUpPhone';
 import { after } from './dates';
 import { EVERYONE } from './everyone';
+import { NON_SUBSCRIBER } from './nonSubscriber';
 import { PEOPLE } from './people';
 import { simulate } from './simulate';
 import { Wishes } from './wishes';
@@ -47,6 +48,15 @@ test('an iPhone that is left alone runs out of warnings, and that is counted', a
   expect(faults).toEqual([]);
   expect(absent['past the last warning that an iPhone holds']).toBeGreaterThan(0);
 });
+
+test.each(['android', 'iphone'])(
+  'in limited mode on %s, each alarm that is lost for want of opening the app is counted',
+  async (make) => {
+    const { faults, absent } = await simulate(NON_SUBSCRIBER, { ...leftAlone, make, days: 14 });
+    const { 'wanted no alarm': off, 'rang on time': rang, ...lost } = absent;
+    expect([faults, rang, Object.values(lost).reduce((a, b) => a + b)]).toEqual([[], 1, 13 - off]);
+  },
+);
 
 describe('the simulation notices', () => {
   async function faultsOf(make, habits, options) {
@@ -94,6 +104,15 @@ describe('the simulation notices', () => {
       expect(await faultsOf('android', { daily })).toContain('false History');
     },
   );
+
+  test.each([
+    [null, 'limited mode armed through'],
+    ['2027-01-01', 'opening the app did not arm tomorrow'],
+  ])('a limited mode that arms through %s', async (armThrough, fault) => {
+    const { phone } = withAlarm((alarm) => ({ schedule: (list) => alarm.schedule({ ...list, armThrough }) }));
+    const habits = { ...NON_SUBSCRIBER.habits(), phone: { ...phone, hasStore: true } };
+    expect(await faultsOf('android', habits, { days: 10 })).toContain(fault);
+  });
 
   test('a lost snooze', async () => {
     const stopsSnoozes = withAlarm((alarm) => ({

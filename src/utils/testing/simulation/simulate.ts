@@ -47,7 +47,7 @@ async function beginLife(person: Person, habits: Habits, { make, seed, days }: L
   return life;
 }
 
-async function spendDay(life: Life, rangThisMorning: boolean) {
+async function spendDay(life: Life, habits: Habits, rangThisMorning: boolean) {
   suffersStorageError(life);
   if (!life.isAbsent) {
     if (life.dice.chance(0.02)) await takeNap(life);
@@ -56,6 +56,7 @@ async function spendDay(life: Life, rangThisMorning: boolean) {
   }
   const tomorrow = after(life.today, 1);
   await spendEvening(life, tomorrow);
+  habits.atBedtime?.(life, tomorrow);
   return spendNight(life, tomorrow);
 }
 
@@ -79,9 +80,10 @@ export async function simulate(person: Person, options: LifeOptions): Promise<Re
       life.count('absences with the phone off');
       leaveSwitchedOff(life, off);
       [day, rang] = [day + off - 1, false];
-    } else rang = await spendDay(life, rang);
+    } else rang = await spendDay(life, habits, rang);
   }
   life.phone.disk.isFull = life.storage.isUnreadable = false;
+  await habits.atEnd?.(life);
   life.history.check(await readHistory(life.phone), life.result);
   life.phone.kill();
   life.phone.disk.erase();

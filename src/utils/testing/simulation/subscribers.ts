@@ -40,6 +40,14 @@ const STORIES: Story[] = [
   },
 ];
 
+/** The phone's clock may be wrong by years. The store's stays within the day that is being lived. */
+export function keepStoreOnTime({ phone, system }: Life, lastNoon: () => number) {
+  phone.store.realTime = () => {
+    const noon = lastNoon();
+    return system.now >= noon && system.now < noon + DAY ? system.now : noon;
+  };
+}
+
 function habitsOf({ begin, turns, told }: Story): Habits {
   const coming = [...turns];
   let [start, noon] = [0, 0];
@@ -90,10 +98,8 @@ function habitsOf({ begin, turns, told }: Story): Habits {
   return {
     phone: { hasStore: true, tamper },
     async setUp(life) {
-      const { phone, system } = life;
-      start = noon = system.now;
-      // The phone's clock may be wrong by years. The store's stays within the day that is being lived.
-      phone.store.realTime = () => (system.now >= noon && system.now < noon + DAY ? system.now : noon);
+      start = noon = life.system.now;
+      keepStoreOnTime(life, () => noon);
       await begin(life);
     },
     async daily(life) {
