@@ -31,13 +31,20 @@ export function useBackupCall() {
   return { isBusy, problem, run };
 }
 
+/** What restores have replaced, and can be brought back. */
+export const useReplaced = () => useAppState(({ backup }) => backup.replaced);
+
+/** It works without a snapshot too. */
+export const useHour12 = () => useAppState((state) => phoneReport(state)?.hour12 ?? false);
+
 export const useBackup = () => useApp().backup;
 
 /** Gives the reason if it failed. */
 export function useDeleteAllData() {
   const { backup, deleteAllData } = useApp();
   return async (removesCopies: boolean) => {
-    const result = await (removesCopies ? backup.removeCopiesAnd(deleteAllData) : deleteAllData());
+    const deleteHere = () => backup.removeReplacedAnd(deleteAllData);
+    const result = await (removesCopies ? backup.removeCopiesAnd(deleteHere) : deleteHere());
     return result.ok ? null : (result.errors.form ?? null);
   };
 }

@@ -1,10 +1,17 @@
 import { useEffect, useState } from 'react';
 
-import { type FoundBackup, type Offer, type Opening, STILL_LOOKING } from '../utils/backup';
+import {
+  type FoundBackup,
+  type Offer,
+  type Opening,
+  type ReplacedCopy,
+  STILL_LOOKING,
+} from '../utils/backup';
 import { haptics } from './haptics';
 import { useApp } from './useApp';
 import { useBackupCall } from './useBackup';
 
+export { type Losses, REPLACED_DAYS, type Replacing } from '../utils/backup';
 export type { FoundBackup, Offer };
 
 /** From choosing a backup, through the question, to the restore. */
@@ -46,6 +53,7 @@ export function useBackupRestore(onRestored?: (offer: Offer) => void, onChoose?:
       open(found.isOnPhone ? 'Checking the backup…' : 'Downloading from iCloud…', () =>
         app.backup.openFound(found),
       ),
+    openReplaced: (copy: ReplacedCopy) => open('Checking the copy…', () => app.backup.openReplaced(copy)),
     restore,
     decline: () => setOffer(null),
   };

@@ -34,7 +34,8 @@ export function BackupSwitch() {
         <RemovalQuestion
           title="Switch backup off?"
           detail="Your data and your alarm stay as they are."
-          verb="Switch off"
+          keepLabel="Switch off, keep backups"
+          removeLabel="Switch off, remove backups"
           onAnswer={(removesCopies) => run(() => switchOff(removesCopies))}
           onCancel={() => setIsAsking(false)}
         />

@@ -1,7 +1,6 @@
 import { Card, Choice, ConfirmedButton, ErrorText, Note, Remark } from '../../components';
-import { useBackup, useBackupCall } from '../../hooks/useBackup';
+import { useBackup, useBackupCall, useHour12 } from '../../hooks/useBackup';
 import { type Restoring, useBackupSearch } from '../../hooks/useBackupRestore';
-import { phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { whenMade } from './words';
 
 const NONE = {
@@ -24,7 +23,7 @@ export function FoundBackups({
 }: Restoring & { offersRemoval?: boolean }) {
   const { cloudKind, removeAllCopies } = useBackup();
   const { found, isLooking, problem } = useBackupSearch();
-  const hour12 = useAppState((state) => phoneReport(state)?.hour12 ?? false);
+  const hour12 = useHour12();
   const removal = useBackupCall();
   if (problem) return <Note>{`Backups cannot be looked for. ${problem}`}</Note>;
   return (

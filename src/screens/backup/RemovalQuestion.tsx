@@ -1,5 +1,7 @@
-import { Button, Dialog, ErrorText, Text } from '../../components';
-import { useBackup, useBackupCall } from '../../hooks/useBackup';
+import { useState } from 'react';
+
+import { Button, Dialog, ErrorText, Remark, Text } from '../../components';
+import { useBackup, useBackupCall, useBackupStatus } from '../../hooks/useBackup';
 
 const ON_IPHONE =
   'This iPhone’s backups can stay in iCloud, or be removed. Those of other phones stay either way.';
@@ -9,8 +11,8 @@ const ON_ANDROID =
 interface Props {
   title: string;
   detail: string;
-  /** Begins the label of each answer. */
-  verb: string;
+  keepLabel: string;
+  removeLabel: string;
   /** Whether something is lost even if the backups are kept. */
   losesData?: boolean;
   onAnswer: (removesCopies: boolean) => void;
@@ -18,10 +20,26 @@ interface Props {
 }
 
 /** What becomes of the backups, when backup is switched off or the data is deleted. */
-export function RemovalQuestion({ title, detail, verb, losesData, onAnswer, onCancel }: Props) {
+export function RemovalQuestion({
+  title,
+  detail,
+  keepLabel,
+  removeLabel,
+  losesData,
+  onAnswer,
+  onCancel,
+}: Props) {
   const { cloudKind, saveBeforeRemoval } = useBackup();
   const { isBusy, problem, run } = useBackupCall();
+  const { hasCopies } = useBackupStatus();
+  const [savedAs, setSavedAs] = useState<string | null>(null);
   const canKeep = cloudKind === 'icloud';
+
+  async function save() {
+    const saving = await saveBeforeRemoval();
+    setSavedAs('savedAs' in saving ? saving.savedAs : null);
+    return 'problem' in saving ? saving.problem : null;
+  }
 
   function answer(removesCopies: boolean) {
     onCancel();
@@ -35,9 +53,12 @@ export function RemovalQuestion({ title, detail, verb, losesData, onAnswer, onCa
       actions={
         <>
           <ErrorText message={problem} />
+          {savedAs && (
+            <Remark role="alert" icon="tick" tone="armed">{`Saved and checked: ${savedAs}`}</Remark>
+          )}
           {canKeep ? (
             <Button
-              label={`${verb}, keep backups`}
+              label={keepLabel}
               kind="outlined"
               tone={losesData ? 'failed' : 'soft'}
               onPress={() => answer(false)}
@@ -47,12 +68,12 @@ export function RemovalQuestion({ title, detail, verb, losesData, onAnswer, onCa
             <Button
               label="Save a file first"
               disabled={isBusy}
-              onPress={() => run(saveBeforeRemoval)}
+              onPress={() => run(save)}
               testID="backup-save-first"
             />
           )}
           <Button
-            label={`${verb}, remove backups`}
+            label={removeLabel}
             tone="failed"
             disabled={isBusy}
             onPress={() => answer(true)}
@@ -62,7 +83,7 @@ export function RemovalQuestion({ title, detail, verb, losesData, onAnswer, onCa
       }
     >
       <Text tone="soft">{detail}</Text>
-      <Text tone="soft">{canKeep ? ON_IPHONE : ON_ANDROID}</Text>
+      {hasCopies && <Text tone="soft">{canKeep ? ON_IPHONE : ON_ANDROID}</Text>}
     </Dialog>
   );
 }

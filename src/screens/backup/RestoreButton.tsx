@@ -1,23 +1,24 @@
 import { Button, ErrorText } from '../../components';
-import { useBackup } from '../../hooks/useBackup';
+import { useBackup, useReplaced } from '../../hooks/useBackup';
 import { type Offer, useBackupRestore, useBackupSearch } from '../../hooks/useBackupRestore';
 import { shortDate } from '../../utils/format/dates';
 import { RestoreQuestion } from './RestoreQuestion';
 
 interface Props {
   kind: 'plain' | 'quiet';
-  /** Shows `RestorePage`. Without a cloud there is only a file to choose, and no need of it. */
+  /** Shows `RestorePage`. With only a file to choose there is no need of it. */
   onOpenPage: () => void;
   onRestored?: (offer: Offer) => void;
 }
 
 export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
   const { cloudKind } = useBackup();
+  const replaced = useReplaced();
   const restoring = useBackupRestore(onRestored);
   // Android has put any backup on the phone already, so it can be offered without contacting anyone.
   const [newest] = useBackupSearch(cloudKind === 'android').found;
   const label = newest ? `Restore backup of ${shortDate(newest.made.date)}` : 'Restore from backup';
-  if (cloudKind) {
+  if (cloudKind || replaced.length > 0) {
     return (
       <Button label={label} kind={newest ? 'outlined' : kind} onPress={onOpenPage} testID="backup-restore" />
     );

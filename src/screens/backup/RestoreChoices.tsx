@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { Choice, Field, Remark } from '../../components';
-import { useBackup } from '../../hooks/useBackup';
+import { useBackup, useHour12, useReplaced } from '../../hooks/useBackup';
 import { type Offer, useBackupRestore } from '../../hooks/useBackupRestore';
 import { FoundBackups } from './FoundBackups';
 import { RestoreQuestion } from './RestoreQuestion';
+import { whenMade } from './words';
 
 interface Props {
   label?: string;
@@ -20,9 +21,23 @@ export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoo
   const { cloudKind } = useBackup();
   const restoring = useBackupRestore(onRestored, onChoose);
   const [wasAsked, setWasAsked] = useState(false);
-  const { activity, problem, openFile } = restoring;
+  const replaced = useReplaced();
+  const hour12 = useHour12();
+  const { activity, problem, openFile, openReplaced } = restoring;
   return (
     <Field label={label} hint="You see what a backup holds before anything changes.">
+      {replaced.map((copy, index) => (
+        <Choice
+          key={copy.name}
+          label={index === 0 ? 'Bring back replaced data' : 'Bring back earlier data'}
+          hint={`As it was before the restore of ${whenMade(copy.made, hour12)}`}
+          leadingIcon="clock"
+          icon="next"
+          disabled={activity !== null}
+          onPress={() => openReplaced(copy)}
+          testID="backup-replaced"
+        />
+      ))}
       {asksBeforeLooking && !wasAsked ? (
         <Choice
           label="Look in iCloud"

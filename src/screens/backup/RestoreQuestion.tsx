@@ -1,9 +1,12 @@
 import { Button, Card, ContextName, Dialog, Fill, Remark, Row, Text } from '../../components';
+import { useHour12 } from '../../hooks/useBackup';
 import type { Offer, Restoring } from '../../hooks/useBackupRestore';
 import { phoneReport, useAppState } from '../../hooks/useSnapshot';
+import { calendarName } from '../../utils/format/calendars';
 import { counted, fullDate } from '../../utils/format/dates';
 import { hasParts } from '../../utils/planning/changes';
 import { formatTime } from '../../utils/planning/time';
+import { WhatGoes } from './WhatGoes';
 import { whenMade } from './words';
 
 function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: boolean }) {
@@ -17,6 +20,7 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
   ).size;
   return (
     <Card $gap="s" testID="backup-contents">
+      <Text preset="strong">You get</Text>
       {contexts.map(({ id, name, colour, defaultWake }) => (
         <Row key={id}>
           <Fill>
@@ -40,33 +44,35 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
         <Remark
           icon="warning"
           tone="answer"
-        >{`${counted(calendarSources.length, 'calendar')} to connect again: ${calendarSources.map(({ title }) => title).join(', ')}`}</Remark>
+        >{`${counted(calendarSources.length, 'calendar')} to connect again: ${calendarSources.map(calendarName).join(', ')}`}</Remark>
       )}
     </Card>
   );
 }
 
-/** Says what the chosen backup holds and when it was made, and asks. */
+/** Says what the chosen backup holds, when it was made and what on this phone it would cost, and asks. */
 export function RestoreQuestion({ offer, restore, decline }: Restoring) {
-  const hour12 = useAppState((state) => phoneReport(state)?.hour12 ?? false);
-  const replacesData = useAppState(({ snapshot }) => snapshot?.contexts.length !== 0);
+  const hour12 = useHour12();
   const wasOn = useAppState(({ snapshot }) => snapshot?.settings.backupOn);
   if (!offer) return null;
-  const effects = [
-    replacesData
-      ? 'It replaces all the places, rules and history that are here now, and the alarm follows it.'
-      : 'You carry on with its places, rules and history, and your alarm is set from them.',
-    offer.backupOn && !wasOn && 'Automatic backup will be on, as it was before.',
-  ];
+  const { made, replacing, bringsBack } = offer;
+  const when = made && whenMade(made, hour12);
+  const words = bringsBack
+    ? { title: 'Bring this data back?', subtitle: `Replaced ${when}`, confirm: 'Bring it back' }
+    : {
+        title: 'Restore this backup?',
+        subtitle: when ? `Made ${when}` : 'It does not say when it was made',
+        confirm: replacing ? 'Replace and restore' : 'Restore',
+      };
   return (
     <Dialog
-      title="Restore this backup?"
-      subtitle={offer.made ? `Made ${whenMade(offer.made, hour12)}` : 'It does not say when it was made'}
+      title={words.title}
+      subtitle={words.subtitle}
       onClose={decline}
       actions={
         <Button
-          label={replacesData ? 'Replace and restore' : 'Restore'}
-          tone={replacesData ? 'failed' : 'soft'}
+          label={words.confirm}
+          tone={replacing ? 'failed' : 'soft'}
           onPress={() => {
             decline();
             restore(offer);
@@ -75,8 +81,15 @@ export function RestoreQuestion({ offer, restore, decline }: Restoring) {
         />
       }
     >
-      <Text tone="soft">{effects.filter(Boolean).join(' ')}</Text>
+      {replacing ? (
+        <WhatGoes {...replacing} />
+      ) : (
+        <Text tone="soft">
+          You carry on with its places, rules and history, and your alarm is set from them.
+        </Text>
+      )}
       <Contents contents={offer.contents} hour12={hour12} />
+      {offer.backupOn && !wasOn && <Text tone="soft">Automatic backup will be on, as it was before.</Text>}
     </Dialog>
   );
 }

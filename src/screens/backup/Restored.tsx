@@ -1,32 +1,38 @@
 import { Card, Remark, StatusLine, Text } from '../../components';
 import type { Offer } from '../../hooks/useBackupRestore';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import { calendarName } from '../../utils/format/calendars';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
 
 /** The alarm module's word, as everywhere. */
 function NextAlarm() {
-  const { alarm, hour12, status } = useSnapshot(({ alarm, hour12, morning }) => ({
-    alarm,
-    hour12,
-    status: morning?.status,
-  }));
-  const next =
-    alarm &&
-    `Your next alarm is ${shortDate(alarm.date)}, ${formatTime(alarm.shownMinutes, hour12)}, ${alarm.label}.`;
-  const asks = status === 'needsAnswer' && 'Home has a question for you.';
-  return <Text>{[next ?? 'No alarm is set.', asks].filter(Boolean).join(' ')}</Text>;
+  const words = useSnapshot(({ alarm, hour12 }) => {
+    if (!alarm) return 'No alarm is set.';
+    return alarm.status === 'snoozed'
+      ? `Your alarm is snoozed until ${formatTime(alarm.atMinutes, hour12)}.`
+      : `Your next alarm is ${shortDate(alarm.date)}, ${formatTime(alarm.shownMinutes, hour12)}, ${alarm.label}.`;
+  });
+  const asks = useSnapshot(({ morning }) => morning?.status === 'needsAnswer');
+  return (
+    <>
+      <Text>{words}</Text>
+      {asks && <Text>Home has a question for you.</Text>}
+    </>
+  );
 }
 
 /** What a restore has done, and what it has left for the user. */
 export function Restored({ offer, showsAlarm }: { offer: Offer; showsAlarm?: boolean }) {
-  const calendars = offer.contents.calendarSources.map(({ title }) => `“${title}”`).join(', ');
+  const isAllowed = useSnapshot(({ permission }) => permission === 'granted');
+  const calendars = offer.contents.calendarSources.map((source) => `“${calendarName(source)}”`).join(', ');
   return (
     <Card $gap="s" role="alert" testID="backup-restored">
       <StatusLine icon="tick" tone="armed">
-        Backup restored
+        {offer.bringsBack ? 'Your data is back' : 'Backup restored'}
       </StatusLine>
       {showsAlarm && <NextAlarm />}
+      {!showsAlarm && !isAllowed && <Text>No alarm is set until you allow alarms.</Text>}
       {calendars !== '' && (
         <Remark
           icon="calendar"

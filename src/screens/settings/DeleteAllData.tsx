@@ -4,18 +4,23 @@ import { Button, Confirm, ErrorText, Stack } from '../../components';
 import { useBackupCall, useBackupStatus, useDeleteAllData } from '../../hooks/useBackup';
 import { RemovalQuestion } from '../backup/RemovalQuestion';
 
-const QUESTION = {
-  title: 'Delete all data?',
-  detail:
-    'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.',
-};
+const DETAIL =
+  'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.';
+const DETAIL_WITH_REPLACED =
+  'This removes your places, rules and history, also those that a restore replaced, and cancels the alarm and every notification. It cannot be undone.';
 
 export function DeleteAllData() {
   const deleteAllData = useDeleteAllData();
-  const { hasCopies } = useBackupStatus();
+  const { hasCopies, cloudKind, replaced } = useBackupStatus();
   const { isBusy, problem, run } = useBackupCall();
   const [isAsking, setIsAsking] = useState(false);
-  const question = { ...QUESTION, onCancel: () => setIsAsking(false) };
+  const question = {
+    title: 'Delete all data?',
+    detail: replaced.length > 0 ? DETAIL_WITH_REPLACED : DETAIL,
+    onCancel: () => setIsAsking(false),
+  };
+  // On Android a file that was only shared may not have been read yet, so a sure one is always offered.
+  const offersMore = hasCopies || cloudKind === 'android';
   const answer = (removesCopies: boolean) => run(() => deleteAllData(removesCopies));
   return (
     <Stack $gap="s">
@@ -27,10 +32,16 @@ export function DeleteAllData() {
         onPress={() => setIsAsking(true)}
         testID="delete-all"
       />
-      {isAsking && hasCopies && (
-        <RemovalQuestion {...question} verb="Delete all" losesData onAnswer={answer} />
+      {isAsking && offersMore && (
+        <RemovalQuestion
+          {...question}
+          keepLabel="Delete all, keep backups"
+          removeLabel={hasCopies ? 'Delete all, remove backups' : 'Delete everything'}
+          losesData
+          onAnswer={answer}
+        />
       )}
-      {isAsking && !hasCopies && (
+      {isAsking && !offersMore && (
         <Confirm {...question} confirmLabel="Delete everything" onConfirm={() => answer(false)} />
       )}
       <ErrorText message={problem} />

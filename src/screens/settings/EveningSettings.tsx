@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { Card, Field, TimePicker } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -8,15 +9,11 @@ import { UnansweredField } from './UnansweredField';
 export function EveningSettings() {
   const eveningMinutes = useSnapshot(({ settings }) => settings.eveningMinutes);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const { submit, errors, clearErrors } = useSubmit();
-  // A time that is refused stays in the field, beside the reason, until the stored one changes.
+  const { submit, errors: refusal } = useSubmit();
+  // The field keeps what was chosen, refused or not yet saved, until the screen is left. A restore may follow.
   const [typed, setTyped] = useState<number | null>(null);
-  const [shown, setShown] = useState(eveningMinutes);
-  if (shown !== eveningMinutes) {
-    setShown(eveningMinutes);
-    setTyped(null);
-    clearErrors();
-  }
+  useFocusEffect(useCallback(() => () => setTyped(null), []));
+  const errors = typed === null ? {} : refusal;
 
   return (
     <Field label="The evening question" error={errors.form}>

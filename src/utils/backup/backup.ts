@@ -2,24 +2,26 @@ import type { Result } from '../engine/engine';
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { BackupError } from '../storage/backupError';
 import { StorageError } from '../storage/database';
-import { checkSize, makeBackup, openBackup, type OpenedFile } from './backupFile';
+import { makeBackup } from './backupFile';
 import { createKeeper } from './keeper';
-import type { BackupPort, PickedFile } from './port';
-import { whyNotMade, whyNotOpened } from './problems';
+import type { BackupPort } from './port';
+import { whyNotMade } from './problems';
+import { createReplaced, type ReplacedCopy } from './replaced';
+import { createRestoring } from './restoring';
 import { type FoundBackup, type Search, search } from './search';
+import { backupChanged } from './status';
 import { withTimeLimits } from './timeLimits';
 
-/** A backup that has passed every check, and waits for the user's word. */
-export interface Offer extends OpenedFile {
-  /** The switch as it will be afterwards. */
-  backupOn: boolean;
-}
-
-/** Null if no file was chosen. */
-export type Opening = { offer: Offer } | { problem: string } | null;
+export type Saving = { savedAs: string } | { problem: string };
 
 const NOT_DOWNLOADED = 'That backup could not be downloaded. Check the connection and try again.';
 const NOT_READ = 'That file could not be read.';
+const NO_FOLDER = 'No folder was chosen, so no file was saved.';
+const NOT_SAVED_THERE = 'The file could not be saved there. Choose another folder, or free some space.';
+const REPLACED_NOT_REMOVED =
+  'The data that a restore replaced could not be removed, so your data was not deleted. Try again.';
+
+const fileName = ({ date }: { date: string }) => `wake-time-planner-${date}.backup`;
 
 const notRemoved = (problem: string) => `The backups could not be removed. ${problem}`;
 
@@ -28,26 +30,11 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
   const { engine } = host;
   const cloud = port.cloud && withTimeLimits(port.cloud, port.after);
   const keeper = cloud && createKeeper(host, port, cloud);
-
-  /** A phone that is in use keeps its own choice. A new one, or one that has lost its data, carries on as before. */
-  async function switchAfter({ contents }: OpenedFile) {
-    const snapshot = host.snapshot();
-    if (snapshot?.morning) return snapshot.settings.backupOn;
-    const isOnHere = snapshot?.settings.backupOn ?? (await keeper?.wasOn().catch(() => false));
-    return contents.settings.backupOn || isOnHere === true;
-  }
-
-  async function open(choose: () => Promise<PickedFile | null>, otherwise: string): Promise<Opening> {
-    try {
-      const file = await choose();
-      if (!file) return null;
-      checkSize(file.size);
-      const opened = await openBackup(await file.read(), port);
-      return { offer: { ...opened, backupOn: await switchAfter(opened) } };
-    } catch (error) {
-      return { problem: whyNotOpened(error, otherwise) };
-    }
-  }
+  const replaced = createReplaced(port.localFolder, (copies) =>
+    host.dispatch(backupChanged({ replaced: copies })),
+  );
+  const wasOn = async () => (await keeper?.wasOn().catch(() => false)) ?? false;
+  const { open, restore } = createRestoring(host, { port, replaced, wasOn });
 
   async function freshBackup() {
     const { file: live, now } = await engine.copy();
@@ -63,13 +50,24 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     return { file: await cloud.read(newest.name), made: newest.made };
   }
 
-  async function save(making: Promise<{ file: Uint8Array; made: { date: string } }>) {
+  async function saveFile() {
     try {
-      const { file, made } = await making;
-      await port.files.save(`wake-time-planner-${made.date}.backup`, file);
+      const { file, made } = await freshBackup();
+      await port.files.save(fileName(made), file);
       return null;
     } catch (error) {
       return whyNotMade(error);
+    }
+  }
+
+  /** Not by the share sheet, which reports no cancelling, and whose app may read the file after its deletion. */
+  async function saveBeforeRemoval(): Promise<Saving> {
+    try {
+      const { file, made } = await freshBackup().catch(newestInFolder);
+      const savedAs = fileName(made);
+      return (await port.files.saveToFolder(savedAs, file)) ? { savedAs } : { problem: NO_FOLDER };
+    } catch (error) {
+      return { problem: whyNotMade(error, NOT_SAVED_THERE) };
     }
   }
 
@@ -80,9 +78,11 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
   }
 
   const feature = {
-    published: () => keeper?.published(),
+    published: ({ now }) => Promise.allSettled([keeper?.published(), replaced.noteTime(now.epochMs)]),
+    // While the data cannot be opened, the copies are offered and do not age.
+    failed: () => void replaced.report().catch(() => {}),
     woken: async () => keeper?.check(),
-    erased: () => Promise.allSettled([keeper?.erased(), port.files.tidy()]),
+    erased: () => Promise.allSettled([keeper?.erased(), replaced.removeAll(), port.files.tidy()]),
   } satisfies Feature;
 
   return {
@@ -111,12 +111,18 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
           : deleteAllData(),
       ) ?? deleteAllData(),
 
+    /** The same for what restores replaced, so that dying half-way leaves none of it behind. */
+    removeReplacedAnd: (deleteAllData: () => Promise<Result>) =>
+      replaced
+        .removeAll()
+        .then(deleteAllData, (): Result => ({ ok: false, errors: { form: REPLACED_NOT_REMOVED } })),
+
     /** Those of other phones too. */
     removeAllCopies: async () =>
       keeper?.removeCopies(true, async (problem) => problem && notRemoved(problem)) ?? null,
 
-    saveFile: () => save(freshBackup()),
-    saveBeforeRemoval: () => save(freshBackup().catch(newestInFolder)),
+    saveFile,
+    saveBeforeRemoval,
 
     search: (onResult: (search: Search) => void) => (keeper ? search(keeper, port, onResult) : () => {}),
 
@@ -128,7 +134,9 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
         isOnPhone ? NOT_READ : NOT_DOWNLOADED,
       ),
 
-    restore: ({ rows, contents, backupOn }: Offer) =>
-      engine.restore({ rows, backupOn, firstDate: contents.mornings.first }),
+    openReplaced: ({ name }: ReplacedCopy) =>
+      open(async () => ({ size: null, read: () => replaced.read(name) }), NOT_READ, name),
+
+    restore,
   };
 }

@@ -3,7 +3,7 @@
 import { type LocalTime, MINUTE } from '../../../plugins/system-alarm';
 import { dateOf, isRealDate, modulo } from '../planning/days';
 import { BackupError, failingAs } from '../storage/backupError';
-import { afterHeader, textOf, withCheckedFile } from '../storage/checkFile';
+import { afterHeader, bytesOf, textOf, withCheckedFile } from '../storage/checkFile';
 import type { Contents } from '../storage/checkValues';
 import { readUserRows, type UserRows } from '../storage/wholeFile';
 import type { BackupPort } from './port';
@@ -36,7 +36,7 @@ const hex = (bytes: Uint8Array) => Array.from(bytes, (byte) => byte.toString(16)
 
 function prefixed(text: string, bytes: Uint8Array) {
   const all = new Uint8Array(text.length + bytes.length);
-  all.set(Array.from(text, (character) => character.charCodeAt(0)));
+  all.set(bytesOf(text));
   all.set(bytes, text.length);
   return all;
 }

@@ -466,7 +466,9 @@ describe('Android', () => {
     phone.kill();
     phone.disk.erase();
     await phone.open();
-    expect(await phone.app.backup.saveBeforeRemoval()).toBeNull();
-    expect(await fridays(new Map(phone.cloud.saved.map(({ name, bytes }) => [name, bytes])))).toEqual([300]);
+    expect(await phone.app.backup.saveBeforeRemoval()).toEqual({
+      savedAs: names(phone.cloud.pickedFolder)[0],
+    });
+    expect(await fridays(phone.cloud.pickedFolder)).toEqual([300]);
   });
 });

@@ -1,4 +1,4 @@
-import type { Cloud } from '../../../plugins/cloud-backup';
+import type { Cloud, LocalFolder } from '../../../plugins/cloud-backup';
 import type { OpenInMemory } from '../storage/database';
 
 export interface PickedFile {
@@ -11,6 +11,8 @@ export interface PickedFile {
 export interface Files {
   /** Hands it to the share sheet or the browser. Neither says whether it was kept. */
   save(name: string, bytes: Uint8Array): Promise<void>;
+  /** Writes it to a folder that the user picks, and reads it back. False if they picked none. */
+  saveToFolder(name: string, bytes: Uint8Array): Promise<boolean>;
   /** Null if the user chose none. */
   pick(): Promise<PickedFile | null>;
   /** Deletes the copies that saving and picking left in the app's cache. */
@@ -21,6 +23,7 @@ export interface Files {
 export interface BackupPort {
   /** Null in a browser, and in a build without the native module. */
   cloud: Cloud | null;
+  localFolder: LocalFolder;
   files: Files;
   openInMemory: OpenInMemory;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;

@@ -35,12 +35,14 @@ export const cloudProblem = (error: unknown, otherwise: string) =>
 
 export const whyNotListed = (error: unknown) => cloudProblem(error, 'The backups cannot be listed.');
 
-export function whyNotMade(error: unknown): string {
+const NOT_WRITTEN = 'The backup could not be written. Check that the phone has free space.';
+
+export function whyNotMade(error: unknown, otherwise = NOT_WRITTEN): string {
   if (error instanceof BackupError && error.fault === 'notSetUp')
     return 'There is nothing to back up until you have two places.';
   if (error instanceof BackupError || error instanceof StorageError)
     return 'Some of the data on this phone cannot be read, so it was not backed up. Earlier backups are untouched.';
-  return cloudProblem(error, 'The backup could not be written. Check that the phone has free space.');
+  return cloudProblem(error, otherwise);
 }
 
 export const whyNotOpened = (error: unknown, otherwise: string) =>

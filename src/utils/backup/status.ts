@@ -1,5 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import type { ReplacedCopy } from './replaced';
+
 export interface BackupStatus {
   /** When this phone last made one, since backup was switched on. */
   lastAt: number | null;
@@ -11,6 +13,8 @@ export interface BackupStatus {
   writeProblem: string | null;
   /** Why the cloud could not be listed, or has not taken the last one. */
   cloudProblem: string | null;
+  /** What restores have replaced, and can be brought back. Newest first. */
+  replaced: ReplacedCopy[];
 }
 
 const UNKNOWN: BackupStatus = {
@@ -19,6 +23,7 @@ const UNKNOWN: BackupStatus = {
   hasCopies: false,
   writeProblem: null,
   cloudProblem: null,
+  replaced: [],
 };
 
 export const backupChanged = createAction<Partial<BackupStatus>>('backup/changed');

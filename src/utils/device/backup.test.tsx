@@ -6,7 +6,15 @@ import { join } from 'node:path';
 import { Platform } from 'react-native';
 
 const mockRoot = fs.mkdtempSync(join(tmpdir(), 'ports-'));
-const mockPhone = { space: Infinity, picked: null, shared: [], excluded: [], localNames: [], items: [] };
+const mockPhone = {
+  space: Infinity,
+  picked: null,
+  folder: null,
+  shared: [],
+  excluded: [],
+  localNames: [],
+  items: [],
+};
 
 jest.mock('expo-file-system', () => {
   const disk = jest.requireActual('node:fs');
@@ -32,6 +40,11 @@ jest.mock('expo-file-system', () => {
   }
   class Directory extends Entry {
     create = (options) => disk.mkdirSync(this.uri, { recursive: options?.idempotent ?? false });
+    createFile = (name) => (disk.writeFileSync(`${this.uri}/${name}`, ''), new File(this, name));
+    static async pickDirectoryAsync() {
+      if (mockPhone.folder) return new Directory(mockPhone.folder);
+      throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    }
     list = () => disk.readdirSync(this.uri).map((name) => new File(this, name));
   }
   const Paths = {
@@ -52,7 +65,7 @@ globalThis.expo.modules.CloudBackup = {
   excludeFromDeviceBackup: async (uri) => void mockPhone.excluded.push(uri),
 };
 
-const { cloud } = jest.requireActual('../../../plugins/cloud-backup');
+const { cloud, localFolder } = jest.requireActual('../../../plugins/cloud-backup');
 const { files } = jest.requireActual('./backupFiles');
 const BYTES = Uint8Array.of(1, 2, 3);
 
@@ -65,6 +78,30 @@ test('the note is kept where no backup takes it', async () => {
   expect(await cloud.readNote()).toBe('second');
   if (Platform.OS === 'ios') expect(fs.readdirSync(mockPhone.excluded[0])).toEqual(['note.json']);
   else expect((await cloud.list()).files).toEqual([]);
+});
+
+test('what a restore replaced is kept where no backup takes it, whole or not at all', async () => {
+  mockPhone.excluded = [];
+  await localFolder.write('one', BYTES);
+  mockPhone.space = 2;
+  await expect(localFolder.write('two', BYTES)).rejects.toMatchObject({ code: 'ERR_CLOUD_NO_SPACE' });
+  expect([await localFolder.list(), await localFolder.read('one')]).toEqual([['one'], BYTES]);
+  const folder = join(mockRoot, 'backup-private');
+  expect(fs.readdirSync(join(folder, 'replaced'))).toEqual(['one']);
+  if (Platform.OS === 'ios') expect(mockPhone.excluded).toContain(folder);
+  else expect((await cloud.list()).files).toEqual([]);
+  await localFolder.remove('one');
+  expect(await localFolder.list()).toEqual([]);
+});
+
+test('a file counts as saved to a folder only once it has been read back', async () => {
+  expect(await files.saveToFolder('mine.backup', BYTES)).toBe(false);
+  mockPhone.folder = fs.mkdtempSync(join(mockRoot, 'chosen-'));
+  mockPhone.space = 2;
+  await expect(files.saveToFolder('short.backup', BYTES)).rejects.toThrow('did not read back');
+  mockPhone.space = Infinity;
+  expect(await files.saveToFolder('mine.backup', BYTES)).toBe(true);
+  expect(fs.readdirSync(mockPhone.folder)).toEqual(['mine.backup']);
 });
 
 test('a saved file is shared whole or not at all, can be picked again, and goes when the cache is tidied', async () => {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import type { Files } from '../backup';
 
+const MIME_TYPE = 'application/octet-stream';
 const SHARED = 'backup-shared';
 /** Where the picker puts its copies. */
 const PICKED = 'DocumentPicker';
@@ -23,7 +24,24 @@ export const files: Files = {
     const file = new File(folder, name);
     file.write(bytes);
     if (file.size < bytes.length) throw new Error('The file was cut short.');
-    await shareAsync(file.uri, { mimeType: 'application/octet-stream', dialogTitle: 'Save your backup' });
+    await shareAsync(file.uri, { mimeType: MIME_TYPE, dialogTitle: 'Save your backup' });
+  },
+  async saveToFolder(name, bytes) {
+    const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+      if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+    });
+    if (!folder) return false;
+    const file = folder.createFile(name, MIME_TYPE);
+    try {
+      file.write(bytes);
+      const read = await file.bytes();
+      if (!bytes.every((byte, index) => byte === read[index]))
+        throw new Error('The file did not read back as it was written.');
+      return true;
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
   },
   async pick() {
     empty(PICKED);

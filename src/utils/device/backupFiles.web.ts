@@ -8,6 +8,7 @@ export const files: Files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  saveToFolder: () => Promise.reject(new Error('Only a phone has a folder picker.')),
   async pick() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     return file ? { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) } : null;

@@ -1,4 +1,4 @@
-import type { AlarmErrorCode, Hindrance, MorningId } from '../../../plugins/system-alarm';
+import type { AlarmErrorCode, Hindrance, LocalTime, MorningId } from '../../../plugins/system-alarm';
 import { type FieldErrors, fieldErrors } from '../format/faults';
 import { addDays } from '../planning/days';
 import type { Fault } from '../planning/faults';
@@ -22,6 +22,15 @@ export { EARLIEST_EVENING, type HistoryRow, LATEST_EVENING } from '../storage/sc
 export type { Restoring };
 
 export type Result = { ok: true; snapshot: Snapshot } | { ok: false; errors: FieldErrors };
+
+/** The database file as it is between two passes. */
+export interface LiveCopy {
+  file: Uint8Array;
+  now: LocalTime;
+}
+
+/** Keeps what a restore is about to replace, and gives the way to discard that again. */
+type Keep = (live: LiveCopy) => Promise<() => Promise<void>>;
 
 /** Is told how each pass ended. */
 export interface PassListener {
@@ -63,6 +72,11 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
       return null;
     }
   }
+
+  const copy = async (): Promise<LiveCopy> => ({
+    file: await (await connection.get()).serializeAsync(),
+    now: device.clock.now(),
+  });
 
   /** Refreshes that pile up behind a running pass share one. Null when it failed. */
   const refresh = () =>
@@ -123,16 +137,18 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
     /** Rises whenever the records may have changed. Asking costs nothing. */
     revision: connection.commits,
 
-    /** The database file as it is between two passes. Whatever else a backup needs is done on this copy. */
-    copy: () =>
-      enqueue(async () => ({
-        file: await (await connection.get()).serializeAsync(),
-        now: device.clock.now(),
-      })),
+    /** Whatever else a backup needs is done on this copy, outside the queue. */
+    copy: () => enqueue(copy),
 
-    /** Replaces the user's records, all or none. No command comes between that and the pass that reads them. */
-    restore: (backup: Restoring) =>
+    /** Replaces the user's records, all or none. No command comes between `keep`, that, and the next pass. */
+    restore: (backup: Restoring, keep?: Keep) =>
       enqueue(async (): Promise<Result> => {
+        const discard =
+          keep &&
+          (await copy()
+            .then(keep)
+            .catch(() => null));
+        if (discard === null) return refusal('replacedNotKept');
         const phone = await readPhone(device, { withJournal: true });
         const failure = await connection
           .rewrite((db) => restoreInto(db, backup, phone))
@@ -141,6 +157,7 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
             (error: unknown): Fault =>
               error instanceof StorageError ? 'notRestored' : (console.error(error), 'bug'),
           );
+        if (failure) await discard?.();
         const snapshot = await passOrFail();
         if (snapshot && !failure) return { ok: true, snapshot };
         return refusal(failure ?? 'restoredButUnplanned');

@@ -12,6 +12,7 @@ const JOURNAL_MODE_AT = 18;
 const PAGE_COUNT_AT = 28;
 
 export const textOf = (bytes: Uint8Array) => String.fromCharCode(...bytes);
+export const bytesOf = (ascii: string) => Uint8Array.from(ascii, (character) => character.charCodeAt(0));
 
 /** The file's header, without what changes while the rows do not. */
 export const afterHeader = (file: Uint8Array) => file.subarray(HEADER_BYTES);

@@ -17,7 +17,13 @@ const BEFORE_ANY_DATE = '0001-01-01';
 
 export interface Contents extends Records {
   /** History. The dates are null while it is empty. */
-  mornings: { count: number; first: string | null; last: string | null };
+  mornings: {
+    count: number;
+    first: string | null;
+    last: string | null;
+    /** A line for each, by which two Histories are compared. */
+    summaries: string[];
+  };
 }
 
 function must(condition: boolean) {
@@ -44,17 +50,18 @@ const SELECT_ODD_ROWS = `
 
 /** Years of mornings come in a few dozen shapes, and each is parsed once. */
 async function checkHistory(copy: Database): Promise<Contents['mornings']> {
-  const rows = await copy.getAllAsync<{ count: number; date: string; last: string }>(
-    `SELECT count(*) AS count, min(date) AS date, max(date) AS last, turn, wake_minutes AS wakeMinutes,
-       context_name AS contextName, context_colour AS contextColour, source, outcome, snoozes
+  const rows = await copy.getAllAsync<{ date: string; last: string; summaries: string }>(
+    `SELECT min(date) AS date, max(date) AS last, turn, wake_minutes AS wakeMinutes,
+       context_name AS contextName, context_colour AS contextColour, source, outcome, snoozes,
+       json_group_array(concat_ws(' ', date, turn, wake_minutes, outcome)) AS summaries
      FROM history GROUP BY turn, wake_minutes, context_name, context_colour, source, outcome, snoozes`,
     [],
   );
   const names = new Set(parseStored(HistorySchema, rows).map(({ contextName }) => contextName ?? ''));
   must(![...names].some(isTooLong));
   const dates = rows.flatMap(({ date, last }) => [date, last]).sort();
-  const count = rows.reduce((sum, row) => sum + row.count, 0);
-  return { count, first: dates[0] ?? null, last: dates.at(-1) ?? null };
+  const summaries = rows.flatMap((row) => JSON.parse(row.summaries) as string[]);
+  return { count: summaries.length, first: dates[0] ?? null, last: dates.at(-1) ?? null, summaries };
 }
 
 const isValidContext = (context: Context, contexts: Context[]) =>

@@ -61,6 +61,8 @@ export async function readUserRows(db: Database): Promise<UserRows> {
 /** Makes it a database of the current format with these rows and no others, whatever it held. Needs a transaction. */
 export async function rebuild(db: Database, rows: UserRows) {
   const drops = (await tablesOf(db)).map((table) => `DROP TABLE "${table.replaceAll('"', '""')}"`);
+  // What is dropped would otherwise stay in the file's free pages, and so in an iPhone's device backup.
+  await db.execAsync('PRAGMA secure_delete = ON');
   await db.execAsync([...drops, ...MIGRATIONS, `PRAGMA user_version = ${MIGRATIONS.length}`].join(';'));
   for (const table of USER_TABLES) {
     const values = (await columnsOf(db, table)).map((_, index) => `value ->> ${index}`).join();

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import type { Cloud, CloudErrorCode, CloudFile, Upload } from '../../../../plugins/cloud-backup';
+import type { Cloud, CloudErrorCode, CloudFile, LocalFolder, Upload } from '../../../../plugins/cloud-backup';
 import type { FakeSystem } from '../../../../plugins/system-alarm/testing';
 import type { BackupPort } from '../../backup';
 import { SqliteDisk } from '../sqlite';
@@ -17,6 +17,8 @@ export class FakeCloud {
   /** The backup folder on this phone. */
   folder: Folder = new Map();
   note: string | null = null;
+  /** The folder that no backup carries. */
+  readonly local: Folder = new Map();
   isSignedOut = false;
   isOffline = false;
   isAccountFull = false;
@@ -31,6 +33,8 @@ export class FakeCloud {
   /** What the share sheet was given, and what the picker will give. */
   readonly saved: { name: string; bytes: Uint8Array }[] = [];
   picked: Uint8Array | null = null;
+  /** What the user will choose in the folder picker. Null if they cancel it. */
+  pickedFolder: Folder | null = new Map();
   private timers = new Set<{ at: number; work(): void }>();
   private readonly removed = new Set<string>();
 
@@ -74,6 +78,26 @@ export class FakeCloud {
     }));
   }
 
+  private needSpace() {
+    if (this.isPhoneFull) throw refusal('ERR_CLOUD_NO_SPACE');
+  }
+
+  private localFolder(step: Step): LocalFolder {
+    const { local } = this;
+    return {
+      list: () => step(() => [...local.keys()]),
+      read: async (name) => (await step(() => local.get(name))) ?? Promise.reject(new Error('No such file.')),
+      // As in a browser, the file is there before its bytes are.
+      write: (name, bytes) =>
+        step(() => {
+          local.set(name, local.get(name) ?? new Uint8Array());
+          this.needSpace();
+          local.set(name, bytes);
+        }),
+      remove: (name) => step(() => void local.delete(name)),
+    };
+  }
+
   private cloud(step: Step): Cloud {
     const call = async <Result>(name: string, work: () => Result) => {
       this.calls.push(name);
@@ -82,9 +106,6 @@ export class FakeCloud {
         if (this.isSignedOut) throw refusal('ERR_CLOUD_SIGNED_OUT');
         return work();
       });
-    };
-    const needSpace = () => {
-      if (this.isPhoneFull) throw refusal('ERR_CLOUD_NO_SPACE');
     };
     return {
       kind: this.system.make === 'iphone' ? 'icloud' : 'android',
@@ -98,13 +119,13 @@ export class FakeCloud {
         }),
       write: (name, bytes) =>
         call('write', () => {
-          needSpace();
+          this.needSpace();
           this.folder.set(name, bytes);
           this.writtenAt.push(this.system.now);
         }),
       remove: (name) => call('remove', () => void (this.folder.delete(name), this.removed.add(name))),
       readNote: () => step(() => this.note),
-      writeNote: (text) => step(() => void (needSpace(), (this.note = text))),
+      writeNote: (text) => step(() => void (this.needSpace(), (this.note = text))),
     };
   }
 
@@ -113,8 +134,13 @@ export class FakeCloud {
     const timers = (this.timers = new Set());
     return {
       cloud: this.cloud(step),
+      localFolder: this.localFolder(step),
       files: {
         save: (name, bytes) => step(() => void this.saved.push({ name, bytes })),
+        saveToFolder: async (name, bytes) => {
+          await this.delay;
+          return step(() => (this.needSpace(), Boolean(this.pickedFolder?.set(name, bytes))));
+        },
         pick: () =>
           step(() => {
             const bytes = this.picked;
