@@ -20,8 +20,8 @@ import { RULE_FIELDS } from './RuleFields';
 import { RuleChanges, RuleLosses, RulePreview, RuleSummary, useOnceSaved } from './RuleOutcome';
 
 const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
-/** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
-const PINS_PREVIEW_FROM = 720;
+/** On a shorter screen these follow the fields, as they would otherwise leave them no room. */
+const PINS_FROM = { changes: 520, preview: 720 };
 
 export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
   const [inputs, first] = [usePlanInputs(), useFirstMorning()];
@@ -36,8 +36,8 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   });
   const [isDeleting, setIsDeleting] = useState(false);
   const { height, fontScale } = useWindowDimensions();
-  const isTyping = useIsTyping();
-  const pinsPreview = !isTyping && height >= PINS_PREVIEW_FROM * fontScale;
+  const room = useIsTyping() ? 0 : height / fontScale;
+  const [pinsChanges, pinsPreview] = [room >= PINS_FROM.changes, room >= PINS_FROM.preview];
   const Fields = RULE_FIELDS[draft.type];
   const link = useCalendarLink(draft);
   const saved = useOnceSaved(draft);
@@ -71,7 +71,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
         <>
           {saved && <RuleSummary rule={saved.rule} />}
           {pinsPreview && preview}
-          {!isTyping && changes}
+          {pinsChanges && changes}
           <ErrorText message={errors.form} />
           <Button label="Save" onPress={save} testID="rule-save" />
         </>
@@ -98,7 +98,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
         )}
         <Fields draft={draft} errors={errors} change={change} asksAboutLater={asksAboutLater} />
         {LINKABLE[draft.type] && <LinkFields draft={draft} errors={errors} change={change} link={link} />}
-        {isTyping && changes}
+        {!pinsChanges && changes}
         {!pinsPreview && preview}
         {saved && <RuleLosses saved={saved} />}
         {stored && (
