@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { queryOf, type Trial } from '../utils/calendars';
+import { NOTHING_TRIED, queryOf, type Trial } from '../utils/calendars';
 import type { FieldErrors } from '../utils/format/faults';
 import type { CalendarInputs, RuleDraft } from '../utils/planning/types';
 import { firstAllDayStay } from '../utils/planning/votes';
@@ -53,7 +53,7 @@ export function useCalendarLink(draft: RuleDraft) {
     error: trial?.error ?? null,
     /** What to save with the rule, once the calendars have answered. Null if the editor has moved on meanwhile. */
     async settled() {
-      const last = isEdited ? await tryOut(draft) : { found: [], error: null };
+      const last = isEdited ? await tryOut(draft) : NOTHING_TRIED;
       if (onScreen.current !== draft) return null;
       const needsMeaning =
         !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;

@@ -5,19 +5,18 @@ import { DAY } from '../../plugins/system-alarm';
 import {
   type CalendarKind,
   type CalendarSource,
+  linkedCalendars,
+  type ListedCalendar,
   type Offer,
-  type OfferedCalendar,
   type Outcome,
   troubleOf,
 } from '../utils/calendars';
-import { readsSource, unreadBy } from '../utils/planning/links';
+import { calendarName } from '../utils/format/calendars';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
 
-export type { CalendarKind, CalendarSource, Offer, OfferedCalendar };
+export type { CalendarKind, CalendarSource, Offer };
 export { troubleOf };
-
-const STALE_AFTER = 3 * DAY;
 
 export function useCalendarSync() {
   const { syncNow, hasGoogle } = useApp().calendars;
@@ -56,7 +55,7 @@ export function useCalendarConnection(kind: CalendarKind) {
       void run(() => calendars.connect(kind));
     },
     /** As a new calendar, or as the lost one with this id. */
-    choose: (calendar: OfferedCalendar, lostId?: string) =>
+    choose: (calendar: ListedCalendar, lostId?: string) =>
       run(async () => {
         const outcome = await calendars.choose(kind, calendar, lostId);
         if (outcome.error || !offer) return { ...outcome, offer };
@@ -73,23 +72,15 @@ export function useCalendarConnection(kind: CalendarKind) {
 
 export type CalendarConnection = ReturnType<typeof useCalendarConnection>;
 
-/** The one thing about linked calendars that Home should mention, if there is any. */
-export const useCalendarConcern = () =>
-  useSnapshot(({ calendarSources, inputs: { rules, calendars }, now, unlocked }) => {
-    if (!calendars || calendarSources.length === 0) return null;
-    const enabled = rules.filter((rule) => rule.enabled);
-    const linked = calendarSources.filter(({ id }) => enabled.some((rule) => readsSource(rule, id)));
-    const unread = linked.find(({ id }) => enabled.some((rule) => unreadBy(rule, calendars).includes(id)));
-    // A time still to come was read under a wrong clock, or is being compared with one.
-    const stale = linked.find(({ lastSyncAt }) => Math.abs(now.epochMs - (lastSyncAt ?? NaN)) >= STALE_AFTER);
-    const hasUsual = enabled.some(({ type }) => type === 'otherwise');
-    if (linked.length > 0 && unlocked.isConfirmedLocked) return { kind: 'locked', hasUsual } as const;
-    if (unread) return { kind: 'unread', title: unread.title, hasUsual } as const;
-    return stale
-      ? ({
-          kind: 'stale',
-          title: stale.title,
-          days: Math.floor((now.epochMs - (stale.lastSyncAt ?? 0)) / DAY),
-        } as const)
-      : null;
+/** The linked calendar that Home should mention, if any is not being read. */
+export const useUnreadCalendar = () =>
+  useSnapshot((snapshot) => {
+    const source = linkedCalendars(snapshot).find(({ cause }) => cause);
+    if (!source?.cause) return null;
+    return {
+      cause: source.cause,
+      name: calendarName(source),
+      days: Math.floor((snapshot.now.epochMs - (source.lastSyncAt ?? 0)) / DAY),
+      hasUsual: snapshot.rules.some(({ enabled, type }) => enabled && type === 'otherwise'),
+    };
   });

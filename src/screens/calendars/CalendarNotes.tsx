@@ -1,5 +1,5 @@
 import { Fill, Icon, Remark, Touchable } from '../../components';
-import { useCalendarConcern } from '../../hooks/useCalendars';
+import { useUnreadCalendar } from '../../hooks/useCalendars';
 import { space } from '../../utils/theme/theme';
 import { useOpenCalendars } from './useOpenCalendars';
 
@@ -10,25 +10,37 @@ const LINE = {
   paddingHorizontal: space.s,
 } as const;
 
-function wordsOf(concern: NonNullable<ReturnType<typeof useCalendarConcern>>) {
-  if (concern.kind === 'stale') {
-    return `“${concern.title}” has not been read ${concern.days > 0 ? `for ${concern.days} days` : 'since the date changed'}.`;
+function wordsOf({ cause, name, days, hasUsual }: NonNullable<ReturnType<typeof useUnreadCalendar>>) {
+  switch (cause) {
+    case 'notSubscribed':
+      return 'Calendars are not read without the subscription.';
+    case 'storeSilent':
+      return 'Calendars are not read until the store can be reached.';
+    case 'cannotSave':
+      return 'Calendars are not read while nothing can be saved.';
+    case 'needsUser':
+      return `“${name}” is not being read, and needs your attention.`;
+    case 'neverRead':
+      return hasUsual
+        ? `“${name}” has not been read on this phone, so the app asks instead of taking your usual place.`
+        : `“${name}” has not been read on this phone.`;
+    case 'stale':
+      return days > 0
+        ? `“${name}” has not been read for ${days} days.`
+        : `“${name}” has not been read since the date changed.`;
   }
-  if (concern.kind === 'locked') return 'Calendars are not read without the subscription.';
-  const cause = `“${concern.title}” has not been read on this phone`;
-  return concern.hasUsual ? `${cause}, so the app asks instead of taking your usual place.` : `${cause}.`;
 }
 
 /** One line on Home, when a linked calendar cannot be relied on. */
 export function CalendarNotes() {
-  const concern = useCalendarConcern();
+  const unread = useUnreadCalendar();
   const { open } = useOpenCalendars();
   return (
-    concern && (
+    unread && (
       <Touchable style={LINE} onPress={open} testID="home-calendar-note">
         <Fill>
           <Remark icon="calendar" tone="answer">
-            {wordsOf(concern)}
+            {wordsOf(unread)}
           </Remark>
         </Fill>
         <Icon name="next" tone="answer" size={18} />

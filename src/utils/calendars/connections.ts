@@ -1,17 +1,17 @@
 // Getting access to calendars, choosing among them, and letting go of them.
 import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
-import { nameKey } from '../planning/names';
 import type { CalendarKind, CalendarSource } from '../storage/schema';
+import { type ListedCalendar, locate, locateByTitle } from './identity';
 import { matcherOf } from './match';
-import type { CalendarPorts, OfferedCalendar } from './ports';
+import type { CalendarPorts } from './ports';
 import { fetchEvents, inTime, listCalendars, providerOf, yearAhead } from './read';
 import { explained, type Sync } from './sync';
 import { problemWords } from './words';
 
 /** The calendars that are not chosen yet, and the chosen ones that this phone has yet to find among them. */
 export interface Offer {
-  calendars: OfferedCalendar[];
+  calendars: ListedCalendar[];
   lost: CalendarSource[];
 }
 
@@ -20,8 +20,6 @@ export interface Outcome {
   /** In words. */
   error?: string;
 }
-
-const only = <T>(all: T[]) => (all.length === 1 ? all[0] : undefined);
 
 export const isConnected = (snapshot: Snapshot | null, kind: CalendarKind) =>
   Boolean(snapshot?.calendarSources.some((source) => source.kind === kind && source.connection));
@@ -34,50 +32,49 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
     error: problemWords(await explained(error, kind, ports), kind),
   });
 
-  function offerOf(kind: CalendarKind, offered: OfferedCalendar[]): Offer {
+  function offerOf(kind: CalendarKind, offered: ListedCalendar[]): Offer {
     const sources = sourcesOf(kind);
+    const located = locate(sources, offered);
     return {
-      calendars: offered.filter(({ id }) => !sources.some(({ connection }) => connection?.externalId === id)),
-      lost: sources.filter(({ connection }) => !offered.some(({ id }) => id === connection?.externalId)),
+      calendars: offered.filter((calendar) => ![...located.values()].includes(calendar)),
+      lost: sources.filter(({ id }) => !located.has(id)),
     };
+  }
+
+  /** The id that this calendar had before it was disconnected, which its links still name. */
+  function formerId(kind: CalendarKind, calendar: ListedCalendar, { disconnectedCalendars }: Snapshot) {
+    const former = disconnectedCalendars.filter((source) => source.kind === kind);
+    const [id] = [...locate(former, [calendar]).keys(), ...locateByTitle(former, [calendar]).keys()];
+    return id;
   }
 
   /**
    * Chooses a calendar, as a new source or in place of a lost one. It is read first: an unread calendar
    * would make mornings ask, and so a failure would take an alarm away.
    */
-  async function choose(
-    kind: CalendarKind,
-    calendar: OfferedCalendar,
-    id = ports.randomId(),
-  ): Promise<Outcome> {
+  async function choose(kind: CalendarKind, calendar: ListedCalendar, lostId?: string): Promise<Outcome> {
     const snapshot = host.snapshot();
     if (!snapshot?.unlocked.calendars) return {};
     try {
-      const [year, salt] = [yearAhead(snapshot, ports), ports.randomId()];
-      const find = matcherOf(await fetchEvents(calendar, year, ports), id, salt, year);
-      const result = await host.engine.submit({
-        type: 'connectCalendar',
-        source: { id, kind, title: calendar.title },
-        connection: { externalId: calendar.id, salt },
-        links: find(host.snapshot()?.rules ?? []),
-      });
+      const id = lostId ?? formerId(kind, calendar, snapshot) ?? ports.randomId();
+      // With its old salt, a lost calendar's private events are still known.
+      const salt = sourcesOf(kind).find((source) => source.id === id)?.connection?.salt ?? ports.randomId();
+      const year = yearAhead(snapshot, ports);
+      const events = await fetchEvents(calendar, year, ports);
+      const find = await matcherOf({ sourceId: id, salt, calendar, year, events }, host.engine);
+      const found = find(host.snapshot()?.rules ?? []);
+      const result = await host.engine.submit({ type: 'connectCalendar', id, kind, found });
       return result.ok ? {} : { error: result.errors.form };
     } catch (error) {
       return failure(error, kind);
     }
   }
 
-  /** The choices that leave nothing to ask: a lost calendar's only namesake, or the only calendar of all. */
-  function obviousChoices(kind: CalendarKind, offered: OfferedCalendar[]) {
+  /** The choices that leave nothing to ask: the only calendar of all, or a restored one's only namesake. */
+  function obviousChoices(kind: CalendarKind, offered: ListedCalendar[]): [string | undefined, ListedCalendar][] {
+    if (sourcesOf(kind).length === 0) return offered.length === 1 ? offered.map((only) => [undefined, only]) : [];
     const { calendars, lost } = offerOf(kind, offered);
-    if (sourcesOf(kind).length === 0)
-      return offered.length === 1 ? offered.map((calendar) => ({ calendar, id: undefined })) : [];
-    return lost.flatMap(({ id, title }) => {
-      const isNamesake = (other: { title: string }) => nameKey(other.title) === nameKey(title);
-      const calendar = only(calendars.filter(isNamesake));
-      return calendar && only(lost.filter(isNamesake)) ? { calendar, id } : [];
-    });
+    return [...locateByTitle(lost, calendars)];
   }
 
   /** Access that no chosen calendar needs is given up. After Delete all data the snapshot may be an old one. */
@@ -103,7 +100,7 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
         void sync('edit', [kind]);
         const offered = await listCalendars(kind, ports);
         let error: string | undefined;
-        for (const { calendar, id } of obviousChoices(kind, offered)) {
+        for (const [id, calendar] of obviousChoices(kind, offered)) {
           error = (await choose(kind, calendar, id)).error ?? error;
         }
         const offer = offerOf(kind, offered);

@@ -1,4 +1,5 @@
 import { MINUTE } from '../../../plugins/system-alarm';
+import { isJustAsked } from '../engine/commands/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { hasLink, keywordOf } from '../planning/links';
@@ -8,12 +9,15 @@ import { createConnections, isConnected } from './connections';
 import type { CalendarPorts } from './ports';
 import { createSync } from './sync';
 import { createTryOut } from './tryOut';
+import { createUnreadNotice } from './unreadNotice';
 
 export type { CalendarKind, CalendarSource } from '../storage/schema';
 export type { Offer, Outcome } from './connections';
-export type { CalendarPorts, OfferedCalendar } from './ports';
+export type { ListedCalendar } from './identity';
+export type { CalendarPorts, UnreadNoticePort } from './ports';
 export { calendarsReducer } from './state';
-export type { Trial } from './tryOut';
+export { NOTHING_TRIED, type Trial } from './tryOut';
+export { linkedCalendars } from './unread';
 export { type Remedy, troubleOf } from './words';
 
 /** The background task does not run while the app is open, and in a browser not at all. */
@@ -30,36 +34,52 @@ function hasNewQuery(old: Rule[], rules: Rule[]) {
 }
 
 /** Reads calendars outside the pass, and hands the engine what it found. */
-export function createCalendars(host: FeatureHost, ports: CalendarPorts) {
+export function createCalendars(host: FeatureHost, ports: CalendarPorts, isShopping: () => boolean) {
   const syncing = createSync(host, ports);
   const { sync, settled } = syncing;
   const connections = createConnections(host, ports, syncing);
+  const keepNotice = createUnreadNotice(ports);
   let last: Snapshot | null = null;
   let triedAt: number | undefined;
+  let openedAt: number | null = null;
 
   function syncByItself() {
     triedAt = last?.now.epochMs;
     return sync('automatic');
   }
 
+  /** Here, or in the store's own pages just before opening the app. A store that is merely back is neither. */
+  const hasUserSubscribed = (before: Snapshot, now: number) =>
+    isShopping() || (!before.entitlement?.active && isJustAsked(openedAt, now));
+
+  function syncIfDue(before: Snapshot, snapshot: Snapshot) {
+    const now = snapshot.now.epochMs;
+    triedAt ??= now;
+    // At a waking the store may answer only after the calendars were found locked.
+    const isNewlyUnlocked = snapshot.unlocked.calendars && !before.unlocked.calendars;
+    if (hasNewQuery(before.rules, snapshot.rules) || (isNewlyUnlocked && hasUserSubscribed(before, now))) {
+      return sync('edit');
+    }
+    return isNewlyUnlocked || Math.abs(now - triedAt) >= WHILE_OPEN ? syncByItself() : settled();
+  }
+
   const feature: Feature = {
-    woken: syncByItself,
+    woken(why) {
+      if (why === 'foreground') openedAt = last?.now.epochMs ?? null;
+      return syncByItself();
+    },
     published(snapshot) {
       const before = last ?? snapshot;
-      const now = snapshot.now.epochMs;
       last = snapshot;
-      triedAt ??= now;
       // By disconnecting, or by a restore.
       const dropped = CALENDAR_KINDS.filter(
         (kind) => isConnected(before, kind) && !isConnected(snapshot, kind),
       );
       for (const kind of dropped) void connections.release(kind);
-      if (hasNewQuery(before.rules, snapshot.rules)) return sync('edit');
-      // At a waking the store may answer only after the calendars were found locked.
-      const isNewlyUnlocked = snapshot.unlocked.calendars && !before.unlocked.calendars;
-      return isNewlyUnlocked || Math.abs(now - triedAt) >= WHILE_OPEN ? syncByItself() : settled();
+      return Promise.all([keepNotice(snapshot), syncIfDue(before, snapshot)]);
     },
-    erased: () => Promise.all(CALENDAR_KINDS.map((kind) => connections.release(kind, true))),
+    erased: () =>
+      Promise.all([keepNotice(null), ...CALENDAR_KINDS.map((kind) => connections.release(kind, true))]),
   };
 
   return {

@@ -1,42 +1,67 @@
 // From a calendar's events to what is stored. Titles go no further than this file.
+import type { FoundCalendar } from '../engine/commands/calendars';
+import type { Engine } from '../engine/engine';
 import { fingerprintOf } from '../engine/fingerprint';
 import { marksOf } from '../planning/eventMarks';
 import { folded, keywordMatcher } from '../planning/keywords';
 import { keywordOf, readsSource } from '../planning/links';
 import type { Link } from '../planning/types';
 import type { FoundLink } from '../storage/calendars';
+import type { ListedCalendar } from './identity';
 import { CalendarError, type CalendarEvent } from './ports';
 import type { YearAhead } from './read';
 
 export type LinkedRule = Link & { id: string };
 
+interface Fetched {
+  sourceId: string;
+  salt: string;
+  calendar: ListedCalendar;
+  year: YearAhead;
+  /** Null if no link wanted them. */
+  events: CalendarEvent[] | null;
+}
+
 const isSound = ({ start, end, allDay }: CalendarEvent) => (allDay ? start < end : start <= end);
 
 /** Gives a function that finds what each of some rules' links matches among one calendar's events. */
-export function matcherOf(events: CalendarEvent[], sourceId: string, salt: string, year: YearAhead) {
+export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedEvents'>) {
+  const { sourceId, salt, calendar, year } = fetched;
+  const events = fetched.events ?? [];
+  const hashOf = ({ id }: CalendarEvent) => fingerprintOf(salt + id);
+  const matchedBefore = events.every(({ title }) => title) ? [] : await engine.matchedEvents(sourceId);
   // A series repeats its title, and each is folded once for all links.
   const foldedTitles = new Map<string, string>();
   const fold = (title: string) =>
     foldedTitles.get(title) ?? (foldedTitles.set(title, folded(title)).get(title) as string);
 
+  function withKeyword(keyword: string) {
+    if (calendar.isBusyOnly) throw new CalendarError('busyOnly');
+    const hasKeyword = keywordMatcher(keyword);
+    const known = new Set(
+      matchedBefore.filter((each) => fold(each.keyword) === fold(keyword)).map(({ hash }) => hash),
+    );
+    // Without its title, an event matches if it did before. A broken one may have been the very one.
+    return events.filter((event) =>
+      event.title ? hasKeyword(fold(event.title)) : known.has(hashOf(event)) || !isSound(event),
+    );
+  }
+
   function find(rule: LinkedRule): FoundLink {
     const keyword = keywordOf(rule);
-    const hasKeyword = keyword === null ? null : keywordMatcher(keyword);
-    // A broken event that has lost its title too may have been the very one.
-    const matches = hasKeyword
-      ? events.filter((event) => (event.title ? hasKeyword(fold(event.title)) : !isSound(event)))
-      : events;
-    if (!matches.every(isSound)) throw new CalendarError('malformed');
-    const cached = matches.map(({ id, start, end, allDay }) => ({
-      hash: fingerprintOf(salt + id),
-      start,
-      end,
-      allDay,
+    const matches = keyword === null ? events : withKeyword(keyword);
+    const unsound = matches.find((event) => !isSound(event));
+    if (unsound) throw new CalendarError(unsound.problem ?? 'malformed');
+    const cached = matches.map((event) => ({
+      hash: hashOf(event),
+      start: event.start,
+      end: event.end,
+      allDay: event.allDay,
     }));
     // In no order, since a provider promises none.
     const times = cached.map(({ hash, start, end, allDay }) => `${hash} ${start} ${end} ${allDay}`).sort();
     const { span, zone, instantOf } = year;
-    const digest = fingerprintOf(`${span} ${times}`);
+    const digest = fingerprintOf(`${keyword} ${span} ${times}`);
     return {
       sourceId,
       ruleId: rule.id,
@@ -44,10 +69,18 @@ export function matcherOf(events: CalendarEvent[], sourceId: string, salt: strin
       digest,
       zone,
       span,
+      covered: [span],
       events: cached,
       days: marksOf(cached, span, instantOf),
     };
   }
 
-  return (rules: LinkedRule[]) => rules.filter((rule) => readsSource(rule, sourceId)).map(find);
+  const { id: externalId, title, account, hasNamesake } = calendar;
+  const eventsAhead = events.filter(({ end }) => end > year.now).length;
+  return (rules: LinkedRule[]): FoundCalendar => ({
+    title,
+    connection: { externalId, account, hasNamesake, salt, eventsAhead },
+    isEmpty: fetched.events?.length === 0,
+    links: rules.filter((rule) => readsSource(rule, sourceId)).map(find),
+  });
 }

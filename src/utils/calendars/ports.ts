@@ -10,8 +10,10 @@ export const MAX_FILE_MB = 20;
 export interface CalendarEvent extends EventTime {
   /** The occurrences of a series may share it. */
   id: string;
-  /** Only ever held in memory. */
+  /** Only ever held in memory. Empty if it is hidden from the user. */
   title: string;
+  /** Why its times could not be read, where that is known. */
+  problem?: CalendarProblem;
 }
 
 /** The instants that an event must overlap, and the zone that the phone is in. */
@@ -22,11 +24,13 @@ export interface Period {
 }
 
 export interface OfferedCalendar {
-  /** The same calendar has another on another phone. */
+  /** The same calendar has another on another phone, and may get another on this one. */
   id: string;
   title: string;
-  /** Tells two of one title apart. */
-  account: string | null;
+  /** Tells two of one title apart. Empty if it has none. */
+  account: string;
+  /** It is known to show only when its owner is free and busy, and no titles. */
+  isBusyOnly?: boolean;
   /** All of them or a `CalendarError`, never a part. It may stop once it has more than `MAX_EVENTS`. */
   events(period: Period, signal: AbortSignal): Promise<CalendarEvent[]>;
 }
@@ -40,9 +44,31 @@ export interface CalendarProvider {
   disconnect(): Promise<void>;
 }
 
+export interface WeeklyNotice {
+  title: string;
+  body: string;
+  /** 1 is Monday. */
+  weekday: number;
+  minutes: number;
+  /** The phone keeps it with the notification, so that it outlives the app and needs no database. */
+  memo: string;
+}
+
+/** The one notification that a calendar is not being read. It has sound, and repeats without the app. */
+export interface UnreadNoticePort {
+  /** It first comes within a week, and takes the place of the one that waits. */
+  schedule(notice: WeeklyNotice): Promise<void>;
+  /** Null if none is scheduled. */
+  memo(): Promise<string | null>;
+  cancel(): Promise<void>;
+  /** Takes one that has come off the screen. */
+  dismiss(): Promise<void>;
+}
+
 export interface CalendarPorts extends Pick<DeviceClock, 'offsetsAround'> {
   /** Google is null in a build without a client id. */
   providers: Record<CalendarKind, CalendarProvider | null>;
+  unreadNotice: UnreadNoticePort;
   isOnline(): Promise<boolean>;
   randomId(): string;
   /** How long a list of calendars, or one calendar's events, may take. */

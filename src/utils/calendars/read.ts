@@ -7,6 +7,7 @@ import type { Span } from '../planning/ruleTypes/ruleType';
 import { cleanName } from '../planning/names';
 import { MORNINGS_AHEAD } from '../planning/types';
 import type { CalendarKind } from '../storage/schema';
+import { isNamesake, type ListedCalendar } from './identity';
 import { CalendarError, type CalendarPorts, MAX_EVENTS, type OfferedCalendar } from './ports';
 
 /** What an all-day event means for a morning depends on its neighbours, and its date on the zone. */
@@ -26,6 +27,7 @@ export function yearAhead({ now, morning }: Snapshot, ports: CalendarPorts) {
   ];
   const offsetAt = ports.offsetsAround(now);
   return {
+    now: now.epochMs,
     span,
     zone: zoneOf(now),
     instantOf: (date: string, minutes: number) => instantOf(date, minutes, offsetAt),
@@ -62,19 +64,17 @@ export function providerOf(kind: CalendarKind, { providers }: CalendarPorts) {
   return provider;
 }
 
-export async function listCalendars(kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal) {
+export async function listCalendars(kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal): Promise<ListedCalendar[]> {
   const offered = await inTime(
     ports.patienceMs,
     async (signal) => providerOf(kind, ports).calendars(signal),
     cancelled,
   );
-  return offered.map((calendar) => ({ ...calendar, title: tidyTitle(calendar.title) }));
-}
-
-export function calendarAmong(offered: OfferedCalendar[], externalId: string | undefined) {
-  const calendar = offered.find(({ id }) => id === externalId);
-  if (!calendar) throw new CalendarError('missing');
-  return calendar;
+  const tidied = offered.map((calendar) => ({ ...calendar, title: tidyTitle(calendar.title) }));
+  return tidied.map((calendar) => ({
+    ...calendar,
+    hasNamesake: tidied.some((other) => other !== calendar && isNamesake(other, calendar)),
+  }));
 }
 
 export async function fetchEvents(

@@ -1,5 +1,6 @@
 import { addDays } from '../planning/days';
 import { CALENDAR_CACHE_TABLES } from '../storage/calendars';
+import { liveUntil } from '../testing/backups';
 import { decide, everyDay } from '../testing/examples';
 import { allDay, linked, timed } from '../testing/fakes/FakeCalendars';
 import { setSubscribed, setUpCalendar } from '../testing/fakes/setUpCalendar';
@@ -206,6 +207,51 @@ describe('a failure leaves the cache and the alarm as they were', () => {
   }, 30_000);
 });
 
+describe('a read that finds no event at all', () => {
+  const others = (count) => Array.from({ length: count }, () => allDay('Work', '2027-02-01'));
+  async function emptiedAt(time, events = [tonight(), weekend(), ...others(3)]) {
+    const all = await setUpCalendar(MONDAY, events);
+    const readAt = async (at, found = []) => {
+      all.phone.kill();
+      await liveUntil(all.phone, `2027-01-${at}Z`);
+      all.calendar.events = found;
+      await all.phone.wake('background');
+      return [marked(all.phone), sourceOf(all.phone).lastError];
+    };
+    return { ...all, events, readAt, first: await readAt(time) };
+  }
+
+  test('at 20:45 changes nothing, so that all are simply back at 23:00', async () => {
+    const { phone, events, readAt, first } = await emptiedAt('11T20:45');
+    expect(first).toEqual([['01-12', '01-16', '01-17'], 'empty']);
+    expect(await readAt('11T23:00', events)).toEqual([first[0], null]);
+    expect([home(phone), news(phone)]).toEqual(['2027-01-12 06:15 B armed', []]);
+  });
+
+  test('is believed when another agrees a day later', async () => {
+    const { readAt } = await emptiedAt('11T20:45');
+    expect(await readAt('12T20:44')).toEqual([['01-16', '01-17'], 'empty']);
+    expect(await readAt('12T20:45')).toEqual([[], null]);
+  });
+
+  test('is doubted afresh after a read that found events', async () => {
+    const { readAt, events } = await emptiedAt('11T20:45');
+    await readAt('12T09:00', [...events, ...others(1)]);
+    expect(await readAt('12T21:00')).toEqual([['01-16', '01-17'], 'empty']);
+  });
+
+  test('is believed at once if only four were ahead', async () => {
+    const past = timed('Work', '2027-01-10 09:00', '2027-01-10 10:00');
+    expect((await emptiedAt('11T15:00', [past, weekend(), ...others(3)])).first).toEqual([[], null]);
+  });
+
+  test('is believed at once from Sync now', async () => {
+    const { phone } = await emptiedAt('11T15:00');
+    await phone.app.calendars.syncNow();
+    expect([marked(phone), sourceOf(phone).lastError]).toEqual([[], null]);
+  });
+});
+
 describe('offline', () => {
   test('an automatic sync of Google is skipped without a word', async () => {
     const { phone } = await setUpCalendar(MONDAY, [tonight()], { kind: 'google' });
@@ -366,6 +412,31 @@ describe('the subscription', () => {
     expect(cacheOf(phone)[0]).toEqual([]);
   });
 
+  test.each([
+    ['in the app', '23:00', (phone) => phone.app.subscription.shop.subscribe('monthly')],
+    ['in the app', '15:00', (phone) => phone.app.subscription.shop.subscribe('monthly')],
+    ['in the store’s own pages', '23:00', (phone) => setSubscribed(phone, true)],
+  ])('subscribing %s at %s arms an event that was added after a lapse', async (_, time, subscribe) => {
+    const { phone, calendar } = await setUpCalendar(MONDAY, [], { hasStore: true });
+    await setSubscribed(phone, false);
+    calendar.events = [tonight()];
+    await phone.waitUntil(`2027-01-11 ${time}`);
+    await subscribe(phone);
+    await turn();
+    expect([home(phone), reason(phone)]).toEqual(['2027-01-12 06:15 B armed', 'From a calendar event']);
+  });
+
+  test('a payment that goes through by itself at night does not move the alarm', async () => {
+    const { phone, calendar } = await setUpCalendar(MONDAY, [], { hasStore: true });
+    await setSubscribed(phone, false);
+    phone.switchOffUntil('2027-01-12 02:00');
+    calendar.events = [tonight()];
+    phone.store.subscribe();
+    await phone.wake('background');
+    await turn();
+    expect([reason(phone), pending(phone)]).toEqual(['Calendar changed from A to B', ['2027-01-12T07:00Z']]);
+  });
+
   test('a confirmed expiry changes no plan', async () => {
     const { phone } = await setUpCalendar('2027-01-11 09:00', [weekend()], { hasStore: true });
     await setSubscribed(phone, false);
@@ -374,11 +445,14 @@ describe('the subscription', () => {
     expect(home(phone)).toBe('2027-01-12 07:00 A armed');
   });
 
-  test('three days without the store stop the syncs, but not the usual place', async () => {
+  test('three days without the store stop the syncs, and only the mornings never read ask', async () => {
     const { phone } = await setUpCalendar(MONDAY, [weekend()], { hasStore: true });
     phone.store.connection = 'offline';
     phone.switchOffUntil('2027-01-14 15:00');
-    expect([(await phone.open()).unlocked.calendars, marked(phone)]).toEqual([false, ['01-16', '01-17']]);
+    expect([(await phone.open()).unlocked.calendars, marked(phone)]).toEqual([
+      false,
+      ['01-16', '01-17', '01-14?', '01-15?'],
+    ]);
   });
 });
 

@@ -3,9 +3,10 @@ import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
 import { readsSource } from '../planning/links';
 import { CALENDAR_KINDS, type CalendarKind } from '../storage/schema';
+import { calendarOf } from './identity';
 import { matcherOf } from './match';
 import { type CalendarPorts, problemOf } from './ports';
-import { calendarAmong, fetchEvents, inTime, listCalendars, yearAhead } from './read';
+import { fetchEvents, inTime, listCalendars, yearAhead } from './read';
 import { syncChanged } from './state';
 
 const isOnline = (ports: CalendarPorts) => inTime(ports.patienceMs, ports.isOnline).catch(() => true);
@@ -18,25 +19,9 @@ export async function explained(error: unknown, kind: CalendarKind, ports: Calen
 }
 
 const connectedOf = (kind: CalendarKind, snapshot: Snapshot | null) =>
-  (snapshot?.unlocked.calendars ? snapshot.calendarSources : []).flatMap(({ id, connection, ...source }) =>
-    source.kind === kind && connection ? { sourceId: id, ...connection } : [],
+  (snapshot?.unlocked.calendars ? snapshot.calendarSources : []).flatMap(({ connection, ...source }) =>
+    source.kind === kind && connection ? { ...source, connection } : [],
   );
-
-function readAll(kind: CalendarKind, snapshot: Snapshot, ports: CalendarPorts, cancelled: AbortSignal) {
-  const year = yearAhead(snapshot, ports);
-  const offered = listCalendars(kind, ports, cancelled);
-  return connectedOf(kind, snapshot).map(async ({ sourceId, externalId, salt }): Promise<CalendarReading> => {
-    try {
-      const calendar = calendarAmong(await offered, externalId);
-      const isLinked = snapshot.rules.some((rule) => readsSource(rule, sourceId));
-      const events = isLinked ? await fetchEvents(calendar, year, ports, cancelled) : [];
-      const links = matcherOf(events, sourceId, salt, year)(snapshot.rules);
-      return { sourceId, externalId, found: { title: calendar.title, links }, problem: null };
-    } catch (error) {
-      return { sourceId, externalId, found: null, problem: await explained(error, kind, ports) };
-    }
-  });
-}
 
 /** `edit` and `now` are the user's doing. Only `now`, the button, reports that the phone is offline. */
 export type SyncCause = 'automatic' | 'edit' | 'now';
@@ -51,13 +36,30 @@ interface Run {
 export function createSync(host: FeatureHost, ports: CalendarPorts) {
   const runs = new Map<CalendarKind, Run>();
 
+  function readAll(kind: CalendarKind, snapshot: Snapshot, cancelled: AbortSignal) {
+    const year = yearAhead(snapshot, ports);
+    const offered = listCalendars(kind, ports, cancelled);
+    return connectedOf(kind, snapshot).map(async (source): Promise<CalendarReading> => {
+      const [sourceId, { externalId, salt }] = [source.id, source.connection];
+      try {
+        const calendar = calendarOf(source, snapshot.calendarSources, await offered);
+        const isLinked = snapshot.rules.some((rule) => readsSource(rule, sourceId));
+        const events = isLinked ? await fetchEvents(calendar, year, ports, cancelled) : null;
+        const find = await matcherOf({ sourceId, salt, calendar, year, events }, host.engine);
+        return { sourceId, externalId, found: find(snapshot.rules), problem: null };
+      } catch (error) {
+        return { sourceId, externalId, found: null, problem: await explained(error, kind, ports) };
+      }
+    });
+  }
+
   async function run(kind: CalendarKind, cause: SyncCause, askedAt: number | null, cancelled: AbortSignal) {
     const isOffline = !(await isOnline(ports));
     const snapshot = host.snapshot();
     const isQuiet = cause === 'automatic' && askedAt === null;
     if (!snapshot || connectedOf(kind, snapshot).length === 0 || cancelled.aborted) return;
     if (isQuiet && isOffline && kind === 'google') return;
-    const readings = (await Promise.all(readAll(kind, snapshot, ports, cancelled)))
+    const readings = (await Promise.all(readAll(kind, snapshot, cancelled)))
       .filter(({ problem }) => !(isQuiet && problem === 'offline'))
       // The phone's own calendars can be read offline, but have heard of no change made elsewhere.
       .map((each): CalendarReading =>
@@ -73,7 +75,10 @@ export function createSync(host: FeatureHost, ports: CalendarPorts) {
   /** A new sync takes the place of one under way, whose reading may be hours old, and answers for it. */
   function start(kind: CalendarKind, cause: SyncCause) {
     const [old, snapshot] = [runs.get(kind), host.snapshot()];
-    if (!snapshot || connectedOf(kind, snapshot).length === 0) return;
+    const sources = connectedOf(kind, snapshot);
+    if (!snapshot || sources.length === 0) return;
+    // Only signing in helps, and on Android a try could open Google's consent screen unasked.
+    if (cause === 'automatic' && sources.every(({ lastError }) => lastError === 'signedOut')) return;
     old?.controller.abort();
     const controller = new AbortController();
     const askedAt = cause === 'automatic' ? (old?.askedAt ?? null) : snapshot.now.epochMs;

@@ -1,10 +1,13 @@
+import { calendarName } from '../format/calendars';
+import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
 import { readsSource } from '../planning/links';
 import type { FoundLink } from '../storage/calendars';
 import type { CalendarSource } from '../storage/schema';
+import { calendarOf } from './identity';
 import { type LinkedRule, matcherOf } from './match';
-import type { CalendarPorts } from './ports';
-import { calendarAmong, fetchEvents, listCalendars, yearAhead } from './read';
+import { CalendarError, type CalendarPorts } from './ports';
+import { fetchEvents, listCalendars, yearAhead } from './read';
 import { explained } from './sync';
 import { problemWords } from './words';
 
@@ -12,47 +15,50 @@ export interface Trial {
   found: FoundLink[];
   /** Why the first calendar that could not be read was not. */
   error: string | null;
+  /** Why the link can never work in one of its calendars. */
+  refusal: string | null;
 }
+
+export const NOTHING_TRIED: Trial = { found: [], error: null, refusal: null };
 
 /**
  * Tries links that are not saved yet, for an editor. Each calendar is fetched once, and its titles are
  * held in memory only for as long as the editor holds this function.
  */
 export function createTryOut(host: FeatureHost, ports: CalendarPorts) {
-  const matchers = new Map<string, Promise<ReturnType<typeof matcherOf>>>();
+  const matchers = new Map<string, ReturnType<typeof matcherOf>>();
 
-  function matcherFor({ id, kind, connection }: CalendarSource, year: ReturnType<typeof yearAhead>) {
-    const fetched = async () => {
-      const calendar = calendarAmong(
-        connection ? await listCalendars(kind, ports) : [],
-        connection?.externalId,
-      );
-      return matcherOf(await fetchEvents(calendar, year, ports), id, connection?.salt ?? '', year);
-    };
-    const key = `${id} ${connection?.salt}`;
-    if (!matchers.has(key)) matchers.set(key, fetched());
-    return matchers.get(key) as ReturnType<typeof fetched>;
+  async function fetchMatcher(source: CalendarSource, snapshot: Snapshot) {
+    const { id: sourceId, kind, connection } = source;
+    if (!connection) throw new CalendarError('missing');
+    const year = yearAhead(snapshot, ports);
+    const calendar = calendarOf(source, snapshot.calendarSources, await listCalendars(kind, ports));
+    const events = await fetchEvents(calendar, year, ports);
+    return matcherOf({ sourceId, salt: connection.salt, calendar, year, events }, host.engine);
+  }
+
+  async function tryIn(source: CalendarSource, rule: LinkedRule, snapshot: Snapshot): Promise<Trial> {
+    const key = `${source.id} ${source.connection?.externalId}`;
+    const matcher = matchers.get(key) ?? fetchMatcher(source, snapshot);
+    matchers.set(key, matcher);
+    try {
+      return { ...NOTHING_TRIED, found: (await matcher)([rule]).links };
+    } catch (cause) {
+      const problem = source.connection ? await explained(cause, source.kind, ports) : 'unconnected';
+      const error = `“${calendarName(source)}”: ${problemWords(problem, source.kind)}`;
+      return { found: [], error, refusal: problem === 'busyOnly' ? error : null };
+    }
   }
 
   return async function tryOut(rule: LinkedRule): Promise<Trial> {
     const snapshot = host.snapshot();
-    if (!snapshot?.unlocked.calendars) return { found: [], error: null };
-    const year = yearAhead(snapshot, ports);
-    const trials = await Promise.all(
-      snapshot.calendarSources
-        .filter(({ id }) => readsSource(rule, id))
-        .map(async (source): Promise<Trial> => {
-          try {
-            return { found: (await matcherFor(source, year))([rule]), error: null };
-          } catch (error) {
-            const problem = source.connection ? await explained(error, source.kind, ports) : 'unconnected';
-            return { found: [], error: `“${source.title}”: ${problemWords(problem, source.kind)}` };
-          }
-        }),
-    );
+    if (!snapshot?.unlocked.calendars) return NOTHING_TRIED;
+    const sources = snapshot.calendarSources.filter(({ id }) => readsSource(rule, id));
+    const trials = await Promise.all(sources.map((source) => tryIn(source, rule, snapshot)));
     return {
       found: trials.flatMap(({ found }) => found),
       error: trials.find(({ error }) => error)?.error ?? null,
+      refusal: trials.find(({ refusal }) => refusal)?.refusal ?? null,
     };
   };
 }

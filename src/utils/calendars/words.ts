@@ -19,6 +19,8 @@ const WORDS: Record<Trouble, string | Record<CalendarKind, string>> = {
   popupBlocked: 'The browser blocked the sign-in window. Allow pop-ups, then try again.',
   missing: 'This calendar can no longer be found. Find it again, or disconnect it.',
   hidden: 'This calendar is hidden or not synced. Switch it on in your calendar app, then sync again.',
+  busyOnly:
+    'This calendar shows only free and busy, so no keyword can be found in it. Ask its owner to share the details, or give the keyword’s link another calendar.',
   offline: {
     device:
       'You are offline, so changes made elsewhere could not be fetched. Sync again once you are online.',
@@ -29,11 +31,12 @@ const WORDS: Record<Trouble, string | Record<CalendarKind, string>> = {
   timedOut: 'The calendar did not answer in time. Try again.',
   failed: 'The calendar could not be read. Try again.',
   incomplete: 'Only part of the calendar arrived, so none of it was used. Try again.',
-  malformed: 'An event has dates that cannot be read. Correct or delete it in your calendar, then try again.',
+  empty: 'The calendar came back with no events, so what was read before still counts. If it is empty, tap Sync now.',
+  malformed: 'An event has dates or repeats that cannot be read. Correct or delete it in your calendar, then try again.',
   tooMany: `The coming year has more than the limit of ${LIMIT} events. Choose a smaller calendar.`,
   notCalendar:
     'That file is not a whole calendar. Export an .ics file in UTF-8 from your calendar app, and choose that.',
-  tooBig: `That file is over the limit of ${MAX_FILE_MB} MB. Export a smaller calendar.`,
+  tooBig: `That file is over the limit of ${MAX_FILE_MB} MB, or has too many repeating events to work out. Export a smaller calendar.`,
   unknownZone:
     'An event names a time zone that the file does not define. Export the calendar again, with its time zones.',
 };

@@ -25,6 +25,7 @@ jest.mock('../calendars/google/client', () => ({
   createGoogleCalendars: (auth) =>
     jest.requireActual('../calendars/google/client').createGoogleCalendars(Object.assign(mockAuth, auth)),
 }));
+jest.mock('./unreadNotice', () => ({}));
 jest.mock('expo/virtual/env', () => ({ env: process.env }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
@@ -79,7 +80,8 @@ NativeModules.RNGoogleSignin = {
     google.failure?.() ??
     (google.options && google.hasUser ? ((google.isRestored = true), user()) : refuse('required')),
   getTokens: async () =>
-    google.isRestored ? { accessToken: `token ${++google.tokens}` } : refuse('getTokens'),
+    google.tokenFailure?.() ??
+    (google.isRestored ? { accessToken: `token ${++google.tokens}` } : refuse('getTokens')),
   clearCachedAccessToken: async (token) => void google.log.push(`cleared ${token}`),
   hasPreviousSignIn: () => google.hasUser,
   revokeAccess: async () => void google.log.push(google.isRestored ? 'revoked' : 'nobody to revoke'),
@@ -94,7 +96,7 @@ axios.defaults.adapter = async (request) => (requests.push(request), { status: 2
 process.env[`EXPO_PUBLIC_GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID`] = 'client';
 const { calendars } = jest.requireActual('./calendars');
 const { device } = calendars.providers;
-const { signal } = new AbortController();
+let signal;
 const problemOf = (promise) => promise.catch(({ problem }) => problem);
 
 function addCalendar(events, more = {}) {
@@ -129,6 +131,7 @@ const NIGHT = {
 };
 
 beforeEach(() => {
+  ({ signal } = new AbortController());
   Object.assign(phone, { hasAccess: true, allows: true, asked: [], attendeeCalls: 0 });
   Object.assign(google, {
     options: null,
@@ -137,6 +140,7 @@ beforeEach(() => {
     scopes: [GOOGLE_SCOPE],
     tokens: 0,
     failure: null,
+    tokenFailure: null,
     log: [],
   });
 });
@@ -219,6 +223,13 @@ describe('the phone’s calendars', () => {
     expect([events.map(({ id }) => id), phone.attendeeCalls]).toEqual([['mine', 'accepted', 'accepted'], 2]);
   });
 
+  test('a calendar that Android shares as free and busy says so', async () => {
+    for (const accessLevel of ['freebusy', 'read', undefined]) {
+      addCalendar([], { accessLevel });
+      expect(await device.calendars(signal)).toMatchObject([{ isBusyOnly: accessLevel === 'freebusy' }]);
+    }
+  });
+
   test.each(['isVisible', 'isSynced'])(
     'a calendar without %s is an error, not an empty year',
     async (flag) => {
@@ -264,6 +275,22 @@ describe('signing in to Google', () => {
     hung.abort();
     Object.assign(google, { failure: null, hasUser: true });
     expect(await mockAuth.token(signal)).toBe('token 1');
+  });
+
+  test.each([
+    'Failed authentication recovery attempt, probably user-rejected.',
+    'Cannot attempt recovery auth because app is not in foreground. NeedPermission',
+  ])('revoked access opens the consent screen once at most, where Android says: %s', async (words) => {
+    const tokenFailure = jest.fn(() => refuse('getTokens', words));
+    Object.assign(google, { hasUser: true, tokenFailure });
+    for (let returns = 0; returns < 3; returns++)
+      expect(await problemOf(mockAuth.token(signal))).toBe('signedOut');
+    expect(tokenFailure).toHaveBeenCalledTimes(1);
+  });
+
+  test('a token that fails for the network leaves the user signed in', async () => {
+    Object.assign(google, { hasUser: true, tokenFailure: () => refuse('getTokens', 'NetworkError') });
+    expect([await problemOf(mockAuth.token(signal)), google.hasUser]).toEqual([undefined, true]);
   });
 
   test('no reply may be kept in the phone’s HTTP cache', async () => {

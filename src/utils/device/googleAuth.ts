@@ -29,12 +29,22 @@ async function signIn() {
   return data !== null;
 }
 
+/**
+ * Once access is revoked, Android's silent sign-in goes on succeeding for a while, and each call for a token
+ * opens the consent screen. The library calls that "recovery". Forgetting the user ends it.
+ */
+async function signOutIfRevoked(error: unknown): Promise<never> {
+  if (!String(error).includes('recovery')) throw error;
+  await GoogleSignin.signOut();
+  throw new CalendarError('signedOut');
+}
+
 async function freshToken(refused?: string) {
   configure();
   if (refused) await GoogleSignin.clearCachedAccessToken(refused);
   const { data } = await GoogleSignin.signInSilently();
   if (!data) throw new CalendarError('signedOut');
-  return (await GoogleSignin.getTokens()).accessToken;
+  return (await GoogleSignin.getTokens().catch(signOutIfRevoked)).accessToken;
 }
 
 /** Android rejects a call when a second begins, so callers share one until it ends or is given up on. */

@@ -1,5 +1,6 @@
 import {
   AttendeeStatus,
+  CalendarAccessLevel,
   EntityTypes,
   type ExpoCalendar,
   type ExpoCalendarEvent,
@@ -98,7 +99,9 @@ export const phoneCalendars: CalendarProvider = {
     return (await getCalendars(EntityTypes.EVENT)).map((calendar) => ({
       id: calendar.id,
       title: calendar.title ?? '',
-      account: calendar.source?.name ?? null,
+      account: calendar.source?.name ?? '',
+      // Only Android says.
+      isBusyOnly: calendar.accessLevel === CalendarAccessLevel.FREEBUSY,
       events: (period, signal) => eventsIn(calendar, period, signal),
     }));
   },

@@ -16,7 +16,7 @@ function unlessMissing(error: unknown) {
 async function calendarIn(file: File): Promise<OfferedCalendar> {
   if (file.size > MAX_FILE_MB * 1e6) throw new CalendarError('tooBig');
   const { title, events } = readCalendarFile(new Uint8Array(await file.arrayBuffer()));
-  return { id: HELD, title, account: null, events };
+  return { id: HELD, title, account: '', events };
 }
 
 /** Decoding a large file holds the page up for a moment, so that is done once for each. */

@@ -6,7 +6,7 @@ import { marksOf } from '../planning/eventMarks';
 import { linksIn, readsSource } from '../planning/links';
 import { deleteLink, loadEventTimes, replaceHolds, saveMarks } from '../storage/calendars';
 import type { Database } from '../storage/database';
-import type { Stored } from '../storage/stored';
+import { savePhoneState, type Stored } from '../storage/stored';
 import type { Change } from './commands/verdict';
 import { holdsAfter } from './holds';
 import type { PhoneStatus } from './phoneStatus';
@@ -37,6 +37,12 @@ const unusedLinks = ({ calendarLinks, calendarSources, rules }: Stored) =>
       !rules.some((rule) => rule.id === ruleId && readsSource(rule, sourceId)),
   );
 
+const disconnectedCalendars = (before: Stored, { calendarSources, rules }: Stored) =>
+  [...before.calendarSources, ...before.phoneState.disconnectedCalendars].filter(
+    ({ id }) =>
+      !calendarSources.some((source) => source.id === id) && rules.some((rule) => rule.calendarSourceId === id),
+  );
+
 interface Aftermath extends Pick<Change, 'spares'> {
   before: Stored;
   phone: PhoneStatus;
@@ -48,7 +54,10 @@ export async function afterChange(db: Database, { before, spares, phone, load }:
   let after = await load();
   const unused = unusedLinks(after);
   for (const link of unused) await deleteLink(db, link);
-  if (unused.length > 0) after = await load();
+  const disconnected = disconnectedCalendars(before, after);
+  const isRemembered = equal(disconnected, after.phoneState.disconnectedCalendars);
+  if (!isRemembered) await savePhoneState(db, { disconnectedCalendars: disconnected });
+  if (unused.length > 0 || !isRemembered) after = await load();
 
   const from = before.phoneState.progress?.open.date;
   if (!from || (after.calendarSources.length === 0 && after.holds.length === 0)) return after;

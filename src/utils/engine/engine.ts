@@ -2,6 +2,7 @@ import type { AlarmErrorCode, Hindrance, LocalTime, MorningId } from '../../../p
 import { type FieldErrors, fieldErrors } from '../format/faults';
 import { addDays } from '../planning/days';
 import type { Fault } from '../planning/faults';
+import { loadMatchedEvents } from '../storage/calendars';
 import { StorageError } from '../storage/database';
 import { loadHistoryPage } from '../storage/history';
 import type { PhoneState } from '../storage/schema';
@@ -133,6 +134,10 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
         void refresh();
         throw error;
       }),
+
+    /** Which of a calendar's events each keyword has matched. No pass reads these. */
+    matchedEvents: (sourceId: string) =>
+      enqueue(async () => loadMatchedEvents(await connection.get(), sourceId)),
 
     /** Rises whenever the records may have changed. Asking costs nothing. */
     revision: connection.commits,

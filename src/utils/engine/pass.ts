@@ -128,6 +128,7 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
       ...phoneReport(phone),
       ...{ contexts, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
       calendarSources,
+      disconnectedCalendars: phoneState.disconnectedCalendars,
       unlocked: features,
       morning: progress && { ...progress.open, status: statusOf(progress.open, phone.alarm) },
       plans: year?.plans ?? [],

@@ -35,6 +35,7 @@ export interface Snapshot
   extends PhoneReport, Pick<Records, 'contexts' | 'rules' | 'settings' | 'calendarSources'> {
   onboardingDone: boolean;
   announced: PhoneState['announced'];
+  disconnectedCalendars: PhoneState['disconnectedCalendars'];
   entitlement: PhoneState['entitlement'];
   unlocked: Unlocked;
   /** The earliest unfinished morning. Null with fewer than two contexts. */

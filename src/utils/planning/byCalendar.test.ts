@@ -39,7 +39,9 @@ function inputs(rules, ...links) {
     calendars: {
       sourceIds: ['family'],
       links: links.flatMap(([{ id }, events]) =>
-        events ? { sourceId: 'family', ruleId: id, days: marksOf(events, span, inLondon) } : [],
+        events
+          ? { sourceId: 'family', ruleId: id, covered: [span], days: marksOf(events, span, inLondon) }
+          : [],
       ),
     },
   };
@@ -205,6 +207,22 @@ describe('the usual place', () => {
     ]);
     const read = inputs(rules, to('B', [overnight]));
     expect(week(read)).toBe('CABAAAACA');
+  });
+
+  test('counts only on the mornings that reads have covered', () => {
+    const given = inputs([otherwise('A')], to('B', [overnight]));
+    const stretch = (first, last) => [first, last].map((day) => dayNumber(`2027-01-${day}`));
+    given.calendars.links[0].covered = [stretch(18, 18), stretch(11, 15)];
+    expect(week(given)).toBe('AABAA??A?');
+  });
+
+  test('is not made to count by an event that is unsure, while another link is unread', () => {
+    const lone = to('A', [allDay('', WEDNESDAY)], { allDay: 'handovers' });
+    expect(week(inputs([otherwise('A')], lone, to('B', null)))).toBe('?????????');
+  });
+
+  test('counts outside the dates of a calendar rule that is unread', () => {
+    expect(week(inputs([otherwise('A')], to('B', null, { endDate: WEDNESDAY })))).toBe('???AAAAAA');
   });
 
   test('counts when nothing is linked, or the link’s calendar was disconnected', () => {

@@ -1,15 +1,10 @@
 // What the calendars make of the rules' plans: agreement settles a morning, and disagreement asks.
 import { weekdayOf } from './days';
-import { unreadBy } from './links';
 import { contextOf, question, settled } from './outcomes';
 import { wakeOn } from './plans';
 import type { QuestionCode, RuleReason } from './reasons';
-import type { CalendarInputs, Context, Hold, Plan, PlanInputs, Rule } from './types';
-import { type Votes, votesByDay, WEIGHTS } from './votes';
-
-/** Whether "no event" may only mean that a calendar has not been read. */
-export const hasUnreadLink = (rules: Rule[], calendars: CalendarInputs) =>
-  rules.some((rule) => rule.enabled && unreadBy(rule, calendars).length > 0);
+import type { Context, Hold, Plan, PlanInputs } from './types';
+import { unreadDays, type Votes, votesByDay, WEIGHTS } from './votes';
 
 function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, inputs: PlanInputs): Plan {
   const between = (contexts: Context[], code: QuestionCode): Plan => ({
@@ -44,23 +39,27 @@ function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, in
   );
 }
 
+const canSettle = (votes?: Votes) => votes && Math.max(...votes.values()) > WEIGHTS.unsure;
+
 /** `plans` are the rules' from day `first` on, and `usual` those of them that `otherwise` gave. */
 export function weighEvents(plans: Plan[], first: number, usual: Set<Plan>, inputs: PlanInputs): Plan[] {
   const { calendars, rules } = inputs;
   if (!calendars?.sourceIds.length) return plans;
   const byDay = votesByDay(rules, calendars.links);
-  const doubt = usual.size > 0 && hasUnreadLink(rules, calendars);
+  const isUnread = unreadDays(rules, calendars, [first, first + plans.length - 1]);
   // Mornings that do the same go on sharing one plan.
   const made = new Map<Plan, Record<string, Plan>>();
   return plans.map((plan, index) => {
     const votes = byDay.get(first + index);
     const weekday = weekdayOf(first + index);
-    if (!votes && !(doubt && usual.has(plan))) return plan;
+    // On a day that was never read, "no event" does not mean the usual place.
+    const asks = usual.has(plan) && !canSettle(votes) && isUnread(first + index);
+    if (!votes && !asks) return plan;
     const alike = made.get(plan) ?? {};
     made.set(plan, alike);
-    return (alike[votes ? [...votes].join() : ''] ??= votes
-      ? weighed(plan, usual.has(plan), votes, weekday, inputs)
-      : question('calendarUnread', weekday, inputs));
+    return votes && !asks
+      ? (alike[[...votes].join()] ??= weighed(plan, usual.has(plan), votes, weekday, inputs))
+      : (alike.unread ??= question('calendarUnread', weekday, inputs));
   });
 }
 

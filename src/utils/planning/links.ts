@@ -2,6 +2,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Faults } from './faults';
+import { folded } from './keywords';
 import { cleanName, isBlank } from './names';
 import type { CalendarInputs, Link, Rule, RuleDraft } from './types';
 
@@ -10,6 +11,8 @@ export const MAX_KEYWORD_LENGTH = 60;
 const MAX_KEYWORD_CODE_UNITS = 1000;
 
 export const keywordOf = ({ keyword }: Link) => (keyword && !isBlank(keyword) ? cleanName(keyword) : null);
+
+export const isSameKeyword = (a: Link, b: Link) => folded(keywordOf(a) ?? '') === folded(keywordOf(b) ?? '');
 
 export const hasLink = (link: Link) => Boolean(link.calendarSourceId) || keywordOf(link) !== null;
 

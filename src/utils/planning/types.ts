@@ -123,6 +123,8 @@ export type DayMarks = Record<string, number>;
 export interface LinkMarks {
   sourceId: string;
   ruleId: string;
+  /** The first and last day number of each stretch that its reads have covered. */
+  covered: [number, number][];
   days: DayMarks;
 }
 

@@ -1,8 +1,8 @@
 // Which contexts the calendars point to on each morning, and how firmly.
 import { dayNumber } from './days';
 import { ALL_DAY, DAYTIME, OVERNIGHT } from './eventMarks';
-import { betweenItsDates } from './ruleTypes/ruleType';
-import { hasLink, readsSource, unreadBy } from './links';
+import { betweenItsDates, type Span } from './ruleTypes/ruleType';
+import { hasLink, isSameKeyword, readsSource, unreadBy } from './links';
 import { type CalendarInputs, type LinkMarks, MORNINGS_AHEAD, type Rule, type RuleDraft } from './types';
 
 /** Weakest first. `unsure` never settles a morning alone, and `daytime` never overrules `otherwise`. */
@@ -16,6 +16,12 @@ const daysOf = (rule: RuleDraft, links: LinkMarks[]) =>
   links
     .filter(({ ruleId, sourceId }) => ruleId === rule.id && readsSource(rule, sourceId))
     .flatMap(({ days }) => Object.entries(days).map(([day, kinds]) => ({ day: Number(day), kinds })));
+
+/** The days on which a rule's link counts. Only a calendar rule's dates limit it. */
+const spanOf = (rule: RuleDraft): Span =>
+  rule.type === 'calendar' ? (betweenItsDates(rule, [-Infinity, Infinity])[0] ?? [0, -1]) : [-Infinity, Infinity];
+
+const isIn = (day: number, [first, last]: Span) => day >= first && day <= last;
 
 type Vote = (day: number, weight: Weight) => void;
 
@@ -41,9 +47,9 @@ function countVotes(rules: Rule[], links: LinkMarks[]): Map<number, Votes> {
   }
   const byDay = new Map<number, Votes>();
   for (const { rule, contextId, days } of linked) {
-    const [[first, last] = [0, -1]] = betweenItsDates(rule, [-Infinity, Infinity]);
+    const span = spanOf(rule);
     const vote: Vote = (day, weight) => {
-      if (rule.type === 'calendar' && (day < first || day > last)) return;
+      if (!isIn(day, span)) return;
       const votes: Votes = byDay.get(day) ?? new Map();
       if (weight > (votes.get(contextId) ?? 0)) byDay.set(day, votes.set(contextId, weight));
     };
@@ -64,6 +70,38 @@ export function votesByDay(rules: Rule[], links: LinkMarks[]) {
   const byDay = known?.links === links ? known.byDay : countVotes(rules, links);
   counted.set(rules, { links, byDay });
   return byDay;
+}
+
+/** Gives a test for the days of this span: whether some link's reads on this phone have never covered one. */
+export function unreadDays(rules: Rule[], { sourceIds, links }: CalendarInputs, [first, last]: Span) {
+  const partlyRead = rules
+    .filter((rule) => rule.enabled && hasLink(rule))
+    .flatMap((rule) =>
+      sourceIds
+        .filter((id) => readsSource(rule, id))
+        .map((id) => ({
+          span: spanOf(rule),
+          covered: links.find(({ sourceId, ruleId }) => sourceId === id && ruleId === rule.id)?.covered ?? [],
+        })),
+    )
+    .filter(({ covered }) => !covered.some((read) => isIn(first, read) && isIn(last, read)));
+  return (day: number) =>
+    partlyRead.some(({ span, covered }) => isIn(day, span) && !covered.some((read) => isIn(day, read)));
+}
+
+/** Another rule whose link takes the very same events as this one's, on some morning from this date on. */
+export function sameLinkAs(draft: RuleDraft, rules: Rule[], sourceIds: string[], from: string) {
+  const [first, last] = spanOf(draft);
+  return rules.find((rule) => {
+    const [otherFirst, otherLast] = spanOf(rule);
+    return (
+      rule.enabled &&
+      rule.id !== draft.id &&
+      isSameKeyword(rule, draft) &&
+      sourceIds.some((id) => readsSource(rule, id) && readsSource(draft, id)) &&
+      Math.max(first, otherFirst, dayNumber(from)) <= Math.min(last, otherLast)
+    );
+  });
 }
 
 /** The day numbers of the coming year that this rule's link points to, in order. */

@@ -1,7 +1,10 @@
+import equal from 'fast-deep-equal';
+
+import { DAY_MS } from '../planning/days';
 import type { EventTime } from '../planning/eventMarks';
 import type { Hold } from '../planning/types';
 import { type Database, fromJsonRows } from './database';
-import { type CalendarSource, EventTimesSchema, parseStored, type StoredLink } from './schema';
+import { type CalendarSource, EventTimesSchema, MatchedEventsSchema, parseStored, type StoredLink } from './schema';
 
 /** What this phone has read. A backup holds none of it, and a restore empties it. */
 export const CALENDAR_CACHE_TABLES = [
@@ -17,9 +20,8 @@ export interface CachedEvent extends EventTime {
   hash: string;
 }
 
-/** What one rule's link matched in one calendar, and the keyword that it was looking for. */
+/** What one rule's link matched in one calendar. */
 export interface FoundLink extends StoredLink {
-  keyword: string | null;
   events: CachedEvent[];
 }
 
@@ -27,22 +29,30 @@ type LinkId = Pick<StoredLink, 'sourceId' | 'ruleId'>;
 
 const OF_LINK = 'WHERE source_id = ? AND rule_id = ?';
 
-/** Leaves out what has not changed since `old`. */
+/** The link's events that can mark a day of its span in some zone. */
+const eventsInSpan = ({ sourceId, ruleId, span: [first, last] }: StoredLink) => ({
+  from: `FROM calendar_events ${OF_LINK} AND ends_at >= ? AND starts_at < ?`,
+  params: [sourceId, ruleId, (first - 1) * DAY_MS, (last + 2) * DAY_MS],
+});
+
+const EMAIL_ADDRESS = /\S@\S*\.\S/;
+
+/** Leaves out what has not changed since `old`. Backups get no title that holds an email address. */
 export async function saveSource(db: Database, source: CalendarSource, old?: CalendarSource) {
   const { id, kind, title, connection, lastSyncAt, lastError } = source;
+  if (!connection || equal(source, old)) return;
   if (title !== old?.title) {
     await db.runAsync(
       'INSERT INTO calendar_sources (id, kind, title) VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET title = excluded.title',
-      [id, kind, title],
+      [id, kind, EMAIL_ADDRESS.test(title) ? '' : title],
     );
   }
-  const isSame =
-    connection === old?.connection && lastSyncAt === old.lastSyncAt && lastError === old.lastError;
-  if (!connection || isSame) return;
+  const { externalId, account, hasNamesake, salt, eventsAhead, emptySince } = connection;
   await db.runAsync(
-    `INSERT OR REPLACE INTO calendar_connections (source_id, external_id, salt, last_sync_at, last_error)
-     VALUES (?, ?, ?, ?, ?)`,
-    [id, connection.externalId, connection.salt, lastSyncAt, lastError],
+    `INSERT OR REPLACE INTO calendar_connections (source_id, external_id, title, account, has_namesake, salt,
+       last_sync_at, last_error, events_ahead, empty_since)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, externalId, title, account, Number(hasNamesake), salt, lastSyncAt, lastError, eventsAhead, emptySince],
   );
 }
 
@@ -52,12 +62,12 @@ export async function deleteSource(db: Database, id: string) {
   await db.runAsync('DELETE FROM calendar_connections WHERE source_id = ?', [id]);
 }
 
-/** Only the days of its span are replaced, so that a sync under a wrong date loses none of the right ones. */
-export async function saveMarks(db: Database, { sourceId, ruleId, digest, zone, span, days }: StoredLink) {
+export async function saveMarks(db: Database, link: StoredLink) {
+  const { sourceId, ruleId, keyword, digest, zone, span, covered, days } = link;
   await db.runAsync(
-    `INSERT OR REPLACE INTO calendar_links (source_id, rule_id, digest, zone, first_day, last_day)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [sourceId, ruleId, digest, zone, ...span],
+    `INSERT OR REPLACE INTO calendar_links (source_id, rule_id, keyword, digest, zone, first_day, last_day, covered)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [sourceId, ruleId, keyword, digest, zone, ...span, JSON.stringify(covered)],
   );
   await db.runAsync(`DELETE FROM calendar_marks ${OF_LINK} AND day BETWEEN ? AND ?`, [
     sourceId,
@@ -70,9 +80,11 @@ export async function saveMarks(db: Database, { sourceId, ruleId, digest, zone, 
   );
 }
 
+/** Only its span is replaced, so that a sync under a wrong date loses nothing of the right ones. */
 export async function saveLink(db: Database, link: FoundLink) {
   const { sourceId, ruleId, events } = link;
-  await db.runAsync(`DELETE FROM calendar_events ${OF_LINK}`, [sourceId, ruleId]);
+  const { from, params } = eventsInSpan(link);
+  await db.runAsync(`DELETE ${from}`, params);
   await db.runAsync(
     `INSERT OR REPLACE INTO calendar_events (source_id, rule_id, starts_at, hash, ends_at, all_day)
      SELECT ?, ?, * FROM (${fromJsonRows('start', 'hash', 'end', 'allDay')})`,
@@ -87,9 +99,17 @@ export async function deleteLink(db: Database, { sourceId, ruleId }: LinkId) {
   }
 }
 
-export async function loadEventTimes(db: Database, { sourceId, ruleId }: LinkId): Promise<EventTime[]> {
-  const sql = `SELECT starts_at AS start, ends_at AS "end", all_day AS allDay FROM calendar_events ${OF_LINK}`;
-  return parseStored(EventTimesSchema, await db.getAllAsync(sql, [sourceId, ruleId]));
+export async function loadEventTimes(db: Database, link: StoredLink): Promise<EventTime[]> {
+  const { from, params } = eventsInSpan(link);
+  const sql = `SELECT starts_at AS start, ends_at AS "end", all_day AS allDay ${from}`;
+  return parseStored(EventTimesSchema, await db.getAllAsync(sql, params));
+}
+
+/** Which of a calendar's events each keyword has matched. */
+export async function loadMatchedEvents(db: Database, sourceId: string) {
+  const sql = `SELECT DISTINCT keyword, hash FROM calendar_links JOIN calendar_events USING (source_id, rule_id)
+    WHERE source_id = ? AND keyword NOT NULL`;
+  return parseStored(MatchedEventsSchema, await db.getAllAsync(sql, [sourceId]));
 }
 
 /** Makes these the only holds from that date on. */

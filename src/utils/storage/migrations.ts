@@ -215,6 +215,43 @@ export const MIGRATIONS = [
    FROM stacks;
    DROP TABLE old_decisions;
    UPDATE phone_state SET value = json_remove(value, '$.open.reason') WHERE name = 'progress' AND json_valid(value);`,
+
+  `-- A connection gains what finds its calendar again, and a link what its reads have covered.
+   ALTER TABLE calendar_connections RENAME TO old_connections;
+   ALTER TABLE calendar_links RENAME TO old_links;
+   CREATE TABLE calendar_connections (
+     source_id TEXT PRIMARY KEY,
+     external_id TEXT NOT NULL,
+     title TEXT NOT NULL,
+     account TEXT,
+     has_namesake INTEGER NOT NULL,
+     salt TEXT NOT NULL,
+     last_sync_at INTEGER,
+     last_error TEXT,
+     events_ahead INTEGER NOT NULL,
+     empty_since INTEGER
+   ) WITHOUT ROWID;
+   CREATE TABLE calendar_links (
+     source_id TEXT NOT NULL,
+     rule_id TEXT NOT NULL,
+     keyword TEXT,
+     digest TEXT NOT NULL,
+     zone TEXT NOT NULL,
+     first_day INTEGER NOT NULL,
+     last_day INTEGER NOT NULL,
+     covered TEXT NOT NULL,
+     PRIMARY KEY (source_id, rule_id)
+   ) WITHOUT ROWID;
+   INSERT INTO calendar_connections SELECT source_id, external_id, title, NULL, 0, salt, last_sync_at, last_error,
+     (SELECT count(DISTINCT starts_at || hash) FROM calendar_events WHERE source_id = id AND ends_at > last_sync_at), NULL
+   FROM old_connections JOIN calendar_sources ON id = source_id;
+   INSERT INTO calendar_links SELECT source_id, rule_id, (SELECT fields ->> '$.keyword' FROM rules WHERE id = rule_id),
+     digest, zone, first_day, last_day, json_array(json_array(first_day, last_day))
+   FROM old_links;
+   DROP TABLE old_connections;
+   DROP TABLE old_links;
+   -- This table goes into backups, so a title with an email address stays only with the connection.
+   UPDATE calendar_sources SET title = '' WHERE title GLOB '*[^ ]@[^ ]*.[^ ]*';`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type { MorningChange } from '../planning/changes';
 import { type Context, CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
 import { StorageError } from './database';
+import { CalendarSourcesSchema } from './schemas/calendars';
 import { EntitlementSchema } from './schemas/entitlement';
 import { between, count, date, minutes, wake } from './schemas/values';
 
@@ -105,6 +106,8 @@ export const PhoneStateSchema = v.object({
   entitlement: v.fallback(v.nullable(EntitlementSchema), null),
   /** Names the alarm that "Tomorrow is ready" last stood for. */
   announced: v.fallback(v.nullable(v.string()), null),
+  /** The disconnected calendars that links still name, so that connecting one again revives them. */
+  disconnectedCalendars: v.fallback(CalendarSourcesSchema, []),
 });
 export type PhoneState = v.InferOutput<typeof PhoneStateSchema>;
 

@@ -51,12 +51,15 @@ const SELECT_STORED = `
       'isOff', json(iif(is_off, 'true', 'false')), 'swap', json(swap), 'undo', json(undo)))
       FROM decisions WHERE date >= (SELECT date FROM since)) AS changes,
     (SELECT json_group_array(json_object(
-      'id', id, 'kind', kind, 'title', title, 'lastSyncAt', last_sync_at, 'lastError', last_error,
-      'connection', json(iif(salt IS NULL, NULL, json_object('externalId', external_id, 'salt', salt))))
-      ORDER BY calendar_sources.rowid)
-      FROM calendar_sources LEFT JOIN calendar_connections ON source_id = id) AS calendarSources,
+      'id', id, 'kind', kind, 'title', coalesce(connections.title, sources.title),
+      'lastSyncAt', last_sync_at, 'lastError', last_error,
+      'connection', json(iif(salt IS NULL, NULL, json_object('externalId', external_id, 'account', account,
+        'hasNamesake', has_namesake, 'salt', salt, 'eventsAhead', events_ahead, 'emptySince', empty_since))))
+      ORDER BY sources.rowid)
+      FROM calendar_sources AS sources LEFT JOIN calendar_connections AS connections ON source_id = id) AS calendarSources,
     (SELECT json_group_array(json_object(
-      'sourceId', source_id, 'ruleId', rule_id, 'digest', digest, 'zone', zone, 'span', json_array(first_day, last_day),
+      'sourceId', source_id, 'ruleId', rule_id, 'keyword', keyword, 'digest', digest, 'zone', zone,
+      'span', json_array(first_day, last_day), 'covered', json(covered),
       'days', json((SELECT json_group_object(CAST(day AS TEXT), kinds) FROM calendar_marks AS marks
         WHERE marks.source_id = links.source_id AND marks.rule_id = links.rule_id
           AND day >= (SELECT unixepoch(date) / 86400 - 1 FROM since)))))

@@ -38,7 +38,8 @@ export function createApp(device: Device) {
   );
   const host: FeatureHost = { engine, dispatch: store.dispatch, snapshot: () => store.getState().snapshot };
   const subscription = createSubscription(host, device.store);
-  const calendars = createCalendars(host, device.calendars);
+  const isShopping = () => store.getState().subscription.busy !== null;
+  const calendars = createCalendars(host, device.calendars, isShopping);
   const backup = createBackup(host, device.backup);
   const glance = createGlance(device.watch, (status) => store.dispatch(glanceChanged(status)));
   const readyNotice = { published: createReadyNotice(device.notifier, engine) };

@@ -168,9 +168,12 @@ export class Phone {
   async waitUntil(time: string | number) {
     const { system } = this;
     const until = this.instant(time);
-    for (let at = system.nextEventAt(); at <= until; at = system.nextEventAt()) {
+    const { unreadNotice } = this.calendars;
+    const nextEventAt = () => Math.min(system.nextEventAt(), unreadNotice.dueAt);
+    for (let at = nextEventAt(); at <= until; at = nextEventAt()) {
       system.now = Math.max(system.now, at);
       system.fire();
+      unreadNotice.fire();
       if (this.process) await this.open();
     }
     system.now = until;
@@ -179,16 +182,19 @@ export class Phone {
 
   setClock(time: string | number) {
     this.system.setClock(this.instant(time));
+    this.calendars.unreadNotice.timeChanged();
   }
 
   travelTo(zone: string) {
     this.system.zone = zone;
     this.system.timeChanged();
+    this.calendars.unreadNotice.timeChanged();
   }
 
   switchOffUntil(time: string | number) {
     this.kill();
     this.system.restart(this.instant(time));
+    this.calendars.unreadNotice.restarted();
   }
 
   /** A button on the lock screen, which needs no JavaScript. */

@@ -61,6 +61,27 @@ test('reads timed and all-day events, and drops the cancelled and the declined',
   expect(eventRequests()[0].url.search).not.toMatch(/location|description|ya29/);
 });
 
+test('working locations, birthdays and focus time are left out, and other types count', async () => {
+  const types = ['workingLocation', 'birthday', 'focusTime', 'default', 'outOfOffice', 'fromGmail'];
+  const { read } = await open(types.map((eventType) => night(eventType, { summary: 'Home', eventType })));
+  expect((await read()).map(({ id }) => id)).toEqual(['default', 'outOfOffice', 'fromGmail']);
+});
+
+test('the occurrences of a series share its id', async () => {
+  const { read } = await open(['0311', '0318'].map((day) => night(`s_${day}`, { recurringEventId: 's' })));
+  expect((await read()).map(({ id }) => id)).toEqual(['s', 's']);
+});
+
+test('each calendar has the primary one’s id as its account, and says if it shows only free and busy', async () => {
+  server.calendars.push(
+    { id: 'alex@example.com', summary: 'Alex', accessRole: 'freeBusyReader', events: [] },
+    { id: 'sam@example.com', summary: 'Sam', accessRole: 'owner', primary: true, events: [] },
+  );
+  expect((await open([])).calendars).toMatchObject(
+    [true, false, false].map((isBusyOnly) => ({ account: 'sam@example.com', isBusyOnly })),
+  );
+});
+
 test('an event whose times cannot be read is passed on as broken', async () => {
   const { read } = await open([]);
   const broken = [

@@ -115,10 +115,12 @@ export function createGoogleCalendars(auth: GoogleAuth, options: Options = {}): 
     await eachPage('/users/me/calendarList', params, signal, (items) => listed.push(...items) >= 0);
     const parsed = v.safeParse(v.array(CalendarSchema), listed);
     if (!parsed.success) throw new CalendarError('incomplete');
-    return parsed.output.map(({ id, summary, summaryOverride }) => ({
+    const account = parsed.output.find(({ primary }) => primary)?.id ?? '';
+    return parsed.output.map(({ id, summary, summaryOverride, accessRole }) => ({
       id,
       title: summaryOverride || summary || '',
-      account: null,
+      account,
+      isBusyOnly: accessRole === 'freeBusyReader',
       events: eventsIn(id),
     }));
   }

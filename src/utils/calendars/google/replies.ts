@@ -3,10 +3,10 @@ import * as v from 'valibot';
 
 import type { CalendarEvent } from '../ports';
 
-export const CALENDAR_FIELDS = 'kind,nextPageToken,items(id,summary,summaryOverride)';
+export const CALENDAR_FIELDS = 'kind,nextPageToken,items(id,summary,summaryOverride,primary,accessRole)';
 /** No location, description or guest's name is ever fetched. */
 export const EVENT_FIELDS =
-  'kind,nextPageToken,items(id,status,summary,start,end,attendees(self,responseStatus))';
+  'kind,nextPageToken,items(id,recurringEventId,eventType,status,summary,start,end,attendees(self,responseStatus))';
 
 /** It must show in some way that it is a page, or any empty reply would pass for an empty calendar. */
 export const PageSchema = v.pipe(
@@ -24,6 +24,8 @@ export const CalendarSchema = v.object({
   id: v.string(),
   summary: v.optional(v.string()),
   summaryOverride: v.optional(v.string()),
+  primary: v.optional(v.boolean()),
+  accessRole: v.optional(v.string()),
 });
 
 const ErrorSchema = v.object({ error: v.object({ errors: v.array(v.object({ reason: v.string() })) }) });
@@ -40,6 +42,8 @@ const TimeSchema = v.optional(
 
 const EventSchema = v.object({
   id: v.optional(v.string(), ''),
+  recurringEventId: v.optional(v.string()),
+  eventType: v.optional(v.string(), 'default'),
   status: v.optional(v.string()),
   summary: v.optional(v.string(), ''),
   start: v.fallback(TimeSchema, undefined),
@@ -49,16 +53,20 @@ const EventSchema = v.object({
   ),
 });
 
+/** A working location called "Home" says nothing of where anyone sleeps. */
+const IGNORED_TYPES = ['workingLocation', 'birthday', 'focusTime'];
+
 const UNREADABLE: CalendarEvent = { id: '', title: '', start: NaN, end: NaN, allDay: false };
 
 export const eventsOf = (items: unknown[]) =>
   items.flatMap((item): CalendarEvent | [] => {
     const parsed = v.safeParse(EventSchema, item);
     if (!parsed.success) return UNREADABLE;
-    const { id, status, summary, start, end, attendees } = parsed.output;
+    const { id, recurringEventId, eventType, status, summary, start, end, attendees } = parsed.output;
     const isDeclined = attendees?.some(({ self, responseStatus }) => self && responseStatus === 'declined');
-    if (status === 'cancelled' || isDeclined) return [];
+    if (status === 'cancelled' || isDeclined || IGNORED_TYPES.includes(eventType)) return [];
     const allDay = start?.date !== undefined;
     const instant = (time: typeof start) => Date.parse((allDay ? time?.date : time?.dateTime) ?? '');
-    return { id, title: summary, allDay, start: instant(start), end: instant(end) };
+    // By its series' id, a series that is made private is known in its later years too.
+    return { id: recurringEventId ?? id, title: summary, allDay, start: instant(start), end: instant(end) };
   });

@@ -61,7 +61,7 @@ async function eventsIn(text: string, owner: string, period: Period, signal: Abo
   }
   const repeats = createRepeats();
   const occurrencesOf = createExpander(period, repeats, createZones(text, period, repeats));
-  const events: (CalendarEvent & Partial<Pick<CalendarError, 'problem'>>)[] = [];
+  const events: CalendarEvent[] = [];
   await inSlices(entries, signal, (entry) => {
     const { id, title } = entry;
     if (entry.isOff || (entry.replaces && cancelled.has(id))) return;

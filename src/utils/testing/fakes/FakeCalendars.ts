@@ -11,6 +11,7 @@ import {
 } from '../../calendars/ports';
 import type { Link, Rule } from '../../planning/types';
 import type { CalendarProblem } from '../../storage/schema';
+import { FakeUnreadNotice } from './FakeUnreadNotice';
 import type { Step } from './step';
 
 let count = 0;
@@ -46,8 +47,9 @@ export class FakeAccount {
   hasAccess = false;
   /** What the user does when asked for access. */
   answer: 'allows' | 'refuses' | 'cancels' = 'allows';
-  /** How many times events were asked for. */
+  /** How many times events were asked for, and how many times the list of calendars. */
   reads = 0;
+  listings = 0;
 
   constructor(
     private readonly withoutAccess: CalendarProblem,
@@ -55,7 +57,7 @@ export class FakeAccount {
   ) {}
 
   add(title: string, events: CalendarEvent[] = [], id = `calendar-${count++}`) {
-    const calendar: FakeCalendar = { id, title, account: null, events };
+    const calendar: FakeCalendar = { id, title, account: 'me', events };
     this.calendars.push(calendar);
     return calendar;
   }
@@ -88,6 +90,7 @@ export class FakeAccount {
       }),
     calendars: () =>
       step(() => {
+        this.listings += 1;
         this.check();
         return this.calendars.map((calendar) => this.offered(calendar, step));
       }),
@@ -102,12 +105,17 @@ export class FakeCalendars {
   /** The fakes answer before any timer can fire, so only a hang runs out of it. */
   patienceMs = 1;
 
-  constructor(readonly system: FakeSystem) {}
+  readonly unreadNotice: FakeUnreadNotice;
+
+  constructor(readonly system: FakeSystem) {
+    this.unreadNotice = new FakeUnreadNotice(system);
+  }
 
   ports(step: Step): CalendarPorts {
     const patience = () => this.patienceMs;
     return {
       providers: { device: this.device.provider(step), google: this.google.provider(step) },
+      unreadNotice: this.unreadNotice.port(step),
       isOnline: () => step(() => this.isOnline),
       offsetsAround: () => this.system.clock().offsetAt,
       randomId: () => `id-${count++}`,

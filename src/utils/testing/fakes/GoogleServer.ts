@@ -29,7 +29,13 @@ function masked(page: Record<string, unknown> & { items: object[] }, mask: strin
 export class GoogleServer {
   static readonly CLIENT_ID = '1234-test.apps.googleusercontent.com';
   url = '';
-  calendars: { id: string; summary: string; events: GoogleEvent[] }[] = [];
+  calendars: {
+    id: string;
+    summary: string;
+    primary?: boolean;
+    accessRole?: string;
+    events: GoogleEvent[];
+  }[] = [];
   /** Google may give fewer than were asked for. */
   pageSize = 2500;
   /** What the user does on the consent page. */
@@ -112,7 +118,7 @@ export class GoogleServer {
       return response.end(
         this.pageOf(
           'calendar#calendarList',
-          this.calendars.map(({ id, summary }) => ({ id, summary })),
+          this.calendars.map(({ events: _, ...calendar }) => calendar),
           query,
         ),
       );

@@ -137,6 +137,8 @@ function habits(): Habits {
         dice.oneOf(FAILURES)(calendar, life);
       }
       if (life.isAbsent) return;
+      const isSignedOut = (await phone.open())?.calendarSources[0]?.lastError === 'signedOut';
+      if (isSignedOut && !fails) await phone.app.calendars.connect('google');
       if (dice.chance(0.25)) phone.stepsLeft = dice.between(0, STEPS_IN_A_SYNC);
       await phone.wake('background');
       if (!phone.isRunning) {

@@ -1,0 +1,41 @@
+// Which linked calendars are not being read. Home's line and the notification both go by this.
+import { DAY } from '../../../plugins/system-alarm';
+import type { Snapshot } from '../engine/snapshot';
+import { readsSource, unreadBy } from '../planning/links';
+import type { CalendarProblem, CalendarSource } from '../storage/schema';
+
+export const STALE_AFTER = 3 * DAY;
+
+/** These may well pass by themselves. Every other problem needs the user. */
+const PASSING: CalendarProblem[] = [
+  'offline',
+  'unreachable',
+  'busy',
+  'timedOut',
+  'failed',
+  'incomplete',
+  'empty',
+];
+
+type UnreadCause = 'notSubscribed' | 'neverRead' | 'storeSilent' | 'cannotSave' | 'needsUser' | 'stale';
+
+function causeOf({ id, lastError, lastSyncAt }: CalendarSource, snapshot: Snapshot): UnreadCause | null {
+  const { rules, inputs, unlocked, canSave, now } = snapshot;
+  const { calendars } = inputs;
+  if (unlocked.isConfirmedLocked) return 'notSubscribed';
+  const hasUnreadLink = rules.some(
+    (rule) => rule.enabled && calendars && unreadBy(rule, calendars).includes(id),
+  );
+  if (lastSyncAt === null || hasUnreadLink) return 'neverRead';
+  if (!unlocked.calendars) return 'storeSilent';
+  if (!canSave) return 'cannotSave';
+  if (lastError && !PASSING.includes(lastError)) return 'needsUser';
+  // A time still to come was read under a wrong clock, or is being compared with one.
+  return Math.abs(now.epochMs - lastSyncAt) >= STALE_AFTER ? 'stale' : null;
+}
+
+/** The calendars that mornings depend on. `cause` is null for one that is being read. */
+export const linkedCalendars = (snapshot: Snapshot) =>
+  snapshot.calendarSources
+    .filter(({ id }) => snapshot.rules.some((rule) => rule.enabled && readsSource(rule, id)))
+    .map((source) => ({ ...source, cause: causeOf(source, snapshot) }));

@@ -1,0 +1,35 @@
+import * as Notifications from 'expo-notifications';
+
+import type { UnreadNoticePort } from '../calendars';
+
+const identifier = 'calendar-unread';
+const channelId = 'calendars';
+
+export const unreadNotice: UnreadNoticePort = {
+  async schedule({ title, body, weekday, minutes, memo }) {
+    // On Android the sound is the channel's, which has the phone's own unless it names another.
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name: 'Calendars that are not being read',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true, data: { memo } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+        // Both phones count from Sunday.
+        weekday: (weekday % 7) + 1,
+        hour: Math.floor(minutes / 60),
+        minute: minutes % 60,
+        channelId,
+      },
+    });
+  },
+  async memo() {
+    const waiting = await Notifications.getAllScheduledNotificationsAsync();
+    const memo = waiting.find((request) => request.identifier === identifier)?.content.data?.memo;
+    return typeof memo === 'string' ? memo : null;
+  },
+  cancel: () => Notifications.cancelScheduledNotificationAsync(identifier),
+  dismiss: () => Notifications.dismissNotificationAsync(identifier),
+};
