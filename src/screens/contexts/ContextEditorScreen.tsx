@@ -91,14 +91,7 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             testID="context-wake"
           />
         </Field>
-        <WeekdayWakes
-          context={draft}
-          errors={errors}
-          hour12={hour12}
-          onChange={(weekday, wake) =>
-            change({ weekdayWake: { ...draft.weekdayWake, [weekday]: wake } }, `weekday${weekday}`)
-          }
-        />
+        <WeekdayWakes context={draft} errors={errors} hour12={hour12} onChange={change} />
         <Field label="Colour">
           <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>

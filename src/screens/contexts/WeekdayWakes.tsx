@@ -19,21 +19,24 @@ interface Props {
   context: Context;
   errors: FieldErrors;
   hour12: boolean;
-  /** Null gives the weekday back to the usual time. */
-  onChange: (weekday: number, wake: Wake | null) => void;
+  /** Also names the weekday's field, whose error is then cleared. */
+  onChange: (fields: Partial<Context>, mended: string) => void;
 }
 
-export function WeekdayWakes({ context: { weekdayWake, defaultWake }, errors, hour12, onChange }: Props) {
+export function WeekdayWakes({ context, errors, hour12, onChange }: Props) {
+  const { weekdayWake, wakeBeforeOff, defaultWake } = context;
   const [isChoosingDay, setIsChoosingDay] = useState(false);
-  // A day that is switched off and on again gets its own time back.
-  const [beforeOff, setBeforeOff] = useState<Context['weekdayWake']>({});
   const ringing = WEEKDAYS.filter((weekday) => weekdayWake[weekday] !== 'off');
   const usual = ringing.filter((weekday) => typeof weekdayWake[weekday] !== 'number');
 
+  /** Null gives the weekday back to the usual time. */
+  const set = (weekday: number, wake: Wake | null, more?: Partial<Context>) =>
+    onChange({ weekdayWake: { ...weekdayWake, [weekday]: wake }, ...more }, `weekday${weekday}`);
+
   function toggle(weekday: number) {
-    const wake = weekdayWake[weekday] ?? null;
-    if (wake !== 'off') setBeforeOff({ ...beforeOff, [weekday]: wake });
-    onChange(weekday, wake === 'off' ? (beforeOff[weekday] ?? null) : 'off');
+    const wake = weekdayWake[weekday];
+    if (wake === 'off') set(weekday, wakeBeforeOff?.[weekday] ?? null);
+    else set(weekday, 'off', { wakeBeforeOff: { ...wakeBeforeOff, [weekday]: wake ?? undefined } });
   }
 
   return (
@@ -62,14 +65,14 @@ export function WeekdayWakes({ context: { weekdayWake, defaultWake }, errors, ho
                     minutes={wake}
                     hour12={hour12}
                     invalid={Boolean(error)}
-                    onChange={(minutes) => onChange(weekday, minutes)}
+                    onChange={(minutes) => set(weekday, minutes)}
                     testID={`context-weekday-wake-${weekday}`}
                   />
                 </Fill>
                 <IconButton
                   icon="close"
                   label={`Usual time on ${weekdayName(weekday)}`}
-                  onPress={() => onChange(weekday, null)}
+                  onPress={() => set(weekday, null)}
                 />
               </Row>
             </Field>
@@ -85,7 +88,7 @@ export function WeekdayWakes({ context: { weekdayWake, defaultWake }, errors, ho
             chosen={[]}
             onPress={(weekday) => {
               setIsChoosingDay(false);
-              onChange(weekday, defaultWake);
+              set(weekday, defaultWake);
             }}
             testID="context-weekday-own"
           />

@@ -19,6 +19,8 @@ export interface Context {
   name: string;
   defaultWake: number;
   weekdayWake: Partial<Record<number, Wake | null>>;
+  /** The own time of a weekday that is off, for when it is switched on again. */
+  wakeBeforeOff?: Partial<Record<number, number>>;
   colour: ContextColour;
   createdAt: string;
 }

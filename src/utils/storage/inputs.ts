@@ -1,6 +1,7 @@
 import { hasParts, type MorningChange } from '../planning/changes';
 import type { Context, Rule } from '../planning/types';
 import { type Database, fromJsonRows } from './database';
+import { storedWeekdays } from './schemas/contexts';
 
 export const saveContext = (db: Database, context: Context) =>
   db.runAsync(
@@ -11,7 +12,7 @@ export const saveContext = (db: Database, context: Context) =>
       context.id,
       context.name,
       context.defaultWake,
-      JSON.stringify(context.weekdayWake),
+      JSON.stringify(storedWeekdays(context)),
       context.colour,
       context.createdAt,
     ],

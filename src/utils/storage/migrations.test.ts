@@ -258,6 +258,51 @@ test('a database of format 5 opens whole', async () => {
   phone.kill();
 });
 
+describe('two patterns that 2.0.2 scheduled, beside rules with an Until of their own,', () => {
+  const places = ({ state }) =>
+    state.snapshot.plans
+      .slice(0, 35)
+      .map(({ contextId }) => contextId ?? '?')
+      .join('');
+  const AS_PLANNED = 'ABAABBAAABABBBBBBBAAAAAAAAAABBAABBB';
+
+  test('give the same mornings, from the database and from a backup', async () => {
+    const updated = new Phone('2027-02-08 22:00', { file: copyOf('2.0.2-scheduled.db') });
+    const restored = new Phone('2027-02-08 22:00');
+    await updated.open();
+    await restore(restored, fixture('2.0.2-scheduled.db'));
+    expect([places(updated), places(restored)]).toEqual([AS_PLANNED, AS_PLANNED]);
+    updated.kill();
+  });
+
+  test.each([
+    ['the first, the old one goes on until the second', 4, 'ABAABBAAABAAAAAAAABBAAAAAAAABBAABBB'],
+    ['the second, the first goes on', 5, 'ABAABBAAABABBBBBBBAAAAAAABBBBBBBAAA'],
+    [
+      'a rule that is no pattern, the one that ends on its eve stays ended',
+      0,
+      'ABAABBAAAAABBBBBBBAAAAAAAAAABBAABBB',
+    ],
+  ])('after deleting %s', async (_what, position, expected) => {
+    const phone = new Phone('2027-02-08 22:00', { file: copyOf('2.0.2-scheduled.db') });
+    await phone.submit({ type: 'deleteRule', id: (await phone.open()).rules[position].id });
+    expect(places(phone)).toBe(expected);
+    phone.kill();
+  });
+});
+
+test('a database of format 6 opens whole', async () => {
+  const phone = new Phone('2027-02-08 22:00', { file: copyOf('format-6.db') });
+  const { contexts, rules, plans } = await phone.open();
+  expect(contexts[1]).toEqual({ ...B, weekdayWake: { 5: 'off', 7: 480 }, wakeBeforeOff: { 5: 345 } });
+  expect(rules).toMatchObject([{ keepsLater: true }, { replacedBy: ['later'] }, { id: 'later' }]);
+  expect(plans.slice(0, 8).map(({ contextId, wakeMinutes }) => `${contextId} ${wakeMinutes}`)).toEqual([
+    ...['B 375', 'B 375', 'B 400', 'B null'],
+    ...['B 400', 'B 480', 'B 375', 'A 420'],
+  ]);
+  phone.kill();
+});
+
 test('a migration that fails leaves nothing half done', async () => {
   const disk = new SqliteDisk();
   disk.raw.exec('CREATE TABLE history (in_the_way)');

@@ -252,6 +252,17 @@ export const MIGRATIONS = [
    DROP TABLE old_links;
    -- This table goes into backups, so a title with an email address stays only with the connection.
    UPDATE calendar_sources SET title = '' WHERE title GLOB '*[^ ]@[^ ]*.[^ ]*';`,
+
+  `-- A later pattern used to end the repeating rules on its eve. They now name it instead, and so can go on.
+   -- Only a pattern's rules have an id that is a UUID and a number. The limit is for a backup with too many rules.
+   WITH later AS MATERIALIZED (
+     SELECT id, fields ->> '$.startDate' AS start, fields ->> '$.enabled' AS is_on FROM rules
+     WHERE id GLOB '????????-????-????-????-????????????-[0-9]' AND fields ->> '$.type' NOT IN ('dateRange', 'calendar')
+     LIMIT 200)
+   UPDATE rules SET fields = json_set(json_remove(fields, '$.endDate'), '$.replacedBy',
+     (SELECT json_group_array(later.id) FROM later WHERE start > fields ->> '$.endDate'))
+   WHERE fields ->> '$.type' NOT IN ('dateRange', 'calendar')
+     AND date(fields ->> '$.endDate', '+1 day') IN (SELECT start FROM later WHERE is_on);`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

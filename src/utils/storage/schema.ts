@@ -2,30 +2,20 @@
 import * as v from 'valibot';
 
 import type { MorningChange } from '../planning/changes';
-import { type Context, CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
+import { CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
 import { StorageError } from './database';
 import { CalendarSourcesSchema } from './schemas/calendars';
 import { EntitlementSchema } from './schemas/entitlement';
-import { between, count, date, minutes, wake } from './schemas/values';
+import { between, count, date, minutes } from './schemas/values';
 
 export * from './schemas/calendars';
+export { ContextsSchema } from './schemas/contexts';
 export type { Entitlement } from './schemas/entitlement';
 export { RulesSchema } from './schemas/rules';
 
 const colour = v.picklist(CONTEXT_COLOURS);
 const planSource = v.picklist(['auto', ...DECISION_SOURCES]);
 const choice = { contextId: v.nullable(v.string()), wakeMinutes: v.nullable(minutes) };
-
-export const ContextsSchema = v.array(
-  v.object({
-    id: v.string(),
-    name: v.string(),
-    defaultWake: minutes,
-    weekdayWake: v.record(v.string(), v.nullable(wake)),
-    colour,
-    createdAt: v.string(),
-  }),
-) satisfies v.GenericSchema<unknown, Context[]>;
 
 const changeFields = v.object({
   source: v.picklist(['override', 'prompt']),
