@@ -7,7 +7,7 @@ import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
 import { CalendarNotes } from '../calendars/CalendarNotes';
-import { ManualArmingLine } from '../subscription/ManualArmingLine';
+import { SubscriptionLine } from '../subscription/SubscriptionLine';
 
 const MISSED_SHOWN_MS = 12 * 3_600_000;
 
@@ -42,7 +42,7 @@ export function Cautions() {
       {!canSave && (
         <Note>Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.</Note>
       )}
-      <ManualArmingLine />
+      <SubscriptionLine />
       <CalendarNotes />
       {missed && <Note>{missed}</Note>}
       {hindrances

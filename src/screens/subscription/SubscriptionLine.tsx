@@ -11,7 +11,7 @@ import { LOCKED_BY_SILENCE } from './wording';
 const LINE = { alignSelf: 'center', maxWidth: '100%', marginVertical: -space.m } as const;
 
 /** Home's one line about the subscription: that arming is by hand, or why the other features are locked. */
-export function ManualArmingLine() {
+export function SubscriptionLine() {
   const navigation = useNavigation<Navigation>();
   const armsItself = useSnapshot(({ unlocked }) => unlocked.backgroundArming);
   if (useIsLockedBySilence()) {
