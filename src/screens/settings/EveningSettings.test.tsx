@@ -1,12 +1,11 @@
 // The evening time, with the picker that each phone loads.
 import 'react-native-gesture-handler/jestSetup';
 
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { saveBackup } from '../../utils/testing/backups';
-import { settle, show, tap } from '../../utils/testing/phoneScreens';
+import { pick, settle, show, tap } from '../../utils/testing/phoneScreens';
 import { setUpPhone } from '../../utils/testing/setUpPhone';
 
 jest.mock(
@@ -31,13 +30,7 @@ const shown = () =>
     ? new Date(field().props.date).toISOString().slice(11, 16)
     : field().props.accessibilityLabel.slice(-5);
 
-function choose(time) {
-  const date = new Date(`2027-01-01T${time}Z`);
-  if (isApple)
-    return settle(() => fireEvent(field(), 'change', { nativeEvent: { timestamp: date.getTime() } }));
-  DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-  return tap('settings-evening');
-}
+const choose = (time) => pick('settings-evening', `2027-01-01T${time}Z`);
 
 async function openSettings(options = {}) {
   const phone = await setUpPhone('2027-02-08 12:00', { make, ...options });

@@ -82,6 +82,7 @@ test('the note is kept where no backup takes it', async () => {
 
 test('what a restore replaced is kept where no backup takes it, whole or not at all', async () => {
   mockPhone.excluded = [];
+  expect(await localFolder.list()).toEqual([]);
   await localFolder.write('one', BYTES);
   mockPhone.space = 2;
   await expect(localFolder.write('two', BYTES)).rejects.toMatchObject({ code: 'ERR_CLOUD_NO_SPACE' });
