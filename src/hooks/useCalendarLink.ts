@@ -3,11 +3,13 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { NOTHING_TRIED, queryOf, type Trial } from '../utils/calendars';
 import type { FieldErrors } from '../utils/format/faults';
 import type { CalendarInputs, RuleDraft } from '../utils/planning/types';
-import { firstAllDayStay } from '../utils/planning/votes';
+import { firstAllDayStay, sameLinkAs } from '../utils/planning/votes';
 import { useApp } from './useApp';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
 const NO_CALENDARS: CalendarInputs = { sourceIds: [], links: [] };
+
+export const ALREADY_LINKED = 'Another rule already links these events. Correct that link instead.';
 
 /** A calendar that could not be read keeps the matches that are stored. */
 function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs {
@@ -24,11 +26,12 @@ export function useCalendarLink(draft: RuleDraft) {
   const stored = useSnapshot(({ inputs }) => inputs.calendars) ?? NO_CALENDARS;
   const { id, calendarSourceId, keyword } = draft;
   const query = queryOf(draft);
-  const isEdited =
-    useSnapshot(({ rules }) => !rules.some((rule) => queryOf(rule) === query)) && query !== null;
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const isEdited = query !== null && !rules.some((rule) => queryOf(rule) === query);
+  const duplicate = isEdited ? sameLinkAs(draft, rules, from) : undefined;
   // A calendar can be connected, or unlocked, from the open editor.
   const readable = useSnapshot(({ calendarSources, unlocked }) =>
-    JSON.stringify([unlocked.calendars, calendarSources.map(({ connection }) => connection)]),
+    JSON.stringify([unlocked.calendars, calendarSources.map(({ connection }) => connection?.externalId)]),
   );
   const [tried, setTried] = useState<(Trial & { query: string | null }) | null>(null);
   const onScreen = useRef<RuleDraft | null>(null);
@@ -47,20 +50,25 @@ export function useCalendarLink(draft: RuleDraft) {
 
   const trial = isEdited ? tried : null;
   const calendars = useMemo(() => (trial ? withFound(stored, trial) : stored), [stored, trial]);
+
+  function errorsOf(last: Trial): FieldErrors | null {
+    if (duplicate) return { keyword: ALREADY_LINKED };
+    if (last.refusal) return { keyword: last.refusal };
+    const needsMeaning =
+      !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
+    return needsMeaning ? { allDay: 'Choose what an all-day event means.' } : null;
+  }
+
   return {
     calendars,
+    /** The id of another rule that has this very link. */
+    duplicateId: duplicate?.id ?? null,
     isReading: isEdited && trial?.query !== query,
     error: trial?.error ?? null,
     /** What to save with the rule, once the calendars have answered. Null if the editor has moved on meanwhile. */
     async settled() {
       const last = isEdited ? await tryOut(draft) : NOTHING_TRIED;
-      if (onScreen.current !== draft) return null;
-      const needsMeaning =
-        !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
-      const errors: FieldErrors | null = needsMeaning
-        ? { allDay: 'Choose what an all-day event means.' }
-        : null;
-      return { found: last.found, needsMeaning, errors };
+      return onScreen.current === draft ? { found: last.found, errors: errorsOf(last) } : null;
     },
   };
 }

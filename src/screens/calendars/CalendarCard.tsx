@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Button, Card, Confirm, ContextName, Remark, Row, Text } from '../../components';
+import { Button, Card, Confirm, Remark, Text } from '../../components';
 import { type CalendarConnection, type CalendarSource, troubleOf } from '../../hooks/useCalendars';
 import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { calendarName } from '../../utils/format/calendars';
 import { changedMornings } from '../../utils/format/changedMornings';
-import { ago, counted } from '../../utils/format/dates';
-import { readsSource } from '../../utils/planning/links';
+import { ago } from '../../utils/format/dates';
 import { planMornings } from '../../utils/planning/planMorning';
 import { MORNINGS_AHEAD } from '../../utils/planning/types';
-import { markedBy } from '../../utils/planning/votes';
 import { space, target } from '../../utils/theme/theme';
-import type { Navigation } from '../routes';
+import { CalendarLinks } from './CalendarLinks';
 
 const REMEDIES = {
   connect: 'Connect',
@@ -20,8 +18,6 @@ const REMEDIES = {
   find: 'Find it again',
   settings: 'Open settings',
 };
-const LINK = { kind: 'plain', height: target.least, style: { paddingHorizontal: space.s } } as const;
-const FIRST_STEP = { kind: 'filled', style: { flexGrow: 1, marginHorizontal: space.s } } as const;
 
 const ACCESS = {
   google: 'With the last calendar, the app’s access to your Google account goes too.',
@@ -59,23 +55,6 @@ function ConfirmDisconnect({
   );
 }
 
-/** How many of the coming year's mornings the calendar marks for each place that is linked to it. */
-function Marks({ source }: { source: CalendarSource }) {
-  const [{ contexts, rules, calendars }, from] = [usePlanInputs(), useFirstMorning()];
-  const links = calendars?.links.filter(({ sourceId }) => sourceId === source.id) ?? [];
-  return contexts.map(({ id, name, colour }) => {
-    const linked = rules.filter(
-      (rule) => rule.enabled && rule.contextIds[0] === id && readsSource(rule, source.id),
-    );
-    const { size } = new Set(linked.flatMap((rule) => markedBy(rule, links, from)));
-    const words = size > 0 ? counted(size, 'morning') : 'no event matches';
-    return (
-      linked.length > 0 &&
-      links.length > 0 && <ContextName key={id} name={`${name}: ${words}`} colour={colour} />
-    );
-  });
-}
-
 export function CalendarCard({
   source,
   connection,
@@ -83,18 +62,17 @@ export function CalendarCard({
   source: CalendarSource;
   connection: CalendarConnection;
 }) {
-  const navigation = useNavigation<Navigation>();
-  const { id, title, lastSyncAt } = source;
+  const { id, lastSyncAt } = source;
+  const name = calendarName(source);
   const lastSync = useSnapshot(
     ({ now }) => lastSyncAt !== null && `Last synced ${ago(lastSyncAt, now.epochMs)}`,
   );
-  const isLinked = useSnapshot(({ rules }) => rules.some((rule) => readsSource(rule, id)));
   const [isDisconnecting, setIsDisconnecting] = useState(false);
   const trouble = troubleOf(source);
   const remedy = trouble?.remedy;
   return (
-    <Card $gap="s" style={{ paddingBottom: isLinked ? space.xs : space.m }} testID="calendar-source">
-      <Text preset="strong">{title}</Text>
+    <Card $gap="s" style={{ paddingBottom: space.xs }} testID="calendar-source">
+      <Text preset="strong">{name}</Text>
       {lastSync && (
         <Remark icon={trouble ? 'clock' : 'tick'} tone={trouble ? 'soft' : 'armed'}>
           {lastSync}
@@ -114,29 +92,16 @@ export function CalendarCard({
           testID="calendar-remedy"
         />
       )}
-      <Marks source={source} />
-      {!isLinked && (
-        <Remark icon="info" tone="soft">
-          It changes no morning until it is linked to a place.
-        </Remark>
-      )}
-      <Row $wrap style={{ gap: 0, justifyContent: 'space-between', marginHorizontal: -space.s }}>
-        <Button
-          {...LINK}
-          {...(!isLinked && FIRST_STEP)}
-          label="Link to a place"
-          onPress={() => navigation.push('RuleEditor', { calendarSourceId: id })}
-          testID="calendar-link"
-        />
-        <Button
-          {...LINK}
-          label="Disconnect"
-          aria-label={`Disconnect ${title}`}
-          tone="failed"
-          onPress={() => setIsDisconnecting(true)}
-          testID="calendar-disconnect"
-        />
-      </Row>
+      <CalendarLinks sourceId={id} />
+      <Button
+        label="Disconnect"
+        aria-label={`Disconnect ${name}`}
+        kind="plain"
+        tone="failed"
+        height={target.least}
+        onPress={() => setIsDisconnecting(true)}
+        testID="calendar-disconnect"
+      />
       {isDisconnecting && (
         <ConfirmDisconnect
           source={source}

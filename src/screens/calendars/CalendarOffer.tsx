@@ -1,17 +1,23 @@
 import { useState } from 'react';
 
 import { Button, Choice, Stack, Text } from '../../components';
-import type { CalendarConnection, Offer } from '../../hooks/useCalendars';
+import type { CalendarConnection, CalendarSource, Offer } from '../../hooks/useCalendars';
+
+function promptFor(lost: CalendarSource | undefined) {
+  if (!lost) return 'Tap each calendar that says where you sleep.';
+  return lost.title
+    ? `Which of these is “${lost.title}”?`
+    : 'Your backup has a calendar that was named after an email address. Which of these is it?';
+}
 
 /** The calendars to choose from. One that was lost is asked for first, so that its rules keep their link. */
 export function CalendarOffer({ offer, connection }: { offer: Offer; connection: CalendarConnection }) {
   const [passedOver, setPassedOver] = useState<string[]>([]);
   const lost = offer.lost.find(({ id }) => !passedOver.includes(id));
-  const prompt = lost ? `Which of these is “${lost.title}”?` : 'Tap each calendar that says where you sleep.';
   return (
     <Stack $gap="s" testID="calendar-offer">
       <Text tone="soft" aria-live="polite">
-        {connection.isBusy ? 'Reading the calendar…' : prompt}
+        {connection.isBusy ? 'Reading the calendar…' : promptFor(lost)}
       </Text>
       {offer.calendars.map((calendar) => (
         <Choice

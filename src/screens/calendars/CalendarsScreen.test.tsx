@@ -1,7 +1,7 @@
 // What only a phone shows: a list of calendars, a refused permission, and the way to the subscription.
 import 'react-native-gesture-handler/jestSetup';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { CALENDAR_CACHE_TABLES } from '../../utils/storage/calendars';
@@ -44,6 +44,30 @@ test('a calendar is chosen from the phone’s list and linked, and access taken 
   screen.getByText(/Calendar access is not allowed/);
   await tap('calendar-remedy');
   expect([openSettings.mock.calls.length, pending(phone)]).toEqual([1, ['2027-01-12T06:15Z']]);
+  await tap(screen.getByLabelText('Back'));
+  await tap(screen.getByLabelText('Back'));
+  screen.getByText('“Family” is not being read, and needs your attention.');
+});
+
+test('a keyword for a calendar that shows only free and busy is refused, with the reason', async () => {
+  const phone = await setUpPhone(MONDAY, { rules: [] });
+  phone.calendars.device.add('Work', [{ ...TONIGHT, title: '' }]).isBusyOnly = true;
+  await open(phone);
+  await tap(
+    'home-settings',
+    'settings-calendars',
+    'calendar-connect-device',
+    'calendar-link',
+    'rule-context-B',
+  );
+  fireEvent.changeText(screen.getByTestId('rule-keyword'), 'kids');
+  await tap('rule-save');
+  // Beside the field, and beside Save.
+  expect(screen.getAllByText(/only free and busy/)).toHaveLength(2);
+  expect(phone.state.snapshot.rules).toEqual([]);
+  fireEvent.changeText(screen.getByTestId('rule-keyword'), '');
+  await tap('rule-save');
+  expect(pending(phone)).toEqual(['2027-01-12T06:15Z']);
 });
 
 test('after a restore Home says why it asks, and leads to connecting', async () => {

@@ -1,6 +1,7 @@
 import { Button, ErrorText, Form, Note, Page, Remark, Text } from '../../components';
 import { useCalendarSync } from '../../hooks/useCalendars';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import { useIsLockedBySilence } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../routes';
 import { CalendarGroup } from './CalendarGroup';
 import { useOpenCalendars } from './useOpenCalendars';
@@ -8,6 +9,7 @@ import { useOpenCalendars } from './useOpenCalendars';
 export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>) {
   const { isSyncing, refusal, syncNow, hasGoogle } = useCalendarSync();
   const { isUnlocked, openPaywall } = useOpenCalendars();
+  const isStoreSilent = useIsLockedBySilence();
   const hasSources = useSnapshot(({ calendarSources }) => calendarSources.length > 0);
   const canSync = useSnapshot(({ calendarSources }) => calendarSources.some(({ connection }) => connection));
   return (
@@ -33,7 +35,9 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>) {
       <Form>
         {!isUnlocked && (
           <Note action={{ label: 'See the subscription', onPress: openPaywall }}>
-            Calendars are read only with the subscription. What was read before still counts.
+            {isStoreSilent
+              ? 'Calendars are not read until the store can be reached. What was read before still counts.'
+              : 'Calendars are read only with the subscription. What was read before still counts.'}
           </Note>
         )}
         {!hasSources && (

@@ -50,7 +50,7 @@ async function linkFamily(user) {
   await user.sees('Last synced');
   await user.tap('calendar-offer-done');
   await linkCalendar(user, 'B');
-  await user.sees(`B: ${family.events.length} mornings`);
+  await user.sees(`Marks ${family.events.length} mornings`);
   await user.sees('Sync now');
 }
 
@@ -106,7 +106,7 @@ test('acceptance check 6: offline, cut off, hung or signed out, the alarm stays 
 
   google.faults = [{ status: 403, reason: 'rateLimitExceeded' }];
   await user.tap('calendar-remedy');
-  await user.sees('B: 2 mornings');
+  await user.sees('Marks 2 mornings');
   expect([await user.systemAlarm(), await user.find('calendar-remedy').count()]).toEqual([
     '2027-02-09T07:00Z',
     0,
@@ -123,7 +123,7 @@ test('a calendar that has gone is asked for among the others, and keeps its link
   await user.sees('Which of these is “Family”?');
   expect(await accessFaults(user, 'calendar-offer')).toEqual([]);
   await user.tap('calendar-choose-Our family');
-  await user.sees('B: 1 morning');
+  await user.sees('Marks 1 morning');
   expect(await user.systemAlarm()).toBe('2027-02-09T06:15Z');
 });
 

@@ -1,6 +1,10 @@
-import { Chip, Chips, Choice, Field, Input, Stack } from '../../components';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { Button, Chip, Chips, Choice, Field, Input, Stack } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { calendarName } from '../../utils/format/calendars';
 import { shortDate } from '../../utils/format/dates';
 import { MEANING_NAMES } from '../../utils/format/rules';
 import { dateOf, dayNumber, modulo, weekdayOf } from '../../utils/planning/days';
@@ -8,9 +12,13 @@ import { hasLink } from '../../utils/planning/links';
 import { ALL_DAY_MEANINGS } from '../../utils/planning/types';
 import { firstAllDayStay } from '../../utils/planning/votes';
 import { useOpenCalendars } from '../calendars/useOpenCalendars';
-import type { FieldsProps } from './RuleFields';
+import type { Navigation, ScreenProps } from '../routes';
+import { UNANSWERED_TITLE, UnansweredField } from '../settings/UnansweredField';
+import type { FieldsProps } from './editorDraft';
 
 const FRIDAY = 5;
+
+type Props = FieldsProps & { link: TriedLink };
 
 /** As "Fri 12 – Sun 14 Feb". */
 function spanOf(first: number, last: number) {
@@ -19,7 +27,7 @@ function spanOf(first: number, last: number) {
 }
 
 /** The choice is shown on the link's next all-day event, or failing one, on the coming weekend. */
-function AllDayMeaning({ draft, errors, change, link }: FieldsProps & { link: TriedLink }) {
+function AllDayMeaning({ draft, errors, change, link }: Props) {
   const from = useFirstMorning();
   const friday = dayNumber(from) + modulo(FRIDAY - weekdayOf(dayNumber(from)), 7);
   const stay = firstAllDayStay(draft, link.calendars.links, from);
@@ -53,23 +61,31 @@ function AllDayMeaning({ draft, errors, change, link }: FieldsProps & { link: Tr
   );
 }
 
-/** Which calendar events mark the rule's place. Without a calendar, other kinds of rule show only the way to one. */
-export function LinkFields(props: FieldsProps & { link: TriedLink }) {
-  const { draft, errors, change } = props;
+/** Takes the calendar with which the Calendars screen comes back. */
+function useCalendarHandedBack(choose: (calendarSourceId: string) => void) {
+  const { calendarSourceId } = useRoute<ScreenProps<'RuleEditor'>['route']>().params;
+  const atFirst = useRef(calendarSourceId);
+  const take = useEffectEvent(choose);
+  useEffect(() => {
+    if (calendarSourceId && calendarSourceId !== atFirst.current) take(calendarSourceId);
+  }, [calendarSourceId]);
+}
+
+function OpenLinkFields(props: Props) {
+  const { draft, errors, change, link } = props;
+  const navigation = useNavigation<Navigation>();
   const sources = useSnapshot(({ calendarSources }) => calendarSources);
   const { isUnlocked, open } = useOpenCalendars();
   const isLinkAlone = draft.type === 'calendar';
   const choose = (calendarSourceId: string | null) => change({ calendarSourceId }, 'keyword', 'contextIds');
   const chosen = draft.calendarSourceId ?? null;
+  useCalendarHandedBack(choose);
+  const { duplicateId } = link;
   const showsKeyword =
     isLinkAlone || sources.length > 0 || typeof draft.keyword === 'string' || chosen !== null;
   return (
     <>
-      <Field
-        label={isLinkAlone ? 'Calendar' : 'Calendar link (optional)'}
-        hint={isLinkAlone ? undefined : 'Matching events mark this place too, on any day.'}
-        error={errors.calendarSourceId}
-      >
+      <Field label="Calendar" error={errors.calendarSourceId}>
         {(sources.length > 0 || chosen !== null) && (
           <Chips label="Calendar">
             <Chip
@@ -78,13 +94,13 @@ export function LinkFields(props: FieldsProps & { link: TriedLink }) {
               onPress={() => choose(null)}
               testID="rule-calendar-any"
             />
-            {sources.map(({ id, title }) => (
+            {sources.map((source) => (
               <Chip
-                key={id}
-                label={title}
-                selected={id === chosen}
-                onPress={() => choose(id)}
-                testID={`rule-calendar-${title}`}
+                key={source.id}
+                label={calendarName(source)}
+                selected={source.id === chosen}
+                onPress={() => choose(source.id)}
+                testID={`rule-calendar-${source.title}`}
               />
             ))}
           </Chips>
@@ -116,7 +132,50 @@ export function LinkFields(props: FieldsProps & { link: TriedLink }) {
           />
         </Field>
       )}
-      {(isLinkAlone || hasLink(draft)) && <AllDayMeaning {...props} />}
+      {duplicateId && (
+        <Button
+          label="Open the existing link"
+          kind="outlined"
+          tone="answer"
+          onPress={() => navigation.replace('RuleEditor', { id: duplicateId })}
+          testID="rule-link-existing"
+        />
+      )}
+      {(isLinkAlone || hasLink(draft)) && (
+        <>
+          <AllDayMeaning {...props} />
+          <Field
+            label={UNANSWERED_TITLE}
+            hint="The app asks when an event and a rule disagree. This choice is for every question, and is saved at once."
+          >
+            <UnansweredField isLabelled={false} />
+          </Field>
+        </>
+      )}
+    </>
+  );
+}
+
+/** Which calendar events mark the rule's place. A rule that needs no link keeps them behind a closed row. */
+export function LinkFields(props: Props) {
+  const { draft, errors } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  // Neither a link nor its error is ever out of sight.
+  const mustBeOpen = hasLink(draft) || Boolean(errors.calendarSourceId ?? errors.keyword);
+  if (mustBeOpen && !isOpen) setIsOpen(true);
+  if (draft.type === 'calendar') return <OpenLinkFields {...props} />;
+  return (
+    <>
+      <Choice
+        label="Calendar link"
+        hint="Matching events mark this place too, on any day"
+        leadingIcon="calendar"
+        icon={mustBeOpen ? undefined : isOpen ? 'up' : 'down'}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        testID="rule-link"
+      />
+      {isOpen && <OpenLinkFields {...props} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Remark } from '../../components';
-import type { TriedLink } from '../../hooks/useCalendarLink';
+import { ALREADY_LINKED, type TriedLink } from '../../hooks/useCalendarLink';
 import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
 import { counted, shortDate } from '../../utils/format/dates';
 import { LINK_MARKS } from '../../utils/format/rules';
@@ -28,7 +28,8 @@ export function LinkOutcome({ rule, rules, link }: { rule: Rule; rules: Rule[]; 
   const markWords =
     mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
   const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
-  const warning = link.isReading ? null : (link.error ?? locked ?? markWords);
+  const duplicate = link.duplicateId && ALREADY_LINKED;
+  const warning = link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
   return (
     <View aria-live="polite" testID="rule-link-outcome">
       <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>

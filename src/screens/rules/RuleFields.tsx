@@ -12,8 +12,6 @@ import { RangeFields } from './RangeFields';
 import { ContextSequence, OneContext } from './RuleContexts';
 import { Anchor, StartAndEnd } from './RuleDates';
 
-export type { FieldsProps };
-
 const toggled = (chosen: number[] | null | undefined, value: number) =>
   chosen?.includes(value) ? chosen.filter((each) => each !== value) : [...(chosen ?? []), value];
 

@@ -20,7 +20,7 @@ import { planMorning, planMornings } from './planMorning';
 import { replaceRepeating } from './replaceRepeating';
 import { markRules } from './ruleOrder';
 import { cleanRule, validateRule } from './validation';
-import { markLink } from './votes';
+import { markLink, sameLinkAs } from './votes';
 
 const C = context('C', 480);
 const MONDAY = '2027-01-11';
@@ -277,6 +277,24 @@ describe('a link on a rule', () => {
     expect(errors({ ...onBreak('off', MONDAY, MONDAY), ...link })).toEqual(['contextIds']);
     expect(cleanRule({ ...everyDay('A'), keyword: '  ', allDay: 'nights' })).toEqual(everyDay('A'));
     expect(cleanRule(linked('A', { keyword: '  the   Kids ' })).keyword).toBe('the Kids');
+  });
+
+  test.each([
+    [true, 'its keyword in other letters, in any calendar', { keyword: 'KÍDS' }, {}],
+    [false, 'another keyword', { keyword: 'kids club' }, {}],
+    [false, 'no keyword', { calendarSourceId: 'family' }, {}],
+    [false, 'its keyword in another calendar', { keyword: 'kids', calendarSourceId: 'work' }, {}],
+    [
+      false,
+      'its keyword after it ends',
+      { keyword: 'kids', startDate: '2027-03-01' },
+      { endDate: '2027-02-28' },
+    ],
+    [false, 'its keyword once it has ended', { keyword: 'kids' }, { endDate: '2027-01-10' }],
+    [false, 'its keyword while it is off', { keyword: 'kids' }, { enabled: false }],
+  ])('counts as the same (%s) as a new link with %s', (expected, _, fresh, old) => {
+    const rules = [linked('B', { ...link, ...old })];
+    expect(Boolean(sameLinkAs(linked('A', fresh), rules, MONDAY))).toBe(expected);
   });
 
   test('says what keeps it from working', () => {

@@ -19,7 +19,9 @@ const daysOf = (rule: RuleDraft, links: LinkMarks[]) =>
 
 /** The days on which a rule's link counts. Only a calendar rule's dates limit it. */
 const spanOf = (rule: RuleDraft): Span =>
-  rule.type === 'calendar' ? (betweenItsDates(rule, [-Infinity, Infinity])[0] ?? [0, -1]) : [-Infinity, Infinity];
+  rule.type === 'calendar'
+    ? (betweenItsDates(rule, [-Infinity, Infinity])[0] ?? [0, -1])
+    : [-Infinity, Infinity];
 
 const isIn = (day: number, [first, last]: Span) => day >= first && day <= last;
 
@@ -90,7 +92,7 @@ export function unreadDays(rules: Rule[], { sourceIds, links }: CalendarInputs, 
 }
 
 /** Another rule whose link takes the very same events as this one's, on some morning from this date on. */
-export function sameLinkAs(draft: RuleDraft, rules: Rule[], sourceIds: string[], from: string) {
+export function sameLinkAs(draft: RuleDraft, rules: Rule[], from: string) {
   const [first, last] = spanOf(draft);
   return rules.find((rule) => {
     const [otherFirst, otherLast] = spanOf(rule);
@@ -98,7 +100,7 @@ export function sameLinkAs(draft: RuleDraft, rules: Rule[], sourceIds: string[],
       rule.enabled &&
       rule.id !== draft.id &&
       isSameKeyword(rule, draft) &&
-      sourceIds.some((id) => readsSource(rule, id) && readsSource(draft, id)) &&
+      (draft.calendarSourceId ? readsSource(rule, draft.calendarSourceId) : hasLink(rule)) &&
       Math.max(first, otherFirst, dayNumber(from)) <= Math.min(last, otherLast)
     );
   });

@@ -29,7 +29,7 @@ test('a faulty event refuses the file only if a link matches it, and the alarm t
   await user.setUpPlaces();
   await connectFile(user, icsFile([gym, kids]));
   await linkCalendar(user, 'B', { keyword: 'kids' });
-  await user.sees('B: 53 mornings', 'calendar-source');
+  await user.sees('Marks 53 mornings', 'calendar-source');
   expect(await user.systemAlarm()).toBe('2027-02-09T06:15Z');
   await pickFile(user, icsFile([[...kids, 'EXDATE:soon']]));
   await user.sees('cannot be read', 'calendar-source');

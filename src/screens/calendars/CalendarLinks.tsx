@@ -1,0 +1,72 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+
+import { Button, Choice, Remark } from '../../components';
+import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { readsSource } from '../../utils/planning/links';
+import type { Rule } from '../../utils/planning/types';
+import { markedBy } from '../../utils/planning/votes';
+import { target } from '../../utils/theme/theme';
+import type { Navigation } from '../routes';
+
+function marksInWords(rule: Rule, count: number | null) {
+  if (!rule.enabled) return 'Switched off';
+  if (count === null) return 'Not read yet';
+  if (count === 0) return 'No event matches';
+  return count === 1 ? 'Marks 1 morning' : `Marks ${count} mornings`;
+}
+
+/** The links that read a calendar, each opening its rule, and the way to a new one. */
+export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string }) {
+  const navigation = useNavigation<Navigation>();
+  const isOverEditor = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'RuleEditor'));
+  const [{ contexts, rules, calendars }, from] = [usePlanInputs(), useFirstMorning()];
+  const linked = rules.filter((rule) => readsSource(rule, calendarSourceId));
+  const read = calendars?.links.filter(({ sourceId }) => sourceId === calendarSourceId) ?? [];
+  const add = () => navigation.push('RuleEditor', { calendarSourceId });
+
+  // A second editor would leave the first one behind it.
+  if (isOverEditor) {
+    const goBack = () => navigation.popTo('RuleEditor', { calendarSourceId }, { merge: true });
+    return (
+      <Button label="Use it in your rule" height={target.least} onPress={goBack} testID="calendar-link" />
+    );
+  }
+  if (linked.length === 0) {
+    return (
+      <>
+        <Remark icon="info" tone="soft">
+          It changes no morning until it is linked to a place.
+        </Remark>
+        <Button label="Link to a place" height={target.least} onPress={add} testID="calendar-link" />
+      </>
+    );
+  }
+  return (
+    <>
+      {linked.map((rule) => {
+        const context = contexts.find(({ id }) => id === rule.contextIds[0]);
+        const isRead = read.some(({ ruleId }) => ruleId === rule.id);
+        return (
+          <Choice
+            key={rule.id}
+            label={context?.name ?? 'A deleted place'}
+            colour={context?.colour}
+            hint={marksInWords(rule, isRead ? markedBy(rule, read, from).length : null)}
+            icon="next"
+            accessibilityHint="Opens the link"
+            onPress={() => navigation.push('RuleEditor', { id: rule.id })}
+            testID="calendar-link"
+          />
+        );
+      })}
+      <Button
+        label="Add another link"
+        icon="plus"
+        kind="quiet"
+        height={target.least}
+        onPress={add}
+        testID="calendar-link-add"
+      />
+    </>
+  );
+}
