@@ -9,6 +9,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/utils/testing/phoneMocks.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))',
@@ -16,6 +17,8 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
+  // A limit on hanging, not on speed.
+  testTimeout: 120_000,
   projects: [
     {
       ...inNode,

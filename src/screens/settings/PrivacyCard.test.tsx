@@ -5,8 +5,6 @@ import { ThemeProvider } from 'styled-components/native';
 import { bandAt, themeFor } from '../../utils/theme/theme';
 import { PrivacyCard } from './PrivacyCard';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 test('the card names each party that gets anything, and only this phone’s cloud', () => {
   render(
     <ThemeProvider theme={themeFor(bandAt(0), true)}>

@@ -33,7 +33,7 @@ export async function tap(...controls: (string | ReturnType<typeof screen.getByT
   }
 }
 
-/** Opens a date or time field as its phone does, and chooses this instant, in UTC. For Android, the test file mocks `open`. */
+/** Opens a date or time field as its phone does, and chooses this instant, in UTC. */
 export async function pick(testID: string, instant: string) {
   if (Platform.OS === 'android') {
     jest
