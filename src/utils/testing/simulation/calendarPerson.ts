@@ -1,5 +1,7 @@
 // Someone whose custody lives in a shared calendar, which the other parent changes and which often fails.
 import type { CalendarEvent } from '../../calendars/ports';
+import { dateOf, dayNumber } from '../../planning/days';
+import { MORNINGS_AHEAD } from '../../planning/types';
 import { A, B, otherwise } from '../examples';
 import { allDay, type FakeCalendar, linked, timed } from '../fakes/FakeCalendars';
 import { after, weekdayOf } from './dates';
@@ -91,6 +93,18 @@ function habits(): Habits {
     for (const date of known) wishes.calendar.set(date, 'B');
   }
 
+  /** After a year away, the mornings past the last read ask. Only the app can say how far that read went. */
+  function askPastLastRead({ phone, wishes, today }: Life) {
+    const stored = phone.disk.raw.prepare('SELECT covered FROM calendar_links').pluck().get() as string;
+    const covered = JSON.parse(stored) as [number, number][];
+    for (let day = dayNumber(today); day <= dayNumber(today) + MORNINGS_AHEAD; day++) {
+      const date = dateOf(day);
+      const isRead = covered.some(([first, last]) => first <= day && day <= last);
+      if (isRead) wishes.calendar.set(date, known.has(date) ? 'B' : 'A');
+      else wishes.calendar.delete(date);
+    }
+  }
+
   /** A stay elsewhere that they add by hand, on a morning that the calendar has at B, is a question. */
   function expectConflicts({ wishes }: Life) {
     const on = wishes.on.bind(wishes);
@@ -136,7 +150,7 @@ function habits(): Habits {
         calendar.events = [];
         dice.oneOf(FAILURES)(calendar, life);
       }
-      if (life.isAbsent) return;
+      if (life.isAbsent) return askPastLastRead(life);
       const isSignedOut = (await phone.open())?.calendarSources[0]?.lastError === 'signedOut';
       if (isSignedOut && !fails) await phone.app.calendars.connect('google');
       if (dice.chance(0.25)) phone.stepsLeft = dice.between(0, STEPS_IN_A_SYNC);
@@ -148,6 +162,7 @@ function habits(): Habits {
       phone.kill();
       life.count(fails ? 'syncs that failed' : 'syncs that succeeded');
       if (!fails) learn(life);
+      askPastLastRead(life);
     },
   };
 }
