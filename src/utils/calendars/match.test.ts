@@ -59,6 +59,28 @@ describe('an event whose title is hidden', () => {
     expect(seen).toEqual(['ABAA', 'AAAA']);
   });
 
+  test('is still known after its lost calendar is found again', async () => {
+    const { phone, calendar } = await setUpCalendar(MONDAY, events());
+    hide(calendar);
+    Object.assign(calendar, { id: 'new', title: 'Ours' });
+    const { offer } = await phone.app.calendars.connect('device');
+    await phone.app.calendars.choose('device', offer.calendars[0], offer.lost[0].id);
+    await phone.wake();
+    expect([sourceOf(phone).title, places(phone)]).toEqual(['Ours', 'BAAA']);
+  });
+
+  test('does not match a new keyword because an earlier part of its series matched the old one', async () => {
+    const series = ['2027-01-11', '2027-02-01'].map((date) => ({ ...night('Kids', date), id: 'series' }));
+    const { phone, calendar, rule } = await setUpCalendar(MONDAY, series);
+    phone.switchOffUntil('2027-02-01 14:00');
+    await phone.wake();
+    await phone.submit({ type: 'saveRule', rule: { ...rule, keyword: 'twins' } });
+    await phone.wake();
+    hide(calendar);
+    await phone.wake();
+    expect(places(phone)).toBe('AAAA');
+  });
+
   test('is still known after a sync under a wrong date', async () => {
     const { phone, calendar } = await setUpCalendar(MONDAY, events());
     hide(calendar);
