@@ -71,8 +71,12 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
   }
 
   /** The choices that leave nothing to ask: the only calendar of all, or a restored one's only namesake. */
-  function obviousChoices(kind: CalendarKind, offered: ListedCalendar[]): [string | undefined, ListedCalendar][] {
-    if (sourcesOf(kind).length === 0) return offered.length === 1 ? offered.map((only) => [undefined, only]) : [];
+  function obviousChoices(
+    kind: CalendarKind,
+    offered: ListedCalendar[],
+  ): [string | undefined, ListedCalendar][] {
+    if (sourcesOf(kind).length === 0)
+      return offered.length === 1 ? offered.map((only) => [undefined, only]) : [];
     const { calendars, lost } = offerOf(kind, offered);
     return [...locateByTitle(lost, calendars)];
   }

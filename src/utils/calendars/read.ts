@@ -64,7 +64,11 @@ export function providerOf(kind: CalendarKind, { providers }: CalendarPorts) {
   return provider;
 }
 
-export async function listCalendars(kind: CalendarKind, ports: CalendarPorts, cancelled?: AbortSignal): Promise<ListedCalendar[]> {
+export async function listCalendars(
+  kind: CalendarKind,
+  ports: CalendarPorts,
+  cancelled?: AbortSignal,
+): Promise<ListedCalendar[]> {
   const offered = await inTime(
     ports.patienceMs,
     async (signal) => providerOf(kind, ports).calendars(signal),

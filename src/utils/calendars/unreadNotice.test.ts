@@ -172,6 +172,16 @@ test.each([
   expect(phone.calendars.unreadNotice).toMatchObject({ waiting: null, isOnScreen: false });
 });
 
+test('moving the evening time to an hour that has passed puts it off by a day, not a week', async () => {
+  const { phone } = await setUpCalendar('2027-01-11 18:00', []);
+  phone.calendars.device.hasAccess = false;
+  await phone.waitUntil('2027-01-11 19:30');
+  await phone.wake();
+  await phone.submit({ type: 'changeSettings', change: { eveningMinutes: 19 * 60 } });
+  await stayClosed(phone, '2027-01-13T00:00');
+  expect(notified(phone)).toEqual(['Tue 12 19:00']);
+});
+
 test('a notification that the phone refused is set at the next pass', async () => {
   const { phone } = await setUpCalendar(MONDAY, []);
   phone.calendars.device.hasAccess = false;

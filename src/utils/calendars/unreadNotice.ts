@@ -12,8 +12,8 @@ const WORDS = {
   body: 'Your alarms may be wrong, since they do not follow changes to it. Open the app to put it right.',
 };
 
-/** For each linked calendar's id, the date of the first evening on which it is, or was, notified. */
-type Evenings = Partial<Record<string, string>>;
+/** For each linked calendar's id, the instant at which it is, or was, first notified. */
+type Evenings = Partial<Record<string, number>>;
 
 /**
  * A calendar that was read on Monday at 14:00 is notified on Thursday at 20:00, or on Monday at 20:00 if it
@@ -25,19 +25,19 @@ function noticeFor(snapshot: Snapshot, old: Evenings, ports: CalendarPorts) {
   const { epochMs: now, zone } = snapshot.now;
   const minutes = snapshot.settings.eveningMinutes;
   const offsetAt = ports.offsetsAround(snapshot.now);
-  const eveningOf = (date: string) => instantOf(date, minutes, offsetAt);
+  const dateAt = (at: number) => localTime({ now: at, zone, offsetAt }).date;
   function firstEveningAfter(at: number) {
-    const { date } = localTime({ now: at, zone, offsetAt });
-    return eveningOf(date) > at ? date : addDays(date, 1);
+    const thatEvening = instantOf(dateAt(at), minutes, offsetAt);
+    return thatEvening > at ? thatEvening : instantOf(addDays(dateAt(at), 1), minutes, offsetAt);
   }
 
   const evenings = calendars.map(({ id, cause, lastSyncAt }) => {
-    const [date, readAt] = [old[id], lastSyncAt ?? -Infinity];
-    const wasNotified = date !== undefined && eveningOf(date) > readAt && eveningOf(date) <= now;
-    return [id, wasNotified ? date : firstEveningAfter(cause ? now : readAt + STALE_AFTER)] as const;
+    const [at, readAt] = [old[id] ?? Infinity, lastSyncAt ?? -Infinity];
+    const wasNotified = at > readAt && at <= now;
+    return [id, wasNotified ? at : firstEveningAfter(cause ? now : readAt + STALE_AFTER)] as const;
   });
-  const next = firstEveningAfter(now);
-  const daysToWait = Math.min(...evenings.map(([, date]) => modulo(daysBetween(next, date), 7)));
+  const next = dateAt(firstEveningAfter(now));
+  const daysToWait = Math.min(...evenings.map(([, at]) => modulo(daysBetween(next, dateAt(at)), 7)));
   const weekday = weekdayOfDate(addDays(next, daysToWait));
   return {
     notice: { ...WORDS, weekday, minutes, memo: JSON.stringify(Object.fromEntries(evenings)) },

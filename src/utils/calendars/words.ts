@@ -31,8 +31,10 @@ const WORDS: Record<Trouble, string | Record<CalendarKind, string>> = {
   timedOut: 'The calendar did not answer in time. Try again.',
   failed: 'The calendar could not be read. Try again.',
   incomplete: 'Only part of the calendar arrived, so none of it was used. Try again.',
-  empty: 'The calendar came back with no events, so what was read before still counts. If it is empty, tap Sync now.',
-  malformed: 'An event has dates or repeats that cannot be read. Correct or delete it in your calendar, then try again.',
+  empty:
+    'The calendar came back with no events, so what was read before still counts. If it is empty, tap Sync now.',
+  malformed:
+    'An event has dates or repeats that cannot be read. Correct or delete it in your calendar, then try again.',
   tooMany: `The coming year has more than the limit of ${LIMIT} events. Choose a smaller calendar.`,
   notCalendar:
     'That file is not a whole calendar. Export an .ics file in UTF-8 from your calendar app, and choose that.',

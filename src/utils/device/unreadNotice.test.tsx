@@ -29,7 +29,12 @@ Object.assign(globalThis.expo.modules, {
 });
 
 const { unreadNotice } = jest.requireActual('./unreadNotice');
-const NOTICE = { title: 'Unread', body: 'Open the app', minutes: 21 * 60 + 30, memo: '{"a":"2027-01-14"}' };
+const NOTICE = {
+  title: 'Unread',
+  body: 'Open the app',
+  minutes: 21 * 60 + 30,
+  memo: '{"family":1799956800000}',
+};
 
 beforeEach(() => phone.waiting.clear());
 

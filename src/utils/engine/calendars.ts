@@ -40,7 +40,8 @@ const unusedLinks = ({ calendarLinks, calendarSources, rules }: Stored) =>
 const disconnectedCalendars = (before: Stored, { calendarSources, rules }: Stored) =>
   [...before.calendarSources, ...before.phoneState.disconnectedCalendars].filter(
     ({ id }) =>
-      !calendarSources.some((source) => source.id === id) && rules.some((rule) => rule.calendarSourceId === id),
+      !calendarSources.some((source) => source.id === id) &&
+      rules.some((rule) => rule.calendarSourceId === id),
   );
 
 interface Aftermath extends Pick<Change, 'spares'> {

@@ -4,7 +4,13 @@ import { DAY_MS } from '../planning/days';
 import type { EventTime } from '../planning/eventMarks';
 import type { Hold } from '../planning/types';
 import { type Database, fromJsonRows } from './database';
-import { type CalendarSource, EventTimesSchema, MatchedEventsSchema, parseStored, type StoredLink } from './schema';
+import {
+  type CalendarSource,
+  EventTimesSchema,
+  MatchedEventsSchema,
+  parseStored,
+  type StoredLink,
+} from './schema';
 
 /** What this phone has read. A backup holds none of it, and a restore empties it. */
 export const CALENDAR_CACHE_TABLES = [
@@ -52,7 +58,18 @@ export async function saveSource(db: Database, source: CalendarSource, old?: Cal
     `INSERT OR REPLACE INTO calendar_connections (source_id, external_id, title, account, has_namesake, salt,
        last_sync_at, last_error, events_ahead, empty_since)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, externalId, title, account, Number(hasNamesake), salt, lastSyncAt, lastError, eventsAhead, emptySince],
+    [
+      id,
+      externalId,
+      title,
+      account,
+      Number(hasNamesake),
+      salt,
+      lastSyncAt,
+      lastError,
+      eventsAhead,
+      emptySince,
+    ],
   );
 }
 

@@ -55,7 +55,8 @@ export async function saveFound(db: Database, links: FoundLink[], { rules, calen
     const { sourceId, ruleId, digest, span } = link;
     const rule = rules.find(({ id }) => id === ruleId);
     const old = calendarLinks.find((each) => each.sourceId === sourceId && each.ruleId === ruleId);
-    if (!rule || !readsSource(rule, sourceId) || !isSameKeyword(rule, link) || digest === old?.digest) continue;
+    if (!rule || !readsSource(rule, sourceId) || !isSameKeyword(rule, link) || digest === old?.digest)
+      continue;
     const goesOn = old && isSameKeyword(old, link);
     if (old && !goesOn) await deleteLink(db, old);
     await saveLink(db, { ...link, covered: withSpan(goesOn ? old.covered : [], span) });
@@ -110,7 +111,11 @@ export function judgeReadings(
         if (old?.connection?.externalId !== externalId) continue;
         const emptySince = found && !isAskedFor ? doubtedSince(old.connection, found, now) : null;
         if (emptySince !== null) {
-          await saveSource(db, { ...old, connection: { ...old.connection, emptySince }, lastError: 'empty' }, old);
+          await saveSource(
+            db,
+            { ...old, connection: { ...old.connection, emptySince }, lastError: 'empty' },
+            old,
+          );
           continue;
         }
         await saveSource(db, { ...old, ...(found && afterRead(found, now)), lastError: problem }, old);
