@@ -276,6 +276,8 @@ test('each screen is accessible on the smallest phone', async () => {
   await look('rule-link-existing');
   await user.press('Back');
   await user.tap('confirm', 'calendar-disconnect');
+  // A dialog gets its role only once it has opened.
+  await user.page.getByRole('dialog', { name: 'Disconnect this calendar?' }).waitFor();
   await look('confirm');
   await user.press('Cancel');
   await backFromCalendars(user);
