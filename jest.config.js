@@ -1,4 +1,8 @@
+// These are published only as ES modules.
+const MODULES = 'p-limit|p-timeout|yocto-queue';
+
 const inNode = {
+  transformIgnorePatterns: [`/node_modules/(?!${MODULES})`],
   testEnvironment: 'node',
   roots: ['<rootDir>/src', '<rootDir>/plugins'],
 };
@@ -12,7 +16,7 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/utils/testing/phoneMocks.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))',
+    `/node_modules/(?!(${MODULES}|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))`,
   ],
 });
 

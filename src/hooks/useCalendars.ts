@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { DAY } from '../../plugins/system-alarm';
 import {
   type CalendarKind,
   type CalendarSource,
@@ -12,6 +11,7 @@ import {
   troubleOf,
 } from '../utils/calendars';
 import { calendarName } from '../utils/format/calendars';
+import { DAY } from '../utils/planning/units';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
 

@@ -22,7 +22,7 @@ export function useEditedInputs({ contexts, rules, calendars }: Edit): PlanInput
       rules: rules ?? inputs.rules,
       calendars: calendars ?? inputs.calendars,
       // An edit to a link takes effect at once, also on an alarm that was being held.
-      holds: rules && linksIn(rules) !== linksIn(inputs.rules) ? [] : inputs.holds,
+      protectedAlarms: rules && linksIn(rules) !== linksIn(inputs.rules) ? [] : inputs.protectedAlarms,
     }),
     [inputs, contexts, rules, calendars],
   );

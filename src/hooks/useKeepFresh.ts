@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE } from '../../plugins/system-alarm';
+import { MINUTE } from '../utils/planning/units';
 import { useApp } from './useApp';
 
 /** Runs a pass at launch, on each return to the foreground, and as each minute turns. */

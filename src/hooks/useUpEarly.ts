@@ -1,9 +1,9 @@
-import { MINUTE } from '../../plugins/system-alarm';
+import { HOUR } from '../utils/planning/units';
 import { haptics } from './haptics';
 import { useEngine } from './useApp';
 import { useSnapshot } from './useSnapshot';
 
-const OFFERED_WITHIN = 3 * 60 * MINUTE;
+const OFFERED_WITHIN = 3 * HOUR;
 
 /** "I'm up", and its Undo. Each is null while it is not on offer. */
 export function useUpEarly() {

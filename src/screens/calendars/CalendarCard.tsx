@@ -42,7 +42,7 @@ function ConfirmDisconnect({
     links: inputs.calendars.links.filter(({ sourceId }) => sourceId !== source.id),
   };
   const before = planMornings(from, MORNINGS_AHEAD, inputs);
-  const after = planMornings(from, MORNINGS_AHEAD, { ...inputs, calendars, holds: [] });
+  const after = planMornings(from, MORNINGS_AHEAD, { ...inputs, calendars, protectedAlarms: [] });
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const changes = changedMornings(from, [before, after], inputs.contexts, hour12);
   return (

@@ -6,10 +6,11 @@ import { useAnswerRefusal } from '../../hooks/useAnswerRefusal';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
+import { HOUR } from '../../utils/planning/units';
 import { CalendarNotes } from '../calendars/CalendarNotes';
 import { SubscriptionLine } from '../subscription/SubscriptionLine';
 
-const MISSED_SHOWN_MS = 12 * 3_600_000;
+const MISSED_SHOWN_MS = 12 * HOUR;
 
 const HINDRANCES = {
   notificationsDenied: Platform.select({

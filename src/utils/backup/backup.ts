@@ -3,7 +3,7 @@ import type { Feature, FeatureHost } from '../outputs/feature';
 import { BackupError } from '../storage/backupError';
 import { StorageError } from '../storage/database';
 import { makeBackup } from './backupFile';
-import { createKeeper } from './keeper';
+import { createAutomaticBackup } from './automaticBackup';
 import type { BackupPort } from './port';
 import { whyNotMade } from './problems';
 import { createReplaced, type ReplacedCopy } from './replaced';
@@ -29,11 +29,11 @@ const notRemoved = (problem: string) => `The backups could not be removed. ${pro
 export function createBackup(host: FeatureHost, port: BackupPort) {
   const { engine } = host;
   const cloud = port.cloud && withTimeLimits(port.cloud, port.after);
-  const keeper = cloud && createKeeper(host, port, cloud);
+  const automatic = cloud && createAutomaticBackup(host, port, cloud);
   const replaced = createReplaced(port.localFolder, (copies) =>
     host.dispatch(backupChanged({ replaced: copies })),
   );
-  const wasOn = async () => (await keeper?.wasOn().catch(() => false)) ?? false;
+  const wasOn = async () => (await automatic?.wasOn().catch(() => false)) ?? false;
   const { open, restore } = createRestoring(host, { port, replaced, wasOn });
 
   async function freshBackup() {
@@ -45,7 +45,7 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
   async function newestInFolder(error: unknown) {
     const isDataAtFault = error instanceof BackupError || error instanceof StorageError;
     const newest =
-      isDataAtFault && cloud?.kind === 'android' ? (await keeper?.list())?.backups[0] : undefined;
+      isDataAtFault && cloud?.kind === 'android' ? (await automatic?.list())?.backups[0] : undefined;
     if (!cloud || !newest) throw error;
     return { file: await cloud.read(newest.name), made: newest.made };
   }
@@ -73,16 +73,16 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
 
   async function setSwitch(backupOn: boolean) {
     const result = await engine.submit({ type: 'changeSettings', change: { backupOn } });
-    if (result.ok && !backupOn) void keeper?.switchedOff().catch(() => {});
+    if (result.ok && !backupOn) void automatic?.switchedOff().catch(() => {});
     return result.ok ? null : (result.errors.form ?? null);
   }
 
   const feature = {
-    published: ({ now }) => Promise.allSettled([keeper?.published(), replaced.noteTime(now.epochMs)]),
+    published: ({ now }) => Promise.allSettled([automatic?.published(), replaced.noteTime(now.epochMs)]),
     // While the data cannot be opened, the copies are offered and do not age.
     failed: () => void replaced.report().catch(() => {}),
-    woken: async () => keeper?.check(),
-    erased: () => Promise.allSettled([keeper?.erased(), replaced.removeAll(), port.files.tidy()]),
+    woken: async () => automatic?.check(),
+    erased: () => Promise.allSettled([automatic?.erased(), replaced.removeAll(), port.files.tidy()]),
   } satisfies Feature;
 
   return {
@@ -90,14 +90,14 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     cloudKind: cloud?.kind ?? null,
 
     /** Brings the status up to date, for a screen that shows it. It contacts no cloud while backup is off. */
-    check: () => Promise.allSettled([keeper?.reportNote(), keeper?.check()]),
+    check: () => Promise.allSettled([automatic?.reportNote(), automatic?.check()]),
 
     switchOn: () => setSwitch(true),
 
     /** It goes off even if the backups cannot be removed. Android would go on copying any that stayed. */
     switchOff: (removesCopies: boolean) =>
-      keeper && (removesCopies || cloud?.kind === 'android')
-        ? keeper.removeCopies(
+      automatic && (removesCopies || cloud?.kind === 'android')
+        ? automatic.removeCopies(
             false,
             async (problem) => (await setSwitch(false)) ?? (problem && notRemoved(problem)),
           )
@@ -105,7 +105,7 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
 
     /** Deletes nothing unless this phone's backups are gone, since afterwards they no longer count as its own. */
     removeCopiesAnd: (deleteAllData: () => Promise<Result>) =>
-      keeper?.removeCopies(false, async (problem): Promise<Result> =>
+      automatic?.removeCopies(false, async (problem): Promise<Result> =>
         problem
           ? { ok: false, errors: { form: `${notRemoved(problem)} Your data was not deleted.` } }
           : deleteAllData(),
@@ -119,12 +119,13 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
 
     /** Those of other phones too. */
     removeAllCopies: async () =>
-      keeper?.removeCopies(true, async (problem) => problem && notRemoved(problem)) ?? null,
+      automatic?.removeCopies(true, async (problem) => problem && notRemoved(problem)) ?? null,
 
     saveFile,
     saveBeforeRemoval,
 
-    search: (onResult: (search: Search) => void) => (keeper ? search(keeper, port, onResult) : () => {}),
+    search: (onResult: (search: Search) => void) =>
+      automatic ? search(automatic, port, onResult) : () => {},
 
     openFile: () => open(port.files.pick, NOT_READ),
 

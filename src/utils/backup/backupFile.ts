@@ -1,7 +1,8 @@
 // The backup file, whose format docs/backup.md describes: a heading, a checksum, and all that it covers.
 
-import { type LocalTime, MINUTE } from '../../../plugins/system-alarm';
+import type { LocalTime } from '../../../plugins/system-alarm';
 import { dateOf, isRealDate, modulo } from '../planning/days';
+import { MINUTE } from '../planning/units';
 import { BackupError, failingAs } from '../storage/backupError';
 import { afterHeader, bytesOf, textOf, withCheckedFile } from '../storage/checkFile';
 import type { Contents } from '../storage/checkValues';

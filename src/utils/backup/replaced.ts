@@ -1,9 +1,9 @@
 // Copies of what restores have replaced. Each is a backup file, in a folder that never leaves the phone.
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 
 import type { LocalFolder } from '../../../plugins/cloud-backup';
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
-import { createQueue } from '../engine/queue';
+import { DAY, HOUR } from '../planning/units';
 import { bytesOf, textOf } from '../storage/checkFile';
 import type { Made } from './backupFile';
 
@@ -14,7 +14,7 @@ export const REPLACED_DAYS = 7;
  * that much longer too: one made on 1 March lasts until the 8th, also if the clock said 2031 on the 3rd.
  */
 const LONGEST_STEP = DAY;
-const LOOK_EVERY = 60 * MINUTE;
+const LOOK_EVERY = HOUR;
 
 const NAME = /^(\d+)_(\d{4}-\d\d-\d\d)_(\d+)\.backup$/;
 const TRIAL = 'trial';
@@ -34,7 +34,7 @@ export interface ReplacedCopy {
 
 /** `onChange` is given the copies, newest first. */
 export function createReplaced(folder: LocalFolder, onChange: (copies: ReplacedCopy[]) => void) {
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   let lookedAt = -Infinity;
 
   async function list(): Promise<ReplacedCopy[]> {

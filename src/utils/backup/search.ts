@@ -1,4 +1,4 @@
-import type { Keeper } from './keeper';
+import type { AutomaticBackup } from './automaticBackup';
 import type { CloudBackup } from './names';
 import type { BackupPort } from './port';
 import { whyNotListed } from './problems';
@@ -22,13 +22,13 @@ export interface Search {
 export const STILL_LOOKING: Search = { found: [], isLooking: true, problem: null };
 
 /** Lists the cloud's backups again and again, until the function that it gives is called. */
-export function search(keeper: Keeper, port: BackupPort, onResult: (search: Search) => void) {
+export function search(automatic: AutomaticBackup, port: BackupPort, onResult: (search: Search) => void) {
   let isStopped = false;
   let callOff = () => {};
   let completeLooks = 0;
 
   async function look(): Promise<Search> {
-    const { backups, isComplete, installation } = await keeper.list();
+    const { backups, isComplete, installation } = await automatic.list();
     completeLooks = isComplete ? completeLooks + 1 : 0;
     const needed = port.cloud?.kind === 'icloud' && backups.length === 0 ? LOOKS_BEFORE_NONE : 1;
     const found = backups.map((backup) => ({ ...backup, isOwn: backup.installation === installation }));

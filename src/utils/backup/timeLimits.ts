@@ -1,3 +1,5 @@
+import pTimeout, { type Options } from 'p-timeout';
+
 import type { Cloud } from '../../../plugins/cloud-backup';
 import type { BackupPort } from './port';
 import { TOO_SLOW } from './problems';
@@ -8,13 +10,18 @@ const DOWNLOAD_MS = 60_000;
 
 /** The same cloud, giving up on a call that hangs. The call itself cannot be stopped, and may still land. */
 export function withTimeLimits(cloud: Cloud, after: BackupPort['after']) {
+  // The port's timers, which a test can run by the fake phone's clock.
+  const customTimers = {
+    setTimeout: (work: () => void, milliseconds: number) => after(milliseconds, work),
+    clearTimeout: (callOff?: () => void) => callOff?.(),
+  } as unknown as Options<never>['customTimers'];
   const writes = new Set<Promise<unknown>>();
 
   const within = <Result>(milliseconds: number, call: Promise<Result>) =>
-    new Promise<Result>((resolve, reject) => {
-      const giveUp = () => reject(Object.assign(new Error('The cloud did not answer.'), { code: TOO_SLOW }));
-      const callOff = after(milliseconds, giveUp);
-      void call.then(resolve, reject).finally(callOff);
+    pTimeout(call, {
+      milliseconds,
+      customTimers,
+      message: Object.assign(new Error('The cloud did not answer.'), { code: TOO_SLOW }),
     });
 
   return {

@@ -1,9 +1,9 @@
-import { MINUTE } from '../../../plugins/system-alarm';
 import { isJustAsked } from '../engine/commands/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { hasLink, keywordOf } from '../planning/links';
 import type { Rule } from '../planning/types';
+import { HOUR } from '../planning/units';
 import { CALENDAR_KINDS } from '../storage/schema';
 import { createConnections, isConnected } from './connections';
 import type { CalendarPorts } from './ports';
@@ -21,7 +21,7 @@ export { linkedCalendars } from './unread';
 export { type Remedy, troubleOf } from './words';
 
 /** The background task does not run while the app is open, and in a browser not at all. */
-const WHILE_OPEN = 60 * MINUTE;
+const WHILE_OPEN = HOUR;
 
 /** What each link asks of the calendars. Its place and its choice for all-day events need no fetch. */
 export const queryOf = (rule: Pick<Rule, 'id' | 'calendarSourceId' | 'keyword'>) =>

@@ -1,11 +1,14 @@
 // Fetching a calendar's year, whole and in time.
-import { DAY, instantOf } from '../../../plugins/system-alarm';
+import pTimeout, { TimeoutError } from 'p-timeout';
+
+import { instantOf } from '../../../plugins/system-alarm';
 import { zoneOf } from '../engine/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import { dayNumber } from '../planning/days';
 import type { Span } from '../planning/ruleTypes/ruleType';
 import { cleanName } from '../planning/names';
 import { MORNINGS_AHEAD } from '../planning/types';
+import { DAY } from '../planning/units';
 import type { CalendarKind } from '../storage/schema';
 import { isNamesake, type ListedCalendar } from './identity';
 import { CalendarError, type CalendarPorts, MAX_EVENTS, type OfferedCalendar } from './ports';
@@ -44,17 +47,11 @@ export async function inTime<T>(
 ) {
   if (cancelled?.aborted) throw new CalendarError('timedOut');
   const controller = new AbortController();
-  const giveUp = () => controller.abort();
-  const givenUp = new Promise<never>((_, reject) =>
-    controller.signal.addEventListener('abort', () => reject(new CalendarError('timedOut'))),
-  );
-  const timer = setTimeout(giveUp, ms);
-  cancelled?.addEventListener('abort', giveUp);
   try {
-    return await Promise.race([givenUp, work(controller.signal)]);
-  } finally {
-    clearTimeout(timer);
-    cancelled?.removeEventListener('abort', giveUp);
+    return await pTimeout(work(controller.signal), { milliseconds: ms, signal: cancelled });
+  } catch (error) {
+    controller.abort();
+    throw error instanceof TimeoutError || cancelled?.aborted ? new CalendarError('timedOut') : error;
   }
 }
 

@@ -1,7 +1,7 @@
 // Seeded stories in which a calendar is read, fails, is locked and is restored, with the app open and closed.
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { outcomeOf } from '../planning/byCalendar';
 import { addDays } from '../planning/days';
+import { DAY, HOUR, MINUTE } from '../planning/units';
 import { idle, liveUntil, restore, saveBackup } from '../testing/backups';
 import { A, B, onWeekdays, otherwise } from '../testing/examples';
 import { allDay } from '../testing/fakes/FakeCalendars';
@@ -9,7 +9,6 @@ import { UNREAD_TAG } from '../testing/fakes/FakeUnreadNotice';
 import { setUpCalendar } from '../testing/fakes/setUpCalendar';
 import { Dice } from '../testing/simulation/dice';
 
-const HOUR = 60 * MINUTE;
 const ROUNDS = 6;
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 5) }, (_, seed) => seed + 1);
 

@@ -1,7 +1,7 @@
 // Which linked calendars are not being read. Home's line and the notification both go by this.
-import { DAY } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
 import { readsSource, unreadBy } from '../planning/links';
+import { DAY } from '../planning/units';
 import type { CalendarProblem, CalendarSource } from '../storage/schema';
 
 export const STALE_AFTER = 3 * DAY;

@@ -10,7 +10,6 @@ import {
 } from 'expo-calendar';
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import {
   CalendarError,
   type CalendarEvent,
@@ -18,6 +17,7 @@ import {
   MAX_EVENTS,
   type Period,
 } from '../calendars/ports';
+import { DAY, MINUTE } from '../planning/units';
 
 const isAndroid = Platform.OS === 'android';
 const READ = 'android.permission.READ_CALENDAR';

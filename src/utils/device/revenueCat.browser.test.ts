@@ -1,7 +1,7 @@
 // The real adapter and RevenueCat's real browser SDK, against a server of the test's own.
 import { resolve } from 'node:path';
 
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import { storesIn } from '../testing/bundles';
 import { accessFaults, SMALL_PHONE } from '../testing/inspect';
 import { exportPreview } from '../testing/preview';

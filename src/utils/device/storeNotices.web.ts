@@ -1,4 +1,5 @@
-import { DAY, showBrowserNotice } from '../../../plugins/system-alarm';
+import { showBrowserNotice } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import type { NoticeId, StoreNotices } from '../subscription';
 
 const waiting = new Map<NoticeId, ReturnType<typeof setTimeout>>();

@@ -2,8 +2,8 @@
 import type { MorningId } from '../../../plugins/system-alarm';
 import { areSwapped, hasParts, type MorningChange, noChange, undone } from '../planning/changes';
 import type { Records, Stored } from '../storage/stored';
-import { currentTurn } from './mornings';
-import { isSameMorning, isSpent, type PhoneStatus } from './phoneStatus';
+import { plannedTurn } from './mornings';
+import { isSameMorning, hasRungOrEndedEarly, type PhoneStatus } from './phoneStatus';
 
 export const changeOn = (morning: MorningId, { changes }: Records) =>
   changes.find((change) => isSameMorning(change, morning)) ?? noChange(morning.date, morning.turn);
@@ -17,20 +17,20 @@ const isStillAhead = (date: string, { phoneState }: Stored) => date >= (phoneSta
 
 /** The other morning of a swap, unless that is over. */
 export const otherChange = (date: string | null | undefined, stored: Stored, phone: PhoneStatus) =>
-  date && isStillAhead(date, stored) ? changeOn(currentTurn(date, stored, phone), stored) : null;
+  date && isStillAhead(date, stored) ? changeOn(plannedTurn(date, stored, phone), stored) : null;
 
 /**
  * What Undo and Put back act on. On a date that is over it is the latest turn, such as a nap that was put
  * back, and nothing if that rang.
  */
 export function changeToTakeBack(date: string, stored: Stored, phone: PhoneStatus): MorningChange | null {
-  const morning = currentTurn(date, stored, phone);
+  const morning = plannedTurn(date, stored, phone);
   if (isStillAhead(date, stored)) return changeOn(morning, stored);
   const turn = Math.max(
     morning.turn,
     ...stored.changes.flatMap((each) => (each.date === date ? each.turn : [])),
   );
-  return isSpent(phone, { date, turn }) ? null : changeOn({ date, turn }, stored);
+  return hasRungOrEndedEarly(phone, { date, turn }) ? null : changeOn({ date, turn }, stored);
 }
 
 /** A morning's change, and which ways back the screens may offer. */

@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { type ClockGap, MORNINGS_AHEAD } from '../planning/types';
+import { DAY, MINUTE } from '../planning/units';
 import type { PhoneStatus } from './phoneStatus';
 
 /** No zone changes its clocks twice within this. */

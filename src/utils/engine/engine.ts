@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { AlarmErrorCode, Hindrance, LocalTime, MorningId } from '../../../plugins/system-alarm';
 import { type FieldErrors, fieldErrors } from '../format/faults';
 import { addDays } from '../planning/days';
@@ -12,7 +14,6 @@ import { createConnection } from './connection';
 import { createPass } from './pass';
 import { errorCode, readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
-import { createQueue } from './queue';
 import { type Restoring, restoreInto } from './restore';
 import { type Failure, phoneReport, type Snapshot } from './snapshot';
 import { FREE_HISTORY_DAYS } from './unlocked';
@@ -46,7 +47,7 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
   const connection = createConnection(device);
   let hasAskedForAlarms = false;
   const runPass = createPass(device, () => hasAskedForAlarms);
-  const enqueue = createQueue();
+  const enqueue = pLimit(1);
   let waitingRefresh: Promise<Snapshot | null> | null = null;
   let latest: Snapshot | null = null;
   /** From the deletion of the data until a pass succeeds. */

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import * as fc from 'fast-check';
 
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { addDays } from '../planning/days';
+import { DAY, MINUTE } from '../planning/units';
 import { between, decide, everyDay, onBreak, onWeekdays, TWO_TWO_THREE } from '../testing/examples';
 import { Phone } from '../testing/phone';
 import { setUpPhone } from '../testing/setUpPhone';

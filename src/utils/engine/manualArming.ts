@@ -1,5 +1,5 @@
-import { MINUTE } from '../../../plugins/system-alarm';
 import { addDays } from '../planning/days';
+import { MINUTE } from '../planning/units';
 import type { Entitlement, Progress } from '../storage/schema';
 import type { PhoneStatus } from './phoneStatus';
 import type { Year } from './year';

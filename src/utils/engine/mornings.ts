@@ -7,7 +7,7 @@ import { closingMinutes, contextIdOf, ringMinutes, unskipped } from '../planning
 import type { Plan } from '../planning/types';
 import type { Morning } from '../storage/schema';
 import type { Records } from '../storage/stored';
-import { comesAgain, isSameMorning, type PhoneStatus } from './phoneStatus';
+import { comesTwice, isSameMorning, type PhoneStatus } from './phoneStatus';
 import { planInputs } from './planInputs';
 
 /** The latest turn that the user has changed. */
@@ -18,9 +18,9 @@ export const changedTurn = (date: string, { changes }: Records) =>
   );
 
 /** The date's morning that is planned now: the one last changed, or the next if the date has come again. */
-export function currentTurn(date: string, records: Records, phone: PhoneStatus): MorningId {
+export function plannedTurn(date: string, records: Records, phone: PhoneStatus): MorningId {
   let turn = changedTurn(date, records);
-  while (comesAgain(phone, { date, turn })) turn += 1;
+  while (comesTwice(phone, { date, turn })) turn += 1;
   return { date, turn };
 }
 
@@ -29,7 +29,7 @@ export function planOn(morning: MorningId, records: Records, phone: PhoneStatus)
   return planMorning(morning.date, planInputs(records, changes, phone));
 }
 
-export function morningOn({ date, turn }: MorningId, records: Records, phone: PhoneStatus): Morning {
+export function plannedMorning({ date, turn }: MorningId, records: Records, phone: PhoneStatus): Morning {
   const plan = planOn({ date, turn }, records, phone);
   const { kind, source, contextId, wakeMinutes } = plan;
   const context = records.contexts.find(({ id }) => id === (contextId ?? contextIdOf(plan)));
@@ -45,4 +45,5 @@ export function morningOn({ date, turn }: MorningId, records: Records, phone: Ph
 export const closesAt = ({ date, closingMinutes: minutes }: Morning, phone: PhoneStatus) =>
   phone.instantOf(date, minutes);
 
-export const isOver = (morning: Morning, phone: PhoneStatus) => closesAt(morning, phone) <= phone.now.epochMs;
+export const hasClosed = (morning: Morning, phone: PhoneStatus) =>
+  closesAt(morning, phone) <= phone.now.epochMs;

@@ -3,10 +3,10 @@ import type { AlarmErrorCode } from '../../../plugins/system-alarm';
 import { type Database, StorageError } from '../storage/database';
 import { createStoredReader, type Stored } from '../storage/stored';
 import { afterChange, followTravel } from './calendars';
-import { catchUp } from './catchUp';
+import { takeInJournal } from './takeInJournal';
 import { type Command, judge } from './commands';
 import { lastDateToArm } from './manualArming';
-import { changedTurn, isOver, morningOn } from './mornings';
+import { changedTurn, hasClosed, plannedMorning } from './mornings';
 import { errorCode, type PhoneStatus, readPhone } from './phoneStatus';
 import { planInputs } from './planInputs';
 import type { EngineDevice } from './ports';
@@ -26,7 +26,7 @@ const upEarlyDate = (stored: Stored, phone: PhoneStatus) =>
     (each) =>
       each.how === 'upEarly' &&
       each.turn >= changedTurn(each.date, stored) &&
-      !isOver(morningOn(each, stored, phone), phone),
+      !hasClosed(plannedMorning(each, stored, phone), phone),
   )?.date ?? null;
 
 /** The one path for a tap, a launch, an alarm event and the background task. Any step can be repeated. */
@@ -51,7 +51,7 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
     // Nobody else writes, so a tap starts from what the last pass left. A refresh reads the disk.
     const known = command && lastRead?.db === db && lastRead.today === today ? lastRead.stored : null;
     lastRead = null;
-    const caughtUp = catchUp(known ?? (await load(db, phone)), phone);
+    const caughtUp = takeInJournal(known ?? (await load(db, phone)), phone);
     const verdict = command && judge(command, caughtUp.stored, phone);
     const input = verdict && 'write' in verdict ? verdict : null;
     const changes = [followTravel(caughtUp.stored, phone), input].filter((change) => change !== null);
@@ -61,15 +61,15 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
       if (caughtUp.write || changes.length > 0) {
         await db.withTransactionAsync(async () => {
           await caughtUp.write?.(db);
-          for (const { write, spares } of changes) {
+          for (const { write, cause } of changes) {
             await write(db);
             const changed = await afterChange(db, {
               before: stored,
-              spares,
+              cause,
               phone,
               load: () => load(db, phone),
             });
-            const edited = catchUp(changed, phone, spares && spares !== 'none' ? 'automatic' : 'byUser');
+            const edited = takeInJournal(changed, phone, cause === 'automatic' ? 'automatic' : 'byUser');
             await edited.write?.(db);
             stored = edited.stored;
           }

@@ -51,8 +51,8 @@ export const isSounding = ({ alarm }: PhoneStatus, morning: MorningId) =>
   isSameMorning(alarm, morning) && alarm?.status !== 'armed';
 
 /** It rang or ended with "I'm up", so it never rings again. */
-export const isSpent = ({ finished }: PhoneStatus, morning: MorningId) =>
+export const hasRungOrEndedEarly = ({ finished }: PhoneStatus, morning: MorningId) =>
   finished.some((each) => isSameMorning(each, morning) && each.how !== 'skipped');
 
-export const comesAgain = ({ finished }: PhoneStatus, morning: MorningId) =>
+export const comesTwice = ({ finished }: PhoneStatus, morning: MorningId) =>
   finished.some((each) => isSameMorning(each, morning) && each.comesAgain);

@@ -15,6 +15,6 @@ export const planInputs = (records: Records, changes: MorningChange[], phone: Ph
   decisions: changes.flatMap(decisionsOf),
   unanswered: records.settings.unanswered,
   calendars: calendarInputs(records),
-  holds: records.holds,
+  protectedAlarms: records.protectedAlarms,
   clockGaps: clockGaps(phone),
 });

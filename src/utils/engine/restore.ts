@@ -1,7 +1,7 @@
 import type { Database } from '../storage/database';
 import { createStoredReader, savePhoneState, saveSettings } from '../storage/stored';
 import { rebuild, type UserRows } from '../storage/wholeFile';
-import { catchUp } from './catchUp';
+import { takeInJournal } from './takeInJournal';
 import { isSounding, type PhoneStatus } from './phoneStatus';
 
 export interface Restoring {
@@ -38,7 +38,7 @@ export async function restoreInto(
   const own = before?.phoneState ?? { ...restored.phoneState, onboardingDone: true };
   const ringing = own.progress && isSounding(phone, own.progress.open) ? own.progress : null;
   // Only the position is taken, and not the write: what the journal tells of was planned from other records.
-  const { stored } = catchUp(
+  const { stored } = takeInJournal(
     {
       ...restored,
       settings: { ...restored.settings, ...settings },

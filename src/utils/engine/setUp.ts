@@ -1,6 +1,6 @@
 // Where History begins. It lists nothing from before set-up, but the clock may have been wrong then too.
-import { MINUTE } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
+import { MINUTE } from '../planning/units';
 import type { Progress, Settings } from '../storage/schema';
 import type { PhoneStatus } from './phoneStatus';
 

@@ -2,20 +2,19 @@
 import equal from 'fast-deep-equal';
 
 import {
-  DAY,
   type Ending,
   type JournalEntry,
   LONGEST_ABSENCE_DAYS,
-  MINUTE,
   type MorningId,
 } from '../../../plugins/system-alarm';
 import { addDays, daysBetween } from '../planning/days';
+import { DAY, MINUTE } from '../planning/units';
 import { type DateSpan, type FinishedMorning, IN_DOUBT, UNSEEN } from '../storage/history';
 import type { HistoryRow, Morning, Progress, Settings } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { datesLeft, Looks, recentOpenDates } from './looks';
-import { changedTurn, closesAt, currentTurn, isOver, morningOn } from './mornings';
-import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from './phoneStatus';
+import { changedTurn, closesAt, plannedTurn, hasClosed, plannedMorning } from './mornings';
+import { comesTwice, isSameMorning, isSounding, hasRungOrEndedEarly, type PhoneStatus } from './phoneStatus';
 import { isBeforeSetUp, setUpAfterPassing, setUpAfterReopening, setUpAfterRing } from './setUp';
 
 const ENDINGS: Record<Ending, Pick<FinishedMorning, 'outcome' | 'witnessed'>> = {
@@ -57,7 +56,7 @@ class Timeline {
   }
 
   private fresh = (date: string) =>
-    morningOn(currentTurn(date, this.records, this.phone), this.records, this.phone);
+    plannedMorning(plannedTurn(date, this.records, this.phone), this.records, this.phone);
 
   private record(morning: Morning, end: Pick<FinishedMorning, 'outcome' | 'witnessed' | 'finishedAt'>) {
     const { date, turn, kind, source, context, shownMinutes } = morning;
@@ -80,7 +79,7 @@ class Timeline {
     const { open } = this.before;
     // The turn that was open has been taken back, and the one beneath it was finished before.
     const wasFinished = morning.date === open.date && morning.turn < open.turn;
-    const hasRung = morning.wakeMinutes !== null && isSpent(this.phone, morning);
+    const hasRung = morning.wakeMinutes !== null && hasRungOrEndedEarly(this.phone, morning);
     const isTooEarly = isBeforeSetUp(this.setUp, closing, at, this.phone);
     if (isTooEarly) this.setUp = setUpAfterPassing(this.setUp, morning.date, this.before);
     if (isTooEarly || closing <= this.leaptTo || wasFinished || hasRung) return;
@@ -106,7 +105,7 @@ class Timeline {
       // A date came twice only if it was seen to.
       const turn = Math.max(changedTurn(this.cursor, this.records), isOpen ? open.turn : 0);
       this.conclude(
-        isOpen && open.kept ? open : morningOn({ date: this.cursor, turn }, this.records, this.phone),
+        isOpen && open.kept ? open : plannedMorning({ date: this.cursor, turn }, this.records, this.phone),
         at,
       );
     }
@@ -135,7 +134,7 @@ class Timeline {
     const { open } = this.before;
     const isAsOpen =
       isSameMorning(open, entry) && open.wakeMinutes !== null && (open.kept || open.kind !== 'ask');
-    const morning = isAsOpen ? open : morningOn(entry, this.records, this.phone);
+    const morning = isAsOpen ? open : plannedMorning(entry, this.records, this.phone);
     const wakeAt = this.phone.instantOf(date, minutes);
     // A ring can outlast a change of the clock, and then says nothing of the mornings between.
     if (wakeAt - at < DAY) this.passTo(date, at);
@@ -179,8 +178,8 @@ class Timeline {
     const wentBack = wallTime({ ...phone.now, at: phone.now.epochMs }) < wallTime(before.seen);
     for (let date = today; date < this.cursor; date = addDays(date, 1)) {
       const morning = this.fresh(date);
-      if (isSpent(phone, morning) || isOver(morning, phone)) continue;
-      if (date > today || wentBack || comesAgain(phone, { date, turn: morning.turn - 1 })) return date;
+      if (hasRungOrEndedEarly(phone, morning) || hasClosed(morning, phone)) continue;
+      if (date > today || wentBack || comesTwice(phone, { date, turn: morning.turn - 1 })) return date;
       // An edit brings today back only with an alarm, and only if the module can say that it has not rung.
       if (morning.wakeMinutes !== null && phone.error === null) return date;
     }
@@ -221,12 +220,12 @@ class Timeline {
       const wasOpen = isSameMorning(before.open, fresh);
       if (isSounding(phone, fresh)) {
         // One that rings ahead of its time will ring again, and so follows its plan.
-        const isAsItRang = wasOpen && before.open.wakeMinutes !== null && isOver(before.open, phone);
+        const isAsItRang = wasOpen && before.open.wakeMinutes !== null && hasClosed(before.open, phone);
         return isAsItRang ? before.open : fresh;
       }
-      if (!isSpent(phone, fresh) && !isOver(fresh, phone)) return fresh;
-      const kept = wasOpen && !isSpent(phone, fresh) ? this.keptAlarm(fresh, edited) : null;
-      if (kept && !isOver(kept, phone)) return kept;
+      if (!hasRungOrEndedEarly(phone, fresh) && !hasClosed(fresh, phone)) return fresh;
+      const kept = wasOpen && !hasRungOrEndedEarly(phone, fresh) ? this.keptAlarm(fresh, edited) : null;
+      if (kept && !hasClosed(kept, phone)) return kept;
       // An edit that gives a silent morning no time still ahead does not change what History says of it.
       const asItWas = edited && wasOpen && before.open.wakeMinutes === null ? before.open : fresh;
       this.conclude(kept ?? asItWas, now, closesAt(kept ?? fresh, phone));
@@ -256,8 +255,8 @@ export interface Advance {
 /** Planning begins with today, if its morning is still ahead. */
 function begin(records: Records, phone: PhoneStatus): Pick<Advance, 'progress' | 'setUp'> {
   const { date, epochMs: at, offsetMinutes } = phone.now;
-  const today: MorningId = currentTurn(date, records, phone);
-  const open = morningOn(today, records, phone);
+  const today: MorningId = plannedTurn(date, records, phone);
+  const open = plannedMorning(today, records, phone);
   const progress = { open, seen: { at, offsetMinutes }, openDates: [], snoozes: 0, ringingOn: null };
   return { progress, setUp: records.settings.setUp ?? { date, at, offsetMinutes } };
 }

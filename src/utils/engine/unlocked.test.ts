@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import { unlocked } from './unlocked';
 
 const HEARD = Date.parse('2027-02-08T12:00Z');

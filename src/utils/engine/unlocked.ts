@@ -1,4 +1,4 @@
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import type { Entitlement } from '../storage/schema';
 
 export const FREE_HISTORY_DAYS = 7;

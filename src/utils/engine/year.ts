@@ -11,7 +11,7 @@ import type { Records, Stored } from '../storage/stored';
 import { shownChanges } from './changes';
 import { clockGaps } from './clockGaps';
 import { fingerprintOf } from './fingerprint';
-import { currentTurn, planOn } from './mornings';
+import { plannedTurn, planOn } from './mornings';
 import type { PhoneStatus } from './phoneStatus';
 import { planInputs } from './planInputs';
 
@@ -28,10 +28,10 @@ export interface Year {
   fingerprint: string;
 }
 
-function wishOf({ kind, wakeMinutes, contextId, isHeld }: Plan, contexts: Context[]): Wish {
+function wishOf({ kind, wakeMinutes, contextId, isProtected }: Plan, contexts: Context[]): Wish {
   const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
   return kind === 'ask'
-    ? { minutes: wakeMinutes, label, asks: isHeld ? 'quietly' : 'aloud' }
+    ? { minutes: wakeMinutes, label, asks: isProtected ? 'quietly' : 'aloud' }
     : { minutes: wakeMinutes, label };
 }
 
@@ -96,7 +96,7 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
   }));
   const list = { mornings, homeDate: open.date, eveningMinutes: settings.eveningMinutes, answers };
   const shown = decided.filter(
-    ({ date, turn }) => date > addDays(open.date, 1) || turn === currentTurn(date, records, phone).turn,
+    ({ date, turn }) => date > addDays(open.date, 1) || turn === plannedTurn(date, records, phone).turn,
   );
   return {
     inputs: { ...inputs, decisions: shown.flatMap(decisionsOf) },
@@ -111,9 +111,9 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
 export function createYearPlanner() {
   let last: { sources: unknown[]; year: Year } | undefined;
   return (records: Stored, progress: Progress, phone: PhoneStatus): Year => {
-    const { contexts, rules, changes, settings, calendarLinks, holds } = records;
+    const { contexts, rules, changes, settings, calendarLinks, protectedAlarms } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
-    const calendars = [calendarLinks, holds, records.calendarSources.map(({ id }) => id).join()];
+    const calendars = [calendarLinks, protectedAlarms, records.calendarSources.map(({ id }) => id).join()];
     const sources = [contexts, rules, changes, settings, ...calendars, position, clockGaps(phone)];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };

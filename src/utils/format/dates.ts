@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import { addDays, dayNumber } from '../planning/days';
+import { MINUTE } from '../planning/units';
 
 // Read as UTC, a plain date cannot slip a day in any zone.
 const write = (date: string, pattern: string) => moment.utc(Date.parse(date)).format(pattern);
@@ -46,7 +47,7 @@ export function dateSpan(start: string, end: string): string {
 export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD');
 
 export function countdown(milliseconds: number): string {
-  const minutes = Math.max(1, Math.ceil(milliseconds / 60_000));
+  const minutes = Math.max(1, Math.ceil(milliseconds / MINUTE));
   const hours = Math.floor(minutes / 60);
   if (hours >= 48)
     return [`${Math.floor(hours / 24)} days`, hours % 24 > 0 && `${hours % 24} h`].filter(Boolean).join(' ');
@@ -69,7 +70,7 @@ export const counted = (count: number, noun: string) => `${count} ${noun}${count
 
 /** How long before now, as "just now", "5 min ago" or "3 days ago". */
 export function ago(at: number, now: number): string {
-  const minutes = Math.floor((now - at) / 60_000);
+  const minutes = Math.floor((now - at) / MINUTE);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;
   return minutes < 24 * 60

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
 import { BLANK_MESSAGE, OPEN_PHONE } from '../../../plugins/watch';
 import { faceOf, FakeWatch, wordsOf } from '../../../plugins/watch/testing';
 import { addDays } from '../planning/days';
+import { DAY, MINUTE } from '../planning/units';
 import {
   A,
   alarmToday,

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 const TIMEOUT_MS = 10_000;
 
 /**
@@ -13,11 +15,8 @@ export function latestWins<Value>(send: (value: Value) => Promise<unknown>, time
     while (waiting) {
       const { value } = waiting;
       waiting = null;
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
       // A failure is left for the next value to put right.
-      await Promise.race([send(value).catch(() => {}), timeout]);
-      clearTimeout(timer);
+      await pTimeout(send(value), { milliseconds: timeoutMs }).catch(() => {});
     }
     sending = null;
   }

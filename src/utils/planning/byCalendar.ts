@@ -3,7 +3,7 @@ import { weekdayOf } from './days';
 import { contextOf, question, settled } from './outcomes';
 import { wakeOn } from './plans';
 import type { QuestionCode, RuleReason } from './reasons';
-import type { Context, Hold, Plan, PlanInputs } from './types';
+import type { Context, ProtectedAlarm, Plan, PlanInputs } from './types';
 import { unreadDays, type Votes, votesByDay, WEIGHTS } from './votes';
 
 function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, inputs: PlanInputs): Plan {
@@ -67,12 +67,22 @@ export function weighEvents(plans: Plan[], first: number, usual: Set<Plan>, inpu
 export const outcomeOf = ({ kind, contextId, wakeMinutes, candidates }: Plan) =>
   JSON.stringify([kind, contextId, wakeMinutes, candidates]);
 
-export function heldPlan({ contextId, wakeMinutes, against }: Hold, plan: Plan, inputs: PlanInputs): Plan {
+export function withProtectedAlarm(
+  { contextId, wakeMinutes, against }: ProtectedAlarm,
+  plan: Plan,
+  inputs: PlanInputs,
+): Plan {
   if (outcomeOf(plan) !== against) return plan;
   const [was, now] = [contextOf(inputs, contextId), contextOf(inputs, plan.contextId)];
-  const held = { ...plan, kind: 'ask', contextId: was?.id ?? null, wakeMinutes, isHeld: true } as const;
-  if (plan.kind === 'ask' && plan.reason.code !== 'noRule') return held;
+  const asking = {
+    ...plan,
+    kind: 'ask',
+    contextId: was?.id ?? null,
+    wakeMinutes,
+    isProtected: true,
+  } as const;
+  if (plan.kind === 'ask' && plan.reason.code !== 'noRule') return asking;
   return plan.kind !== 'ask' && was && now && was !== now
-    ? { ...held, reason: { code: 'calendarMoved' }, candidates: [was.id, now.id] }
-    : { ...held, reason: { code: 'calendarChanged' } };
+    ? { ...asking, reason: { code: 'calendarMoved' }, candidates: [was.id, now.id] }
+    : { ...asking, reason: { code: 'calendarChanged' } };
 }

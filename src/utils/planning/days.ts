@@ -1,9 +1,9 @@
 // Plain day numbers (days since 1970-01-01) keep zones, locales and allocation out of the inner loop.
-export const DAY_MS = 86_400_000;
+import { DAY } from './units';
 
-export const dayNumber = (date: string) => Date.parse(date) / DAY_MS;
+export const dayNumber = (date: string) => Date.parse(date) / DAY;
 
-export const dateOf = (day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dateOf = (day: number) => new Date(day * DAY).toISOString().slice(0, 10);
 
 export const addDays = (date: string, days: number) => dateOf(dayNumber(date) + days);
 
@@ -23,12 +23,12 @@ export const shortWeekdayName = (weekday: number) => weekdayName(weekday).slice(
 export const weekdayBefore = (weekday: number) => modulo(weekday - 2, 7) + 1;
 export const weekdayAfter = (weekday: number) => (weekday % 7) + 1;
 
-export const dayOfMonthOf = (day: number) => new Date(day * DAY_MS).getUTCDate();
+export const dayOfMonthOf = (day: number) => new Date(day * DAY).getUTCDate();
 
-export const yearOf = (day: number) => new Date(day * DAY_MS).getUTCFullYear();
+export const yearOf = (day: number) => new Date(day * DAY).getUTCFullYear();
 
 /** A day past the end of its month runs into the next. */
-export const dayIn = (year: number, month: number, day: number) => Date.UTC(year, month - 1, day) / DAY_MS;
+export const dayIn = (year: number, month: number, day: number) => Date.UTC(year, month - 1, day) / DAY;
 
 /** A week belongs to the year of its Thursday. */
 export function isoWeekOf(day: number): number {

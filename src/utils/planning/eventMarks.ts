@@ -1,7 +1,8 @@
 // From events to days. The result does not depend on a link's place or its choice for all-day events.
-import { DAY_MS, dateOf } from './days';
+import { dateOf } from './days';
 import type { Span } from './ruleTypes/ruleType';
 import type { DayMarks } from './types';
+import { DAY } from './units';
 
 /** A timed event covers 04:00 on this day. */
 export const OVERNIGHT = 1;
@@ -28,7 +29,7 @@ function firstDayFrom(minutes: number, [first, last]: Span, instantOf: InstantOf
     known.get(day) ?? (known.set(day, instantOf(dateOf(day), minutes)).get(day) as number);
   return (instant: number) => {
     // Days beyond the span need not be told apart.
-    let day = Math.min(last + 2, Math.max(first - 1, Math.floor(instant / DAY_MS) - 1));
+    let day = Math.min(last + 2, Math.max(first - 1, Math.floor(instant / DAY) - 1));
     while (day < last + 2 && on(day) < instant) day += 1;
     return day;
   };
@@ -46,7 +47,7 @@ export function marksOf(events: EventTime[], span: Span, instantOf: InstantOf): 
     layers[kind].fill(kind, Math.max(0, from - first), Math.max(0, before - first));
 
   for (const { start, end, allDay } of events) {
-    if (allDay) mark(ALL_DAY, start / DAY_MS, end / DAY_MS);
+    if (allDay) mark(ALL_DAY, start / DAY, end / DAY);
     else if (morningFrom(start) < morningFrom(end)) mark(OVERNIGHT, morningFrom(start), morningFrom(end));
     else mark(DAYTIME, midnightFrom(start + 1) - 1, midnightFrom(start + 1));
   }

@@ -1,4 +1,4 @@
-import { heldPlan, weighEvents } from './byCalendar';
+import { withProtectedAlarm, weighEvents } from './byCalendar';
 import { dayNumber, weekdayOf } from './days';
 import { logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
@@ -80,7 +80,8 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
         inBreak && revise(first + index, (plan, weekday) => onBreak(plan, inBreak, weekday, inputs)),
     );
   }
-  for (const hold of inputs.holds ?? []) revise(dayNumber(hold.date), (plan) => heldPlan(hold, plan, inputs));
+  for (const alarm of inputs.protectedAlarms ?? [])
+    revise(dayNumber(alarm.date), (plan) => withProtectedAlarm(alarm, plan, inputs));
   const decisions = inputs.decisions.filter(({ date }) => (count === 1 ? date === from : date >= from));
   for (const decision of decisions.sort((a, b) => strength(a) - strength(b))) {
     revise(dayNumber(decision.date), (beneath, weekday) => ({

@@ -136,11 +136,11 @@ export interface CalendarInputs {
 }
 
 /** An alarm that stays although the calendar has changed, because its owner may be asleep. */
-export interface Hold {
+export interface ProtectedAlarm {
   date: string;
   contextId: string | null;
   wakeMinutes: number;
-  /** The outcome that it holds off. An edit that gives the morning any other takes effect. */
+  /** The outcome that it keeps away. An edit that gives the morning any other takes effect. */
   against: string;
 }
 
@@ -150,7 +150,7 @@ export interface PlanInputs {
   decisions: Decision[];
   unanswered?: Unanswered;
   calendars?: CalendarInputs;
-  holds?: Hold[];
+  protectedAlarms?: ProtectedAlarm[];
   clockGaps?: ClockGap[];
 }
 
@@ -171,7 +171,7 @@ export interface Plan {
   /** For a question that a calendar event raised: the contexts that it is between. */
   candidates?: string[];
   /** It asks without sound, and its alarm stays meanwhile. */
-  isHeld?: boolean;
+  isProtected?: boolean;
   /** For a decided morning: the plan without that decision. */
   beneath?: Plan;
 }

@@ -1,8 +1,8 @@
 import equal from 'fast-deep-equal';
 
-import { DAY_MS } from '../planning/days';
 import type { EventTime } from '../planning/eventMarks';
-import type { Hold } from '../planning/types';
+import type { ProtectedAlarm } from '../planning/types';
+import { DAY } from '../planning/units';
 import { type Database, fromJsonRows } from './database';
 import {
   type CalendarSource,
@@ -38,7 +38,7 @@ const OF_LINK = 'WHERE source_id = ? AND rule_id = ?';
 /** The link's events that can mark a day of its span in some zone. */
 const eventsInSpan = ({ sourceId, ruleId, span: [first, last] }: StoredLink) => ({
   from: `FROM calendar_events ${OF_LINK} AND ends_at >= ? AND starts_at < ?`,
-  params: [sourceId, ruleId, (first - 1) * DAY_MS, (last + 2) * DAY_MS],
+  params: [sourceId, ruleId, (first - 1) * DAY, (last + 2) * DAY],
 });
 
 const EMAIL_ADDRESS = /\S@\S*\.\S/;
@@ -129,12 +129,12 @@ export async function loadMatchedEvents(db: Database, sourceId: string) {
   return parseStored(MatchedEventsSchema, await db.getAllAsync(sql, [sourceId]));
 }
 
-/** Makes these the only holds from that date on. */
-export async function replaceHolds(db: Database, from: string, holds: Hold[]) {
+/** Makes these the only protected alarms from that date on. */
+export async function replaceProtectedAlarms(db: Database, from: string, protectedAlarms: ProtectedAlarm[]) {
   await db.runAsync('DELETE FROM calendar_holds WHERE date >= ?', [from]);
   await db.runAsync(
     `INSERT INTO calendar_holds (date, context_id, wake_minutes, against)
      ${fromJsonRows('date', 'contextId', 'wakeMinutes', 'against')}`,
-    [JSON.stringify(holds)],
+    [JSON.stringify(protectedAlarms)],
   );
 }

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { fingerprintOf } from '../engine/fingerprint';
-import { addDays, DAY_MS } from '../planning/days';
+import { addDays } from '../planning/days';
+import { DAY } from '../planning/units';
 import { A, alternating, B, between, inOrder, onWeekdays } from '../testing/examples';
 import { altered, fixture, liveUntil, restore, saveBackup } from '../testing/backups';
 import { history, home, news, pending, rings } from '../testing/views';
@@ -204,7 +205,7 @@ describe('what 2.0.2 stored, with a swap, a break and a calendar', () => {
       .get();
     const ids = Array.from({ length: 99 }, (_, index) => `event-${index}`);
     const id = ids.find((each) => fingerprintOf(connection.salt + each) === hash);
-    const hidden = { id, title: '', start, end: start + DAY_MS, allDay: false };
+    const hidden = { id, title: '', start, end: start + DAY, allDay: false };
     phone.calendars.device.hasAccess = true;
     phone.calendars.device.add(
       'Family',

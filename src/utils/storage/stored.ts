@@ -1,7 +1,7 @@
 import type { GenericSchema } from 'valibot';
 
 import type { MorningChange } from '../planning/changes';
-import type { Context, Hold, Rule } from '../planning/types';
+import type { Context, ProtectedAlarm, Rule } from '../planning/types';
 import { type Database, fromJsonRows, StorageError } from './database';
 import {
   CalendarLinksSchema,
@@ -9,7 +9,7 @@ import {
   CalendarSourcesSchema,
   ChangesSchema,
   ContextsSchema,
-  HoldsSchema,
+  ProtectedAlarmsSchema,
   parseStored,
   type PhoneState,
   PhoneStateSchema,
@@ -27,7 +27,7 @@ export interface Records {
   settings: Settings;
   calendarSources: CalendarSource[];
   calendarLinks: StoredLink[];
-  holds: Hold[];
+  protectedAlarms: ProtectedAlarm[];
 }
 
 /** All that a pass reads. None of it grows with the years. */
@@ -66,7 +66,7 @@ const SELECT_STORED = `
       FROM calendar_links AS links) AS calendarLinks,
     (SELECT json_group_array(json_object(
       'date', date, 'contextId', context_id, 'wakeMinutes', wake_minutes, 'against', against))
-      FROM calendar_holds WHERE date >= (SELECT date FROM since)) AS holds,
+      FROM calendar_holds WHERE date >= (SELECT date FROM since)) AS protectedAlarms,
     (SELECT json_group_object(name, json(value)) FROM settings) AS settings,
     (SELECT json_group_object(name, json(value)) FROM phone_state) AS phoneState`;
 
@@ -83,7 +83,7 @@ export function createStoredReader() {
   const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
   const [changes, settings] = [remembering(ChangesSchema), remembering(SettingsSchema)];
   const [sources, links] = [remembering(CalendarSourcesSchema), remembering(CalendarLinksSchema)];
-  const [holds, phoneState] = [remembering(HoldsSchema), remembering(PhoneStateSchema)];
+  const [protectedAlarms, phoneState] = [remembering(ProtectedAlarmsSchema), remembering(PhoneStateSchema)];
 
   /** Nothing dated is ever pruned, since the clock can be wrong. It is read from the day before any open date. */
   return async function loadStored(db: Database, today: string): Promise<Stored> {
@@ -96,7 +96,7 @@ export function createStoredReader() {
       settings: settings(row.settings),
       calendarSources: sources(row.calendarSources),
       calendarLinks: links(row.calendarLinks),
-      holds: holds(row.holds),
+      protectedAlarms: protectedAlarms(row.protectedAlarms),
       phoneState: phoneState(row.phoneState),
     };
   };

@@ -1,5 +1,5 @@
 // What the app believes of the subscription, once it has heard a reply.
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import type { Entitlement } from '../storage/schema';
 import type { StoreReply } from './port';
 

@@ -1,9 +1,10 @@
 // The two notifications: three days before the subscription runs out, and when it has.
 import equal from 'fast-deep-equal';
 
-import { clockAt, DAY, type LocalTime, localTime } from '../../../plugins/system-alarm';
+import { clockAt, type LocalTime, localTime } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
 import { latestWins } from '../outputs/latestWins';
+import { DAY } from '../planning/units';
 import { endedWords, endingWords } from './noticeWords';
 import type { StoreNotices, StoreReply } from './port';
 

@@ -1,7 +1,7 @@
 // A make-believe store account, for the preview and for the tests' stores.
 import * as v from 'valibot';
 
-import { DAY } from '../../../plugins/system-alarm';
+import { DAY } from '../planning/units';
 import type { StoreReply } from './port';
 
 export const TRIAL_DAYS = 7;

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
+import { DAY, MINUTE } from '../planning/units';
 import { A, B, everyDay } from '../testing/examples';
 import { setUpPhone } from '../testing/setUpPhone';
 import { news, pending } from '../testing/views';

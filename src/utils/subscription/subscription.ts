@@ -1,14 +1,14 @@
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { isUnconfirmed } from './belief';
-import { askAgain, confirmed, within } from './hearing';
-import { createKeeper, STORE_TIMEOUT_MS } from './keeper';
+import { askAgain, confirmed, within } from './freshReplies';
+import { createEntitlementChecks, STORE_TIMEOUT_MS } from './entitlementChecks';
 import { StoreError, type StorePort } from './port';
 import { actions, type Outcome, type RestoreResult } from './state';
 
 /** The store may ask for a password first. */
 const RESTORE_TIMEOUT_MS = 60_000;
 
-function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeof createKeeper>) {
+function createShop(host: FeatureHost, port: StorePort, checks: ReturnType<typeof createEntitlementChecks>) {
   let isBusy = false;
   let latestLoad = 0;
   // Success is what the app now holds, and not what the store said.
@@ -26,7 +26,7 @@ function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeo
 
   async function buy(offerId: string): Promise<Outcome> {
     // A purchase's reply is never a cached one, but its stamp can fall in the same second as the last.
-    if (!(await keeper.save(await port.purchase(offerId)))) await keeper.checkAfresh();
+    if (!(await checks.save(await port.purchase(offerId)))) await checks.checkAfresh();
     return isSubscribed() ? 'subscribed' : 'unconfirmed';
   }
 
@@ -34,7 +34,7 @@ function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeo
     const found = await port.restore();
     // "No purchase found" needs proof that the store was heard, however recent the reply looks.
     const reply = await (found.active ? confirmed(port, found, host.snapshot()) : askAgain(port, found));
-    await keeper.save(reply);
+    await checks.save(reply);
     // They differ after a failed save, and while an end is not yet believed.
     if (reply.active !== isSubscribed()) return 'unreachable';
     return reply.active ? 'restored' : 'noPurchase';
@@ -50,7 +50,7 @@ function createShop(host: FeatureHost, port: StorePort, keeper: ReturnType<typeo
     async reload() {
       const load = ++latestLoad;
       host.dispatch(actions.reloading());
-      void keeper.checkAfresh();
+      void checks.checkAfresh();
       const offers = await within(STORE_TIMEOUT_MS, port.offers()).catch((error: unknown) =>
         error instanceof StoreError && error.problem === 'notOnSale' ? [] : ('unreachable' as const),
       );
@@ -75,13 +75,13 @@ export function createSubscription(
   port: StorePort | null,
 ): Feature & { shop: Shop | null } {
   if (!port) return { shop: null };
-  const keeper = createKeeper(host, port);
+  const checks = createEntitlementChecks(host, port);
   return {
-    shop: createShop(host, port, keeper),
-    published: keeper.published,
+    shop: createShop(host, port, checks),
+    published: checks.published,
     // The background task's own pass has asked already, if that was due.
     woken: (why) =>
-      why === 'foreground' || isUnconfirmed(host.snapshot()?.entitlement) ? keeper.check() : keeper.idle(),
-    erased: keeper.checkAfresh,
+      why === 'foreground' || isUnconfirmed(host.snapshot()?.entitlement) ? checks.check() : checks.idle(),
+    erased: checks.checkAfresh,
   };
 }

@@ -2,7 +2,7 @@
 import ICAL from 'ical.js';
 import { RRuleTemporal } from 'rrule-temporal';
 
-import { DAY } from '../../../../plugins/system-alarm';
+import { DAY } from '../../planning/units';
 import { CalendarError } from '../ports';
 import { dateOfTime, stampOf, type Time, timeIn } from './times';
 

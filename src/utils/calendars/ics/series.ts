@@ -1,7 +1,7 @@
 // The occurrences of one event: its start, its rules and its added dates, less those left out or changed.
 import ICAL from 'ical.js';
 
-import { DAY } from '../../../../plugins/system-alarm';
+import { DAY } from '../../planning/units';
 import type { Period } from '../ports';
 import { propertiesOf, textOf } from './lines';
 import type { Repeats } from './repeats';

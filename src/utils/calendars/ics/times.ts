@@ -1,5 +1,5 @@
 // A file's dates and times. A wall time is a date and time as written, counted as if it were UTC.
-import { DAY } from '../../../../plugins/system-alarm';
+import { DAY } from '../../planning/units';
 import { CalendarError } from '../ports';
 
 /** From a wall time to its instant. */

@@ -1,7 +1,8 @@
 // The time zones that a file defines, and those that it only names.
 import { findIana } from 'windows-iana';
 
-import { instantOf, MINUTE } from '../../../../plugins/system-alarm';
+import { instantOf } from '../../../../plugins/system-alarm';
+import { MINUTE } from '../../planning/units';
 import { CalendarError, type Period } from '../ports';
 import { componentsOf, propertiesOf, textOf } from './lines';
 import type { Repeats } from './repeats';

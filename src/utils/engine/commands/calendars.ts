@@ -1,7 +1,7 @@
 // The commands with which a sync hands over what it has found. Each is judged against the present records.
-import { DAY, MINUTE } from '../../../../plugins/system-alarm';
 import { isSameKeyword, readsSource } from '../../planning/links';
 import type { Span } from '../../planning/ruleTypes/ruleType';
+import { DAY, MINUTE } from '../../planning/units';
 import { deleteLink, deleteSource, type FoundLink, saveLink, saveSource } from '../../storage/calendars';
 import type { Database } from '../../storage/database';
 import type { CalendarKind, CalendarProblem, CalendarSource } from '../../storage/schema';
@@ -80,7 +80,7 @@ export function judgeConnect({ id, kind, found }: Connecting, records: Records, 
       connection.externalId === found.connection.externalId,
   );
   return {
-    spares: isTaken ? undefined : 'none',
+    cause: isTaken ? undefined : 'calendarEdit',
     async write(db) {
       if (isTaken) return;
       await saveSource(db, { id, kind, ...afterRead(found, phone.now.epochMs), lastError: null });
@@ -104,7 +104,7 @@ export function judgeReadings(
   const now = phone.now.epochMs;
   const isAskedFor = isJustAsked(askedAt, now);
   return {
-    spares: isAskedFor && readings.some(({ found }) => found) ? 'none' : 'near',
+    cause: isAskedFor && readings.some(({ found }) => found) ? 'calendarEdit' : 'automatic',
     async write(db) {
       for (const { sourceId, externalId, found, problem } of readings) {
         const old = records.calendarSources.find(({ id }) => id === sourceId);
@@ -127,6 +127,6 @@ export function judgeReadings(
 
 /** The rules keep their links, and are marked as having lost their calendar. */
 export const judgeDisconnect = (id: string): Verdict => ({
-  spares: 'none',
+  cause: 'calendarEdit',
   write: (db) => deleteSource(db, id),
 });

@@ -20,8 +20,8 @@ import { doubtRings } from '../../storage/history';
 import { saveChanges } from '../../storage/inputs';
 import type { Stored } from '../../storage/stored';
 import { changeOn, changeToTakeBack, otherChange, withChanges } from '../changes';
-import { currentTurn, isOver, morningOn, planOn } from '../mornings';
-import { comesAgain, isSameMorning, isSounding, isSpent, type PhoneStatus } from '../phoneStatus';
+import { plannedTurn, hasClosed, plannedMorning, planOn } from '../mornings';
+import { comesTwice, isSameMorning, isSounding, hasRungOrEndedEarly, type PhoneStatus } from '../phoneStatus';
 import { unless, type Verdict } from './verdict';
 
 export interface ChangeRequest {
@@ -53,8 +53,8 @@ function partFaults({ contextId, wakeMinutes }: Partial<ChangeParts>, { contexts
 
 /** Nothing is armed in the past. */
 function pastFaults(id: MorningId, stored: Stored, phone: PhoneStatus): Faults {
-  const morning = morningOn(id, stored, phone);
-  if (morning.kind === 'off' || !isOver(morning, phone)) return {};
+  const morning = plannedMorning(id, stored, phone);
+  if (morning.kind === 'off' || !hasClosed(morning, phone)) return {};
   return morning.kind === 'alarm'
     ? { time: { code: 'timePassed', minutes: morning.closingMinutes } }
     : { form: 'usualTimesPassed' };
@@ -65,7 +65,7 @@ function saving(changes: MorningChange[], stored: Stored, phone: PhoneStatus): V
   if (changes.some((change) => isSounding(phone, change))) return { errors: { form: 'alreadyRung' } };
   const after = withChanges(stored, changes);
   // Taking back a second alarm takes its whole turn away, which leaves nothing to check.
-  const planned = changes.filter((each) => isSameMorning(each, currentTurn(each.date, after, phone)));
+  const planned = changes.filter((each) => isSameMorning(each, plannedTurn(each.date, after, phone)));
   const faults = Object.assign({}, ...planned.map((each) => pastFaults(each, after, phone))) as Faults;
   return unless(faults, async (db) => {
     await saveChanges(db, changes);
@@ -85,7 +85,7 @@ function judgeSwap(
   const refusal = (swap: Fault) => ({ errors: { swap } });
   const fault = change.date === otherDate ? 'swapWithItself' : dateFault(otherDate, stored);
   if (fault) return refusal(fault);
-  const other = changeOn(currentTurn(otherDate, stored, phone), stored);
+  const other = changeOn(plannedTurn(otherDate, stored, phone), stored);
   // The second of a double tap must not swap them back.
   if (areSwapped(change, other)) return refusal('alreadySwapped');
   const here = parts.contextId ?? contextIdOf(planOn(change, stored, phone));
@@ -116,10 +116,10 @@ function judgeNextTurn(request: ChangeRequest, stored: Stored, phone: PhoneStatu
   // Today has no alarm left to switch off.
   if (request.parts.isOff && request.swapWith === undefined) return { write: async () => {} };
   if (typeof request.parts.wakeMinutes !== 'number') return { errors: { time: 'timeMissing' } };
-  const morning = currentTurn(request.date, stored, phone);
+  const morning = plannedTurn(request.date, stored, phone);
   const parts = { contextId: contextIdOf(planOn(morning, stored, phone)), ...request.parts };
   do morning.turn += 1;
-  while (isSpent(phone, morning) || comesAgain(phone, morning));
+  while (hasRungOrEndedEarly(phone, morning) || comesTwice(phone, morning));
   return judgeStep(morning, { ...request, parts }, stored, phone);
 }
 
@@ -129,7 +129,7 @@ export function judgeChange(request: ChangeRequest, stored: Stored, phone: Phone
   if (errors) return { errors };
   if (isForToday && isFinishedToday(date, stored, phone)) return judgeNextTurn(request, stored, phone);
   const form = dateFault(date, stored);
-  return form ? { errors: { form } } : judgeStep(currentTurn(date, stored, phone), request, stored, phone);
+  return form ? { errors: { form } } : judgeStep(plannedTurn(date, stored, phone), request, stored, phone);
 }
 
 export type WayBack = 'undo' | 'putBack' | 'putBothBack';

@@ -71,7 +71,7 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgeSettings(command.change);
     case 'noteEntitlement': {
       const entitlement = { ...command.entitlement, heardAt: phone.now.epochMs };
-      return { write: (db) => savePhoneState(db, { entitlement }), spares: 'near' };
+      return { write: (db) => savePhoneState(db, { entitlement }), cause: 'automatic' };
     }
     case 'connectCalendar':
       return judgeConnect(command, stored, phone);

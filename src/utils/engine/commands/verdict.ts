@@ -1,16 +1,16 @@
 import { type Faults, hasFaults } from '../../planning/faults';
-import type { Write } from '../catchUp';
+import type { Write } from '../takeInJournal';
 
-export interface Change {
+export interface Accepted {
   write: Write;
   /**
-   * What becomes of an alarm that the calendars would move. A change that nobody asked for spares one
-   * that is `near`. After `none`, alarms spared before follow too.
+   * Absent for the user's own edit. After an `automatic` write, such as a sync, a near alarm is protected from
+   * what the calendars now say. A `calendarEdit` is a sync or a link that the user asked for, and ends that.
    */
-  spares?: 'near' | 'none';
+  cause?: 'automatic' | 'calendarEdit';
 }
 
-/** A command's reasons for refusal, or the change that carries it out. */
-export type Verdict = { errors: Faults } | Change;
+/** A command's reasons for refusal, or the write that carries it out. */
+export type Verdict = { errors: Faults } | Accepted;
 
 export const unless = (errors: Faults, write: Write): Verdict => (hasFaults(errors) ? { errors } : { write });

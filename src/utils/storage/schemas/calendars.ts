@@ -76,6 +76,6 @@ export const EventTimesSchema = v.array(
 export const MatchedEventsSchema = v.array(v.object({ keyword: v.string(), hash: v.string() }));
 export type MatchedEvent = v.InferOutput<typeof MatchedEventsSchema>[number];
 
-export const HoldsSchema = v.array(
+export const ProtectedAlarmsSchema = v.array(
   v.object({ date, contextId: v.nullable(v.string()), wakeMinutes: minutes, against: v.string() }),
 );

@@ -1,6 +1,5 @@
 import moment from 'moment-timezone';
 
-import { DAY } from '../../../../plugins/system-alarm';
 import type { FakeSystem } from '../../../../plugins/system-alarm/testing';
 import {
   CalendarError,
@@ -10,6 +9,7 @@ import {
   type OfferedCalendar,
 } from '../../calendars/ports';
 import type { Link, Rule } from '../../planning/types';
+import { DAY } from '../../planning/units';
 import type { CalendarProblem } from '../../storage/schema';
 import { FakeUnreadNotice } from './FakeUnreadNotice';
 import type { Step } from './step';

@@ -1,5 +1,5 @@
-import { DAY } from '../../../../plugins/system-alarm';
 import type { FakeSystem } from '../../../../plugins/system-alarm/testing';
+import { DAY } from '../../planning/units';
 import {
   type NoticeId,
   StoreError,

@@ -1,9 +1,6 @@
 // moment's reading of dates and local times, which owes nothing to the app's.
 import moment from 'moment-timezone';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 export const NOON = 12 * 60;
 
 export const after = (date: string, days: number) =>

@@ -1,6 +1,5 @@
 import type { Make } from '../../../../plugins/system-alarm/testing';
-import { add, type Result, type Tally } from './result';
-import { NOT_WANTED, type Outcome, RANG, WITHOUT_ALARM } from './verdict';
+import { add, NOT_WANTED, type Outcome, RANG, type Result, type Tally, WITHOUT_ALARM } from './result';
 
 export const MAKES = ['android', 'iphone'] as const satisfies Make[];
 

@@ -5,7 +5,7 @@ import type { Phone } from '../phone';
 import { instant, local } from './dates';
 import { Dice } from './dice';
 import { ExpectedHistory } from './history';
-import type { Person } from './person';
+import type { Profile } from './profile';
 import { add, type Result } from './result';
 import type { Wishes } from './wishes';
 
@@ -23,7 +23,7 @@ export class Life {
   reassured = { date: '', at: 0 };
 
   constructor(
-    readonly person: Person,
+    readonly person: Profile,
     readonly phone: Phone,
     readonly wishes: Wishes,
     readonly storage: { isUnreadable: boolean },

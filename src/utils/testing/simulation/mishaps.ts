@@ -1,5 +1,6 @@
 // What goes wrong with a phone.
-import { after, local, MINUTE, NOON } from './dates';
+import { MINUTE } from '../../planning/units';
+import { after, local, NOON } from './dates';
 import type { Life } from './life';
 import { awaitMorning, judge, type Morning, noticeAbout } from './verdict';
 

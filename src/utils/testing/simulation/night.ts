@@ -1,5 +1,6 @@
+import { HOUR, MINUTE } from '../../planning/units';
 import { alarmToday } from '../examples';
-import { after, HOUR, local, MINUTE, NOON } from './dates';
+import { after, local, NOON } from './dates';
 import type { Life } from './life';
 import { switchOff } from './mishaps';
 import { sleepUntil } from './rings';

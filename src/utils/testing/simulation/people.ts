@@ -1,6 +1,7 @@
 // The benchmark runs part of this in the browser, so it imports nothing from Node.
 import { type Options, RRule, type Weekday } from 'rrule';
 
+import { DAY } from '../../planning/units';
 import {
   A,
   alternating,
@@ -14,11 +15,11 @@ import {
   TWO_TWO_THREE,
   WEEK_ON_WEEK_OFF,
 } from '../examples';
-import type { Calendar, Mornings, Person } from './person';
+import type { Person } from './person';
+import type { Calendar, Mornings } from './profile';
 
 const { MO, TU, WE, TH, FR, SA, SU } = RRule;
 const WHOLE_WEEK = [SA, SU, MO, TU, WE, TH, FR];
-const DAY = 86_400_000;
 
 const recurring = (start: string, options: Partial<Options>) =>
   new RRule({ dtstart: new Date(start), ...options }, true);
@@ -50,16 +51,6 @@ const weekOnWeekOffCalendar = (): Calendar => [
   ['A', fortnightly('2027-01-09', WHOLE_WEEK)],
   ['B', fortnightly('2027-01-16', WHOLE_WEEK)],
 ];
-
-export function contextsByDate(calendar: Calendar, first: string, last: string): Map<string, string> {
-  const byDate = new Map<string, string>();
-  for (const [contextId, mornings] of calendar) {
-    for (const morning of mornings.between(new Date(first), new Date(last), true)) {
-      byDate.set(morning.toISOString().slice(0, 10), contextId);
-    }
-  }
-  return byDate;
-}
 
 const SCHOOL_HOLIDAYS = [
   ['2027-03-15', '2027-03-19'],

@@ -1,5 +1,5 @@
 import { FakeIphone } from '../../../../plugins/system-alarm/testing';
-import { MINUTE } from './dates';
+import { MINUTE } from '../../planning/units';
 import type { Life } from './life';
 
 /** An alarm, from its first sound to the end of its last snooze. */

@@ -1,5 +1,5 @@
 // People whose app has a store. Unlike the others, their background task runs: each noon.
-import { DAY } from '../../../../plugins/system-alarm';
+import { DAY } from '../../planning/units';
 import { replyAt } from '../../subscription/practiceAccount';
 import type { Device } from '../../store/app';
 import type { FakeStore } from '../fakes/FakeStore';

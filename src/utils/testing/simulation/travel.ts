@@ -1,4 +1,5 @@
-import { after, HOUR, local, NOON } from './dates';
+import { HOUR } from '../../planning/units';
+import { after, local, NOON } from './dates';
 import type { Life } from './life';
 import { judge, type Morning } from './verdict';
 

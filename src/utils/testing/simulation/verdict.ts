@@ -5,30 +5,13 @@ import {
   FakeIphone,
   LAST_WARNING,
 } from '../../../../plugins/system-alarm/testing';
-import { after, HOUR, local } from './dates';
+import { HOUR } from '../../planning/units';
+import { after, local } from './dates';
 import { type Row, silentRow, type TrueRows } from './history';
 import type { Life } from './life';
-import { add } from './result';
+import { add, type Outcome, WITHOUT_ALARM } from './result';
 import type { Heard } from './rings';
 import type { Wish } from './wishes';
-
-export const RANG = ['rang on time', 'rang late, once the phone was on', 'rang, and was ignored'] as const;
-export const WITHOUT_ALARM = [
-  'not armed, and warned of on its eve',
-  'refused after a restart, and told at once',
-  'the phone was off',
-  'the repeat rang wrongly, as its eve had warned',
-  'past the last warning that an iPhone holds',
-  'fault',
-] as const;
-export const NOT_WANTED = [
-  'wanted no alarm',
-  'asked, and not answered',
-  'up early',
-  'lost to the date line',
-] as const;
-
-export type Outcome = (typeof RANG | typeof WITHOUT_ALARM | typeof NOT_WANTED)[number];
 
 export interface Morning {
   date: string;

@@ -2,8 +2,7 @@ import equal from 'fast-deep-equal';
 
 import type { Context, DecisionSource, Wake } from '../../planning/types';
 import { after, weekdayOf } from './dates';
-import { contextsByDate } from './people';
-import type { Wants } from './person';
+import { contextsByDate, type Wants } from './profile';
 
 export interface Wish {
   /** Null for no alarm. */

@@ -1,4 +1,4 @@
-import { HOUR } from '../dates';
+import { HOUR } from '../../../planning/units';
 import { EXCUSES } from './excuses';
 import { isUndated, type Ring, type Witness } from './witness';
 

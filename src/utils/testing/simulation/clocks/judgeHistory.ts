@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 
-import { after, HOUR, instant } from '../dates';
+import { HOUR } from '../../../planning/units';
+import { after, instant } from '../dates';
 import type { Row } from '../history';
 import { EXCUSES } from './excuses';
 import { HOME, isUndated, type Passed, type Ring, wasCutOff, type Witness } from './witness';

@@ -1,7 +1,8 @@
 // Follows what a test phone does under a clock that may be wrong, and tells the witness.
 import { FakeIphone } from '../../../../../plugins/system-alarm/testing';
+import { HOUR, MINUTE } from '../../../planning/units';
 import type { Phone } from '../../phone';
-import { after, HOUR, local, MINUTE } from '../dates';
+import { after, local } from '../dates';
 import type { Wishes } from '../wishes';
 import { EXCUSES } from './excuses';
 import { judgeMissed, judgeRing, judgeSilences, judgeSilentSnooze } from './judgeAlarms';

@@ -1,7 +1,8 @@
 // Plays a story on a test phone, in front of the witness.
+import { DAY, HOUR, MINUTE } from '../../../planning/units';
 import type { Phone } from '../../phone';
 import { setUpPhone } from '../../setUpPhone';
-import { after, DAY, HOUR, instant, local, MINUTE } from '../dates';
+import { after, instant, local } from '../dates';
 import { readHistory } from '../history';
 import { judgeHistory } from './judgeHistory';
 import { Observer } from './observer';

@@ -1,7 +1,7 @@
 // Random stories of a phone whose clock is wrong now and then.
 import * as fc from 'fast-check';
 
-import { DAY, MINUTE } from '../dates';
+import { DAY, MINUTE } from '../../../planning/units';
 
 const DAYS = DAY / MINUTE;
 const oneOf = <const Values extends unknown[]>(...values: Values) =>

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../dates';
+import { DAY, HOUR } from '../../../planning/units';
 
 /** Whether an iPhone's app, when it last ran, could arrange to warn of the alarms that it cannot set. */
 export class WarningDuty {

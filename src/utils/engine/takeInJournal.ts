@@ -29,7 +29,7 @@ const answersIn = (journal: JournalEntry[], stored: Stored) =>
   );
 
 /** The stored state once the journal is copied and past mornings are finished, and the write for it. */
-export function catchUp(
+export function takeInJournal(
   stored: Stored,
   phone: PhoneStatus,
   edit: Edit = null,

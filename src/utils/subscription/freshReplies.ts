@@ -1,18 +1,16 @@
 // Telling the store's own word from what its SDK remembers.
-import { DAY, MINUTE } from '../../../plugins/system-alarm';
+import pTimeout from 'p-timeout';
+
 import type { Snapshot } from '../engine/snapshot';
+import { HOUR, MINUTE } from '../planning/units';
 import { isNewer, isUnconfirmed } from './belief';
 import { StoreError, type StorePort, type StoreReply } from './port';
 
 const JUST_NOW = 5 * MINUTE;
-const ASK_EVERY = DAY / 4;
+const ASK_EVERY = 6 * HOUR;
 
-export function within<T>(timeoutMs: number, call: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new StoreError('unreachable')), timeoutMs);
-    call.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+export const within = <Reply>(milliseconds: number, call: Promise<Reply>) =>
+  pTimeout(call, { milliseconds, message: new StoreError('unreachable') });
 
 /** Rejects unless the store has a still later reply, which shows that it can be heard whatever the clock says. */
 export async function askAgain(port: StorePort, reply: StoreReply): Promise<StoreReply> {

@@ -26,15 +26,18 @@ test.each([
   [5 * 60, '2027-01-11 20:00', true],
   [11 * 60, '2027-01-11 21:59', false],
   [11 * 60, '2027-01-11 22:00', true],
-])('an alarm at %d minutes, and a conflict found at %s: held is %s', async (defaultWake, time, isHeld) => {
-  const { phone } = await conflictAt(time, { contexts: [{ ...A, defaultWake }, B] });
-  expect([phone.state.snapshot.morning.status, pending(phone)[0].slice(0, 10)]).toEqual([
-    'needsAnswer',
-    isHeld ? TUESDAY : '2027-01-13',
-  ]);
-  const isSoundless = isHeld || time < '2027-01-11 20:00';
-  expect(news(phone)).toEqual([`Tomorrow needs your answer${isSoundless ? ' (soundless)' : ''}`]);
-});
+])(
+  'an alarm at %d minutes, and a conflict found at %s: protected is %s',
+  async (defaultWake, time, isProtected) => {
+    const { phone } = await conflictAt(time, { contexts: [{ ...A, defaultWake }, B] });
+    expect([phone.state.snapshot.morning.status, pending(phone)[0].slice(0, 10)]).toEqual([
+      'needsAnswer',
+      isProtected ? TUESDAY : '2027-01-13',
+    ]);
+    const isSoundless = isProtected || time < '2027-01-11 20:00';
+    expect(news(phone)).toEqual([`Tomorrow needs your answer${isSoundless ? ' (soundless)' : ''}`]);
+  },
+);
 
 test.each(['android', 'iphone'])(
   'on %s it stays through later syncs and a relaunch, rings, and is then over',

@@ -1,6 +1,7 @@
-import { MINUTE } from '../../../plugins/system-alarm';
-import { createQueue } from '../engine/queue';
+import pLimit from 'p-limit';
+
 import type { FeatureHost } from '../outputs/feature';
+import { MINUTE } from '../planning/units';
 import { makeBackup } from './backupFile';
 import { backupsAmong, type CloudBackup, nameOf, outdatedBy } from './names';
 import { createNotebook } from './note';
@@ -13,11 +14,11 @@ import type { TimedCloud } from './timeLimits';
 const OFF_MARKER = 'off';
 
 /** Keeps the cloud's backup in step with the records, beside the engine's queue and one job at a time. */
-export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCloud) {
+export function createAutomaticBackup(host: FeatureHost, port: BackupPort, cloud: TimedCloud) {
   const { engine } = host;
   const notebook = createNotebook(cloud, port.randomId);
   const report = (change: Partial<BackupStatus>) => host.dispatch(backupChanged(change));
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   let waiting: Promise<void> | null = null;
   /** The revision that was last backed up, or tried. A failure waits for a change or a waking. */
   let triedRevision: number | null = null;
@@ -190,4 +191,4 @@ export function createKeeper(host: FeatureHost, port: BackupPort, cloud: TimedCl
   };
 }
 
-export type Keeper = ReturnType<typeof createKeeper>;
+export type AutomaticBackup = ReturnType<typeof createAutomaticBackup>;

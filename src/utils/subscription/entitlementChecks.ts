@@ -1,8 +1,10 @@
-import { MINUTE } from '../../../plugins/system-alarm';
+import pLimit from 'p-limit';
+
 import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
+import { MINUTE } from '../planning/units';
 import { beliefAfter, isNewer } from './belief';
-import { confirmed, isDue, within } from './hearing';
+import { confirmed, isDue, within } from './freshReplies';
 import { createNotices } from './notices';
 import type { StorePort, StoreReply } from './port';
 import { actions } from './state';
@@ -14,9 +16,9 @@ const saysTheSame = (a: StoreReply, b: StoreReply) =>
   a.active === b.active && a.willRenew === b.willRenew && a.expiresAt === b.expiresAt;
 
 /** Keeps the stored entitlement at the store's latest word. */
-export function createKeeper(host: FeatureHost, port: StorePort) {
+export function createEntitlementChecks(host: FeatureHost, port: StorePort) {
   const notices = createNotices(port.notices);
-  let saving = Promise.resolve(false);
+  const oneAtATime = pLimit(1);
   let checking: Promise<void> | null = null;
   let askedAt = -Infinity;
 
@@ -31,7 +33,7 @@ export function createKeeper(host: FeatureHost, port: StorePort) {
   }
 
   /** Says whether it was saved. One at a time, so that a slow reply is held against the one that overtook it. */
-  const save = (reply: StoreReply) => (saving = saving.then(() => saveIfNewer(reply)));
+  const save = (reply: StoreReply) => oneAtATime(saveIfNewer, reply);
 
   async function hear() {
     askedAt = host.snapshot()?.now.epochMs ?? askedAt;
