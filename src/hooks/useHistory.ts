@@ -1,20 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { HISTORY_PAGE_SIZE, type HistoryRow } from '../utils/engine/engine';
+import { HISTORY_PAGE_SIZE, historyLock, type HistoryRow } from '../utils/engine/historyReader';
 import { FREE_HISTORY_DAYS } from '../utils/engine/unlocked';
-import { addDays } from '../utils/planning/days';
 import { useEngine } from './useApp';
 import { useSnapshot } from './useSnapshot';
 
 export { FREE_HISTORY_DAYS, type HistoryRow };
 
-/** Whether History stops at the free days, and whether there are mornings beyond them. */
-export const useHistoryLock = () =>
-  useSnapshot(({ unlocked, settings: { setUp }, now }) => ({
-    isLocked: !unlocked.wholeHistory,
-    hidesMornings:
-      !unlocked.wholeHistory && setUp !== null && setUp.date <= addDays(now.date, -FREE_HISTORY_DAYS),
-  }));
+export const useHistoryLock = () => useSnapshot(historyLock);
 
 /** Past mornings, newest first, a page at a time. */
 export function useHistory() {

@@ -1,25 +1,20 @@
 import pLimit from 'p-limit';
 
-import type { AlarmErrorCode, Hindrance, LocalTime, MorningId } from '../../../plugins/system-alarm';
+import type { AlarmErrorCode, Hindrance, LocalTime } from '../../../plugins/system-alarm';
 import { type FieldErrors, fieldErrors } from '../format/faults';
-import { addDays } from '../planning/days';
 import type { Fault } from '../planning/faults';
 import { loadMatchedEvents } from '../storage/calendars';
 import { StorageError } from '../storage/database';
-import { loadHistoryPage } from '../storage/history';
 import type { PhoneState } from '../storage/schema';
 import { savePhoneState } from '../storage/stored';
 import type { Command } from './commands';
 import { createConnection } from './connection';
+import { createHistoryReader, type Read } from './historyReader';
 import { createPass } from './pass';
 import { errorCode, readPhone } from './phoneStatus';
 import type { EngineDevice } from './ports';
 import { type Restoring, restoreInto } from './restore';
 import { type Failure, phoneReport, type Snapshot } from './snapshot';
-import { FREE_HISTORY_DAYS } from './unlocked';
-
-export { HISTORY_PAGE_SIZE } from '../storage/history';
-export { EARLIEST_EVENING, type HistoryRow, LATEST_EVENING } from '../storage/schema';
 
 export type { Restoring };
 
@@ -87,6 +82,13 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
       return passOrFail();
     }));
 
+  /** For tables that no pass reads, so a failure may be the first word of damage. */
+  const read: Read = (query) =>
+    enqueue(async () => query(await connection.get())).catch((error: unknown) => {
+      void refresh();
+      throw error;
+    });
+
   /** Goes to the phone at once, outside the queue. The pass afterwards shows what really happened. */
   const tellPhone = (call: Promise<unknown>) => call.then(refresh, refresh);
 
@@ -121,24 +123,10 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
     remember: (change: Partial<Pick<PhoneState, 'announced'>>) =>
       enqueue(async () => savePhoneState(await connection.get(), change)),
 
-    /** A page of the mornings before this one, or else before the open one. */
-    history: (before?: MorningId) =>
-      enqueue(async () => {
-        if (!latest?.morning) return [];
-        const { setUp } = latest.settings;
-        // While the clock reads earlier than set-up, it may be set-up whose clock was wrong.
-        const since = setUp && setUp.at <= latest.now.epochMs ? setUp.date : '';
-        const free = latest.unlocked.wholeHistory ? '' : addDays(latest.now.date, 1 - FREE_HISTORY_DAYS);
-        return loadHistoryPage(await connection.get(), before ?? latest.morning, since > free ? since : free);
-      }).catch((error: unknown) => {
-        // No pass reads History, so this may be the first word of damage.
-        void refresh();
-        throw error;
-      }),
+    history: createHistoryReader(read, () => latest),
 
-    /** Which of a calendar's events each keyword has matched. No pass reads these. */
-    matchedEvents: (sourceId: string) =>
-      enqueue(async () => loadMatchedEvents(await connection.get(), sourceId)),
+    /** Which of a calendar's events each keyword has matched. */
+    matchedEvents: (sourceId: string) => read((db) => loadMatchedEvents(db, sourceId)),
 
     /** Rises whenever the records may have changed. Asking costs nothing. */
     revision: connection.commits,
