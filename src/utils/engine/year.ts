@@ -1,5 +1,5 @@
 // The coming year: as plans for the screens, and as the list for the alarm module.
-import type { AlarmList, ListedMorning, Wish } from '../../../plugins/system-alarm';
+import type { AlarmList, ListedMorning, WantedAlarm } from '../../../plugins/system-alarm';
 import { decisionsOf, hasParts } from '../planning/changes';
 import { addDays, dateOf, dayNumber } from '../planning/days';
 import type { Span } from '../planning/ruleTypes/ruleType';
@@ -28,7 +28,7 @@ export interface Year {
   fingerprint: string;
 }
 
-function wishOf({ kind, wakeMinutes, contextId, isProtected }: Plan, contexts: Context[]): Wish {
+function wishOf({ kind, wakeMinutes, contextId, isProtected }: Plan, contexts: Context[]): WantedAlarm {
   const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
   return kind === 'ask'
     ? { minutes: wakeMinutes, label, asks: isProtected ? 'quietly' : 'aloud' }
@@ -68,9 +68,9 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
   const inputs = planInputs(records, decided, phone);
   const first = openPlan(open, records, phone);
 
-  const wishes = new Map<Plan, Wish>();
+  const wishes = new Map<Plan, WantedAlarm>();
   const wish = (plan: Plan) =>
-    wishes.get(plan) ?? (wishes.set(plan, wishOf(plan, contexts)).get(plan) as Wish);
+    wishes.get(plan) ?? (wishes.set(plan, wishOf(plan, contexts)).get(plan) as WantedAlarm);
   const mornings: ListedMorning[] = [];
   let plans: Plan[] = [];
   for (const [from, to] of spansFrom(openDates)) {
