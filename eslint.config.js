@@ -34,13 +34,27 @@ const REANIMATED = {
   message: 'metro.config.js leaves its presets off phones.',
 };
 
+const PLANNER = {
+  regex: '/(planMorning|lookAhead|engine/preview)$',
+  message: 'Plan with usePreview, which knows all that the planner is given.',
+};
+
+const WHOLE_STORE = {
+  name: 'react-redux',
+  importNames: ['useSelector', 'useStore', 'connect'],
+  message: 'Read the store through useSnapshot.ts, whose types hold only what is for screens.',
+};
+
 /** A plugin has one public entry, and `testing` for the app's tests. */
-const pluginEntries = (allowed) => ({
+const restrictedImports = ({ inPlugins = '', patterns = [], paths = [] } = {}) => ({
   'no-restricted-imports': [
     'error',
     {
-      patterns: [{ regex: `plugins/[^/]+/${allowed}`, message: 'Import the plugin by its folder.' }],
-      paths: [REANIMATED],
+      patterns: [
+        { regex: `plugins/[^/]+/${inPlugins}`, message: 'Import the plugin by its folder.' },
+        ...patterns,
+      ],
+      paths: [REANIMATED, ...paths],
     },
   ],
 });
@@ -49,8 +63,16 @@ module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', '.cache'] },
   expo,
   { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
-  { files: ['src/**', '*.{ts,tsx}'], rules: pluginEntries('') },
-  { files: ['src/utils/testing/**', 'src/**/*.test.{ts,tsx}'], rules: pluginEntries('(?!testing$)') },
+  { files: ['src/**', '*.{ts,tsx}'], rules: restrictedImports() },
+  {
+    files: ['src/{screens,components,hooks}/**'],
+    ignores: ['src/hooks/{useSnapshot,usePreview}.ts'],
+    rules: restrictedImports({ patterns: [PLANNER], paths: [WHOLE_STORE] }),
+  },
+  {
+    files: ['src/utils/testing/**', 'src/**/*.test.{ts,tsx}'],
+    rules: restrictedImports({ inPlugins: '(?!testing$)' }),
+  },
   { files: ['*.config.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.test.{ts,tsx}'],

@@ -7,8 +7,6 @@ import { firstAllDayStay, sameLinkAs } from '../utils/planning/votes';
 import { useApp } from './useApp';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
-const NO_CALENDARS: CalendarInputs = { sourceIds: [], links: [] };
-
 export const ALREADY_LINKED = 'Another rule already links these events. Correct that link instead.';
 
 /** A calendar that could not be read keeps the matches that are stored. */
@@ -23,7 +21,7 @@ function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs 
 export function useCalendarLink(draft: RuleDraft) {
   const [tryOut] = useState(useApp().calendars.createTryOut);
   const from = useFirstMorning();
-  const stored = useSnapshot(({ inputs }) => inputs.calendars) ?? NO_CALENDARS;
+  const stored = useSnapshot((snapshot) => snapshot.calendars);
   const { id, calendarSourceId, keyword } = draft;
   const query = queryOf(draft);
   const rules = useSnapshot((snapshot) => snapshot.rules);

@@ -3,10 +3,10 @@ import { shallowEqual } from 'react-redux';
 
 import { type ChangeParts, decisionsOf, noChange, withParts } from '../utils/planning/changes';
 import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
-import { planMorning } from '../utils/planning/planMorning';
 import { contextIdOf, ringMinutes, unskipped, wakesOn } from '../utils/planning/plans';
 import type { Plan } from '../utils/planning/types';
 import { haptics } from './haptics';
+import { usePreview } from './usePreview';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 import { type Command, useSubmit } from './useSubmit';
 
@@ -20,30 +20,31 @@ export function useChange(openedOn: string) {
   const first = useFirstMorning();
   const now = useSnapshot(({ now: { date: today, minutes } }) => ({ date: today, minutes }));
   // A save, or the end of the morning, closes the sheet. Neither needs to draw it again first.
-  const { planned, inputs, stored } = useSnapshot(
+  const { planned, stored } = useSnapshot(
     (snapshot) => ({
       planned: snapshot.plans[daysBetween(first, date)],
-      inputs: snapshot.inputs,
       stored: snapshot.changes[date],
       date,
     }),
     (old, fresh) => isSaving.current || shallowEqual(old, fresh),
   );
+  const planner = usePreview(() => isSaving.current);
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const isOver = date < first;
-  const plan = planned ?? planMorning(date, inputs);
+  const plan = planned ?? planner.plan(date);
   const isTouched = Object.keys(touched).length > 0;
 
   function previewed(): Plan {
     // Another alarm for today keeps only the place of the morning that is over.
     const base = isOver ? { ...noChange(date), contextId: contextIdOf(plan) } : stored?.change;
     const decisions = decisionsOf(withParts(base ?? noChange(date), touched, 'override'));
-    return planMorning(date, { ...inputs, decisions });
+    return planner.plan(date, { decisions });
   }
   const preview = isTouched ? previewed() : plan;
   const shown = unskipped(preview);
   const { contextId } = shown;
   // A question that would ring nothing starts the dial at the earliest time of any place.
-  const [earliest = NaN] = wakesOn(inputs.contexts, weekdayOfDate(date)).sort((a, b) => a - b);
+  const [earliest = NaN] = wakesOn(contexts, weekdayOfDate(date)).sort((a, b) => a - b);
   const minutes = touched.wakeMinutes ?? ringMinutes(shown) ?? (shown.kind === 'ask' ? earliest : NaN);
   const offersToday = openedOn === first && openedOn === addDays(now.date, 1);
 

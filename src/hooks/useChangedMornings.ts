@@ -2,43 +2,28 @@ import { useMemo } from 'react';
 
 import { changedMornings, laterChange } from '../utils/format/changedMornings';
 import { daysBetween } from '../utils/planning/days';
-import { linksIn } from '../utils/planning/links';
-import { firstChange } from '../utils/planning/lookAhead';
-import { planMornings } from '../utils/planning/planMorning';
-import { MORNINGS_AHEAD, type PlanInputs } from '../utils/planning/types';
+import { MORNINGS_AHEAD } from '../utils/planning/types';
 import { useKeptPlan } from './useKeptPlan';
-import { useFirstMorning, usePlanInputs, useSnapshot } from './useSnapshot';
-
-/** What an edit would replace among the planner's inputs. */
-export type Edit = Partial<Pick<PlanInputs, 'contexts' | 'rules' | 'calendars'>>;
-
-/** The planner's inputs once the edit is saved. */
-export function useEditedInputs({ contexts, rules, calendars }: Edit): PlanInputs {
-  const inputs = usePlanInputs();
-  return useMemo(
-    () => ({
-      ...inputs,
-      contexts: contexts ?? inputs.contexts,
-      rules: rules ?? inputs.rules,
-      calendars: calendars ?? inputs.calendars,
-      // An edit to a link takes effect at once, also on an alarm that was being held.
-      protectedAlarms: rules && linksIn(rules) !== linksIn(inputs.rules) ? [] : inputs.protectedAlarms,
-    }),
-    [inputs, contexts, rules, calendars],
-  );
-}
+import { type Edit, usePreview } from './usePreview';
+import { useFirstMorning, useSnapshot } from './useSnapshot';
 
 /** Which mornings the edit would change, in words. */
-export function useChangedMornings(edit: Edit): string {
-  const [from, inputs, edited] = [useFirstMorning(), usePlanInputs(), useEditedInputs(edit)];
+export function useChangedMornings({ contexts, rules, calendars }: Omit<Edit, 'decisions'>): string {
+  const [from, preview] = [useFirstMorning(), usePreview()];
   const before = useSnapshot(({ plans }) => plans);
+  const places = useSnapshot((snapshot) => contexts ?? snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const planned = useMemo(() => planMornings(from, before.length, edited), [from, before, edited]);
+  const { planned, firstChange } = useMemo(() => {
+    const edit = { contexts, rules, calendars };
+    return {
+      planned: preview.plans(from, before.length, edit),
+      firstChange: preview.firstChange(from, edit),
+    };
+  }, [preview, from, before, contexts, rules, calendars]);
   const kept = useKeptPlan(from, planned[0]);
   return useMemo(() => {
-    const date = firstChange(from, inputs, edited);
-    if (date && daysBetween(from, date) >= MORNINGS_AHEAD) return laterChange(date);
+    if (firstChange && daysBetween(from, firstChange) >= MORNINGS_AHEAD) return laterChange(firstChange);
     const after = kept ? [kept, ...planned.slice(1)] : planned;
-    return changedMornings(from, [before, after], edited.contexts, hour12);
-  }, [from, inputs, edited, before, planned, kept, hour12]);
+    return changedMornings(from, [before, after], places, hour12);
+  }, [from, firstChange, before, planned, kept, places, hour12]);
 }

@@ -1,43 +1,21 @@
 import { useEffect, useState } from 'react';
 
-import type { Snapshot } from '../utils/engine/snapshot';
-import { dayAt, type PracticeSwitches } from '../utils/subscription';
+import type { PracticeSwitches } from '../utils/subscription';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
 
 export { DAYS_WITHOUT_STORE } from '../utils/engine/unlocked';
 export type { Offer, Outcome, Period } from '../utils/subscription';
 
-function kindOf({ entitlement, unlocked }: Snapshot) {
-  if (!entitlement) return 'unknown';
-  if (!entitlement.active) return entitlement.expiresAt === null ? 'never' : 'ended';
-  if (!unlocked.calendars) return 'unheard';
-  if (entitlement.doubtedSince !== undefined) return 'unconfirmed';
-  if (entitlement.hasBillingIssue) return 'billingIssue';
-  return entitlement.trial ? 'trial' : 'paid';
-}
+export const useSubscriptionStatus = () =>
+  useSnapshot(({ subscription, settings }) => ({ ...subscription, isEarlyUser: settings.earlyUser }));
 
-function statusOf(snapshot: Snapshot) {
-  const { entitlement, settings, now } = snapshot;
-  return {
-    kind: kindOf(snapshot),
-    isActive: entitlement?.active === true,
-    willRenew: entitlement?.willRenew === true,
-    /** The day on which the period ends, or ended. */
-    until: entitlement?.expiresAt ? dayAt(entitlement.expiresAt, now) : null,
-    managementUrl: entitlement?.managementUrl ?? null,
-    isEarlyUser: settings.earlyUser,
-  } as const;
-}
-
-export type Status = ReturnType<typeof statusOf>;
-
-export const useSubscriptionStatus = () => useSnapshot(statusOf);
+export type Status = ReturnType<typeof useSubscriptionStatus>;
 
 /** False until an attempt has failed: after three days unopened, the store's answer is only a moment away. */
 export function useIsLockedBySilence() {
   const isSilent = useAppState(({ subscription }) => subscription.isSilent);
-  return useSnapshot(kindOf) === 'unheard' && isSilent;
+  return useSnapshot(({ subscription }) => subscription.kind === 'unheard') && isSilent;
 }
 
 /** False for a build without a store key. */

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import { Button, Card, Confirm, Remark, Text } from '../../components';
+import { Button, Card, Remark, Text } from '../../components';
 import { type CalendarConnection, type CalendarSource, troubleOf } from '../../hooks/useCalendars';
-import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
-import { changedMornings } from '../../utils/format/changedMornings';
 import { ago } from '../../utils/format/dates';
-import { planMornings } from '../../utils/planning/planMorning';
-import { MORNINGS_AHEAD } from '../../utils/planning/types';
 import { space, target } from '../../utils/theme/theme';
+import { ConfirmEdit } from '../rules/ConfirmEdit';
 import { CalendarLinks } from './CalendarLinks';
 
 const REMEDIES = {
@@ -35,20 +33,16 @@ function ConfirmDisconnect({
   onConfirm(): void;
   onCancel(): void;
 }) {
-  const [inputs, from] = [usePlanInputs(), useFirstMorning()];
-  const calendars = inputs.calendars && {
-    ...inputs.calendars,
-    sourceIds: inputs.calendars.sourceIds.filter((id) => id !== source.id),
-    links: inputs.calendars.links.filter(({ sourceId }) => sourceId !== source.id),
+  const { sourceIds, links } = useSnapshot((snapshot) => snapshot.calendars);
+  const calendars = {
+    sourceIds: sourceIds.filter((id) => id !== source.id),
+    links: links.filter(({ sourceId }) => sourceId !== source.id),
   };
-  const before = planMornings(from, MORNINGS_AHEAD, inputs);
-  const after = planMornings(from, MORNINGS_AHEAD, { ...inputs, calendars, protectedAlarms: [] });
-  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const changes = changedMornings(from, [before, after], inputs.contexts, hour12);
   return (
-    <Confirm
+    <ConfirmEdit
       title="Disconnect this calendar?"
-      detail={`${changes}\n\nWhat was read from it is deleted. ${ACCESS[source.kind]}`}
+      edit={{ calendars }}
+      note={`What was read from it is deleted. ${ACCESS[source.kind]}`}
       confirmLabel="Disconnect"
       {...answers}
     />

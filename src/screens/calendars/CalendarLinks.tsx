@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { Button, Choice, Remark } from '../../components';
-import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { readsSource } from '../../utils/planning/links';
 import type { Rule } from '../../utils/planning/types';
 import { markedBy } from '../../utils/planning/votes';
@@ -19,9 +19,11 @@ function marksInWords(rule: Rule, count: number | null) {
 export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string }) {
   const navigation = useNavigation<Navigation>();
   const isOverEditor = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'RuleEditor'));
-  const [{ contexts, rules, calendars }, from] = [usePlanInputs(), useFirstMorning()];
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const [links, from] = [useSnapshot(({ calendars }) => calendars.links), useFirstMorning()];
   const linked = rules.filter((rule) => readsSource(rule, calendarSourceId));
-  const read = calendars?.links.filter(({ sourceId }) => sourceId === calendarSourceId) ?? [];
+  const read = links.filter(({ sourceId }) => sourceId === calendarSourceId);
   const add = () => navigation.push('RuleEditor', { calendarSourceId });
 
   // A second editor would leave the first one behind it.

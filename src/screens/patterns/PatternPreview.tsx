@@ -1,11 +1,11 @@
 import { MorningGrid, Remark, Stack, Text } from '../../components';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
-import { usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { usePreview } from '../../hooks/usePreview';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysIntoWeek, outcomeWords } from '../../utils/format/cells';
 import { capitalise, nightName, shortDate } from '../../utils/format/dates';
 import { addDays } from '../../utils/planning/days';
-import { planMornings } from '../../utils/planning/planMorning';
 import type { Rule } from '../../utils/planning/types';
 import { DoubleOddWeekNote } from '../rules/DoubleOddWeekNote';
 
@@ -20,18 +20,14 @@ interface Props {
 
 /** The pattern alone, in nights, and what that means for the first morning. */
 export function PatternPreview({ rules, from, onPaint }: Props) {
-  const inputs = usePlanInputs();
+  const preview = usePreview();
   const today = useSnapshot(({ now }) => now.date);
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('nights', 'preview', onPaint);
   const nights = Math.max(LEAST_NIGHTS, ...rules.map(({ contextIds }) => contextIds.length));
   const lead = daysIntoWeek(addDays(from, -1), firstWeekday);
-  const plans = planMornings(from, Math.ceil((lead + nights) / 7) * 7 - lead, {
-    ...inputs,
-    rules,
-    decisions: [],
-  });
-  const name = inputs.contexts.find(({ id }) => id === plans[0]?.contextId)?.name;
+  const plans = preview.plans(from, Math.ceil((lead + nights) / 7) * 7 - lead, { rules, decisions: [] });
+  const name = look.contexts.find(({ id }) => id === plans[0]?.contextId)?.name;
   return (
     <Stack $gap="s">
       <Text preset="strong" role="heading" aria-level={2}>

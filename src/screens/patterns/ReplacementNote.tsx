@@ -1,6 +1,6 @@
 import { Note } from '../../components';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
-import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { ruleTitle } from '../../utils/format/rules';
 import { replaceRepeating } from '../../utils/planning/replaceRepeating';
 import type { Rule } from '../../utils/planning/types';
@@ -18,9 +18,9 @@ interface Props {
 
 /** What choosing the pattern changes, for someone who has repeating rules already. */
 export function ReplacementNote({ old, pattern, from }: Props) {
-  const inputs = usePlanInputs();
+  const saved = useSnapshot((snapshot) => snapshot.rules);
   const first = useFirstMorning();
-  const rules = replaceRepeating(inputs.rules, pattern, from, first);
+  const rules = replaceRepeating(saved, pattern, from, first);
   const changes = useChangedMornings({ rules });
   const titles = someOf(old.map((rule) => `“${ruleTitle(rule)}”`));
   return (

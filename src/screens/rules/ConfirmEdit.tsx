@@ -1,7 +1,8 @@
 import type { ComponentProps } from 'react';
 
 import { Confirm } from '../../components';
-import { type Edit, useChangedMornings } from '../../hooks/useChangedMornings';
+import { useChangedMornings } from '../../hooks/useChangedMornings';
+import type { Edit } from '../../hooks/usePreview';
 
 interface Props extends Omit<ComponentProps<typeof Confirm>, 'detail'> {
   edit: Edit;

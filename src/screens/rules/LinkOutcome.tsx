@@ -2,18 +2,16 @@ import { View } from 'react-native';
 
 import { Remark } from '../../components';
 import { ALREADY_LINKED, type TriedLink } from '../../hooks/useCalendarLink';
-import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { usePreview } from '../../hooks/usePreview';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { counted, shortDate } from '../../utils/format/dates';
 import { LINK_MARKS } from '../../utils/format/rules';
 import { dateOf, dayNumber } from '../../utils/planning/days';
 import { hasLink } from '../../utils/planning/links';
-import { planMornings } from '../../utils/planning/planMorning';
-import { MORNINGS_AHEAD, type PlanInputs, type Rule } from '../../utils/planning/types';
+import { MORNINGS_AHEAD, type Plan, type Rule } from '../../utils/planning/types';
 import { markedBy, markLink } from '../../utils/planning/votes';
 
-function marksInWords(rule: Rule, from: string, inputs: PlanInputs) {
-  const days = markedBy(rule, inputs.calendars?.links ?? [], from);
-  const plans = planMornings(from, MORNINGS_AHEAD, inputs);
+function marksInWords(days: number[], from: string, plans: Plan[]) {
   const asking = days.filter((day) => plans[day - dayNumber(from)]?.candidates).length;
   const marks = `Events mark ${counted(days.length, 'morning')}, from ${shortDate(dateOf(days[0] ?? 0))}.`;
   return asking > 0 ? `${marks} The app will ask about ${asking}.` : marks;
@@ -21,21 +19,26 @@ function marksInWords(rule: Rule, from: string, inputs: PlanInputs) {
 
 /** Which mornings the rule's link marks, or why it marks none. `rules` is the list with it saved. */
 export function LinkOutcome({ rule, rules, link }: { rule: Rule; rules: Rule[]; link: TriedLink }) {
-  const [inputs, from] = [usePlanInputs(), useFirstMorning()];
+  const [preview, from] = [usePreview(), useFirstMorning()];
   const isUnlocked = useSnapshot(({ unlocked }) => unlocked.calendars);
   if (!hasLink(rule)) return null;
-  const mark = markLink(rule, link.calendars, from);
+  const { calendars } = link;
+  const mark = markLink(rule, calendars, from);
   const markWords =
     mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
   const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
   const duplicate = link.duplicateId && ALREADY_LINKED;
   const warning = link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
+  const marks = () =>
+    marksInWords(
+      markedBy(rule, calendars.links, from),
+      from,
+      preview.plans(from, MORNINGS_AHEAD, { rules, calendars }),
+    );
   return (
     <View aria-live="polite" testID="rule-link-outcome">
       <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>
-        {link.isReading
-          ? 'Reading your calendar…'
-          : (warning ?? marksInWords(rule, from, { ...inputs, rules, calendars: link.calendars }))}
+        {link.isReading ? 'Reading your calendar…' : (warning ?? marks())}
       </Remark>
     </View>
   );

@@ -1,11 +1,10 @@
 import { MorningGrid, Remark } from '../../components';
-import { type Edit, useEditedInputs } from '../../hooks/useChangedMornings';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
 import { useKeptPlan } from '../../hooks/useKeptPlan';
+import { type Edit, usePreview } from '../../hooks/usePreview';
 import { daysIntoWeek } from '../../utils/format/cells';
 import { monthName } from '../../utils/format/dates';
-import { planMornings } from '../../utils/planning/planMorning';
 import { ALARM_KEPT } from '../../utils/format/reasons';
 
 interface Props extends Edit {
@@ -15,10 +14,10 @@ interface Props extends Edit {
 
 /** What these rules would make of the mornings from a date to the end of some weeks. */
 export function MorningsPreview({ from, weeks, ...edit }: Props) {
-  const inputs = useEditedInputs(edit);
+  const preview = usePreview();
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('mornings', 'preview');
-  const planned = planMornings(from, weeks * 7 - daysIntoWeek(from, firstWeekday), inputs);
+  const planned = preview.plans(from, weeks * 7 - daysIntoWeek(from, firstWeekday), edit);
   const kept = useKeptPlan(from, planned[0]);
   return (
     <>

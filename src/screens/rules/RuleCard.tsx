@@ -61,7 +61,7 @@ export function RuleCard({ rule, mark, replacement, onEdit, onSwitch, onUp, onDo
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const [title, detail] = [ruleTitle(rule), ruleDetail(rule, hour12)];
   const link = useSnapshot(({ calendarSources }) => linkInWords(rule, calendarSources));
-  const [calendars, from] = [useSnapshot(({ inputs }) => inputs.calendars), useFirstMorning()];
+  const [calendars, from] = [useSnapshot((snapshot) => snapshot.calendars), useFirstMorning()];
   const linkMark = useMemo(() => markLink(rule, calendars, from), [rule, calendars, from]);
   const name = [title, detail, link].filter(Boolean).join(', ');
   return (

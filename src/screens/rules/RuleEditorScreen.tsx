@@ -6,9 +6,9 @@ import { Button, Chip, Chips, ConfirmDiscard, ErrorText, Form, Note, Page } from
 import { useCalendarLink } from '../../hooks/useCalendarLink';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
-import { useFirstMorning, usePlanInputs } from '../../hooks/useSnapshot';
+import { usePreview } from '../../hooks/usePreview';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { replacementInWords, RULE_TYPE_NAMES } from '../../utils/format/rules';
-import { liesBetweenItsMornings } from '../../utils/planning/lookAhead';
 import { replacementOf } from '../../utils/planning/replacement';
 import { isBreak, isRange } from '../../utils/planning/ruleTypes';
 import type { RuleType } from '../../utils/planning/types';
@@ -24,10 +24,11 @@ const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
 const PINS_FROM = { changes: 520, preview: 720 };
 
 export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
-  const [inputs, first] = [usePlanInputs(), useFirstMorning()];
-  const stored = inputs.rules.find(({ id }) => id === params.id);
+  const [planner, first] = [usePreview(), useFirstMorning()];
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const stored = rules.find(({ id }) => id === params.id);
   const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
-    if (stored) return draftOf(stored, inputs, first);
+    if (stored) return draftOf(stored, planner, first);
     const { calendarSourceId } = params;
     if (calendarSourceId) return { ...blank(randomUUID(), 'calendar'), calendarSourceId };
     return params.isBreak
@@ -42,10 +43,10 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const link = useCalendarLink(draft);
   const saved = useOnceSaved(draft);
   const asksAboutLater = useMemo(
-    () => saved !== null && liesBetweenItsMornings(saved.rule, inputs, first),
-    [saved, inputs, first],
+    () => saved !== null && planner.liesBetweenItsMornings(saved.rule, first),
+    [saved, planner, first],
   );
-  const replacement = !isRange(draft) && replacementOf(draft, inputs.rules);
+  const replacement = !isRange(draft) && replacementOf(draft, rules);
   const preview = <RulePreview saved={saved} link={link} />;
   const changes = saved && <RuleChanges saved={saved} link={link} />;
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { Remark, Stack, Text } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
-import { useFirstMorning, usePlanInputs, useSnapshot } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { linkInWords, lossesInWords, RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
 import { dateOf, daysBetween } from '../../utils/planning/days';
 import { hasFaults } from '../../utils/planning/faults';
@@ -18,13 +18,14 @@ import { MorningsPreview } from './MorningsPreview';
 
 /** The rule that the draft stands for, the list with it saved, and its mark there. Null until the draft is whole. */
 export function useOnceSaved(draft: RuleDraft) {
-  const [inputs, first] = [usePlanInputs(), useFirstMorning()];
+  const stored = useSnapshot(({ contexts, rules, calendars }) => ({ contexts, rules, calendars }));
+  const first = useFirstMorning();
   return useMemo(() => {
-    if (hasFaults(validateRule(draft, inputs))) return null;
+    if (hasFaults(validateRule(draft, stored))) return null;
     const rule = cleanRule(draft);
-    const rules = withRule(inputs.rules, rule, first);
+    const rules = withRule(stored.rules, rule, first);
     return { rule, rules, mark: markRules(rules, first)[rules.findIndex(({ id }) => id === rule.id)] };
-  }, [draft, inputs, first]);
+  }, [draft, stored, first]);
 }
 
 export type OnceSaved = NonNullable<ReturnType<typeof useOnceSaved>>;

@@ -1,9 +1,9 @@
 // The rule editor's working copy, and what the editor asks beyond the rule's own validation.
+import type { Preview } from '../../hooks/usePreview';
 import type { FieldErrors } from '../../utils/format/faults';
 import { isRealDate } from '../../utils/planning/days';
-import { liesBetweenItsMornings } from '../../utils/planning/lookAhead';
 import { isBreak } from '../../utils/planning/ruleTypes';
-import type { PlanInputs, Rule, RuleDraft, RuleType } from '../../utils/planning/types';
+import type { Rule, RuleDraft, RuleType } from '../../utils/planning/types';
 
 export interface EditorDraft extends RuleDraft {
   /** The user has said that the rule holds before its anchor too. */
@@ -36,10 +36,10 @@ export const blank = (id: string, type: RuleType): EditorDraft => ({
 });
 
 /** A saved rule has answered the editor's questions. A break can do without a place that was deleted. */
-export function draftOf(rule: Rule, inputs: PlanInputs, first: string): EditorDraft {
+export function draftOf(rule: Rule, preview: Preview, first: string): EditorDraft {
   if (!isBreak(rule)) return { ...rule, startsNow: true };
   const placed = { ...rule, contextIds: rule.contextIds.filter(Boolean) };
-  return liesBetweenItsMornings(placed, inputs, first)
+  return preview.liesBetweenItsMornings(placed, first)
     ? { ...placed, keepsLater: Boolean(rule.keepsLater) }
     : placed;
 }

@@ -1,5 +1,5 @@
 // Which linked calendars are not being read. Home's line and the notification both go by this.
-import type { Snapshot } from '../engine/snapshot';
+import type { ScreenSnapshot } from '../engine/snapshot';
 import { readsSource, unreadBy } from '../planning/links';
 import { DAY } from '../planning/units';
 import type { CalendarProblem, CalendarSource } from '../storage/schema';
@@ -19,13 +19,13 @@ const PASSING: CalendarProblem[] = [
 
 type UnreadCause = 'notSubscribed' | 'neverRead' | 'storeSilent' | 'cannotSave' | 'needsUser' | 'stale';
 
-function causeOf({ id, lastError, lastSyncAt }: CalendarSource, snapshot: Snapshot): UnreadCause | null {
-  const { rules, inputs, unlocked, canSave, now } = snapshot;
-  const { calendars } = inputs;
+function causeOf(
+  { id, lastError, lastSyncAt }: CalendarSource,
+  snapshot: ScreenSnapshot,
+): UnreadCause | null {
+  const { rules, calendars, unlocked, canSave, now } = snapshot;
   if (unlocked.isConfirmedLocked) return 'notSubscribed';
-  const hasUnreadLink = rules.some(
-    (rule) => rule.enabled && calendars && unreadBy(rule, calendars).includes(id),
-  );
+  const hasUnreadLink = rules.some((rule) => rule.enabled && unreadBy(rule, calendars).includes(id));
   if (lastSyncAt === null || hasUnreadLink) return 'neverRead';
   if (!unlocked.calendars) return 'storeSilent';
   if (!canSave) return 'cannotSave';
@@ -35,7 +35,7 @@ function causeOf({ id, lastError, lastSyncAt }: CalendarSource, snapshot: Snapsh
 }
 
 /** The calendars that mornings depend on. `cause` is null for one that is being read. */
-export const linkedCalendars = (snapshot: Snapshot) =>
+export const linkedCalendars = (snapshot: ScreenSnapshot) =>
   snapshot.calendarSources
     .filter(({ id }) => snapshot.rules.some((rule) => rule.enabled && readsSource(rule, id)))
     .map((source) => ({ ...source, cause: causeOf(source, snapshot) }));

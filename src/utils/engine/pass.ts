@@ -8,9 +8,10 @@ import { type Command, judge } from './commands';
 import { lastDateToArm } from './manualArming';
 import { changedTurn, hasClosed, plannedMorning } from './mornings';
 import { errorCode, type PhoneStatus, readPhone } from './phoneStatus';
-import { planInputs } from './planInputs';
+import { calendarInputs, planInputs } from './planInputs';
 import type { EngineDevice } from './ports';
 import { phoneReport, type Snapshot, statusOf } from './snapshot';
+import { subscriptionStatus } from './subscriptionStatus';
 import { unlocked } from './unlocked';
 import { createYearPlanner, type Year } from './year';
 
@@ -129,6 +130,8 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
       ...{ contexts, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
       calendarSources,
       disconnectedCalendars: phoneState.disconnectedCalendars,
+      calendars: calendarInputs(stored),
+      subscription: subscriptionStatus(entitlement, features, phone.now),
       unlocked: features,
       morning: progress && { ...progress.open, status: statusOf(progress.open, phone.alarm) },
       plans: year?.plans ?? [],

@@ -6,11 +6,12 @@ import type {
   LocalTime,
   Permission,
 } from '../../../plugins/system-alarm';
-import type { Plan } from '../planning/types';
+import type { CalendarInputs, Plan } from '../planning/types';
 import type { StorageProblem } from '../storage/database';
 import type { Morning, PhoneState } from '../storage/schema';
 import type { Records } from '../storage/stored';
 import { isSameMorning, type PhoneStatus } from './phoneStatus';
+import type { SubscriptionStatus } from './subscriptionStatus';
 import type { Unlocked } from './unlocked';
 import type { Year } from './year';
 
@@ -30,19 +31,18 @@ export interface PhoneReport {
   alarm: ShownAlarm | null;
 }
 
-/** All that the screens draw. */
-export interface Snapshot
+/** All that the screens may draw from. To plan with an edit, they have `usePreview`. */
+export interface ScreenSnapshot
   extends PhoneReport, Pick<Records, 'contexts' | 'rules' | 'settings' | 'calendarSources'> {
   onboardingDone: boolean;
-  announced: PhoneState['announced'];
-  disconnectedCalendars: PhoneState['disconnectedCalendars'];
-  entitlement: PhoneState['entitlement'];
+  /** Which calendars are connected, and the mornings that each link has marked. */
+  calendars: CalendarInputs;
+  subscription: SubscriptionStatus;
   unlocked: Unlocked;
   /** The earliest unfinished morning. Null with fewer than two contexts. */
   morning: (Morning & { status: MorningStatus }) | null;
   /** A year of plans, from that morning on. */
   plans: Plan[];
-  inputs: Year['inputs'];
   changes: Year['changes'];
   /** The date of a morning that ended with "I'm up", while that can still be undone. */
   upEarly: string | null;
@@ -55,6 +55,12 @@ export interface Snapshot
   hindrances: Hindrance[];
   /** False while the database can be read but not written. */
   canSave: boolean;
+}
+
+/** What a pass publishes. The features get all of it. */
+export interface Snapshot
+  extends ScreenSnapshot, Pick<PhoneState, 'announced' | 'disconnectedCalendars' | 'entitlement'> {
+  inputs: Year['inputs'];
 }
 
 /** No pass could be made, so only the alarm module's word is known. `unexpected` is a bug. */

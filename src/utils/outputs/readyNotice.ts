@@ -17,13 +17,13 @@ export interface Notifier {
 }
 
 /** Home's morning had an alarm and now has none, and only what the calendars say has changed. */
-const isTakenBySync = (before: Snapshot, { morning, rules, inputs }: Snapshot) =>
+const isTakenBySync = (before: Snapshot, { morning, rules, calendars }: Snapshot) =>
   morning?.kind === 'off' &&
   morning.source === 'auto' &&
   before.morning?.date === morning.date &&
   before.morning.wakeMinutes !== null &&
   equal(before.rules, rules) &&
-  !equal(before.inputs.calendars?.links, inputs.calendars?.links);
+  !equal(before.calendars.links, calendars.links);
 
 /** What there is to say of Home's morning. The key changes when that is news, and the name when it is only stale. */
 function noticeOf({ morning, alarm, now, hour12 }: Snapshot, isTaken: (key: string) => boolean) {

@@ -1,16 +1,14 @@
 // The two notifications: three days before the subscription runs out, and when it has.
 import equal from 'fast-deep-equal';
 
-import { clockAt, type LocalTime, localTime } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
+import { dayAt } from '../engine/subscriptionStatus';
 import { latestWins } from '../outputs/latestWins';
 import { DAY } from '../planning/units';
 import { endedWords, endingWords } from './noticeWords';
 import type { StoreNotices, StoreReply } from './port';
 
 const REMIND_BEFORE = 3 * DAY;
-
-export const dayAt = (at: number, now: LocalTime) => localTime({ ...clockAt(now), now: at }).date;
 
 /** Nothing is notified before set-up, or after Delete all data. */
 const isSetUp = ({ morning }: Snapshot) => morning !== null;
