@@ -11,8 +11,9 @@ export function useGridLook(
 ) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const armThrough = useSnapshot((snapshot) => (variant === 'strip' ? snapshot.armThrough : null));
   return useMemo(
-    () => ({ variant, contexts, initials: initialsOf(contexts), hour12, testID, onPress }),
-    [variant, contexts, hour12, testID, onPress],
+    () => ({ variant, contexts, initials: initialsOf(contexts), hour12, armThrough, testID, onPress }),
+    [variant, contexts, hour12, armThrough, testID, onPress],
   );
 }

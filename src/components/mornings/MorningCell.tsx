@@ -6,6 +6,7 @@ import { useTheme } from 'styled-components/native';
 import type { CellWords } from '../../utils/format/cells';
 import { contextTints } from '../../utils/theme/theme';
 import { Touchable } from '../controls/Touchable';
+import { Icon } from '../layout/Icon';
 
 /** A week has to fit across the screen. A screen reader gets the whole of each morning instead. */
 const MAX_TEXT_SCALE = 1.15;
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
   words: { fontSize: 14, lineHeight: 15.5, fontWeight: '600', textAlign: 'center' },
   initials: { fontSize: 12, fontWeight: '700' },
   bottom: { fontSize: 11, fontWeight: '400', letterSpacing: -0.3 },
+  lock: { position: 'absolute', top: '42%', left: 1 },
   dot: { position: 'absolute', top: 2, right: 2, width: 5, height: 5, borderRadius: 3 },
 });
 
@@ -56,9 +58,16 @@ export const MorningCell = memo(function MorningCell({ date, words, selected, on
         {`${words.top}\n`}
         <Text style={[styles.initials, { color: ink }]}>{words.initials}</Text>
         {words.bottom !== null && (
-          <Text style={[styles.bottom, !words.rings && { color: colours.soft }]}>{`\n${words.bottom}`}</Text>
+          <Text
+            style={[styles.bottom, (!words.rings || words.isUnarmed) && { color: colours.soft }]}
+          >{`\n${words.bottom}`}</Text>
         )}
       </Text>
+      {words.isUnarmed && (
+        <View style={styles.lock}>
+          <Icon name="lock" tone="soft" size={10} />
+        </View>
+      )}
       {words.isMarked && <View style={[styles.dot, { backgroundColor: colours.text }]} />}
     </View>
   );

@@ -220,3 +220,14 @@ test('notifications close once they no longer hold, and Home warns when they are
   await blocked.tap('home-settings');
   await blocked.sees('The system blocks this app’s notifications');
 });
+
+test('in limited mode the strip marks the mornings that are not armed yet', async () => {
+  const user = await visit(undefined, { limited: true });
+  await user.setUpWeekdays();
+  await user.sees('Armed', 'home-status');
+  expect(await Promise.all(['09', '10', '13'].map((day) => user.morning(`2027-02-${day}`)))).toEqual([
+    'Tuesday 9 February, B, 06:15',
+    'Wednesday 10 February, B, 06:15, not armed yet',
+    'Saturday 13 February, will ask',
+  ]);
+});

@@ -53,8 +53,10 @@ test('the press that launched the app is handed on once, as are later ones, but 
   notifier.onAnswer(listener);
   presses.listener(press('expo.modules.notifications.actions.DEFAULT', 'alarm-evening-2027-02-10'));
   presses.listener(press('alarm-answer-kids', 'alarm-evening-2027-02-10'));
+  presses.listener(press('alarm-answer-arm', 'alarm-evening-2027-02-11-reminder'));
   expect(listener.mock.calls.flat()).toEqual([
     { date: '2027-02-09', contextId: 'flat' },
     { date: '2027-02-10', contextId: 'kids' },
+    { date: '2027-02-11', contextId: null },
   ]);
 });

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { ANSWER_ID_PREFIX, EVENING_ID_PREFIX } from '../../../plugins/system-alarm';
+import { ANSWER_ID_PREFIX, ARM_ANSWER_ID, EVENING_ID_PREFIX } from '../../../plugins/system-alarm';
 import type { Notifier } from '../outputs/readyNotice';
 
 const MORNING_ID = 'morning';
@@ -50,9 +50,12 @@ export const notifier: Notifier = {
     function pass(response: Notifications.NotificationResponse | null) {
       if (!response?.actionIdentifier.startsWith(ANSWER_ID_PREFIX)) return;
       Notifications.clearLastNotificationResponse();
+      const answerId = response.actionIdentifier.slice(ANSWER_ID_PREFIX.length);
       listener({
-        date: response.notification.request.identifier.slice(EVENING_ID_PREFIX.length),
-        contextId: response.actionIdentifier.slice(ANSWER_ID_PREFIX.length),
+        date: response.notification.request.identifier
+          .slice(EVENING_ID_PREFIX.length)
+          .slice(0, 'YYYY-MM-DD'.length),
+        contextId: answerId === ARM_ANSWER_ID ? null : answerId,
       });
     }
     // The press that launched the app came before there was a listener.

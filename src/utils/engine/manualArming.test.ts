@@ -26,8 +26,12 @@ async function sleepUntil(phone, time) {
     if (system.sounding) phone.press('stop');
   }
 }
-const warnedOf = ({ system }) =>
-  system.delivered.filter(({ title }) => title === 'Tomorrow is not armed').map(({ date }) => date);
+/** Each date once, though its warning has a reminder. */
+const warnedOf = ({ system }) => [
+  ...new Set(
+    system.delivered.filter(({ title }) => title === 'Tomorrow is not armed').map(({ date }) => date),
+  ),
+];
 
 describe.each(['android', 'iphone'])('in limited mode on %s', (make) => {
   async function limited(time = MONDAY_NIGHT, setUp = {}) {

@@ -8,6 +8,7 @@ import { usualPlan, wakeOn } from '../planning/plans';
 import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } from '../planning/types';
 import type { Morning, Progress } from '../storage/schema';
 import type { Records, Stored } from '../storage/stored';
+import { ALARM_WORDS } from './alarmWords';
 import { shownChanges } from './changes';
 import { clockGaps } from './clockGaps';
 import { fingerprintOf } from './fingerprint';
@@ -94,7 +95,13 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
       wake === 'off' ? null : wake,
     ),
   }));
-  const list = { mornings, homeDate: open.date, eveningMinutes: settings.eveningMinutes, answers };
+  const list = {
+    mornings,
+    homeDate: open.date,
+    eveningMinutes: settings.eveningMinutes,
+    answers,
+    words: ALARM_WORDS,
+  };
   const shown = decided.filter(
     ({ date, turn }) => date > addDays(open.date, 1) || turn === plannedTurn(date, records, phone).turn,
   );

@@ -30,6 +30,8 @@ export interface CellStyle {
   contexts: Context[];
   initials: Record<string, string>;
   hour12: boolean;
+  /** In limited mode: the mornings after this date are marked as not armed yet. */
+  armThrough?: string | null;
 }
 
 export interface CellWords {
@@ -41,6 +43,7 @@ export interface CellWords {
   asks: boolean;
   rings: boolean;
   isMarked: boolean;
+  isUnarmed: boolean;
 }
 
 function shortTime(minutes: number, hour12: boolean) {
@@ -67,18 +70,26 @@ export function cellWords(date: string, plan: Plan, style: CellStyle, marked?: b
   const between = asks
     ? plan.candidates?.map((id) => style.contexts.find((each) => each.id === id)?.name)
     : undefined;
+  const isUnarmed = minutes !== null && date > (style.armThrough ?? date);
   const silent = asks ? 'ask' : 'off';
   return {
     top: variant === 'strip' ? shortWeekdayName(weekdayOfDate(date)) : String(Number(shown.slice(8))),
     initials: context ? (style.initials[context.id] ?? '') : asks ? (between ? '?!' : '?') : '–',
     bottom: variant === 'nights' ? null : minutes === null ? silent : shortTime(minutes, hour12),
-    spoken: [day, context?.name ?? between?.join(' or '), outcomeWords(plan, hour12), isMarked && 'changed']
+    spoken: [
+      day,
+      context?.name ?? between?.join(' or '),
+      outcomeWords(plan, hour12),
+      isMarked && 'changed',
+      isUnarmed && 'not armed yet',
+    ]
       .filter(Boolean)
       .join(', '),
     colour: context?.colour ?? null,
     asks,
     rings: minutes !== null,
     isMarked,
+    isUnarmed,
   };
 }
 

@@ -12,8 +12,8 @@ export interface Notifier {
   /** Shows the soundless notice about Home's morning, in place of the one before. */
   show(notice: { title: string; body: string }): Promise<void>;
   dismiss(): Promise<void>;
-  /** Hands on a press of a question's button, where the system brings it to the app. */
-  onAnswer(listener: (answer: { date: string; contextId: string }) => void): void;
+  /** Hands on a press of a notification's button, where the system brings it to the app. Arm has no place. */
+  onAnswer(listener: (answer: { date: string; contextId: string | null }) => void): void;
 }
 
 /** Home's morning had an alarm and now has none, and only what the calendars say has changed. */

@@ -46,7 +46,8 @@ export function createApp(device: Device) {
   const features: Feature[] = [readyNotice, subscription, calendars, backup, glance];
 
   device.notifier.onAnswer(async ({ date, contextId }) => {
-    const result = await engine.submit({ type: 'change', date, parts: { contextId } });
+    // Arm changes nothing itself: the app has opened, and that arms.
+    const result = await engine.submit({ type: 'change', date, parts: contextId ? { contextId } : {} });
     if (!result.ok) store.dispatch(answerRefused(result.errors.form ?? result.errors.time ?? ''));
   });
 

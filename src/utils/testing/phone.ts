@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { localTime, type SystemAlarm } from '../../../plugins/system-alarm';
+import { ARM_ANSWER_ID, localTime, type SystemAlarm } from '../../../plugins/system-alarm';
 import { FakeAndroid, FakeIphone, type Make } from '../../../plugins/system-alarm/testing';
 import { FakeWatch } from '../../../plugins/watch/testing';
 import type { Command } from '../engine/commands';
@@ -202,11 +202,11 @@ export class Phone {
     this.system.press(button);
   }
 
-  /** A button on the question. Android needs no app for it, and an iPhone opens the app. */
-  async answerNotification(date: string, contextId: string) {
-    if (this.system instanceof FakeAndroid) return this.system.answer(date, contextId);
+  /** A button on a question or warning. Android needs no app for it, and an iPhone opens the app. */
+  async answerNotification(date: string, answerId: string) {
+    if (this.system instanceof FakeAndroid) return this.system.answer(date, answerId);
     const opening = this.open();
-    await this.answerListener?.({ date, contextId });
+    await this.answerListener?.({ date, contextId: answerId === ARM_ANSWER_ID ? null : answerId });
     await opening;
     await this.open();
   }
