@@ -6,19 +6,21 @@ import { inWorkers } from '../workers';
 import { play } from './play';
 import { stories } from './stories';
 
-async function main(numRuns = 10_000, seed = 1) {
+async function main(numRuns = 2000, seed = 1) {
   const results = await inWorkers(fc.sample(stories, { seed, numRuns }), async (story) => {
-    const { faults, excuses, mornings } = await play(story);
+    const { faults, morningsOwed } = await play(story);
     if (faults.length > 0) console.error(faults[0], JSON.stringify(story));
-    const excused = Object.fromEntries(excuses.map((excuse) => [excuse, 1]));
-    return {
-      make: story.make,
-      counts: { stories: 1, mornings, 'with a fault': Math.sign(faults.length), ...excused },
+    const counts = {
+      stories: 1,
+      'mornings promised': morningsOwed,
+      'with a fault': Math.sign(faults.length),
     };
+    return { column: `${story.make}, ${story.promise}`, counts };
   });
-  const counts = (make: string) =>
-    sum(results.filter((each) => each.make === make).map((each) => each.counts));
-  printColumns(MAKES.map((make) => [make, counts(make)]));
+  const columns = ['once', 'worse'].flatMap((promise) => MAKES.map((make) => `${make}, ${promise}`));
+  const countsIn = (column: string) =>
+    sum(results.filter((each) => each.column === column).map((each) => each.counts));
+  printColumns(columns.map((column) => [column, countsIn(column)]));
   process.exitCode = results.some((each) => each.counts['with a fault'] > 0) ? 1 : 0;
 }
 

@@ -1,15 +1,17 @@
 // The plan that every story starts from, and its edits: as the app is given them, and as the oracle is.
 import type { Command } from '../../../engine/commands';
 import { A, B, decide, onWeekdays } from '../../examples';
-import { after, weekdayOf } from '../dates';
+import { after, instant, weekdayOf } from '../dates';
 import { Wishes } from '../wishes';
 import type { Step } from './stories';
+
+export const HOME = 'Europe/London';
 
 // Saturday has no alarm, and Sunday asks.
 export const CONTEXTS = [{ ...A, weekdayWake: { 6: 'off' as const } }, B];
 export const RULES = [onWeekdays('B', [1, 2, 5]), onWeekdays('A', [3, 4, 6])];
 const WEEK = ['B', 'B', 'A', 'A', 'B', 'A'];
-export const DATES = Array.from({ length: 150 }, (_, days) => after('2027-02-01', days));
+const DATES = Array.from({ length: 200 }, (_, days) => after('2027-02-01', days));
 
 export type Edit = (wishes: Wishes) => void;
 
@@ -18,6 +20,12 @@ export function wishesAfter(edits: Edit[]) {
   for (const date of DATES) wishes.calendar.set(date, WEEK[weekdayOf(date) - 1] ?? '');
   for (const edit of edits) edit(wishes);
   return wishes;
+}
+
+/** The true instant at which the date wants its alarm, if it wants one. */
+export function wakeTime(wishes: Wishes, date: string) {
+  const { minutes } = wishes.on(date);
+  return minutes === null ? null : instant(date, minutes, HOME);
 }
 
 export function editOf({ what, contextId, minutes }: Extract<Step, { type: 'edit' }>, date: string) {
