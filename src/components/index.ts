@@ -23,6 +23,7 @@ export { FadeIn } from './layout/FadeIn';
 export { Icon, type IconName } from './layout/Icon';
 export { Intro } from './layout/Intro';
 export { Page, pageContent } from './layout/Page';
+export { Rows, Section, SectionRow } from './layout/Section';
 export { Sheet } from './layout/Sheet';
 export { Text } from './layout/Text';
 export { BigTime } from './mornings/BigTime';

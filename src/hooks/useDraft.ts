@@ -1,23 +1,16 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import equal from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { Command } from '../utils/engine/commands';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 
 /** An editor's working copy. It closes the editor once saved, and asks before a change is thrown away. */
 export function useDraft<Draft extends object>(create: () => Draft) {
-  const navigation = useNavigation();
   const { submit, errors, refuse, clearErrors } = useSubmit();
   const [original] = useState(create);
   const [draft, setDraft] = useState(original);
-  const [done, setDone] = useState(false);
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(!done && !equal(draft, original), ({ data }) => setHeldExit(data.action));
-  useEffect(() => {
-    if (done) navigation.goBack();
-  }, [done, navigation]);
+  const { discarding, leave } = useLeaveGuard(!equal(draft, original));
 
   return {
     draft,
@@ -28,11 +21,8 @@ export function useDraft<Draft extends object>(create: () => Draft) {
       clearErrors('form', ...Object.keys(fields), ...mended);
     },
     async finish(command: Command) {
-      if (await submit(command)) setDone(true);
+      if (await submit(command)) leave();
     },
-    discarding: heldExit && {
-      onConfirm: () => navigation.dispatch(heldExit),
-      onCancel: () => setHeldExit(null),
-    },
+    discarding,
   };
 }
