@@ -231,3 +231,33 @@ test('in limited mode the strip marks the mornings that are not armed yet', asyn
     'Saturday 13 February, will ask',
   ]);
 });
+
+test('a tap is one transaction of seven trips to SQLite, committed before the alarm is handed over', async () => {
+  const user = await visit();
+  await user.setUpWeekdays();
+  async function wakeAt(house, time) {
+    await user.tap(house);
+    await user.sees(time, 'home-time');
+    // Another pass follows, and copies the journal.
+    await user.page.waitForFunction(
+      () => JSON.parse(localStorage['system-alarm.ledger']).journal.length === 0,
+    );
+  }
+  await wakeAt('house-A', '07:00');
+  await user.page.evaluate(() => {
+    window.steps = [];
+    const [{ postMessage }, { setItem }] = [Worker.prototype, Storage.prototype];
+    Worker.prototype.postMessage = function (message) {
+      window.steps.push(message.type === 'exec' ? message.data.source : message.type);
+      postMessage.call(this, message);
+    };
+    Storage.prototype.setItem = function (key, value) {
+      window.steps.push(key);
+      setItem.call(this, key, value);
+    };
+  });
+  await wakeAt('house-B', '06:15');
+  const steps = await user.page.evaluate(() => window.steps);
+  const beforeArming = steps.slice(0, steps.indexOf('system-alarm.ledger'));
+  expect([beforeArming.at(0), beforeArming.at(-1), beforeArming.length]).toEqual(['BEGIN', 'COMMIT', 7]);
+});

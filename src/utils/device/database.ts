@@ -6,6 +6,7 @@ import {
 } from 'expo-sqlite';
 
 import type { Database, OpenInMemory } from '../storage/database';
+import { withPreparedStatements } from '../storage/preparedStatements';
 import { claimDatabase } from './claimDatabase';
 
 const NAME = 'wake-time-planner.db';
@@ -14,7 +15,7 @@ const UNCACHED = { useNewConnection: true };
 
 export async function openDatabase(): Promise<Database> {
   await claimDatabase();
-  return openDatabaseAsync(NAME, UNCACHED);
+  return withPreparedStatements(await openDatabaseAsync(NAME, UNCACHED));
 }
 
 export const deleteDatabase = () => deleteDatabaseAsync(NAME);
