@@ -7,6 +7,7 @@ import { folded, keywordMatcher } from '../planning/keywords';
 import { keywordOf, readsSource } from '../planning/links';
 import type { Link } from '../planning/types';
 import type { FoundLink } from '../storage/calendars';
+import { eventHash } from './eventHash';
 import type { ListedCalendar } from './identity';
 import { CalendarError, type CalendarEvent } from './ports';
 import type { YearAhead } from './read';
@@ -28,7 +29,7 @@ const isSound = ({ start, end, allDay }: CalendarEvent) => (allDay ? start < end
 export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedEvents'>) {
   const { sourceId, salt, calendar, year } = fetched;
   const events = fetched.events ?? [];
-  const hashOf = ({ id }: CalendarEvent) => fingerprintOf(salt + id);
+  const hashOf = ({ id }: CalendarEvent) => eventHash(salt, id);
   const matchedBefore = events.every(({ title }) => title) ? [] : await engine.matchedEvents(sourceId);
   // A series repeats its title, and each is folded once for all links.
   const foldedTitles = new Map<string, string>();

@@ -3,7 +3,14 @@ import { DAY } from './units';
 
 export const dayNumber = (date: string) => Date.parse(date) / DAY;
 
-export const dateOf = (day: number) => new Date(day * DAY).toISOString().slice(0, 10);
+/** Every tap names the same 366 days, and `toISOString` is slow. */
+const dates = new Map<number, string>();
+
+export function dateOf(day: number): string {
+  let date = dates.get(day);
+  if (!date) dates.set(day, (date = new Date(day * DAY).toISOString().slice(0, 10)));
+  return date;
+}
 
 export const addDays = (date: string, days: number) => dateOf(dayNumber(date) + days);
 

@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { fingerprintOf } from '../engine/fingerprint';
+import { eventHash } from '../calendars/eventHash';
 import { addDays } from '../planning/days';
 import { DAY } from '../planning/units';
 import { A, alternating, B, between, inOrder, onWeekdays } from '../testing/examples';
@@ -204,7 +204,7 @@ describe('what 2.0.2 stored, with a swap, a break and a calendar', () => {
       .prepare('SELECT * FROM calendar_events WHERE NOT all_day')
       .get();
     const ids = Array.from({ length: 99 }, (_, index) => `event-${index}`);
-    const id = ids.find((each) => fingerprintOf(connection.salt + each) === hash);
+    const id = ids.find((each) => eventHash(connection.salt, each) === hash);
     const hidden = { id, title: '', start, end: start + DAY, allDay: false };
     phone.calendars.device.hasAccess = true;
     phone.calendars.device.add(

@@ -16,7 +16,8 @@ export const glanceChanged = createAction<GlanceStatus>('glance/changed');
 /** Unchanged parts keep their identity, so the minute's refresh redraws only the countdown. */
 function shareUnchanged(old: Snapshot | null, fresh: Snapshot): Snapshot {
   if (!old) return fresh;
-  const keys = Object.keys(fresh) as (keyof Snapshot)[];
+  // The plans are new only when they were planned again, so comparing a year of them would gain nothing.
+  const keys = Object.keys(fresh).filter((key) => key !== 'plans') as (keyof Snapshot)[];
   const unchanged = keys.filter((key) => equal(old[key], fresh[key])).map((key) => [key, old[key]] as const);
   return { ...fresh, ...Object.fromEntries(unchanged) };
 }
