@@ -4,6 +4,7 @@ import { AppState, Platform } from 'react-native';
 
 import { systemAlarm } from '../../plugins/system-alarm';
 import * as cells from '../utils/format/cells';
+import * as dates from '../utils/format/dates';
 import { createApp } from '../utils/store/app';
 import { pending } from '../utils/testing/views';
 import { Phone } from '../utils/testing/phone';
@@ -137,4 +138,14 @@ test('a screen that throws offers no deletion, and keeps Stop and Snooze', async
   await tap('failure-retry');
   expect(screen.getByTestId('home-day')).toHaveTextContent('Tomorrow, Wednesday');
   logged.mockRestore();
+});
+
+test('a new minute changes the countdown, and does not draw the morning again', async () => {
+  const phone = await setUpPhone(MONDAY_NIGHT, { make });
+  await launch(phone);
+  const drawing = jest.spyOn(dates, 'dayLabel');
+  await settle(() => phone.waitUntil('2027-02-08 22:01'), 60_000);
+  expect(screen.getByTestId('home-status')).toHaveTextContent('Armed, in 8 h 14 min');
+  expect(drawing).not.toHaveBeenCalled();
+  drawing.mockRestore();
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -22,9 +23,10 @@ interface Props extends NativeTextProps {
   centred?: boolean;
 }
 
-export function Text({ preset = 'body', tone = 'text', centred = false, ...rest }: Props) {
+/** A line whose words and look are as they were is not drawn again. */
+export const Text = memo(function Text({ preset = 'body', tone = 'text', centred = false, ...rest }: Props) {
   const { maxScale } = typePresets[preset];
   return (
     <Styled $preset={preset} $tone={tone} $centred={centred} maxFontSizeMultiplier={maxScale} {...rest} />
   );
-}
+});

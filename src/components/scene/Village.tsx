@@ -41,6 +41,20 @@ const styles = StyleSheet.create({
   ground: { position: 'absolute', top: HOUSE.height - 4, left: 0, right: 0, bottom: -1 },
 });
 
+// These two are the same whether the light is on or off.
+const Glow = memo(function Glow({ colour }: { colour: string }) {
+  return [56, 43, 31].map((r) => <Circle key={r} cy={-24} r={r} fill={colour} opacity={0.06} />);
+});
+
+const Walls = memo(function Walls({ index, colour }: { index: number; colour: string }) {
+  return (
+    <>
+      <Path d={SHAPES[index]} fill={colour} stroke={colour} strokeWidth={4} strokeLinejoin="round" />
+      <Rect x={-58} y={2} width={116} height={7} fill={colour} />
+    </>
+  );
+});
+
 const Building = memo(function Building({
   house,
   index,
@@ -56,18 +70,9 @@ const Building = memo(function Building({
   const drawing = (
     <Svg aria-hidden {...HOUSE} viewBox="-58 -84 116 92">
       <G opacity={lit ? 1 : 0}>
-        {[56, 43, 31].map((r) => (
-          <Circle key={r} cy={-24} r={r} fill={colour} opacity={0.06} />
-        ))}
+        <Glow colour={colour} />
       </G>
-      <Path
-        d={SHAPES[index]}
-        fill={colours.ground}
-        stroke={colours.ground}
-        strokeWidth={4}
-        strokeLinejoin="round"
-      />
-      <Rect x={-58} y={2} width={116} height={7} fill={colours.ground} />
+      <Walls index={index} colour={colours.ground} />
       <Rect x={-9} y={-32} width={18} height={18} rx={3} fill={colour} opacity={lit ? 1 : 0.28} />
       <Path d="M0-32V-14M-9-23H9" stroke={colours.ground} strokeWidth={1.6} />
     </Svg>

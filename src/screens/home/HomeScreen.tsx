@@ -23,11 +23,13 @@ function HomeRing() {
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const failure = useFailure();
   const hasRing = useHasRing();
-  const morning = useSnapshot((snapshot) => snapshot.morning);
+  const morning = useSnapshot(
+    ({ morning: open }) => open && { date: open.date, kind: open.kind, status: open.status },
+  );
   const permission = useSnapshot((snapshot) => snapshot.permission);
   if (failure) return <FailureView problem={failure.problem} />;
   if (hasRing) return <HomeRing />;
-  if (morning) return <MorningView morning={morning} />;
+  if (morning) return <MorningView {...morning} />;
   return (
     <Scene
       pinned={<HomeMenu settingsOnly />}

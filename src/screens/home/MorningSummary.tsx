@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import {
   BigTime,
@@ -21,41 +22,79 @@ import type { Navigation } from '../routes';
 
 const CENTRED_LINE = { maxWidth: '100%', justifyContent: 'center', rowGap: 0, columnGap: 12 } as const;
 
-function statusOf({ status, source }: HomeMorning): { words: string; icon: IconName; tone: Tone } {
+interface Status {
+  words: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function statusOf({ status, source }: HomeMorning): Status {
   if (status === 'armed') return { words: 'Armed', icon: 'tick', tone: 'armed' };
   if (status === 'notArmed') return { words: 'Alarm not armed', icon: 'warning', tone: 'failed' };
   if (status === 'needsAnswer') return { words: 'Needs your answer', icon: 'question', tone: 'answer' };
   return { words: source === 'skip' ? 'Skipped' : 'No alarm', icon: 'bellOff', tone: 'soft' };
 }
 
+/** The one part of Home that each new minute draws again. */
+function StatusWithCountdown({ words, ...look }: Status) {
+  const left = useSnapshot(({ morning, alarm, now }) =>
+    morning?.status === 'armed' && alarm ? countdown(alarm.at - now.epochMs) : null,
+  );
+  return (
+    <StatusLine {...look} testID="home-status">
+      {left === null ? words : `${words}, in ${left}`}
+    </StatusLine>
+  );
+}
+
+const Footing = memo(function Footing({
+  outlook,
+  isInBanner,
+  ...status
+}: Status & { outlook: string | null; isInBanner: boolean }) {
+  return (
+    <FadeIn key={status.words} style={{ maxWidth: '100%' }}>
+      <Row $wrap style={CENTRED_LINE}>
+        {!isInBanner && <StatusWithCountdown {...status} />}
+        {outlook && (
+          <Text preset="caption" tone="soft" centred testID="home-next">
+            {outlook}
+          </Text>
+        )}
+      </Row>
+    </FadeIn>
+  );
+});
+
 /** When will it ring, and is that certain? */
-export function MorningSummary({ morning }: { morning: HomeMorning }) {
+export function MorningSummary() {
   const navigation = useNavigation<Navigation>();
-  const now = useSnapshot((snapshot) => snapshot.now);
-  const alarm = useSnapshot((snapshot) => snapshot.alarm);
+  const morning = useSnapshot((snapshot) => snapshot.morning);
+  const today = useSnapshot(({ now }) => now.date);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  const breakLine = useSnapshot(({ plans }) => offUntil(morning.date, plans));
+  const breakLine = useSnapshot(({ plans }) => morning && offUntil(morning.date, plans));
   // Where no rule covers the date, the question says as much.
   const reason = useSnapshot(({ plans: [plan], contexts }) =>
     plan && plan.reason.code !== 'noRule' ? reasonWords(plan, { contexts, hour12 }) : null,
   );
-  const { date, kind, status, shownMinutes } = morning;
-  const { words, icon, tone } = statusOf(morning);
-  const day = dayLabel(morning, now.date);
-  const name = morningName(morning, now.date);
+  const outlook = useSnapshot(({ alarm }) =>
+    alarm && alarm.date !== morning?.date
+      ? `Next alarm: ${nearDate(alarm.date, today)} ${formatTime(alarm.shownMinutes, hour12)}`
+      : null,
+  );
+  if (!morning) return null;
+  const { date, kind, shownMinutes } = morning;
+  const status = statusOf(morning);
+  const day = dayLabel(morning, today);
+  const name = morningName(morning, today);
   const time = kind === 'alarm' ? shownMinutes : null;
   const silence = kind === 'ask' ? `Where does ${name} start?` : (breakLine ?? `No alarm ${name}`);
   const headline = time === null ? silence : formatTime(time, hour12);
   const context = kind === 'ask' ? null : morning.context;
-
-  const outlook =
-    alarm && alarm.date !== date
-      ? `Next alarm: ${nearDate(alarm.date, now.date)} ${formatTime(alarm.shownMinutes, hour12)}`
-      : null;
   const summary = [day, headline, context?.name].filter(Boolean).join(', ');
 
   return (
-    <Spoken label={[words, summary, reason, outlook].filter(Boolean).join('. ')}>
+    <Spoken label={[status.words, summary, reason, outlook].filter(Boolean).join('. ')}>
       <Text tone="soft" centred testID="home-day">
         {day}
       </Text>
@@ -78,20 +117,7 @@ export function MorningSummary({ morning }: { morning: HomeMorning }) {
           </Text>
         </Row>
       )}
-      <FadeIn key={words} style={{ maxWidth: '100%' }}>
-        <Row $wrap style={CENTRED_LINE}>
-          {status !== 'notArmed' && (
-            <StatusLine icon={icon} tone={tone} testID="home-status">
-              {status === 'armed' && alarm ? `${words}, in ${countdown(alarm.at - now.epochMs)}` : words}
-            </StatusLine>
-          )}
-          {outlook && (
-            <Text preset="caption" tone="soft" centred testID="home-next">
-              {outlook}
-            </Text>
-          )}
-        </Row>
-      </FadeIn>
+      <Footing {...status} outlook={outlook} isInBanner={morning.status === 'notArmed'} />
     </Spoken>
   );
 }

@@ -27,39 +27,42 @@ const UP_EARLY = <UpEarlyButtons />;
 // With a key it is moved, not made anew, when an answer puts it above the buttons.
 const STRIP = <WeekStrip key="strip" />;
 
-export function MorningView({ morning }: { morning: HomeMorning }) {
+/** Home's layout. Each part reads what it shows, so another place or time does not draw all this again. */
+export function MorningView({ date, kind, status }: Pick<HomeMorning, 'date' | 'kind' | 'status'>) {
   const cannotArm = useSnapshot(
     ({ permission, alarmError }) => permission !== 'granted' || alarmError !== null,
   );
   const { submit, errors, clearErrors } = useSubmit();
+  const refusal = errors.form ?? errors.time;
   // A refusal is about the morning as it was, so it goes with any change.
-  const [shown, setShown] = useState(morning);
-  if (shown !== morning) {
-    setShown(morning);
-    clearErrors();
+  const underRefusal = useSnapshot(({ morning }) => (refusal ? morning : null));
+  const [refused, setRefused] = useState(underRefusal);
+  if (refused !== underRefusal) {
+    setRefused(underRefusal);
+    if (refused && underRefusal) clearErrors();
   }
 
-  const notArmed = morning.status === 'notArmed';
-  const Buttons = morning.status === 'needsAnswer' ? AnswerButtons : MorningActions;
-  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_ALL || morning.status === 'needsAnswer';
+  const notArmed = status === 'notArmed';
+  const Buttons = status === 'needsAnswer' ? AnswerButtons : MorningActions;
+  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_ALL || status === 'needsAnswer';
   return (
     <Scene
       top={CAPTION}
-      village={<Houses date={morning.date} submit={submit} />}
+      village={<Houses date={date} submit={submit} />}
       actions={
         <>
           {!buttonsFirst && STRIP}
-          <ErrorText message={errors.form ?? errors.time} />
+          <ErrorText message={refusal} />
           {UP_EARLY}
-          <Buttons key={morning.date} date={morning.date} submit={submit} />
+          <Buttons key={date} date={date} submit={submit} />
           {buttonsFirst && STRIP}
         </>
       }
       pinned={MENU}
     >
-      <MorningSummary morning={morning} />
-      {morning.kind === 'ask' && <UnansweredLine date={morning.date} />}
-      {(notArmed || (cannotArm && morning.status !== 'armed')) && (
+      <MorningSummary />
+      {kind === 'ask' && <UnansweredLine date={date} />}
+      {(notArmed || (cannotArm && status !== 'armed')) && (
         <NotArmedBanner titleTestID={notArmed ? 'home-status' : undefined} />
       )}
       {CAUTIONS}
