@@ -18,10 +18,6 @@ type Reach = Pick<Snapshot, 'unlocked' | 'settings' | 'now'>;
 const firstUnlockedDate = ({ unlocked, now }: Reach) =>
   unlocked.wholeHistory ? '' : addDays(now.date, 1 - FREE_HISTORY_DAYS);
 
-/** While the clock reads earlier than set-up, it may be set-up whose clock was wrong. */
-const firstDate = ({ settings: { setUp }, now }: Reach) =>
-  setUp && setUp.at <= now.epochMs ? setUp.date : '';
-
 /** Whether History stops at the free days, and whether there are mornings beyond them. */
 export const historyLock = (reach: Reach) => ({
   isLocked: !reach.unlocked.wholeHistory,
@@ -33,6 +29,5 @@ export const createHistoryReader = (read: Read, latest: () => Snapshot | null) =
   read(async (db) => {
     const snapshot = latest();
     if (!snapshot?.morning) return [];
-    const [first, unlocked] = [firstDate(snapshot), firstUnlockedDate(snapshot)];
-    return loadHistoryPage(db, before ?? snapshot.morning, first > unlocked ? first : unlocked);
+    return loadHistoryPage(db, before ?? snapshot.morning, firstUnlockedDate(snapshot));
   });

@@ -42,6 +42,10 @@ export function plannedMorning({ date, turn }: MorningId, records: Records, phon
   };
 }
 
+export const morningOfDate = (date: string, records: Records, phone: PhoneStatus) =>
+  plannedMorning(plannedTurn(date, records, phone), records, phone);
+
+/** The instant at which a morning is over if nothing rings. */
 export const closesAt = ({ date, closingMinutes: minutes }: Morning, phone: PhoneStatus) =>
   phone.instantOf(date, minutes);
 

@@ -70,7 +70,7 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
               phone,
               load: () => load(db, phone),
             });
-            const edited = takeInJournal(changed, phone, cause === 'automatic' ? 'automatic' : 'byUser');
+            const edited = takeInJournal(changed, phone, { isEdited: true });
             await edited.write?.(db);
             stored = edited.stored;
           }

@@ -13,7 +13,7 @@ export interface Restoring {
   backupOn: boolean;
 }
 
-/** Puts a backup's records in place of this phone's, inside a transaction, and starts the timeline from now. */
+/** Puts a backup's records in place of this phone's, inside a transaction, and plans from now on. */
 export async function restoreInto(
   db: Database,
   { rows, firstDate, backupOn }: Restoring,
@@ -25,14 +25,11 @@ export async function restoreInto(
   await rebuild(db, rows);
   const restored = await loadStored(db, today);
 
-  const { setUp } = restored.settings;
-  // A set-up that lies ahead had a wrong clock, and would hide all History.
-  const since = setUp && setUp.at <= now ? setUp.date : firstDate && firstDate < today ? firstDate : today;
   const settings = {
     backupOn,
     earlyUser: restored.settings.earlyUser || before?.settings.earlyUser === true,
     // Nothing is concluded of a morning from before `at`, so no clock can fill in the days since the backup.
-    setUp: { date: since, at: now, offsetMinutes },
+    setUp: { date: firstDate ?? today, at: now, offsetMinutes },
   };
   // Whoever has data that cannot be read has been through onboarding.
   const own = before?.phoneState ?? { ...restored.phoneState, onboardingDone: true };

@@ -1,20 +1,14 @@
 import type { JournalEntry } from '../../../plugins/system-alarm';
 import { withParts } from '../planning/changes';
-import { addDays } from '../planning/days';
 import { MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
-import {
-  doubtConclusions,
-  doubtUpEarly,
-  saveAlarmEvents,
-  saveFinished,
-  withdrawAfter,
-} from '../storage/history';
+import { deleteUpEarlyRows, saveAlarmEvents, saveRows } from '../storage/history';
 import { saveChanges } from '../storage/inputs';
 import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
 import { changeOn, withChanges } from './changes';
-import { isSameMorning, type PhoneStatus } from './phoneStatus';
-import { advance, type Edit } from './timeline';
+import { journalRows, silentRows } from './historyRows';
+import { findOpenMorning, firstProgress, hasOnlyTimePassed, progressAt } from './openMorning';
+import type { PhoneStatus } from './phoneStatus';
 
 export type Write = (db: Database) => Promise<unknown>;
 
@@ -28,50 +22,53 @@ const answersIn = (journal: JournalEntry[], stored: Stored) =>
       : [],
   );
 
+/** Moves on to the morning that is open now, and gives History's rows for those before it. */
+function finishMornings(stored: Stored, journal: JournalEntry[], phone: PhoneStatus, isEdited: boolean) {
+  const last = stored.phoneState.progress;
+  const situation = { before: last ?? firstProgress(stored, phone), records: stored, phone, isEdited };
+  const open = findOpenMorning(situation);
+  // The very same object, so that a pass that finds nothing new writes nothing.
+  if (last && journal.length === 0 && hasOnlyTimePassed(open, situation)) return { progress: last, rows: [] };
+  const { rows, snoozed } = journalRows(journal, situation);
+  return {
+    progress: { ...progressAt(open, situation), snoozed },
+    rows: [...rows, ...silentRows(open, rows, situation)],
+  };
+}
+
+/** Planning begins once there are two contexts. */
+function withSetUp(stored: Stored, { now: { date, epochMs: at, offsetMinutes } }: PhoneStatus): Stored {
+  if (stored.settings.setUp || stored.contexts.length < MIN_CONTEXTS) return stored;
+  return { ...stored, settings: { ...stored.settings, setUp: { date, at, offsetMinutes } } };
+}
+
 /** The stored state once the journal is copied and past mornings are finished, and the write for it. */
 export function takeInJournal(
   stored: Stored,
   phone: PhoneStatus,
-  edit: Edit = null,
+  { isEdited = false } = {},
 ): { stored: Stored; write: Write | null } {
-  const { phoneState, settings } = stored;
+  const { phoneState } = stored;
   const copiedThrough = phone.journal.findIndex((entry) => markOf(entry) === phoneState.journalMark);
   const journal = phone.journal.slice(copiedThrough + 1);
   const newest = journal.at(-1);
   const journalMark = newest ? markOf(newest) : phoneState.journalMark;
   const answers = answersIn(journal, stored);
-  const answered = answers.length > 0 ? withChanges(stored, answers) : stored;
-  const { progress, finished, setUp, doubted } =
+  const current = withSetUp(answers.length > 0 ? withChanges(stored, answers) : stored, phone);
+  const { progress, rows } =
     stored.contexts.length < MIN_CONTEXTS
-      ? { progress: null, finished: [], setUp: settings.setUp, doubted: [] }
-      : advance(phoneState.progress, journal, answered, phone, edit);
-  if (!newest && doubted.length === 0 && progress === phoneState.progress) return { stored, write: null };
+      ? { progress: null, rows: [] }
+      : finishMornings(current, journal, phone, isEdited);
+  if (!newest && progress === phoneState.progress) return { stored, write: null };
 
   const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');
-  const stillUp = (row: (typeof finished)[number]) =>
-    row.outcome !== 'upEarly' ||
-    journal.findLast((entry) => isSameMorning(entry, row) && entry.kind.startsWith('upEarly'))?.kind ===
-      'upEarly';
-  // One that outlasted a leap of the clock does not show that the leap was false.
-  const firstRing = finished.find(
-    ({ witnessed, date, finishedAt }) => witnessed && phone.localTimeAt(finishedAt).date <= addDays(date, 1),
-  );
   async function write(db: Database) {
     if (answers.length > 0) await saveChanges(db, answers);
     if (newest) await saveAlarmEvents(db, journal);
-    if (undone.length > 0) await doubtUpEarly(db, undone);
-    if (firstRing) await withdrawAfter(db, firstRing);
-    if (doubted.length > 0) await doubtConclusions(db, doubted);
-    if (finished.length > 0) await saveFinished(db, finished.filter(stillUp));
-    if (setUp !== settings.setUp) await saveSettings(db, { setUp });
+    if (undone.length > 0) await deleteUpEarlyRows(db, undone);
+    if (rows.length > 0) await saveRows(db, rows, phoneState.progress?.seen.at ?? 0);
+    if (current.settings !== stored.settings) await saveSettings(db, { setUp: current.settings.setUp });
     await savePhoneState(db, { progress, journalMark });
   }
-  return {
-    stored: {
-      ...answered,
-      settings: setUp === settings.setUp ? settings : { ...settings, setUp },
-      phoneState: { ...phoneState, progress, journalMark },
-    },
-    write,
-  };
+  return { stored: { ...current, phoneState: { ...phoneState, progress, journalMark } }, write };
 }

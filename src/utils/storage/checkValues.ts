@@ -36,8 +36,7 @@ const isNoNumber = (column: string) => `typeof(${column}) NOT IN ('integer', 're
 
 /** What the schemas never see, or would see only by walking the years on the screen's thread. */
 const SELECT_ODD_ROWS = `
-  SELECT 1 FROM history WHERE ${isNoDate('date')} OR witnessed NOT IN (0, 1)
-    OR ${isNoNumber('seen_at')} OR ${isNoNumber('finished_at')}
+  SELECT 1 FROM history WHERE ${isNoDate('date')} OR witnessed NOT IN (0, 1) OR ${isNoNumber('finished_at')}
   UNION ALL SELECT 1 FROM decisions WHERE ${isNoDate('date')} OR is_off NOT IN (0, 1)
     OR octet_length(concat(context_id, swap, undo)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM contexts WHERE octet_length(concat(id, weekday_wake, created_at)) > ${MAX_ROW_BYTES}

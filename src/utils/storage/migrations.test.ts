@@ -304,6 +304,30 @@ test('a database of format 6 opens whole', async () => {
   phone.kill();
 });
 
+test('a snooze that format 6 had counted is in History after the update', async () => {
+  const phone = new Phone('2027-02-08 22:00');
+  const snoozed = `json_set(value, '$.ringingOn', '2027-02-09', '$.snoozes', 2)`;
+  phone.disk.load(
+    altered(fixture('format-6.db'), `UPDATE phone_state SET value = ${snoozed} WHERE name = 'progress'`),
+  );
+  await phone.open();
+  await liveUntil(phone, '2027-02-09T12:00Z');
+  expect(await history(phone)).toEqual(['2027-02-09 06:15 B auto rang ×2']);
+});
+
+test('a database of format 7 opens whole', async () => {
+  // It was written during a snooze. Without its ledger, that morning has to ring afresh.
+  const phone = new Phone('2027-02-11 06:14', { file: copyOf('format-7.db') });
+  await phone.open();
+  await liveUntil(phone, '2027-02-11T12:00Z');
+  expect(await history(phone)).toEqual([
+    '2027-02-11 06:15 B auto rang ×1',
+    '2027-02-10 06:15 B auto rang',
+    '2027-02-09 06:15 B skip skipped',
+  ]);
+  phone.kill();
+});
+
 test('a migration that fails leaves nothing half done', async () => {
   const disk = new SqliteDisk();
   disk.raw.exec('CREATE TABLE history (in_the_way)');

@@ -263,6 +263,13 @@ export const MIGRATIONS = [
      (SELECT json_group_array(later.id) FROM later WHERE start > fields ->> '$.endDate'))
    WHERE fields ->> '$.type' NOT IN ('dateRange', 'calendar')
      AND date(fields ->> '$.endDate', '+1 day') IN (SELECT start FROM later WHERE is_on);`,
+
+  `-- History no longer notes when the clock was read, and the count of snoozes names its morning.
+   ALTER TABLE history DROP COLUMN seen_at;
+   UPDATE phone_state SET value = json_set(json_remove(value, '$.ringingOn', '$.snoozes'), '$.snoozed',
+     json(iif(value ->> '$.snoozes' > 0, json_object('date', coalesce(value ->> '$.ringingOn', value ->> '$.open.date'),
+       'turn', value ->> '$.open.turn', 'count', value ->> '$.snoozes'), NULL)))
+   WHERE name = 'progress' AND json_valid(value);`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

@@ -46,7 +46,7 @@ export const SettingsSchema = v.object({
   ),
   /** Set up before there was a subscription, and so keeps what was free then. */
   earlyUser: v.optional(v.boolean(), false),
-  /** When planning began. History lists nothing from before. */
+  /** When planning began, or the data was restored. `date` is the first that History can have. */
   setUp: v.optional(
     v.nullable(v.object({ date, at: v.number(), offsetMinutes: v.optional(v.number()) })),
     null,
@@ -79,9 +79,8 @@ const ProgressSchema = v.object({
   seen: v.object({ at: v.number(), offsetMinutes: v.number() }),
   /** The last few dates that were open, newest first. Any of them may be the one that a right clock gave. */
   openDates: v.array(date),
-  /** The date and the snoozes of the ring that has not yet ended. */
-  ringingOn: v.nullish(date, null),
-  snoozes: count,
+  /** The ring that has not yet ended, if it has been snoozed, and how often. */
+  snoozed: v.nullable(v.object({ date, turn: count, count })),
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
 

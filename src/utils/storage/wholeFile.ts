@@ -34,18 +34,16 @@ export const isDamaged = (db: Database) =>
       PASSING_TROUBLE.test(String(error.cause ?? error)) ? blaming('unreadable')(error) : true,
   );
 
-// A clock that ran ahead leaves conclusions about mornings that are still to come. Living them would replace
-// those rows, but after a restore nobody has. A row last seen in the future is the real past, under a clock behind.
-const DELETE_UNLIVED = `
-  WITH progress AS (SELECT value FROM phone_state WHERE name = 'progress')
-  DELETE FROM history WHERE NOT witnessed
-    AND (date, turn) >= (SELECT value ->> '$.open.date', value ->> '$.open.turn' FROM progress)
-    AND seen_at <= (SELECT value ->> '$.seen.at' FROM progress)`;
+// A backup holds no conclusion about a morning that is still ahead, since after a restore nothing would replace it.
+// One that has a ring after it is the real past, and it is the clock that is behind.
+const DELETE_ROWS_AHEAD = `
+  DELETE FROM history WHERE date > coalesce((SELECT max(date) FROM history WHERE witnessed), '')
+    AND (date, turn) >= (SELECT value ->> '$.open.date', value ->> '$.open.turn' FROM phone_state WHERE name = 'progress')`;
 
 /** For a copy. The deleted rows stay in its free pages until it is vacuumed. */
 export async function keepOnlyUserRows(copy: Database) {
   const others = (await tablesOf(copy)).filter((table) => !USER_TABLES.some((each) => each === table));
-  await copy.execAsync([DELETE_UNLIVED, ...others.map((table) => `DELETE FROM ${table}`)].join(';'));
+  await copy.execAsync([DELETE_ROWS_AHEAD, ...others.map((table) => `DELETE FROM ${table}`)].join(';'));
 }
 
 export async function readUserRows(db: Database): Promise<UserRows> {

@@ -3,7 +3,6 @@ import type { MorningId } from '../../../../plugins/system-alarm';
 import {
   areSwapped,
   type ChangeParts,
-  hasParts,
   type MorningChange,
   putBack,
   putBothBack,
@@ -16,7 +15,6 @@ import type { Fault, Faults } from '../../planning/faults';
 import { contextIdOf, unskipped } from '../../planning/plans';
 import { isTimeOfDay } from '../../planning/time';
 import { MORNINGS_AHEAD } from '../../planning/types';
-import { doubtRings } from '../../storage/history';
 import { saveChanges } from '../../storage/inputs';
 import type { Stored } from '../../storage/stored';
 import { changeOn, changeToTakeBack, otherChange, withChanges } from '../changes';
@@ -67,12 +65,7 @@ function saving(changes: MorningChange[], stored: Stored, phone: PhoneStatus): V
   // Taking back a second alarm takes its whole turn away, which leaves nothing to check.
   const planned = changes.filter((each) => isSameMorning(each, plannedTurn(each.date, after, phone)));
   const faults = Object.assign({}, ...planned.map((each) => pastFaults(each, after, phone))) as Faults;
-  return unless(faults, async (db) => {
-    await saveChanges(db, changes);
-    // An override ends in a ring, which replaces an earlier one by itself.
-    const unsure = changes.filter((each) => each.isOff || (each.source === 'prompt' && hasParts(each)));
-    if (unsure.length > 0) await doubtRings(db, unsure);
-  });
+  return unless(faults, (db) => saveChanges(db, changes));
 }
 
 /** Each morning gets the other's place. `parts` are set on the first, and may name the place that it gives. */

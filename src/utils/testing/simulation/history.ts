@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 
+import type { AlarmEntry } from '../../../../plugins/system-alarm';
 import type { HistoryRow } from '../../storage/schema';
 import type { Phone } from '../phone';
 import { after, instant, local } from './dates';
@@ -45,17 +46,20 @@ function fits(rows: Row[], [first, ...rest]: TrueRows[]): boolean {
   return first.some((row) => (row ? equal(row, rows[0]) && fits(rows.slice(1), rest) : fits(rows, rest)));
 }
 
+/** Only the user's Stop or "I'm up" is sure to have reached the phone. */
+const isAnswered = (row: Row | null) => row?.outcome === 'rang' || row?.outcome === 'upEarly';
+
 /** What History should say, from what the person saw happen. */
 export class ExpectedHistory {
   private readonly byDate = new Map<string, TrueRows[]>();
-  private readonly wrongRings = new Map<string, number>();
-  private readonly gaps: string[] = [];
+  private readonly wrongRings: Pick<AlarmEntry, 'date' | 'minutes'>[] = [];
+  private readonly wrongClockDates: string[] = [];
 
   add(date: string, rows: TrueRows) {
     const earlier = this.byDate.get(date) ?? [];
     // A morning that the phone never heard ring may give way to another on its date.
     const last = earlier.at(-1);
-    if (last?.every((row) => row?.outcome !== 'rang' && row?.outcome !== 'upEarly')) last.push(null);
+    if (last && !last.some(isAnswered)) last.push(null);
     // The second coming of a date is listed only if it had an alarm, or the app was opened.
     const mayBeLeftOut =
       last &&
@@ -65,47 +69,40 @@ export class ExpectedHistory {
     this.byDate.set(date, [...earlier, mayBeLeftOut ? [...rows, null] : rows]);
   }
 
-  /** An alarm rang and was stopped while a wrong clock showed this date. */
-  noteRing(date: string, minutes: number) {
-    this.wrongRings.set(date, minutes);
+  /** On one date the clock showed another, and these alarms rang under it and were stopped. */
+  noteWrongClock(trueDate: string, shownDate: string, rings: Pick<AlarmEntry, 'date' | 'minutes'>[]) {
+    this.wrongClockDates.push(trueDate, shownDate);
+    this.wrongRings.push(...rings);
   }
 
-  /** An iPhone cannot say what it held around this date, so "unknown" is true of the mornings since its last Stop. */
-  noteGap(date: string) {
-    this.gaps.push(date);
-  }
-
-  private datesInGaps() {
-    const isHeard = (date: string) =>
-      this.byDate
-        .get(date)
-        ?.at(-1)
-        ?.some((row) => row?.outcome === 'rang') ?? true;
-    const dates = new Set(this.gaps);
-    for (const gap of this.gaps) {
+  /** The two dates of each wrong clock, and the mornings on either side of them as far as one that was answered. */
+  private datesAroundWrongClocks() {
+    const isUnanswered = (date: string) => this.byDate.get(date)?.at(-1)?.some(isAnswered) === false;
+    const dates = new Set(this.wrongClockDates);
+    for (const start of this.wrongClockDates) {
       for (const days of [-1, 1]) {
-        for (let date = after(gap, days); !isHeard(date); date = after(date, days)) dates.add(date);
+        for (let date = after(start, days); isUnanswered(date); date = after(date, days)) dates.add(date);
       }
     }
     return dates;
   }
 
-  /** Rows that are not as expected are false, but for two kinds that a wrong clock leaves, and that are counted. */
+  /**
+   * Rows that are not as expected are false, but for two kinds, which are counted. A ring that was stopped
+   * under a wrong clock has its row. And around a wrong clock, only the answered mornings have to be right.
+   */
   check(actual: Map<string, Row[]>, { faults, events }: Result) {
-    const inGaps = this.datesInGaps();
+    const aroundWrongClocks = this.datesAroundWrongClocks();
     for (const date of new Set([...this.byDate.keys(), ...actual.keys()])) {
       const [rows, expected] = [actual.get(date) ?? [], this.byDate.get(date) ?? []];
       if (fits(rows, expected)) continue;
-      const fitsWith = (change: Partial<Row>) =>
-        fits(
-          rows,
-          expected.map((each) => each.flatMap((row) => [row, row && { ...row, ...change }])),
-        );
-      const [row, minutes] = [rows[0], this.wrongRings.get(date)];
-      if (row?.outcome === 'rang' && row.wakeMinutes === minutes)
-        add(events, 'History rows of a ring under a wrong clock');
-      else if (inGaps.has(date) && row && fitsWith({ outcome: 'unknown', wakeMinutes: row.wakeMinutes }))
-        add(events, 'History rows left "unknown" by a wrong clock');
+      const isWrongRing = ({ outcome, wakeMinutes }: Row) =>
+        outcome === 'rang' &&
+        this.wrongRings.some((ring) => ring.date === date && ring.minutes === wakeMinutes);
+      const answered = expected.map((each) => each.map((row) => (isAnswered(row) ? row : null)));
+      if (rows.some(isWrongRing)) add(events, 'History rows of a ring under a wrong clock');
+      else if (aroundWrongClocks.has(date) && fits(rows.filter(isAnswered), answered))
+        add(events, 'false conclusions in History around a wrong clock');
       else faults.push(`${date}: false History, ${JSON.stringify(rows)} for ${JSON.stringify(expected)}`);
     }
   }

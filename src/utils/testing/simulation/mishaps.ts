@@ -54,12 +54,13 @@ export async function suffersWrongClock(life: Life) {
     else await life.waitUntil(Math.min(rightAt + skew, system.nextEventAt()));
   }
   const rings = system.rings.splice(0);
-  const rungOn = rings.map(({ at }) => local(at, system.zone).date);
-  rings.forEach(({ entry }, index) => life.history.noteRing(rungOn[index] ?? '', entry.minutes));
+  const shownDate = life.today;
   phone.setClock(rightAt);
-  if (system.make === 'iphone' && (isAppOpen || rings.length > 0)) {
-    for (const date of [life.today, ...rungOn]) life.history.noteGap(date);
-  }
+  life.history.noteWrongClock(
+    life.today,
+    shownDate,
+    rings.map(({ at, entry }) => ({ date: local(at, system.zone).date, minutes: entry.minutes })),
+  );
   // An iPhone tells a closed app nothing. Whoever has seen it act under the wrong clock looks at it again.
   const hasActed = rings.length > 0 || system.delivered.length > noticesBefore;
   if (isAppOpen || (system.make === 'iphone' && hasActed)) await life.useApp(undefined, { mayDie: false });

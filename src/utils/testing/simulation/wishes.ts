@@ -30,6 +30,9 @@ interface Said extends Choice {
 
 const NOTHING_SAID: Said = { contextId: null, minutes: null, source: 'override', isOff: false };
 
+const isAnsweredNoAlarm = ({ isOff, source, contextId, minutes }: Said) =>
+  isOff && source === 'prompt' && (contextId ?? minutes) === null;
+
 /** A stay elsewhere or a break, added along the way. */
 export interface Range {
   id: string;
@@ -78,7 +81,7 @@ export class Wishes {
     const fresh = { ...old, ...more };
     if (equal(fresh, old)) return;
     const swappedWith = more.swappedWith ?? (fresh.contextId === old.contextId ? old.swappedWith : undefined);
-    const asks = this.unskipped(date, old, old.source).source === null;
+    const asks = !isAnsweredNoAlarm(old) && this.unskipped(date, old, old.source).source === null;
     const source = asks ? 'prompt' : 'override';
     this.decided.set(date, { ...fresh, swappedWith, source, before: { ...old, before: undefined } });
   }
@@ -123,7 +126,7 @@ export class Wishes {
     const hasChoice = (said.contextId ?? said.minutes) !== null;
     const wish = this.unskipped(date, said, hasChoice ? said.source : 'auto');
     if (!said.isOff) return wish;
-    return said.source === 'prompt' && !hasChoice
+    return isAnsweredNoAlarm(said)
       ? { minutes: null, contextId: null, source: 'prompt' }
       : { ...wish, minutes: null, source: 'skip', skippedMinutes: wish.minutes };
   }

@@ -1,6 +1,7 @@
 import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { setImmediate } from 'node:timers/promises';
 
 const WORKERS = availableParallelism();
 
@@ -12,7 +13,11 @@ export async function inWorkers<Job, Result>(
   if (cluster.isWorker) {
     const results: Result[] = [];
     const share = Number(process.env.SHARE);
-    for (const job of jobs.filter((_, index) => index % WORKERS === share)) results.push(await run(job));
+    for (const job of jobs.filter((_, index) => index % WORKERS === share)) {
+      results.push(await run(job));
+      // A job only awaits promises, and finished jobs are not freed until the event loop has had a turn.
+      await setImmediate();
+    }
     await new Promise((sent) => process.send?.(results, sent));
     process.exit(0);
   }
