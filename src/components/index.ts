@@ -27,6 +27,7 @@ export { Rows, Section, SectionRow } from './layout/Section';
 export { Sheet } from './layout/Sheet';
 export { Text } from './layout/Text';
 export { BigTime } from './mornings/BigTime';
+export { GridKey } from './mornings/GridKey';
 export { ContextName, StatusLine } from './mornings/Lines';
 export { type GridLook, MorningGrid, WeekdayHeader, WeekRow } from './mornings/MorningGrid';
 export { RingCard } from './mornings/RingCard';

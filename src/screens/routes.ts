@@ -4,7 +4,8 @@ export type Routes = {
   Home: undefined;
   /** The change sheet, for one morning. */
   Change: { date: string };
-  Month: undefined;
+  /** With `adds`, it opens for choosing that thing's mornings. */
+  Month: { adds: 'break' } | undefined;
   Contexts: undefined;
   ContextEditor: { id?: string };
   Patterns: undefined;

@@ -4,76 +4,83 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { CellWords } from '../../utils/format/cells';
-import { contextTints } from '../../utils/theme/theme';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../layout/Icon';
-
-/** A week has to fit across the screen. A screen reader gets the whole of each morning instead. */
-const MAX_TEXT_SCALE = 1.15;
+import { BAND, CELL_MARGIN, MAX_TEXT_SCALE } from './gridSizes';
 
 // A month draws hundreds of these, so they do without styled-components.
 const styles = StyleSheet.create({
   slot: { flex: 1, minWidth: 0 },
   face: {
     flexGrow: 1,
-    margin: 1.5,
-    paddingVertical: 3,
-    borderRadius: 10,
+    marginHorizontal: CELL_MARGIN,
+    marginTop: 3,
+    marginBottom: BAND.height + BAND.bottom + 2,
+    paddingVertical: 1,
+    borderRadius: 8,
     borderWidth: 1.5,
-    justifyContent: 'center',
   },
-  words: { fontSize: 14, lineHeight: 15.5, fontWeight: '600', textAlign: 'center' },
-  initials: { fontSize: 12, fontWeight: '700' },
-  bottom: { fontSize: 11, fontWeight: '400', letterSpacing: -0.3 },
-  lock: { position: 'absolute', top: '42%', left: 1 },
+  // As wide as the column, so that "12:45p" stays on one line on the smallest phone.
+  day: { fontSize: 12, lineHeight: 16, textAlign: 'center', marginHorizontal: -2.5 },
+  time: { fontSize: 13, fontWeight: '600', letterSpacing: -0.3 },
+  longTime: { fontSize: 11, letterSpacing: -0.5 },
+  silent: { fontWeight: '400' },
+  lock: { position: 'absolute', top: 0, left: -1 },
   dot: { position: 'absolute', top: 2, right: 2, width: 5, height: 5, borderRadius: 3 },
 });
 
 /** A browser's voice control finds a button only by the words on it, so there they end its name. */
-const nameOf = ({ spoken, top, initials, bottom }: CellWords) =>
-  Platform.OS === 'web' ? `${spoken} · ${[top, initials, bottom].filter(Boolean).join(' ')}` : spoken;
+const nameOf = ({ spoken, day, time }: CellWords) =>
+  Platform.OS === 'web' ? `${spoken} · ${day} ${time}` : spoken;
 
 interface Props {
   date: string;
   words: CellWords;
   selected: boolean;
+  /** Makes it a checkbox. */
+  chosen?: boolean;
   onPress?: (date: string) => void;
   testID?: string;
 }
 
-export const MorningCell = memo(function MorningCell({ date, words, selected, onPress, testID }: Props) {
+/** A date and its wake time, with room beneath for the band. */
+export const MorningCell = memo(function MorningCell(props: Props) {
+  const { date, words, selected, chosen, onPress, testID } = props;
   const { colours } = useTheme();
-  const { colour, asks } = words;
-  const fill = colour ? contextTints[colour] : colours.ground;
-  const ink = colour ? colours[colour] : asks ? colours.answer : colours.soft;
-  const border = selected ? colours.text : asks ? colours.answer : colour ? fill : colours.line;
+  const fill = chosen ? colours.text : colours.card;
+  const ink = (usual: keyof typeof colours) => colours[chosen ? 'onFill' : usual];
+  const timeTone = words.asks
+    ? 'answer'
+    : words.rings && !words.isUnarmed
+      ? (words.colour ?? 'text')
+      : 'soft';
   const face = (
-    <View
-      style={[
-        styles.face,
-        { backgroundColor: fill, borderColor: border, borderStyle: asks ? 'dashed' : 'solid' },
-      ]}
-    >
-      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.words, { color: colours.text }]}>
-        {`${words.top}\n`}
-        <Text style={[styles.initials, { color: ink }]}>{words.initials}</Text>
-        {words.bottom !== null && (
-          <Text
-            style={[styles.bottom, (!words.rings || words.isUnarmed) && { color: colours.soft }]}
-          >{`\n${words.bottom}`}</Text>
-        )}
+    <View style={[styles.face, { backgroundColor: fill, borderColor: selected ? colours.text : fill }]}>
+      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.day, { color: ink('soft') }]}>
+        {`${words.day}\n`}
+        <Text
+          style={[
+            styles.time,
+            words.time.length > 5 && styles.longTime,
+            !words.rings && styles.silent,
+            { color: ink(timeTone) },
+          ]}
+        >
+          {words.time}
+        </Text>
       </Text>
       {words.isUnarmed && (
         <View style={styles.lock}>
           <Icon name="lock" tone="soft" size={10} />
         </View>
       )}
-      {words.isMarked && <View style={[styles.dot, { backgroundColor: colours.text }]} />}
+      {words.isChanged && <View style={[styles.dot, { backgroundColor: ink('text') }]} />}
     </View>
   );
   const common = { 'aria-label': nameOf(words), style: styles.slot, testID };
+  const checkbox = chosen !== undefined && ({ role: 'checkbox', 'aria-checked': chosen } as const);
   return onPress ? (
-    <Touchable {...common} onPress={() => onPress(date)}>
+    <Touchable {...common} {...checkbox} onPress={() => onPress(date)}>
       {face}
     </Touchable>
   ) : (

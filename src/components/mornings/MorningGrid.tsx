@@ -1,71 +1,110 @@
 // The one grid of mornings: Home's strip, the month and every preview.
 import equal from 'fast-deep-equal';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { type CellStyle, cellWords, type Week, weeksOf } from '../../utils/format/cells';
-import { addDays, dayNumber, isoWeekOf, modulo, weekdayName } from '../../utils/planning/days';
+import {
+  type CellStyle,
+  cellWords,
+  type Outline,
+  outlineOf,
+  type Week,
+  weeksOf,
+} from '../../utils/format/cells';
+import { staysOf } from '../../utils/format/stays';
+import { addDays, dayNumber, isoWeekOf, modulo, shortWeekdayName } from '../../utils/planning/days';
 import type { Plan } from '../../utils/planning/types';
 import { space } from '../../utils/theme/theme';
 import { Text as Caption } from '../layout/Text';
+import { MAX_TEXT_SCALE } from './gridSizes';
 import { EmptyCell, MorningCell } from './MorningCell';
+import { StayBand } from './StayBand';
 
 const styles = StyleSheet.create({
   // Wider than the column around it, so that a cell is at least 40 points on the smallest phone.
   row: { flexDirection: 'row', marginHorizontal: -space.s },
-  weekNumber: { width: 18, alignSelf: 'center', fontSize: 11, textAlign: 'center' },
+  dates: { flex: 1, flexDirection: 'row' },
+  weekNumber: { width: 18, paddingTop: 8, fontSize: 10, textAlign: 'center' },
   weekday: { flex: 1, fontSize: 12, lineHeight: 18, textAlign: 'center' },
 });
 
 export interface GridLook extends CellStyle {
-  /** Is given the morning's date, also where the cells are nights. */
   onPress?: (date: string) => void;
-  /** Each cell's id is this and its morning's date. */
+  /** Each cell's id is this and its date. */
   testID?: string;
 }
 
-interface RowProps {
-  week: Week;
+interface RowProps<Morning = Plan> {
+  week: Week<Morning>;
   look: GridLook;
+  /** The date with a frame. */
   selected?: string;
-  /** Mornings that get a dot, in place of those that the user has changed. */
-  marked?: string[];
+  /** While dates are being chosen: those that are, which are filled. */
+  chosen?: string[];
 }
 
-export const WeekRow = memo(function WeekRow({ week, look, selected, marked }: RowProps) {
+const DrawnWeek = memo(function DrawnWeek({ week, look, selected, chosen }: RowProps<Outline>) {
   const { colours } = useTheme();
-  const middle = dayNumber(week.start) + 3 - (look.variant === 'nights' ? 1 : 0);
+  const number = isoWeekOf(dayNumber(week.start) + 3);
+  const stays = staysOf(week, look.contexts);
   return (
     <View style={styles.row}>
-      {look.variant !== 'strip' && (
+      {!look.isStrip && (
         <Text
-          aria-label={`Week ${isoWeekOf(middle)}`}
+          aria-label={`Week ${number}`}
           role="heading"
           aria-level={3}
           allowFontScaling={false}
           style={[styles.weekNumber, { color: colours.soft }]}
         >
-          {isoWeekOf(middle)}
+          {number}
         </Text>
       )}
-      {week.plans.map((plan, index) => {
-        const date = addDays(week.start, index);
-        if (!plan) return <EmptyCell key={date} />;
-        return (
-          <MorningCell
-            key={date}
-            date={date}
-            words={cellWords(date, plan, look, marked?.includes(date))}
-            selected={date === selected}
-            onPress={look.onPress}
-            testID={look.testID && `${look.testID}-${date}`}
-          />
-        );
-      })}
+      <View style={styles.dates}>
+        {week.mornings.map((morning, column) => {
+          const date = addDays(week.start, column);
+          if (!morning) return <EmptyCell key={date} />;
+          // A band follows the date of its first evening, so that a screen reader meets it there.
+          const own = stays.filter(({ left }) => Math.floor(left) === column);
+          return (
+            <Fragment key={date}>
+              <MorningCell
+                date={date}
+                words={cellWords(date, morning, look)}
+                selected={date === selected}
+                chosen={chosen?.includes(date)}
+                onPress={look.onPress}
+                testID={look.testID && `${look.testID}-${date}`}
+              />
+              {own.map((stay) => (
+                <StayBand key={stay.left} {...stay} />
+              ))}
+            </Fragment>
+          );
+        })}
+      </View>
     </View>
   );
 }, equal);
+
+/** Hands on only what shows in this week, so that a tap draws no other week again. */
+export function WeekRow({ week: { start, mornings, after }, look, selected, chosen }: RowProps) {
+  const end = addDays(start, 6);
+  const isInWeek = (date: string) => date >= start && date <= end;
+  return (
+    <DrawnWeek
+      week={{
+        start,
+        mornings: mornings.map((plan) => plan && outlineOf(plan)),
+        after: after && outlineOf(after),
+      }}
+      look={look}
+      selected={selected && isInWeek(selected) ? selected : undefined}
+      chosen={chosen?.filter(isInWeek)}
+    />
+  );
+}
 
 export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }) {
   const color = useTheme().colours.soft;
@@ -73,8 +112,8 @@ export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }) {
     <View aria-hidden style={styles.row}>
       <View style={{ width: styles.weekNumber.width }} />
       {[0, 1, 2, 3, 4, 5, 6].map((index) => (
-        <Text key={index} allowFontScaling={false} style={[styles.weekday, { color }]}>
-          {weekdayName(modulo(firstWeekday - 1 + index, 7) + 1).charAt(0)}
+        <Text key={index} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.weekday, { color }]}>
+          {shortWeekdayName(modulo(firstWeekday - 1 + index, 7) + 1)}
         </Text>
       ))}
     </View>
@@ -85,12 +124,12 @@ interface GridProps extends Omit<RowProps, 'week'> {
   title?: string;
   from: string;
   plans: Plan[];
+  /** The morning after the last. Without it, the last evening has no band. */
+  after?: Plan;
   firstWeekday: number;
 }
 
-export function MorningGrid({ title, from, plans, firstWeekday, ...row }: GridProps) {
-  // A night's column is that of the day before its morning.
-  const firstMorning = row.look.variant === 'nights' ? (firstWeekday % 7) + 1 : firstWeekday;
+export function MorningGrid({ title, from, plans, after, firstWeekday, ...row }: GridProps) {
   return (
     <View>
       {title && (
@@ -99,7 +138,7 @@ export function MorningGrid({ title, from, plans, firstWeekday, ...row }: GridPr
         </Caption>
       )}
       <WeekdayHeader firstWeekday={firstWeekday} />
-      {weeksOf(from, plans, firstMorning).map((week) => (
+      {weeksOf(from, plans, firstWeekday, after).map((week) => (
         <WeekRow key={week.start} week={week} {...row} />
       ))}
     </View>

@@ -30,6 +30,7 @@ export function SwapForm({
   const plans = useSnapshot((snapshot) =>
     snapshot.plans.slice(skipped, skipped + WEEKS * 7 - daysIntoWeek(from, firstWeekday)),
   );
+  const after = useSnapshot((snapshot) => snapshot.plans[skipped + plans.length]);
 
   function choose(picked: string | null) {
     setOther(picked);
@@ -41,7 +42,7 @@ export function SwapForm({
     if (await change.swapWith(other)) close();
   }
 
-  const look = useGridLook('mornings', 'swap', choose);
+  const look = useGridLook('swap', choose);
   return (
     <Sheet
       title={`Swap ${shortDate(date)}`}
@@ -61,6 +62,7 @@ export function SwapForm({
       <MorningGrid
         from={from}
         plans={plans}
+        after={after}
         firstWeekday={firstWeekday}
         look={look}
         selected={other ?? date}

@@ -1,5 +1,4 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import { Text, WeekRow } from '../../components';
 import { useGridLook } from '../../hooks/useGridLook';
@@ -11,17 +10,22 @@ import type { Navigation } from '../routes';
 export function WeekStrip() {
   const navigation = useNavigation<Navigation>();
   const from = useFirstMorning();
-  const plans = useSnapshot((snapshot) => snapshot.plans.slice(0, 7));
+  const plans = useSnapshot((snapshot) => snapshot.plans.slice(0, 8));
+  const armThrough = useSnapshot((snapshot) => snapshot.armThrough);
   const handover = useSnapshot(({ plans: all, contexts, now }) =>
     nextHandover(from, all, contexts, now.date),
   );
   // The month has the same mornings under the same ids.
   const isUnderMonth = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Month'));
-  const open = useCallback((date: string) => navigation.navigate('Change', { date }), [navigation]);
-  const look = useGridLook('strip', isUnderMonth ? undefined : 'day', open);
+  const open = (date: string) => navigation.navigate('Change', { date });
+  const look = useGridLook(isUnderMonth ? undefined : 'day', open);
   return (
     <>
-      <WeekRow week={{ start: from, plans }} look={look} selected={from} />
+      <WeekRow
+        week={{ start: from, mornings: plans.slice(0, 7), after: plans[7] }}
+        look={{ ...look, isStrip: true, armThrough }}
+        selected={from}
+      />
       {handover && (
         <Text preset="caption" tone="soft" centred testID="home-handover">
           {handover}

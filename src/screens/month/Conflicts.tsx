@@ -15,7 +15,7 @@ export function Conflicts({ from, onPress }: { from: string; onPress: (date: str
   return (
     <Stack $gap="s" testID="month-conflicts">
       <Remark icon="calendar" tone="answer">
-        {`Your calendar raises a question on ${counted(days.length, 'morning')}, marked “?!”. You can answer ahead.`}
+        {`Your calendar raises a question on ${counted(days.length, 'morning')}. You can answer ahead.`}
       </Remark>
       <Chips label="Mornings in question" role="group" scrolls>
         {days.slice(0, OFFERED).map((day) => {

@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 
 import {
   Button,
-  ContextName,
   Fill,
+  GridKey,
   Page,
   pageContent,
   Remark,
@@ -33,7 +33,7 @@ export function MonthScreen({ navigation }: ScreenProps<'Month'>) {
   const isKept = useSnapshot(({ morning }) => morning?.kept);
   const firstWeekday = useFirstWeekday();
   const open = useCallback((date: string) => navigation.navigate('Change', { date }), [navigation]);
-  const look = useGridLook('mornings', 'day', open);
+  const look = useGridLook('day', open);
   const rows = useMemo(() => monthRows(from, plans, rules, firstWeekday), [from, plans, rules, firstWeekday]);
   const list = useRef<FlatList<MonthRow>>(null);
 
@@ -86,11 +86,7 @@ export function MonthScreen({ navigation }: ScreenProps<'Month'>) {
         contentContainerStyle={pageContent}
         ListHeaderComponent={
           <Stack $gap="s">
-            <Row $wrap style={{ rowGap: 0, columnGap: space.m }}>
-              {look.contexts.map(({ id, name, colour }) => (
-                <ContextName key={id} name={`${look.initials[id]}: ${name}`} colour={colour} />
-              ))}
-            </Row>
+            <GridKey contexts={look.contexts} />
             <Conflicts from={from} onPress={open} />
             {isKept && (
               <Remark icon="info" tone="answer">

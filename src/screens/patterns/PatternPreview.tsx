@@ -5,7 +5,6 @@ import { usePreview } from '../../hooks/usePreview';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysIntoWeek, outcomeWords } from '../../utils/format/cells';
 import { capitalise, nightName, shortDate } from '../../utils/format/dates';
-import { addDays } from '../../utils/planning/days';
 import type { Rule } from '../../utils/planning/types';
 import { DoubleOddWeekNote } from '../rules/DoubleOddWeekNote';
 
@@ -23,9 +22,9 @@ export function PatternPreview({ rules, from, onPaint }: Props) {
   const preview = usePreview();
   const today = useSnapshot(({ now }) => now.date);
   const firstWeekday = useFirstWeekday();
-  const look = useGridLook('nights', 'preview', onPaint);
+  const look = useGridLook('preview', onPaint);
   const nights = Math.max(LEAST_NIGHTS, ...rules.map(({ contextIds }) => contextIds.length));
-  const lead = daysIntoWeek(addDays(from, -1), firstWeekday);
+  const lead = daysIntoWeek(from, firstWeekday);
   const plans = preview.plans(from, Math.ceil((lead + nights) / 7) * 7 - lead, { rules, decisions: [] });
   const name = look.contexts.find(({ id }) => id === plans[0]?.contextId)?.name;
   return (

@@ -10,21 +10,24 @@ import { ALARM_KEPT } from '../../utils/format/reasons';
 interface Props extends Edit {
   from: string;
   weeks: number;
+  /** Leaves out the month's name. */
+  untitled?: boolean;
 }
 
 /** What these rules would make of the mornings from a date to the end of some weeks. */
-export function MorningsPreview({ from, weeks, ...edit }: Props) {
+export function MorningsPreview({ from, weeks, untitled, ...edit }: Props) {
   const preview = usePreview();
   const firstWeekday = useFirstWeekday();
-  const look = useGridLook('mornings', 'preview');
-  const planned = preview.plans(from, weeks * 7 - daysIntoWeek(from, firstWeekday), edit);
+  const look = useGridLook('preview');
+  const planned = preview.plans(from, weeks * 7 - daysIntoWeek(from, firstWeekday) + 1, edit);
   const kept = useKeptPlan(from, planned[0]);
   return (
     <>
       <MorningGrid
-        title={`${monthName(from)} ${from.slice(0, 4)}`}
+        title={untitled ? undefined : `${monthName(from)} ${from.slice(0, 4)}`}
         from={from}
-        plans={kept ? [kept, ...planned.slice(1)] : planned}
+        plans={(kept ? [kept, ...planned.slice(1)] : planned).slice(0, -1)}
+        after={planned.at(-1)}
         firstWeekday={firstWeekday}
         look={look}
       />

@@ -1,7 +1,6 @@
 import { Chip, Chips, Field, IconButton } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { initialsOf } from '../../utils/format/cells';
 import type { FieldsProps } from './editorDraft';
 
 /** For a rule with one context. With `optional`, a second tap takes the choice back. */
@@ -41,7 +40,6 @@ interface SequenceProps extends FieldsProps {
 /** For a rule whose contexts take turns. A place's button adds a step, and a step's button changes its place. */
 export function ContextSequence({ draft: { contextIds }, errors, change, most, stepName }: SequenceProps) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const initials = initialsOf(contexts);
   // A step whose place was deleted is filled first, so that the cycle keeps its rhythm.
   const next = contextIds.includes(null) ? contextIds.indexOf(null) : contextIds.length;
   const isFull = next >= most;
@@ -71,12 +69,12 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
           {contextIds.map((contextId, index) => {
             const position = contexts.findIndex(({ id }) => id === contextId);
             const context = contexts[position];
-            const label = `${stepName(index)}: ${context ? initials[context.id] : '?'}`;
+            const label = `${stepName(index)}: ${context?.name ?? 'unassigned'}`;
             return (
               <Chip
                 key={index}
                 label={label}
-                aria-label={`${label}, ${context?.name ?? 'unassigned'}. Change`}
+                aria-label={`${label}. Change`}
                 colour={context?.colour}
                 onPress={() => put(index, contexts[(position + 1) % contexts.length]?.id ?? null)}
                 testID="rule-step"

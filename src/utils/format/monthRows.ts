@@ -33,7 +33,12 @@ export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekd
     const ownWinners = winners.map((layer) => layer.slice(done, done + own.length));
     const title = start.startsWith(from.slice(0, 4)) ? monthName(start) : `${monthName(start)} ${year}`;
     rows.push({ key: `${year} ${month}`, title, ranges: rangesIn(start, ownWinners, rules) });
-    rows.push(...weeksOf(start, own, firstWeekday).map((week) => ({ key: `${month} ${week.start}`, week })));
+    rows.push(
+      ...weeksOf(start, own, firstWeekday, plans[done + own.length]).map((week) => ({
+        key: `${month} ${week.start}`,
+        week,
+      })),
+    );
     start = next;
   }
   return rows;

@@ -91,13 +91,19 @@ export class Visitor {
   morning = async (date: string) =>
     (await this.find(`day-${date}`).getAttribute('aria-label'))?.split(' · ')[0];
 
-  /** The places of the mornings in a preview, by their first letters. */
-  async previewed() {
-    const cells = await this.find(/^preview-/)
+  /** The places of the mornings in a grid, by their first letters. A question is "?", and no place "–". */
+  async placesIn(testID: RegExp) {
+    const names = await this.find(testID)
       .filter({ visible: true })
-      .allInnerTexts();
-    return cells.map((text) => text.split('\n')[1]?.charAt(0)).join('');
+      .evaluateAll((cells) => cells.map((cell) => cell.getAttribute('aria-label') ?? ''));
+    const letterOf = (name: string) =>
+      name.includes('will ask')
+        ? '?'
+        : (/, (?!no alarm|\d+:)(.)/.exec(name.split(/, changed| · /)[0]!)?.[1] ?? '–');
+    return names.map(letterOf).join('');
   }
+
+  previewed = () => this.placesIn(/^preview-\d/);
 
   /** Lets time pass as for a laptop that slept: each timer that is due fires once. */
   async waitUntil(time: string) {

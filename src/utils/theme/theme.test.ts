@@ -1,4 +1,4 @@
-import { bandAt, bands, contextColours, contextTints, fixedColours } from './theme';
+import { bandAt, bands, contextColours, fixedColours, stayColours } from './theme';
 
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255);
 
@@ -26,7 +26,7 @@ function gradient({ skyTop, skyBottom }) {
 const { armed, answer, failed, base, banner, onBanner, onFill } = fixedColours;
 const places = Object.values(contextColours);
 
-describe.each(Object.entries(bands))('%s', (_name, band) => {
+describe.each(Object.entries(bands))('%s', (name, band) => {
   const solids = [band.card, band.ground, base].map(channels);
 
   test('words are readable on the sky, the cards and the ground', () => {
@@ -39,19 +39,24 @@ describe.each(Object.entries(bands))('%s', (_name, band) => {
     expect(worstContrast(places, gradient(band))).toBeGreaterThanOrEqual(3);
   });
 
-  test('a morning of the grid can be read on its tint', () => {
-    for (const [name, colour] of Object.entries(contextColours)) {
-      const tint = channels(contextTints[name]);
-      expect(worstContrast([colour, band.text, band.soft], [tint])).toBeGreaterThanOrEqual(4.5);
+  test('a stay’s name can be read on its band', () => {
+    for (const colour of Object.keys(contextColours)) {
+      const { fill, ink } = stayColours(name, colour);
+      expect(worstContrast([ink], [channels(fill)])).toBeGreaterThanOrEqual(4.5);
     }
   });
 
   test('labels are readable on filled buttons and the banner', () => {
     expect(
-      worstContrast([band.soft, failed, onBanner, ...places], [channels(onFill)]),
+      worstContrast([band.text, band.soft, failed, onBanner, ...places], [channels(onFill)]),
     ).toBeGreaterThanOrEqual(4.5);
     expect(worstContrast([onBanner], [channels(banner)])).toBeGreaterThanOrEqual(4.5);
   });
+});
+
+test('the second place stands out against the day’s blue sky', () => {
+  const grounds = [...gradient(bands.day), channels(bands.day.card)];
+  expect(worstContrast([stayColours('day', 'sky').fill], grounds)).toBeGreaterThanOrEqual(3);
 });
 
 test('bands change on the hour', () => {

@@ -62,13 +62,13 @@ export const contextColours: Record<ContextColour, string> = {
 };
 
 /** A dark ground for each, on which its own colour can still be read. */
-export const contextTints: Record<ContextColour, string> = {
-  amber: '#46300E',
-  lemon: '#393714',
-  teal: '#113A32',
-  sky: '#183352',
-  iris: '#25214F',
-  rose: '#451A29',
+const contextTints: Record<ContextColour, string> = {
+  amber: '#573A0C',
+  lemon: '#4D4A16',
+  teal: '#124C40',
+  sky: '#1F4A7A',
+  iris: '#2A2260',
+  rose: '#521A2E',
 };
 
 export const fixedColours = {
@@ -81,6 +81,12 @@ export const fixedColours = {
   banner: '#7A1F24',
   onBanner: '#FFE9E4',
 };
+
+/** A stay's band. A tint is kind in a dark room, but would sink into the day's blue sky. */
+export const stayColours = (band: Band, colour: ContextColour) =>
+  band === 'day'
+    ? { fill: contextColours[colour], ink: fixedColours.onFill }
+    : { fill: contextTints[colour], ink: contextColours[colour] };
 
 export const space = { xs: 4, s: 8, m: 16, l: 24, xl: 40 };
 export const radius = 20;
