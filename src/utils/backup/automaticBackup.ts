@@ -112,7 +112,7 @@ export function createAutomaticBackup(host: FeatureHost, port: BackupPort, cloud
     return listing?.isLost ?? false;
   }
 
-  async function catchUp() {
+  async function backUpAndTidy() {
     const isAskedToLook = mustLook;
     [waiting, mustLook] = [null, false];
     if (!isOn()) return;
@@ -126,7 +126,7 @@ export function createAutomaticBackup(host: FeatureHost, port: BackupPort, cloud
   }
 
   const keepUp = () =>
-    (waiting ??= inTurn(catchUp).catch((error) => void report({ writeProblem: whyNotMade(error) })));
+    (waiting ??= inTurn(backUpAndTidy).catch((error) => void report({ writeProblem: whyNotMade(error) })));
 
   /** `all` takes other phones' backups too. Android's folder is this phone's alone, so there it is implied. */
   async function removeCopies(all: boolean) {

@@ -29,7 +29,10 @@ export interface Year {
   fingerprint: string;
 }
 
-function wishOf({ kind, wakeMinutes, contextId, isProtected }: Plan, contexts: Context[]): WantedAlarm {
+function wantedAlarmOf(
+  { kind, wakeMinutes, contextId, isProtected }: Plan,
+  contexts: Context[],
+): WantedAlarm {
   const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
   return kind === 'ask'
     ? { minutes: wakeMinutes, label, asks: isProtected ? 'quietly' : 'aloud' }
@@ -69,22 +72,23 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
   const inputs = planInputs(records, decided, phone);
   const first = openPlan(open, records, phone);
 
-  const wishes = new Map<Plan, WantedAlarm>();
-  const wish = (plan: Plan) =>
-    wishes.get(plan) ?? (wishes.set(plan, wishOf(plan, contexts)).get(plan) as WantedAlarm);
+  const wantedByPlan = new Map<Plan, WantedAlarm>();
+  const wanted = (plan: Plan) =>
+    wantedByPlan.get(plan) ??
+    (wantedByPlan.set(plan, wantedAlarmOf(plan, contexts)).get(plan) as WantedAlarm);
   const mornings: ListedMorning[] = [];
   let plans: Plan[] = [];
   for (const [from, to] of spansFrom(openDates)) {
     const planned = planMornings(dateOf(from), to - from + 1, inputs);
     planned.forEach((plan, index) => {
       const date = dateOf(from + index);
-      const morning: ListedMorning = { date, turn: turns.get(date) ?? 0, ...wish(plan) };
+      const morning: ListedMorning = { date, turn: turns.get(date) ?? 0, ...wanted(plan) };
       if (date === open.date) plans = [first, ...planned.slice(index + 1, index + MORNINGS_AHEAD)];
       if (date === open.date && (open.kept || open.turn === morning.turn)) {
-        Object.assign(morning, { turn: open.turn, asks: undefined }, wish(first));
+        Object.assign(morning, { turn: open.turn, asks: undefined }, wanted(first));
         morning.label = open.wakeMinutes === null ? morning.label : (open.context?.name ?? morning.label);
       }
-      if (plan.beneath) morning.usual = wish(usualPlan(plan));
+      if (plan.beneath) morning.usual = wanted(usualPlan(plan));
       mornings.push(morning);
     });
   }
