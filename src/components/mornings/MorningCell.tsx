@@ -16,7 +16,8 @@ const styles = StyleSheet.create({
     marginHorizontal: CELL_MARGIN,
     marginTop: 3,
     marginBottom: BAND.height + BAND.bottom + 2,
-    paddingVertical: 1,
+    minHeight: 37,
+    justifyContent: 'center',
     borderRadius: 8,
     borderWidth: 1.5,
   },
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
 
 /** A browser's voice control finds a button only by the words on it, so there they end its name. */
 const nameOf = ({ spoken, day, time }: CellWords) =>
-  Platform.OS === 'web' ? `${spoken} · ${day} ${time}` : spoken;
+  Platform.OS === 'web' ? `${spoken} · ${day} ${time}`.trim() : spoken;
 
 interface Props {
   date: string;
@@ -57,7 +58,7 @@ export const MorningCell = memo(function MorningCell(props: Props) {
   const face = (
     <View style={[styles.face, { backgroundColor: fill, borderColor: selected ? colours.text : fill }]}>
       <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.day, { color: ink('soft') }]}>
-        {`${words.day}\n`}
+        {words.time ? `${words.day}\n` : words.day}
         <Text
           style={[
             styles.time,

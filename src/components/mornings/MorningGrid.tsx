@@ -7,6 +7,7 @@ import { useTheme } from 'styled-components/native';
 import {
   type CellStyle,
   cellWords,
+  type GridMorning,
   type Outline,
   outlineOf,
   type Week,
@@ -14,7 +15,6 @@ import {
 } from '../../utils/format/cells';
 import { staysOf } from '../../utils/format/stays';
 import { addDays, dayNumber, isoWeekOf, modulo, shortWeekdayName } from '../../utils/planning/days';
-import type { Plan } from '../../utils/planning/types';
 import { space } from '../../utils/theme/theme';
 import { Text as Caption } from '../layout/Text';
 import { MAX_TEXT_SCALE } from './gridSizes';
@@ -35,7 +35,7 @@ export interface GridLook extends CellStyle {
   testID?: string;
 }
 
-interface RowProps<Morning = Plan> {
+interface RowProps<Morning = GridMorning> {
   week: Week<Morning>;
   look: GridLook;
   /** The date with a frame. */
@@ -123,9 +123,9 @@ export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }) {
 interface GridProps extends Omit<RowProps, 'week'> {
   title?: string;
   from: string;
-  plans: Plan[];
+  plans: GridMorning[];
   /** The morning after the last. Without it, the last evening has no band. */
-  after?: Plan;
+  after?: GridMorning;
   firstWeekday: number;
 }
 

@@ -5,8 +5,14 @@ import { formatTime, timeParts } from '../planning/time';
 import type { Context, ContextColour, Plan } from '../planning/types';
 import { longDate } from './dates';
 
+/** What a band can stand for. */
+export type Place = Pick<Context, 'id' | 'name' | 'colour'>;
+
+/** A morning that is only being painted has no time yet. */
+export type GridMorning = Plan | Pick<Plan, 'contextId'>;
+
 export interface CellStyle {
-  contexts: Context[];
+  contexts: Place[];
   hour12: boolean;
   /** Seven mornings from any weekday, so each names its weekday instead of its date. */
   isStrip?: boolean;
@@ -19,11 +25,14 @@ export interface Outline {
   /** The morning's place, or the places that its question is between. */
   placeIds: string[];
   asks: boolean;
-  minutes: number | null;
+  /** Null for no alarm, and absent where there is no time to show. */
+  minutes?: number | null;
   isChanged: boolean;
 }
 
-export function outlineOf(plan: Plan): Outline {
+export function outlineOf(plan: GridMorning): Outline {
+  if (!('kind' in plan))
+    return { placeIds: plan.contextId ? [plan.contextId] : [], asks: false, isChanged: false };
   const [id, asks] = [contextIdOf(plan), plan.kind === 'ask'];
   return {
     placeIds: asks ? (plan.candidates ?? []) : id === null ? [] : [id],
@@ -33,10 +42,10 @@ export function outlineOf(plan: Plan): Outline {
   };
 }
 
-export const placesOf = ({ placeIds }: Outline, contexts: Context[]) =>
+export const placesOf = ({ placeIds }: Outline, contexts: Place[]) =>
   placeIds.flatMap((id) => contexts.find((context) => context.id === id) ?? []);
 
-export const eitherOf = (places: Context[]) => places.map(({ name }) => name).join(' or ');
+export const eitherOf = (places: Place[]) => places.map(({ name }) => name).join(' or ');
 
 export interface CellWords {
   day: string;
@@ -55,6 +64,7 @@ function shortTime(minutes: number, hour12: boolean) {
 }
 
 function spokenOutcome({ asks, minutes }: Outline, hour12: boolean): string {
+  if (minutes === undefined) return '';
   const time = minutes === null ? null : formatTime(minutes, hour12);
   if (asks) return time ? `will ask, and rings at ${time} unless you answer` : 'will ask';
   return time ?? 'no alarm';
@@ -70,7 +80,7 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
   const silent = asks ? 'ask' : 'off';
   return {
     day: style.isStrip ? shortWeekdayName(weekdayOfDate(date)) : String(Number(date.slice(8))),
-    time: minutes === null ? silent : shortTime(minutes, style.hour12),
+    time: minutes === undefined ? '' : minutes === null ? silent : shortTime(minutes, style.hour12),
     spoken: [
       longDate(date),
       eitherOf(places),
@@ -89,7 +99,7 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
 }
 
 /** Seven mornings from `start`. Null where the grid has none. */
-export interface Week<Morning = Plan> {
+export interface Week<Morning = GridMorning> {
   start: string;
   mornings: (Morning | null)[];
   /** The morning after the last of them, whose night begins in this week. */
@@ -100,7 +110,12 @@ export interface Week<Morning = Plan> {
 export const daysIntoWeek = (date: string, firstWeekday: number) =>
   modulo(weekdayOfDate(date) - firstWeekday, 7);
 
-export function weeksOf(from: string, plans: Plan[], firstWeekday: number, after?: Plan): Week[] {
+export function weeksOf(
+  from: string,
+  plans: GridMorning[],
+  firstWeekday: number,
+  after?: GridMorning,
+): Week[] {
   const lead = daysIntoWeek(from, firstWeekday);
   return Array.from({ length: Math.ceil((lead + plans.length) / 7) }, (_, week) => ({
     start: addDays(from, week * 7 - lead),

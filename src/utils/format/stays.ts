@@ -1,10 +1,10 @@
 // The bands of the grid: where each night is spent.
 import { addDays } from '../planning/days';
-import type { Context, ContextColour } from '../planning/types';
-import { eitherOf, type Outline, placesOf, type Week } from './cells';
+import type { ContextColour } from '../planning/types';
+import { eitherOf, type Outline, type Place, placesOf, type Week } from './cells';
 import { longDate } from './dates';
 
-const SHAPES = ['▲', '■', '★'];
+const SHAPES = ['▲', '■', '★', '●', '✚', '▼'];
 
 /** How far through a date's column its evening comes. The wake time stands before that. */
 const EVENING = 0.66;
@@ -13,7 +13,7 @@ const ROOM_FOR_A_NAME = 1.3;
 const VERY_SHORT_NAME = 4;
 
 /** Tells a place from the others without its colour, which two places may share. */
-export function shapeOf(id: string, contexts: Context[]): string {
+export function shapeOf(id: string, contexts: Place[]): string {
   return SHAPES[contexts.findIndex((context) => context.id === id)] ?? '';
 }
 
@@ -35,7 +35,7 @@ export interface Stay {
 const isSameStay = (one: Outline, other: Outline) =>
   one.asks === other.asks && one.placeIds.join() === other.placeIds.join();
 
-function labelOf(night: Outline, width: number, contexts: Context[]): string {
+function labelOf(night: Outline, width: number, contexts: Place[]): string {
   const places = placesOf(night, contexts);
   const [name, shapes] = [eitherOf(places), places.map(({ id }) => shapeOf(id, contexts)).join('')];
   if (night.asks) return width < ROOM_FOR_A_NAME ? '?' : name || 'Will ask';
@@ -43,7 +43,7 @@ function labelOf(night: Outline, width: number, contexts: Context[]): string {
   return width > 0.9 && name.length <= VERY_SHORT_NAME ? name : shapes;
 }
 
-function handoverOf(evening: string, night: Outline, contexts: Context[]): string {
+function handoverOf(evening: string, night: Outline, contexts: Place[]): string {
   const name = eitherOf(placesOf(night, contexts));
   return night.asks
     ? `From the evening of ${longDate(evening)}, the place is not decided`
@@ -51,7 +51,7 @@ function handoverOf(evening: string, night: Outline, contexts: Context[]): strin
 }
 
 /** A stay runs from the evening before its first morning to the evening of its last. */
-export function staysOf({ start, mornings, after }: Week<Outline>, contexts: Context[]): Stay[] {
+export function staysOf({ start, mornings, after }: Week<Outline>, contexts: Place[]): Stay[] {
   const first = mornings.findIndex(Boolean);
   const shown = mornings.filter((morning) => morning !== null);
   const nights = after ? [...shown, after] : shown;
