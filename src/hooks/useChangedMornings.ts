@@ -8,7 +8,10 @@ import { type Edit, usePreview } from './usePreview';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
 /** Which mornings the edit would change, in words. */
-export function useChangedMornings({ contexts, rules, calendars }: Omit<Edit, 'decisions'>): string {
+export function useChangedMornings(
+  { contexts, rules, calendars }: Omit<Edit, 'decisions'>,
+  inBrief = false,
+): string {
   const [from, preview] = [useFirstMorning(), usePreview()];
   const before = useSnapshot(({ plans }) => plans);
   const places = useSnapshot((snapshot) => contexts ?? snapshot.contexts);
@@ -24,6 +27,6 @@ export function useChangedMornings({ contexts, rules, calendars }: Omit<Edit, 'd
   return useMemo(() => {
     if (firstChange && daysBetween(from, firstChange) >= MORNINGS_AHEAD) return laterChange(firstChange);
     const after = kept ? [kept, ...planned.slice(1)] : planned;
-    return changedMornings(from, [before, after], places, hour12);
-  }, [from, firstChange, before, planned, kept, places, hour12]);
+    return changedMornings(from, [before, after], places, hour12, inBrief);
+  }, [from, firstChange, before, planned, kept, places, hour12, inBrief]);
 }

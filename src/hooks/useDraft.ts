@@ -6,11 +6,11 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
 
 /** An editor's working copy. It closes the editor once saved, and asks before a change is thrown away. */
-export function useDraft<Draft extends object>(create: () => Draft) {
+export function useDraft<Draft extends object>(create: () => Draft, startsEdited = false) {
   const { submit, errors, refuse, clearErrors } = useSubmit();
   const [original] = useState(create);
   const [draft, setDraft] = useState(original);
-  const { discarding, leave } = useLeaveGuard(!equal(draft, original));
+  const { discarding, leave } = useLeaveGuard(startsEdited || !equal(draft, original));
 
   return {
     draft,
@@ -20,8 +20,8 @@ export function useDraft<Draft extends object>(create: () => Draft) {
       setDraft((old) => ({ ...old, ...fields }));
       clearErrors('form', ...Object.keys(fields), ...mended);
     },
-    async finish(command: Command) {
-      if (await submit(command)) leave();
+    async finish(command: Command, exit?: () => void) {
+      if (await submit(command)) leave(exit);
     },
     discarding,
   };

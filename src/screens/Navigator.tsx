@@ -22,6 +22,8 @@ import { PatternsScreen } from './patterns/PatternsScreen';
 import type { Routes } from './routes';
 import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
+import { RuleTypeScreen } from './rules/RuleTypeScreen';
+import { ScheduleScreen } from './schedule/ScheduleScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { PaywallScreen } from './subscription/PaywallScreen';
 import { WatchScreen } from './watch/WatchScreen';
@@ -49,7 +51,9 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
         <Stack.Screen name="Month" component={MonthScreen} />
         <Stack.Screen name="Patterns" component={PatternsScreen} />
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
+        <Stack.Screen name="RuleType" component={RuleTypeScreen} />
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

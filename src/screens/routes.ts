@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RuleType } from '../utils/planning/types';
+
 export type Routes = {
   Home: undefined;
   /** The change sheet, for one morning. */
@@ -9,9 +11,19 @@ export type Routes = {
   Contexts: undefined;
   ContextEditor: { id?: string };
   Patterns: undefined;
+  Schedule: undefined;
+  /** The ordered list. */
   Rules: undefined;
+  RuleType: undefined;
   /** With a calendar, a new rule starts as a link to it. */
-  RuleEditor: { id?: string; isBreak?: boolean; calendarSourceId?: string };
+  RuleEditor: {
+    id?: string;
+    type?: RuleType;
+    isBreak?: boolean;
+    startDate?: string;
+    endDate?: string;
+    calendarSourceId?: string;
+  };
   History: undefined;
   Settings: undefined;
   Calendars: undefined;

@@ -7,11 +7,11 @@ import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
 const ITEMS = [
-  { route: 'Month', label: 'Month', icon: 'calendar' },
-  { route: 'Rules', label: 'Rules', icon: 'repeat' },
-  { route: 'Contexts', label: 'Places', icon: 'house' },
-  { route: 'History', label: 'History', icon: 'clock' },
-  { route: 'Settings', label: 'Settings', icon: 'sliders' },
+  { route: 'Month', label: 'Month', icon: 'calendar', testID: 'home-month' },
+  { route: 'Schedule', label: 'Schedule', icon: 'repeat', testID: 'home-rules' },
+  { route: 'Contexts', label: 'Places', icon: 'house', testID: 'home-contexts' },
+  { route: 'History', label: 'History', icon: 'clock', testID: 'home-history' },
+  { route: 'Settings', label: 'Settings', icon: 'sliders', testID: 'home-settings' },
 ] as const;
 
 const Item = styled(Touchable)`
@@ -29,8 +29,8 @@ export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { setti
       role="navigation"
       style={{ gap: 0, justifyContent: 'center', marginHorizontal: -space.s, marginBottom: -space.s }}
     >
-      {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon }) => (
-        <Item key={route} onPress={() => navigation.navigate(route)} testID={`home-${route.toLowerCase()}`}>
+      {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon, testID }) => (
+        <Item key={route} onPress={() => navigation.navigate(route)} testID={testID}>
           <Icon name={icon} tone="soft" />
           <Text preset="caption" tone="soft">
             {label}

@@ -6,6 +6,7 @@ import { ConfirmEdit } from './ConfirmEdit';
 
 const QUESTIONS = {
   delete: { title: 'Delete this rule?', confirmLabel: 'Delete' },
+  deleteBreak: { title: 'Delete this break?', confirmLabel: 'Delete' },
   switchOff: { title: 'Switch this rule off?', confirmLabel: 'Switch off' },
 };
 

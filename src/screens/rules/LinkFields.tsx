@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { Button, Chip, Chips, Choice, Field, Input, Stack } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
@@ -18,7 +18,8 @@ import type { FieldsProps } from './editorDraft';
 
 const FRIDAY = 5;
 
-type Props = FieldsProps & { link: TriedLink };
+/** The children say what the link finds, and stand under the keyword. */
+type Props = FieldsProps & { link: TriedLink; children?: ReactNode };
 
 /** As "Fri 12 – Sun 14 Feb". */
 function spanOf(first: number, last: number) {
@@ -132,6 +133,7 @@ function OpenLinkFields(props: Props) {
           />
         </Field>
       )}
+      {props.children}
       {duplicateId && (
         <Button
           label="Open the existing link"

@@ -69,7 +69,7 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
           {contextIds.map((contextId, index) => {
             const position = contexts.findIndex(({ id }) => id === contextId);
             const context = contexts[position];
-            const label = `${stepName(index)}: ${context?.name ?? 'unassigned'}`;
+            const label = `${stepName(index)}: ${context?.name ?? 'no place'}`;
             return (
               <Chip
                 key={index}

@@ -2,26 +2,26 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Button, Chip, Chips, ConfirmDiscard, ErrorText, Form, Note, Page } from '../../components';
+import { Button, ConfirmDiscard, ErrorText, Form, Note, Page } from '../../components';
 import { useCalendarLink } from '../../hooks/useCalendarLink';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { replacementInWords, RULE_TYPE_NAMES } from '../../utils/format/rules';
+import { replacementInWords, RULE_TYPE_WORDS } from '../../utils/format/rules';
 import { replacementOf } from '../../utils/planning/replacement';
 import { isBreak, isRange } from '../../utils/planning/ruleTypes';
-import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
 import { ConfirmRemoval } from './ConfirmRemoval';
-import { asType, blank, draftOf, type EditorDraft, LINKABLE, mustSayWhenItStarts } from './editorDraft';
+import { DoubleOddWeekNote } from './DoubleOddWeekNote';
+import { blank, draftOf, type EditorDraft, LINKABLE, mustSayWhenItStarts } from './editorDraft';
 import { LinkFields } from './LinkFields';
+import { LinkOutcome } from './LinkOutcome';
 import { RULE_FIELDS } from './RuleFields';
-import { RuleChanges, RuleLosses, RulePreview, RuleSummary, useOnceSaved } from './RuleOutcome';
+import { RulePreview, useOnceSaved } from './RuleOutcome';
 
-const TYPES = Object.keys(RULE_FIELDS) as RuleType[];
-/** On a shorter screen these follow the fields, as they would otherwise leave them no room. */
-const PINS_FROM = { changes: 520, preview: 720 };
+/** On a shorter screen the preview follows the fields, as it would otherwise leave them no room. */
+const PINS_FROM = 520;
 
 export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<'RuleEditor'>) {
   const [planner, first] = [usePreview(), useFirstMorning()];
@@ -29,16 +29,16 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const stored = rules.find(({ id }) => id === params.id);
   const { draft, change, errors, refuse, finish, discarding } = useDraft<EditorDraft>(() => {
     if (stored) return draftOf(stored, planner, first);
-    const { calendarSourceId } = params;
+    const { calendarSourceId, startDate, endDate } = params;
     if (calendarSourceId) return { ...blank(randomUUID(), 'calendar'), calendarSourceId };
     return params.isBreak
-      ? { ...blank(randomUUID(), 'dateRange'), needsAlarm: true }
-      : blank(randomUUID(), 'weekdays');
-  });
+      ? { ...blank(randomUUID(), 'dateRange'), startDate, endDate, needsAlarm: true }
+      : blank(randomUUID(), params.type ?? 'weekdays');
+  }, Boolean(params.startDate));
   const [isDeleting, setIsDeleting] = useState(false);
   const { height, fontScale } = useWindowDimensions();
-  const room = useIsTyping() ? 0 : height / fontScale;
-  const [pinsChanges, pinsPreview] = [room >= PINS_FROM.changes, room >= PINS_FROM.preview];
+  const isPinned = !useIsTyping() && height / fontScale >= PINS_FROM;
+  const isDates = draft.type === 'dateRange';
   const Fields = RULE_FIELDS[draft.type];
   const link = useCalendarLink(draft);
   const saved = useOnceSaved(draft);
@@ -48,7 +48,8 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   );
   const replacement = !isRange(draft) && replacementOf(draft, rules);
   const preview = <RulePreview saved={saved} link={link} />;
-  const changes = saved && <RuleChanges saved={saved} link={link} />;
+  // The choice of a type is a step of the editor, and closes with it.
+  const close = () => navigation.pop(navigation.getState().routes.at(-2)?.name === 'RuleType' ? 2 : 1);
 
   async function save() {
     if (draft.needsAlarm) return refuse({ wake: 'Choose what the alarm does on these mornings.' });
@@ -61,18 +62,16 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
     const tried = await link.settled();
     if (!tried) return;
     if (tried.errors) return refuse(tried.errors);
-    await finish({ type: 'saveRule', rule: draft, found: tried.found });
+    await finish({ type: 'saveRule', rule: draft, found: tried.found }, close);
   }
 
   return (
     <Page
-      title={params.id ? 'Edit rule' : params.isBreak ? 'Add a break' : 'New rule'}
+      title={isDates ? (params.id ? 'Edit break' : 'Add a break') : RULE_TYPE_WORDS[draft.type].name}
       onBack={navigation.goBack}
       footer={
         <>
-          {saved && <RuleSummary rule={saved.rule} />}
-          {pinsPreview && preview}
-          {pinsChanges && changes}
+          {isPinned && preview}
           <ErrorText message={errors.form} />
           <Button label="Save" onPress={save} testID="rule-save" />
         </>
@@ -84,27 +83,17 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
             {replacementInWords(replacement)}
           </Note>
         )}
-        {!params.isBreak && (
-          <Chips label="Type of rule" scrolls>
-            {TYPES.map((type) => (
-              <Chip
-                key={type}
-                label={RULE_TYPE_NAMES[type]}
-                selected={type === draft.type}
-                onPress={() => type !== draft.type && change(asType(draft, type), ...Object.keys(errors))}
-                testID={`rule-type-${type}`}
-              />
-            ))}
-          </Chips>
-        )}
         <Fields draft={draft} errors={errors} change={change} asksAboutLater={asksAboutLater} />
-        {LINKABLE[draft.type] && <LinkFields draft={draft} errors={errors} change={change} link={link} />}
-        {!pinsChanges && changes}
-        {!pinsPreview && preview}
-        {saved && <RuleLosses saved={saved} />}
+        {saved && <DoubleOddWeekNote rules={[saved.rule]} from={first} />}
+        {LINKABLE[draft.type] && !params.isBreak && (
+          <LinkFields draft={draft} errors={errors} change={change} link={link}>
+            {saved && <LinkOutcome rule={saved.rule} rules={saved.rules} link={link} />}
+          </LinkFields>
+        )}
+        {!isPinned && preview}
         {stored && (
           <Button
-            label="Delete this rule"
+            label={isDates ? 'Delete this break' : 'Delete this rule'}
             kind="plain"
             tone="failed"
             onPress={() => setIsDeleting(true)}
@@ -115,8 +104,8 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
       {isDeleting && (
         <ConfirmRemoval
           id={draft.id}
-          action="delete"
-          onConfirm={() => finish({ type: 'deleteRule', id: draft.id })}
+          action={isDates ? 'deleteBreak' : 'delete'}
+          onConfirm={() => finish({ type: 'deleteRule', id: draft.id }, close)}
           onCancel={() => setIsDeleting(false)}
         />
       )}

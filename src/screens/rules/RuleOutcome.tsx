@@ -1,20 +1,19 @@
 // What saving the editor's draft would do.
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import { Remark, Stack, Text } from '../../components';
+import { Dialog, Icon, Remark, Stack, Text, Touchable } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { linkInWords, lossesInWords, RULE_MARKS, ruleDetail, ruleTitle } from '../../utils/format/rules';
+import { lossesInWords, ruleInALine } from '../../utils/format/rules';
 import { dateOf, daysBetween } from '../../utils/planning/days';
 import { hasFaults } from '../../utils/planning/faults';
 import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
 import type { Rule, RuleDraft } from '../../utils/planning/types';
 import { cleanRule, validateRule } from '../../utils/planning/validation';
 import { markedBy } from '../../utils/planning/votes';
-import { DoubleOddWeekNote } from './DoubleOddWeekNote';
-import { LinkOutcome } from './LinkOutcome';
 import { MorningsPreview } from './MorningsPreview';
+import { MarkRemark } from './RuleLines';
 
 /** The rule that the draft stands for, the list with it saved, and its mark there. Null until the draft is whole. */
 export function useOnceSaved(draft: RuleDraft) {
@@ -30,43 +29,6 @@ export function useOnceSaved(draft: RuleDraft) {
 
 export type OnceSaved = NonNullable<ReturnType<typeof useOnceSaved>>;
 
-/** The whole rule in a line beside Save, so that no field that has scrolled away is saved unseen. */
-export function RuleSummary({ rule }: { rule: Rule }) {
-  const sources = useSnapshot(({ calendarSources }) => calendarSources);
-  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  return (
-    <Text preset="label" testID="rule-summary">
-      {[ruleTitle(rule), ruleDetail(rule, hour12), linkInWords(rule, sources)].filter(Boolean).join(' · ')}
-    </Text>
-  );
-}
-
-/** Which mornings change, and why the rule does nothing if that is so. */
-export function RuleChanges({ saved: { rules, mark }, link }: { saved: OnceSaved; link: TriedLink }) {
-  const changes = useChangedMornings({ rules, calendars: link.calendars });
-  return (
-    <Stack $gap="xs" testID="rule-changes">
-      {mark && (
-        <Remark icon="warning" tone="answer">
-          {RULE_MARKS[mark]}
-        </Remark>
-      )}
-      <Text preset="caption">{changes}</Text>
-    </Stack>
-  );
-}
-
-/** Which rule loses mornings to which. */
-export function RuleLosses({ saved: { rule, rules, mark } }: { saved: OnceSaved }) {
-  const first = useFirstMorning();
-  const words = useMemo(() => lossesInWords(lossesAround(rule, rules, first), rule.id), [rule, rules, first]);
-  return words && !mark ? (
-    <Remark icon="info" tone="soft">
-      {words}
-    </Remark>
-  ) : null;
-}
-
 /** Unless the rule's first morning is in view from Home's, the preview goes to where it is. */
 function previewStart(rule: Rule, { calendars }: TriedLink, first: string) {
   const [firstMarked] = rule.type === 'calendar' ? markedBy(rule, calendars.links, first) : [];
@@ -74,15 +36,81 @@ function previewStart(rule: Rule, { calendars }: TriedLink, first: string) {
   return covered && daysBetween(first, covered) >= 7 ? covered : first;
 }
 
-/** The rule's first mornings, or the coming ones as they are while the draft is not whole. */
+interface Props {
+  saved: OnceSaved;
+  link: TriedLink;
+}
+
+/** The whole rule, five weeks of it, every change, and which rule loses mornings to which. */
+function WholePreview({ saved: { rule, rules, mark }, link, from }: Props & { from: string }) {
+  const first = useFirstMorning();
+  const summary = useSnapshot((snapshot) => ruleInALine(rule, first, snapshot));
+  const changes = useChangedMornings({ rules, calendars: link.calendars });
+  const losses = useMemo(
+    () => lossesInWords(lossesAround(rule, rules, first), rule.id),
+    [rule, rules, first],
+  );
+  return (
+    <>
+      <Text preset="label" testID="rule-summary">
+        {summary}
+      </Text>
+      <Text preset="caption" testID="rule-all-changes">
+        {changes}
+      </Text>
+      {losses !== '' && !mark && (
+        <Remark icon="info" tone="soft">
+          {losses}
+        </Remark>
+      )}
+      <MorningsPreview from={from} weeks={5} rules={rules} calendars={link.calendars} />
+    </>
+  );
+}
+
+const LINE = { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 } as const;
+
+/** The next morning that changes, and why the rule does nothing if that is so. It opens to more. */
+function ChangesLine(props: Props & { from: string }) {
+  const { rules, mark } = props.saved;
+  const [isOpen, setIsOpen] = useState(false);
+  const changes = useChangedMornings({ rules, calendars: props.link.calendars }, true);
+  return (
+    <>
+      <Touchable
+        style={LINE}
+        accessibilityHint="Shows more"
+        onPress={() => setIsOpen(true)}
+        testID="rule-changes"
+      >
+        <Stack $gap="xs" style={{ flex: 1 }}>
+          {mark && <MarkRemark mark={mark} />}
+          <Text preset="caption">{changes}</Text>
+        </Stack>
+        <Icon name="up" tone="soft" />
+      </Touchable>
+      {isOpen && (
+        <Dialog
+          title="If you save this"
+          cancelLabel="Back to the rule"
+          actions={null}
+          onClose={() => setIsOpen(false)}
+        >
+          <WholePreview {...props} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+/** A week of the rule's first mornings, or of the coming ones as they are while the draft is not whole. */
 export function RulePreview({ saved, link }: { saved: OnceSaved | null; link: TriedLink }) {
   const first = useFirstMorning();
   const from = saved ? previewStart(saved.rule, link, first) : first;
   return (
     <Stack $gap="xs">
-      <MorningsPreview from={from} weeks={2} rules={saved?.rules} calendars={link.calendars} />
-      {saved && <LinkOutcome rule={saved.rule} rules={saved.rules} link={link} />}
-      {saved && <DoubleOddWeekNote rules={[saved.rule]} from={from} />}
+      {saved && <ChangesLine saved={saved} link={link} from={from} />}
+      <MorningsPreview from={from} weeks={1} rules={saved?.rules} calendars={link.calendars} />
     </Stack>
   );
 }

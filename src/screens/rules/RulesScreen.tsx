@@ -1,32 +1,31 @@
 import { useMemo, useState } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { Button, Choice, ErrorText, Fill, Page, pageContent, Row, Stack, Text } from '../../components';
+import { Button, ErrorText, Page, pageContent, Stack, Text, Toggle } from '../../components';
 import { useDragGesture } from '../../hooks/useDragGesture';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { counted } from '../../utils/format/dates';
-import { faultWords } from '../../utils/format/faults';
-import { replacementOf } from '../../utils/planning/replacement';
 import { isLast } from '../../utils/planning/ruleTypes';
 import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
-import { MAX_RULES } from '../../utils/planning/validation';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
+import { AddAndDone } from './AddAndDone';
 import { ConfirmRemoval } from './ConfirmRemoval';
-import { MorningsPreview } from './MorningsPreview';
 import { RuleCard } from './RuleCard';
 
 const isMovable = (rule: Rule | undefined) => rule !== undefined && !isLast(rule);
 
+/** Every rule in the order in which they count. */
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
   const saved = useSnapshot((snapshot) => snapshot.rules);
   const from = useFirstMorning();
-  const { submit, errors, refuse } = useSubmit();
+  const { submit, errors } = useSubmit();
   const dragging = useDragGesture(move);
   // A dropped rule stays where it was dropped while the move is being saved.
   const [moving, setMoving] = useState<Rule[] | null>(null);
+  const [showsArrows, setShowsArrows] = useState(false);
   const [showsPast, setShowsPast] = useState(false);
   const [switchingOff, setSwitchingOff] = useState<string | null>(null);
   const rules = moving ?? saved;
@@ -52,52 +51,35 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
 
   return (
     <Page
-      title="Rules"
+      title="All rules"
       onBack={navigation.goBack}
       footer={
         <>
           <ErrorText message={errors.form} />
-          <Row>
-            <Fill>
-              <Button
-                label="Add rule"
-                icon="plus"
-                kind="quiet"
-                onPress={() =>
-                  rules.length >= MAX_RULES
-                    ? refuse({ form: faultWords('tooManyRules') })
-                    : navigation.navigate('RuleEditor', {})
-                }
-                testID="rule-add"
-              />
-            </Fill>
-            <Fill>
-              <Button label="Done" onPress={() => navigation.popTo('Home')} testID="rules-done" />
-            </Fill>
-          </Row>
+          <AddAndDone addID="list-add" doneID="list-done" />
         </>
       }
     >
       <ReorderableList
         data={listed}
         {...dragging}
-        initialNumToRender={4}
+        initialNumToRender={8}
         contentContainerStyle={pageContent}
         ListHeaderComponent={
-          <Stack style={{ marginBottom: space.s }}>
-            <MorningsPreview from={from} weeks={3} rules={rules} />
-            <Choice
-              label="Choose a pattern"
-              hint="Week on, week off, 2-2-3 and more"
-              icon="next"
-              onPress={() => navigation.navigate('Patterns')}
-              testID="rules-pattern"
-            />
+          <Stack $gap="xs" style={{ marginBottom: space.s }}>
             <Text preset="caption" tone="soft">
               {current.length > 0
                 ? 'The first rule that matches a morning wins. If none does, the app asks.'
                 : 'Without a rule, the app asks every evening.'}
             </Text>
+            {current.filter(isMovable).length > 1 && (
+              <Toggle
+                label="Move with arrows"
+                on={showsArrows}
+                onChange={setShowsArrows}
+                testID="rules-arrows"
+              />
+            )}
           </Stack>
         }
         ListFooterComponent={
@@ -115,8 +97,8 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
           <RuleCard
             rule={item}
             mark={marks[rules.indexOf(item)] ?? null}
-            replacement={replacementOf(item, rules)}
-            onEdit={() => navigation.navigate('RuleEditor', { id: item.id })}
+            showsArrows={showsArrows}
+            onOpen={() => navigation.navigate('RuleEditor', { id: item.id })}
             onSwitch={(enabled) =>
               enabled ? submit({ type: 'switchRule', id: item.id, enabled }) : setSwitchingOff(item.id)
             }

@@ -44,20 +44,6 @@ export function draftOf(rule: Rule, preview: Preview, first: string): EditorDraf
     : placed;
 }
 
-/** Another type starts from its own empty fields, so that nothing out of view is saved. */
-export const asType = (draft: EditorDraft, type: RuleType): EditorDraft => ({
-  ...(Object.fromEntries(Object.keys(draft).map((field) => [field, undefined])) as object),
-  ...blank(draft.id, type),
-  enabled: draft.enabled,
-  replacedBy: draft.replacedBy,
-  ...(type !== 'calendar' && { startDate: draft.startDate, endDate: draft.endDate }),
-  ...(LINKABLE[type] && {
-    calendarSourceId: draft.calendarSourceId,
-    keyword: draft.keyword,
-    allDay: draft.allDay,
-  }),
-});
-
 /** A rule runs backwards from its anchor too, which nobody expects of a date next month. */
 export const mustSayWhenItStarts = ({ anchorDate, startDate, startsNow }: EditorDraft, first: string) =>
   Boolean(anchorDate && isRealDate(anchorDate) && anchorDate > first && !startDate && !startsNow);

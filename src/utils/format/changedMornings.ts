@@ -34,12 +34,22 @@ function restInWords(plans: Plan[]) {
     : `and ${plans.length} more in the coming year`;
 }
 
-/** Which mornings differ between two years of plans, the next one first, and what they become. */
+function briefly(count: number, first: string, later: Run[]) {
+  const changing = counted(count, 'morning');
+  if (later.length === 0) return `${changing} will change: ${first}`;
+  const asking = later.flatMap(({ plans }) => plans).filter(({ kind }) => kind === 'ask').length;
+  return asking > 0
+    ? `${changing} will change, first ${first}. Of the rest, ${asking} will ask`
+    : `${changing} will change, first ${first}`;
+}
+
+/** Which mornings differ between two years of plans, the next one first, and what they become. In brief, only the next are named. */
 export function changedMornings(
   from: string,
   [before, after]: [Plan[], Plan[]],
   contexts: Context[],
   hour12: boolean,
+  inBrief = false,
 ) {
   const runs = runsOf(before, after, hour12);
   if (runs.length === 0) return 'No morning changes.';
@@ -52,6 +62,7 @@ export function changedMornings(
   });
   const rest = runs.slice(NAMED_RUNS).flatMap(({ plans }) => plans);
   const count = runs.flatMap(({ plans }) => plans).length;
+  if (inBrief) return briefly(count, lines[0] ?? '', runs.slice(1));
   return [
     `${counted(count, 'morning')} will change:`,
     ...lines,

@@ -1,15 +1,15 @@
-import { shortWeekdayName, weekdayBefore, weekdayName, weekdayOfDate } from '../planning/days';
+import { weekdayBefore, weekdayName, weekdayOfDate } from '../planning/days';
 import { hasLink } from '../planning/links';
 import type { Loss, RuleMark } from '../planning/ruleOrder';
 import { type Break, isBreak } from '../planning/ruleTypes';
 import { cycleReason } from '../planning/ruleTypes/cycle';
 import { formatTime } from '../planning/time';
-import type { AllDayMeaning, RangeRepeat, Rule, RuleType } from '../planning/types';
+import type { AllDayMeaning, Context, RangeRepeat, Rule, RuleOf, RuleType } from '../planning/types';
 import type { LinkMark } from '../planning/votes';
 import { calendarName } from './calendars';
 import { counted, dateSpan, fullDate } from './dates';
 import { cycleWords } from './reasons';
-import { weekdaysInWords } from './weekdays';
+import { nightsBefore, nightsByPlace } from './ruleNights';
 
 export const RULE_MARKS: Record<RuleMark, string> = {
   off: 'Switched off',
@@ -33,7 +33,7 @@ export const MEANING_NAMES: Record<AllDayMeaning, string> = {
   handovers: 'Between handovers',
 };
 
-/** Which events the rule's link reads. It has the keyword, so it is for Rules alone. */
+/** Which events the rule's link reads. It has the keyword, so it is for the schedule alone. */
 export function linkInWords(rule: Rule, sources: { id: string; title: string }[]): string | null {
   if (!hasLink(rule)) return null;
   const { calendarSourceId, keyword, allDay } = rule;
@@ -53,15 +53,15 @@ export const REPEAT_NAMES: Record<RangeRepeat, string> = {
   oddYears: 'Odd years',
 };
 
-export const RULE_TYPE_NAMES: Record<RuleType, string> = {
-  alternatingWeeks: 'Alternating',
-  weekdays: 'Weekdays',
-  cycle: 'Cycle',
-  monthlyWeekends: 'Monthly weekends',
-  weekParity: 'Odd and even',
-  dateRange: 'Dates or break',
-  otherwise: 'All others',
-  calendar: 'Calendar',
+export const RULE_TYPE_WORDS: Record<RuleType, { name: string; help: string }> = {
+  dateRange: { name: 'Break', help: 'Dates with another place, another time or no alarm' },
+  calendar: { name: 'Calendar link', help: 'Events in your calendar say where you sleep' },
+  weekdays: { name: 'Days of the week', help: 'The same nights every week' },
+  alternatingWeeks: { name: 'Alternating weeks', help: 'Places take turns, a week at a time' },
+  monthlyWeekends: { name: 'Monthly weekends', help: 'Such as the 1st and 3rd of each month' },
+  weekParity: { name: 'Odd and even weeks', help: 'By the week’s number in the calendar' },
+  cycle: { name: 'Cycle', help: 'Any run of 2 to 84 nights that repeats' },
+  otherwise: { name: 'Usual place', help: 'Every night that no other rule covers' },
 };
 
 export const ordinalName = (ordinal: number) => `${ordinal}${['st', 'nd', 'rd'][ordinal - 1] ?? 'th'}`;
@@ -72,25 +72,25 @@ const weekendsInWords = (ordinals: number[]) =>
     .join(', ')
     .replace(/, (?=\w+$)/, ' and ')} weekends`;
 
-/** Which mornings it covers, without its places and dates. */
+/** Which nights it covers, without its places and dates. */
 export function ruleTitle(rule: Rule): string {
   switch (rule.type) {
     case 'alternatingWeeks':
       return rule.weekdays?.length && rule.weekdays.length < 7
-        ? `Alternating weeks: ${weekdaysInWords(rule.weekdays)}`
+        ? `Alternating weeks: ${nightsBefore(rule.weekdays)}`
         : `Alternating weeks, from ${weekdayName(weekdayBefore(weekdayOfDate(rule.anchorDate)))} night`;
     case 'weekdays':
-      return weekdaysInWords(rule.weekdays);
+      return nightsBefore(rule.weekdays);
     case 'cycle':
       return cycleWords(cycleReason(rule.contextIds));
     case 'monthlyWeekends':
-      return `${weekendsInWords(rule.ordinals)}: ${rule.weekdays.map(shortWeekdayName).join(', ')}`;
+      return weekendsInWords(rule.ordinals);
     case 'weekParity':
       return `Odd and even weeks, from ${weekdayName(rule.handoverWeekday)} night`;
     case 'dateRange':
-      return rule.name ?? (isBreak(rule) ? 'Break' : 'Date range');
+      return rule.name ?? 'Break';
     case 'otherwise':
-      return 'All other mornings';
+      return 'Usual place';
     case 'calendar':
       return 'Calendar events';
   }
@@ -107,12 +107,39 @@ function alarmOf({ wake, keepsLater }: Break, hour12: boolean) {
   return keepsLater ? `Wake at ${time}, or later where that is usual` : `Wake at ${time}`;
 }
 
-/** Its dates, how they repeat, and what rings if it is a break. */
-export function ruleDetail(rule: Rule, hour12: boolean): string {
-  const alarm = isBreak(rule) && alarmOf(rule, hour12);
-  const repeat = 'repeat' in rule && rule.repeat && REPEAT_NAMES[rule.repeat];
-  return [datesOf(rule), repeat, alarm].filter(Boolean).join(' · ');
+/** How its dates repeat, and what rings if it is a break. */
+const repeatAndAlarm = (rule: Rule, hour12: boolean) => [
+  'repeat' in rule && rule.repeat && REPEAT_NAMES[rule.repeat],
+  isBreak(rule) && alarmOf(rule, hour12),
+];
+
+const listed = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+
+/** What stands under the rule's title. */
+export const ruleDetail = (rule: Rule, hour12: boolean) =>
+  listed([datesOf(rule), ...repeatAndAlarm(rule, hour12)]);
+
+/** What stands under a range's dates. */
+export const rangeDetail = (range: RuleOf<'dateRange'>, hour12: boolean) =>
+  listed([range.name, ...repeatAndAlarm(range, hour12)]);
+
+interface Setting {
+  contexts: Context[];
+  calendarSources: { id: string; title: string }[];
+  hour12: boolean;
 }
+
+/** All that tells one rule from another. */
+export const ruleInALine = (rule: Rule, from: string, { contexts, calendarSources, hour12 }: Setting) =>
+  listed([
+    ruleTitle(rule),
+    ruleDetail(rule, hour12),
+    ...nightsByPlace(rule, from).flatMap(({ contextId, nights }) => [
+      contexts.find(({ id }) => id === contextId)?.name,
+      nights,
+    ]),
+    linkInWords(rule, calendarSources),
+  ]);
 
 /** For a rule that this one, of a later pattern, replaces. */
 export const replacementInWords = (replacement: Rule) =>

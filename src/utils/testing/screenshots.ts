@@ -46,9 +46,10 @@ async function main() {
 
   await user.waitUntil('2027-02-06T19:00:00Z');
   await user.tap('home-rules');
-  await user.page.getByRole('switch').first().waitFor();
-  await user.page.getByRole('switch').last().click();
-  await user.tap('rules-done');
+  await shoot('schedule', 'schedule-rules');
+  await user.tap('schedule-rules');
+  await user.find('rule-switch').last().click();
+  await user.tap('confirm', 'list-done');
   await shoot('question', 'answer-Kids');
 
   await user.tap('answer-Kids', 'home-settings', 'settings-watch');

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button, ErrorText, Fill, Row } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { faultWords } from '../../utils/format/faults';
+import { MAX_RULES } from '../../utils/planning/validation';
+import type { Navigation } from '../routes';
+
+const GROWS = { flexGrow: 1 };
+
+/** The footer of the schedule and of the ordered list. */
+export function AddAndDone({ addID, doneID }: { addID: string; doneID: string }) {
+  const navigation = useNavigation<Navigation>();
+  const isFull = useSnapshot(({ rules }) => rules.length >= MAX_RULES);
+  const [wasRefused, setWasRefused] = useState(false);
+  const add = () => (isFull ? setWasRefused(true) : navigation.navigate('RuleType'));
+  return (
+    <>
+      {wasRefused && isFull && <ErrorText message={faultWords('tooManyRules')} />}
+      <Row style={{ alignItems: 'stretch' }}>
+        <Fill>
+          <Button label="Add rule" icon="plus" kind="quiet" onPress={add} style={GROWS} testID={addID} />
+        </Fill>
+        <Fill>
+          <Button label="Done" onPress={() => navigation.popTo('Home')} style={GROWS} testID={doneID} />
+        </Fill>
+      </Row>
+    </>
+  );
+}
