@@ -27,6 +27,7 @@ module.exports = {
     {
       ...inNode,
       displayName: 'logic',
+      globalSetup: '<rootDir>/plugins/testing/prebuildFolder.ts',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.(browser|toolchain)\\.test\\.ts$'],
     },

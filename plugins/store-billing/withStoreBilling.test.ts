@@ -1,18 +1,20 @@
 import { AndroidConfig } from 'expo/config-plugins';
-import { rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 
-import { copyProject, prebuild } from '../testing/prebuild';
+import { storesOf } from '../store-build/withStoreBuild';
+import {
+  appManifest,
+  copyProject,
+  prebuild,
+  sharedPrebuild,
+  STORE_SETTINGS,
+  writeSettings,
+} from '../testing/prebuild';
 import { faultsIn } from './withStoreBilling';
 
 const [IOS, ANDROID] = ['EXPO_PUBLIC_REVENUECAT_IOS_KEY', 'EXPO_PUBLIC_REVENUECAT_ANDROID_KEY'];
-const COMPLETE = {
-  STORE_BUILD: 'both',
-  [IOS]: 'appl_example',
-  [ANDROID]: ' goog_example ',
-  EXPO_PUBLIC_TERMS_URL: 'https://app.example/terms',
-  EXPO_PUBLIC_PRIVACY_URL: 'https://app.example/privacy',
-};
+const COMPLETE = { ...STORE_SETTINGS, [ANDROID]: ' goog_example ' };
+const faultsOf = (env) => faultsIn(env, storesOf(env));
 
 test.each([
   ['a complete store build', COMPLETE],
@@ -20,7 +22,7 @@ test.each([
   ['a development build with a test key', { EAS_BUILD_PROFILE: 'development', [IOS]: 'test_example' }],
   ['a build for one store, with its key alone', { ...COMPLETE, STORE_BUILD: 'ios', [ANDROID]: '' }],
 ])('%s may go ahead', (_name, env) => {
-  expect(faultsIn(env)).toEqual([]);
+  expect(faultsOf(env)).toEqual([]);
 });
 
 test.each([
@@ -46,7 +48,7 @@ test.each([
     `${ANDROID} is not set`,
   ],
 ])('%j is refused: %s', (change, fault) => {
-  expect(faultsIn({ ...COMPLETE, ...change })).toEqual([expect.stringContaining(fault)]);
+  expect(faultsOf({ ...COMPLETE, ...change })).toEqual([expect.stringContaining(fault)]);
 });
 
 describe('a real prebuild', () => {
@@ -55,8 +57,7 @@ describe('a real prebuild', () => {
   afterAll(() => rmSync(project, { recursive: true }));
 
   function prebuildWith(env, platform) {
-    const lines = Object.entries(env).map(([name, value]) => `${name}=${value}`);
-    writeFileSync(join(project, '.env'), lines.join('\n'));
+    writeSettings(project, env);
     return prebuild(project, platform);
   }
 
@@ -68,11 +69,9 @@ describe('a real prebuild', () => {
   }, 120_000);
 
   test('with its settings succeeds, and lets a purchase survive a visit to another app', async () => {
-    prebuildWith(COMPLETE, 'android');
-    const { readAndroidManifestAsync, getMainActivityOrThrow } = AndroidConfig.Manifest;
-    const manifest = await readAndroidManifestAsync(
-      join(project, 'android/app/src/main/AndroidManifest.xml'),
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
+      await appManifest(sharedPrebuild('store')),
     );
-    expect(getMainActivityOrThrow(manifest).$['android:launchMode']).toBe('singleTop');
+    expect(activity.$['android:launchMode']).toBe('singleTop');
   }, 120_000);
 });

@@ -1,6 +1,7 @@
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 type Environment = Partial<Record<string, string>>;
+type Store = keyof typeof KEYS;
 
 const KEYS = {
   ios: { name: 'EXPO_PUBLIC_REVENUECAT_IOS_KEY', prefix: 'appl_' },
@@ -9,15 +10,8 @@ const KEYS = {
 const WEB_KEY = 'EXPO_PUBLIC_REVENUECAT_WEB_KEY';
 const LINKS = ['EXPO_PUBLIC_TERMS_URL', 'EXPO_PUBLIC_PRIVACY_URL'];
 
-/** The keys that this build must have: none, unless it is for an app store. */
-function keysNeeded({ STORE_BUILD, EAS_BUILD_PROFILE, EAS_BUILD_PLATFORM }: Environment) {
-  const target = STORE_BUILD || (EAS_BUILD_PROFILE === 'production' ? (EAS_BUILD_PLATFORM ?? 'both') : '');
-  if (target === 'ios' || target === 'android') return [KEYS[target]];
-  return target ? Object.values(KEYS) : [];
-}
-
 /** Names the settings that are wrong, and never prints a key. */
-export function faultsIn(env: Environment): string[] {
+export function faultsIn(env: Environment, stores: Store[]): string[] {
   const valueOf = (name: string) => env[name]?.trim() ?? '';
   const secrets = [KEYS.ios.name, KEYS.android.name, WEB_KEY].filter((name) =>
     valueOf(name).startsWith('sk_'),
@@ -25,7 +19,7 @@ export function faultsIn(env: Environment): string[] {
   if (secrets.length > 0)
     return secrets.map((name) => `${name} is a secret key, which anyone could read in the app.`);
 
-  const needed = keysNeeded(env);
+  const needed = stores.map((store) => KEYS[store]);
   const keyFaults = needed.flatMap(({ name, prefix }) => {
     const key = valueOf(name);
     if (!key) return `${name} is not set, so everything would be free.`;
@@ -39,11 +33,12 @@ export function faultsIn(env: Environment): string[] {
   return [...keyFaults, ...badLinks.map((name) => `${name} must be an https address.`)];
 }
 
-const withStoreBilling: ConfigPlugin = (config) => {
+/** withStoreBuild.ts applies it, with the stores that the build is for. */
+const withStoreBilling: ConfigPlugin<{ stores: Store[] }> = (config, { stores }) => {
   // Outside any mod, so that it stops an export of the JavaScript as well as a prebuild.
-  const faults = faultsIn(process.env);
+  const faults = faultsIn(process.env, stores);
   if (faults.length > 0)
-    throw new Error(['The store settings are wrong. See docs/subscription.md.', ...faults].join('\n'));
+    throw new Error(['The store settings are wrong. See docs/release.md.', ...faults].join('\n'));
 
   return withAndroidManifest(config, (mod) => {
     // With the template's singleTask, a visit to a banking app to approve the payment cancels the purchase.

@@ -14,6 +14,9 @@ export function useWatch() {
   return status && { ...status, face: watchLines(status.message, clock), now: clock.now.epochMs };
 }
 
+/** False in a build that leaves out the watch apps and widgets, which must not speak of them. */
+export const useHasWatches = () => useAppState(({ glance }) => glance?.pairing !== 'leftOut');
+
 export type WatchFace = NonNullable<ReturnType<typeof useWatch>>['face'];
 
 export function useWidgetTap(onTap: () => void) {

@@ -8,7 +8,7 @@ import { PrivacyCard } from './PrivacyCard';
 test('the card names each party that gets anything, and only this phone’s cloud', () => {
   render(
     <ThemeProvider theme={themeFor(bandAt(0), true)}>
-      <PrivacyCard />
+      <PrivacyCard hasWatches />
     </ThemeProvider>,
   );
   const card = screen.getByTestId('settings-privacy');

@@ -12,7 +12,7 @@ const CLOUD = Platform.select({
 });
 
 /** The short form of docs/privacy.md: one paragraph for each party that gets anything. */
-export function PrivacyCard() {
+export function PrivacyCard({ hasWatches }: { hasWatches: boolean }) {
   return (
     <Field label="Privacy">
       <Card testID="settings-privacy">
@@ -28,10 +28,12 @@ export function PrivacyCard() {
         <Remark icon="cloud" tone="soft">
           {CLOUD}
         </Remark>
-        <Remark icon="watch" tone="soft">
-          Your watch gets the dates, times and place names of the next 14 mornings. Widgets show them without
-          sending anything.
-        </Remark>
+        {hasWatches && (
+          <Remark icon="watch" tone="soft">
+            Your watch gets the dates, times and place names of the next 14 mornings. Widgets show them
+            without sending anything.
+          </Remark>
+        )}
         <Text>No place, rule or event goes to anyone else.</Text>
       </Card>
     </Field>

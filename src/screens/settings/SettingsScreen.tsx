@@ -2,6 +2,7 @@ import { Card, Field, Form, Note, Page, Stack, Text, Toggle } from '../../compon
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useHasWatches } from '../../hooks/useWatch';
 import { BackupRow } from '../backup/BackupRow';
 import { CalendarsRow } from '../calendars/CalendarsRow';
 import type { ScreenProps } from '../routes';
@@ -16,13 +17,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const notificationsOn = useSnapshot(({ settings }) => settings.notificationsOn);
   const { hindrances, openSettings } = useAlarmAccess();
   const { submit, errors } = useSubmit();
+  const hasWatches = useHasWatches();
   return (
     <Page title="Settings" onBack={navigation.goBack}>
       <Form>
         <SleepingAppsNote />
         <Stack $gap="s">
           <CalendarsRow />
-          <WatchRow />
+          {hasWatches && <WatchRow />}
           <BackupRow />
           <SubscriptionRow />
         </Stack>
@@ -46,7 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </Note>
           )}
         </Field>
-        <PrivacyCard />
+        <PrivacyCard hasWatches={hasWatches} />
         <DeleteAllData />
       </Form>
     </Page>

@@ -1,6 +1,7 @@
 import { Card, Fill, Icon, type IconName, Row, Text } from '../../components';
 import { FREE_HISTORY_DAYS } from '../../hooks/useHistory';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import { useHasWatches } from '../../hooks/useWatch';
 import type { Routes } from '../routes';
 
 type Feature = NonNullable<Routes['Paywall']['wanted']>;
@@ -26,8 +27,9 @@ const BENEFITS: { feature: Feature; icon: IconName; title: string; detail: strin
 export function Benefits({ wanted }: { wanted?: Feature }) {
   const unlocked = useSnapshot((snapshot) => snapshot.unlocked);
   const isEarlyUser = useSnapshot(({ settings }) => settings.earlyUser);
-  const sold = BENEFITS.filter(
-    ({ feature }) => !isEarlyUser || feature === 'calendars' || feature === 'watch',
+  const hasWatches = useHasWatches();
+  const sold = BENEFITS.filter(({ feature }) =>
+    feature === 'watch' ? hasWatches : !isEarlyUser || feature === 'calendars',
   );
   sold.sort((a, b) => Number(b.feature === wanted) - Number(a.feature === wanted));
   return (

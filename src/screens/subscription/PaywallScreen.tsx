@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Note, Scene, Stack, Text } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { usePaywall, useSubscriptionStatus } from '../../hooks/useSubscription';
+import { useHasWatches } from '../../hooks/useWatch';
 import type { ScreenProps } from '../routes';
 import { Benefits } from './Benefits';
 import { Checkout } from './Checkout';
@@ -16,6 +17,8 @@ import { statusLine } from './wording';
 const PINNED_UP_TO_SCALE = 1.5;
 
 const FREE = 'Always free: places, rules, changes, widgets and backup. Opening the app arms your next alarm.';
+const FREE_WITHOUT_WIDGETS =
+  'Always free: places, rules, changes and backup. Opening the app arms your next alarm.';
 const FREE_FOR_EARLY_USERS =
   'You were here before the subscription, so your alarms arm themselves and your whole History stays free.';
 
@@ -31,6 +34,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const wanted = route.params?.wanted;
   const paywall = usePaywall();
   const status = useSubscriptionStatus();
+  const free = useHasWatches() ? FREE : FREE_WITHOUT_WIDGETS;
   const canSave = useSnapshot((snapshot) => snapshot.canSave);
   const isPinned = useWindowDimensions().fontScale <= PINNED_UP_TO_SCALE;
   const [chosenId, setChosenId] = useState<string>();
@@ -86,7 +90,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       <Benefits wanted={wanted} />
       {!status.isActive && (
         <Text preset="caption" tone="soft" centred>
-          {status.isEarlyUser ? FREE_FOR_EARLY_USERS : FREE}
+          {status.isEarlyUser ? FREE_FOR_EARLY_USERS : free}
         </Text>
       )}
     </Scene>

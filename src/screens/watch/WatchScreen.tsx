@@ -11,6 +11,7 @@ const PAIRINGS = {
   noApp: 'A watch is paired, but Wake Time Planner is not installed on it.',
   unpaired: 'No watch is paired with this phone.',
   unsupported: `No watch can be paired here. This is what one would show.`,
+  leftOut: 'This build has no watch app.',
 };
 
 const APPLE_WATCH =
