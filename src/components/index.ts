@@ -28,6 +28,7 @@ export { Sheet } from './layout/Sheet';
 export { Text } from './layout/Text';
 export { BigTime } from './mornings/BigTime';
 export { GridKey } from './mornings/GridKey';
+export { CyclePainter } from './mornings/CyclePainter';
 export { ContextName, StatusLine } from './mornings/Lines';
 export { type GridLook, MorningGrid, WeekdayHeader, WeekRow } from './mornings/MorningGrid';
 export { RingCard } from './mornings/RingCard';

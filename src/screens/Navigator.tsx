@@ -18,7 +18,9 @@ import { ContextsScreen } from './contexts/ContextsScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { MonthScreen } from './month/MonthScreen';
+import { NewPatternScreen } from './patterns/NewPatternScreen';
 import { PatternsScreen } from './patterns/PatternsScreen';
+import { SavedPatternScreen } from './patterns/SavedPatternScreen';
 import type { Routes } from './routes';
 import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
@@ -52,6 +54,8 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Month" component={MonthScreen} />
         <Stack.Screen name="Patterns" component={PatternsScreen} />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="NewPattern" component={NewPatternScreen} />
+        <Stack.Screen name="SavedPattern" component={SavedPatternScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="RuleType" component={RuleTypeScreen} />
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />

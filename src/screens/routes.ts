@@ -10,9 +10,13 @@ export type Routes = {
   Month: { adds: 'break' } | undefined;
   Contexts: undefined;
   ContextEditor: { id?: string };
-  Patterns: undefined;
   Schedule: undefined;
   /** The ordered list. */
+  /** The choice of patterns, to hold `from` a morning. */
+  Patterns: { from?: string; isSettingUp?: boolean } | undefined;
+  NewPattern: { patternId: string; from?: string; isSettingUp?: boolean; calendarSourceId?: string };
+  /** `id` is that of any of its rules. */
+  SavedPattern: { id: string; calendarSourceId?: string };
   Rules: undefined;
   RuleType: undefined;
   /** With a calendar, a new rule starts as a link to it. */

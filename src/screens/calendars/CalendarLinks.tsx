@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { Button, Choice, Remark } from '../../components';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
@@ -7,6 +7,9 @@ import type { Rule } from '../../utils/planning/types';
 import { markedBy } from '../../utils/planning/votes';
 import { target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
+
+/** The screens that can be making a link, and take a calendar back. */
+const EDITORS = ['RuleEditor', 'NewPattern', 'SavedPattern'];
 
 function marksInWords(rule: Rule, count: number | null) {
   if (!rule.enabled) return 'Switched off';
@@ -18,7 +21,9 @@ function marksInWords(rule: Rule, count: number | null) {
 /** The links that read a calendar, each opening its rule, and the way to a new one. */
 export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string }) {
   const navigation = useNavigation<Navigation>();
-  const isOverEditor = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'RuleEditor'));
+  const editor = useNavigationState(({ routes }) =>
+    EDITORS.find((each) => routes.some(({ name }) => name === each)),
+  );
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const rules = useSnapshot((snapshot) => snapshot.rules);
   const [links, from] = [useSnapshot(({ calendars }) => calendars.links), useFirstMorning()];
@@ -27,11 +32,10 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
   const add = () => navigation.push('RuleEditor', { calendarSourceId });
 
   // A second editor would leave the first one behind it.
-  if (isOverEditor) {
-    const goBack = () => navigation.popTo('RuleEditor', { calendarSourceId }, { merge: true });
-    return (
-      <Button label="Use it in your rule" height={target.least} onPress={goBack} testID="calendar-link" />
-    );
+  if (editor) {
+    const goBack = () =>
+      navigation.dispatch(StackActions.popTo(editor, { calendarSourceId }, { merge: true }));
+    return <Button label="Use this calendar" height={target.least} onPress={goBack} testID="calendar-link" />;
   }
   if (linked.length === 0) {
     return (

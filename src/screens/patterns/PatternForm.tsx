@@ -1,54 +1,43 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Button, DateField, ErrorText, Form, Page } from '../../components';
+import { Button, ConfirmDiscard, DateField, ErrorText, Form, Page } from '../../components';
 import { haptics } from '../../hooks/haptics';
-import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { useSubmit } from '../../hooks/useSubmit';
-import { type Answers, interview, type Pattern, type PatternRule, repainted } from '../../utils/patterns';
-import { addDays, isRealDate } from '../../utils/planning/days';
-import type { Rule } from '../../utils/planning/types';
-import { cleanRule } from '../../utils/planning/validation';
+import { useIsTyping } from '../../hooks/useIsTyping';
+import { inMyCalendar, NO_PATTERN, paintMyOwn } from '../../utils/patterns';
+import { withStart, withTouchUp } from '../../utils/patterns/draft';
+import { LinkFields } from '../rules/LinkFields';
+import { LinkOutcome } from '../rules/LinkOutcome';
+import { PatternChanges } from './PatternChanges';
 import { PatternPreview } from './PatternPreview';
+import { PlacePainter } from './PlacePainter';
 import { QuestionField } from './QuestionField';
-import { ReplacementNote } from './ReplacementNote';
+import type { PatternEditor } from './usePatternEditor';
+
+/** On a shorter screen the changes follow the fields, as they would otherwise leave them no room. */
+const PINS_CHANGES_FROM = 640;
 
 interface Props {
-  pattern: Pattern;
-  /** The repeating rules that it would take the place of. */
-  replaced: Rule[];
+  editor: PatternEditor;
   onBack: () => void;
-  onSaved: () => void;
+  /** At the end of the form. */
+  children?: ReactNode;
 }
 
-export function PatternForm({ pattern, replaced, onBack, onSaved }: Props) {
-  const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const [first] = useState(useFirstMorning());
-  const [id] = useState(randomUUID);
-  const { submit, errors, refuse, clearErrors } = useSubmit();
-  const [given, setGiven] = useState<Answers>({});
-  const [painted, setPainted] = useState<PatternRule | null>(null);
-  const [typedFrom, setTypedFrom] = useState<string | null>(first);
-
-  const from = typedFrom && isRealDate(typedFrom) && typedFrom >= first ? typedFrom : first;
-  const setting = { contexts, firstNight: addDays(from, -1) };
-  const { questions, answers, unanswered, rules: unpainted } = interview(pattern, setting, given);
-  const drafts = painted ? [painted] : unpainted;
-  const rules =
-    drafts &&
-    drafts.map((draft, order) => cleanRule({ ...draft, id: `${id}-${order}`, order, enabled: true }));
-  const cycle = drafts?.find(({ type }) => type === 'cycle');
+export function PatternForm({ editor, onBack, children }: Props) {
+  const { subject, draft, change, errors, from, questions, answers, rules, outcome, link, discarding } =
+    editor;
+  const { pattern, saved } = subject;
+  const { height, fontScale } = useWindowDimensions();
+  const pinsChanges = !useIsTyping() && height / fontScale >= PINS_CHANGES_FROM && Boolean(saved);
+  const linkRule = rules?.find(({ type }) => type === 'calendar');
+  const changes = outcome && (saved ? editor.isEdited : editor.replaced.length > 0) && (
+    <PatternChanges replaced={editor.replaced} rules={outcome} calendars={link.calendars} />
+  );
 
   function answer(key: string, value: string | undefined) {
     haptics.choose();
-    setGiven({ ...answers, [key]: value });
-    setPainted(null);
-    clearErrors();
-  }
-
-  async function save() {
-    if (unanswered) return refuse({ [unanswered.key]: 'Choose one.' });
-    if (await submit({ type: 'choosePattern', rules: rules ?? [], from: typedFrom ?? '' })) onSaved();
+    change({ answers: { ...answers, [key]: value } });
   }
 
   return (
@@ -57,26 +46,23 @@ export function PatternForm({ pattern, replaced, onBack, onSaved }: Props) {
       onBack={onBack}
       footer={
         <>
+          {pinsChanges && changes}
           <ErrorText message={errors.form} />
           <Button
-            label={questions.length > 0 ? 'Use this pattern' : 'Ask me each evening'}
-            onPress={save}
+            label={saved ? 'Save' : pattern === NO_PATTERN ? 'Ask me each evening' : 'Use this pattern'}
+            onPress={editor.save}
             testID="pattern-save"
           />
         </>
       }
     >
       <Form compact>
-        {replaced.length > 0 && (
+        {editor.asksWhen && (
           <DateField
             label="From the morning of"
-            date={typedFrom}
+            date={draft.from}
             error={errors.from}
-            onChange={(date) => {
-              setTypedFrom(date);
-              setPainted(null);
-              clearErrors();
-            }}
+            onChange={(date) => change(withStart(draft, subject, date))}
             testID="pattern-from"
           />
         )}
@@ -89,15 +75,40 @@ export function PatternForm({ pattern, replaced, onBack, onSaved }: Props) {
             onAnswer={(value) => answer(question.key, value)}
           />
         ))}
-        {replaced.length > 0 && rules && <ReplacementNote old={replaced} pattern={rules} from={from} />}
+        {pattern === inMyCalendar && (
+          <LinkFields
+            draft={editor.linkDraft}
+            errors={errors}
+            change={(fields) => change({ link: { ...draft.link, ...fields } })}
+            link={link}
+          />
+        )}
+        {linkRule && outcome && <LinkOutcome rule={linkRule} rules={outcome} link={link} />}
+        {pattern === paintMyOwn && (
+          <PlacePainter
+            painting={draft.painting}
+            onChange={(painting) => change({ painting })}
+            from={from}
+            error={errors.painting}
+            testID="pattern"
+          />
+        )}
         {questions.length > 0 && (
           <PatternPreview
             rules={rules ?? []}
+            calendars={link.calendars}
             from={from}
-            onPaint={cycle && ((morning) => setPainted(repainted(cycle, morning, setting)))}
+            onPaint={
+              rules && pattern.cycleName
+                ? (morning) => change(withTouchUp(draft, subject, morning))
+                : undefined
+            }
           />
         )}
+        {!pinsChanges && changes}
+        {children}
       </Form>
+      {discarding && <ConfirmDiscard {...discarding} />}
     </Page>
   );
 }

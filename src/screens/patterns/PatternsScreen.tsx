@@ -1,26 +1,15 @@
-import { useState } from 'react';
-
 import { Button, Form, Page, Text } from '../../components';
-import { useSnapshot, useSnapshotOnce } from '../../hooks/useSnapshot';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { NO_PATTERN, type Pattern } from '../../utils/patterns';
-import { isRange } from '../../utils/planning/ruleTypes';
-import { hasEnded } from '../../utils/planning/ruleOrder';
+import { repeatingFrom } from '../../utils/planning/replaceRepeating';
 import type { ScreenProps } from '../routes';
 import { PatternCards } from './PatternCards';
-import { PatternForm } from './PatternForm';
 
-export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
+export function PatternsScreen({ navigation, route: { params } }: ScreenProps<'Patterns'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const replaced = useSnapshotOnce(({ rules, morning, now }) =>
-    rules.filter((rule) => !isRange(rule) && !hasEnded(rule, rules, morning?.date ?? now.date)),
-  );
-  const [pattern, setPattern] = useState<Pattern | null>(null);
-  const goHome = () => navigation.popTo('Home');
-
-  if (pattern)
-    return (
-      <PatternForm pattern={pattern} replaced={replaced} onBack={() => setPattern(null)} onSaved={goHome} />
-    );
+  const first = useFirstMorning();
+  const hasPattern = useSnapshot(({ rules }) => repeatingFrom(rules, first).length > 0);
+  const open = ({ id }: Pattern) => navigation.navigate('NewPattern', { ...params, patternId: id });
   return (
     <Page
       title="Your pattern"
@@ -29,7 +18,7 @@ export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
         <Button
           label="No pattern: ask me each evening"
           kind="quiet"
-          onPress={() => (replaced.length > 0 ? setPattern(NO_PATTERN) : goHome())}
+          onPress={() => (hasPattern ? open(NO_PATTERN) : navigation.popTo('Home'))}
           testID="pattern-skip"
         />
       }
@@ -38,7 +27,7 @@ export function PatternsScreen({ navigation }: ScreenProps<'Patterns'>) {
         <Text tone="soft">
           How do your nights go? Choose the closest. You can change any night, and add holidays, afterwards.
         </Text>
-        <PatternCards contexts={contexts} onChoose={setPattern} />
+        <PatternCards contexts={contexts} onChoose={open} />
       </Form>
     </Page>
   );

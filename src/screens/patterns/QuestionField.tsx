@@ -15,7 +15,12 @@ interface Props {
   onAnswer: (value: string | undefined) => void;
 }
 
-export function QuestionField({ question: { key, prompt, form, options }, answer, error, onAnswer }: Props) {
+export function QuestionField({
+  question: { key, prompt, form, options, usual },
+  answer,
+  error,
+  onAnswer,
+}: Props) {
   const { width, fontScale } = useWindowDimensions();
   if (form === 'weekdays') {
     return (
@@ -23,8 +28,9 @@ export function QuestionField({ question: { key, prompt, form, options }, answer
         <WeekdayPicker
           label={prompt}
           weekdays={options.map(({ value }) => Number(value))}
-          chosen={[Number(answer)]}
-          onPress={(weekday) => onAnswer(String(weekday) === answer ? undefined : String(weekday))}
+          chosen={[Number(answer ?? usual)]}
+          single={usual !== undefined}
+          onPress={(weekday) => onAnswer(String(weekday) === (usual ?? answer) ? undefined : String(weekday))}
           testID={`pattern-${key}`}
         />
       </Field>
@@ -38,7 +44,7 @@ export function QuestionField({ question: { key, prompt, form, options }, answer
   return (
     <Field label={prompt} error={error}>
       <Chips label={prompt} tight={isNights}>
-        {options.map(({ value, label, context }) => (
+        {options.map(({ value, label = '', context }) => (
           <Chip
             key={value}
             label={isNights ? `${shortWeekday(value)}\n${dayOfMonth(value)}` : label}

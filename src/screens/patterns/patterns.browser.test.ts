@@ -33,8 +33,9 @@ test.each([
 test('nothing is assumed, and any night of a cycle can be painted', async () => {
   const user = await atPatterns();
   await user.tap('pattern-paintMyOwn', 'pattern-save');
-  await user.sees('Choose one.');
-  await user.tap('pattern-length-3', 'pattern-first-A', 'preview-2027-01-05');
+  await user.sees('Give every night a place.');
+  await user.find('pattern-length').fill('3');
+  await user.tap('pattern-first-A', 'preview-2027-01-05');
   expect((await user.previewed()).slice(0, 6)).toBe('BAABAA');
   await user.tap('pattern-save');
   await user.sees('Your 3-night pattern', 'home-reason');
@@ -103,7 +104,8 @@ test('a rule that a scheduled pattern replaces can be kept going', async () => {
   await user.setUpWeekdays();
   await user.tap('home-rules', 'rules-pattern', 'pattern-paintMyOwn');
   await user.find('pattern-from').fill('2027-02-11');
-  await user.tap('pattern-length-2', 'pattern-first-A', 'pattern-save', 'home-rules');
+  await user.find('pattern-length').fill('2');
+  await user.tap('pattern-first-A', 'pattern-save', 'home-rules');
   await user.find('rule-edit').first().click();
   await user.press('Keep this rule going');
   await user.sees('Thu 11 Feb – Fri 12 Feb: B, 06:15', 'rule-changes');

@@ -1,5 +1,5 @@
-import { shortDate } from '../format/dates';
 import { addDays, modulo, weekdayOfDate } from '../planning/days';
+import type { CycleName } from '../planning/reasons';
 import type { Context, RuleDraft } from '../planning/types';
 
 /** A pattern is chosen in nights. `firstNight` is the one before the morning from which it holds. */
@@ -13,7 +13,8 @@ export type Answers = Partial<Record<string, string>>;
 
 export interface Option {
   value: string;
-  label: string;
+  /** A night or a weekday needs none. */
+  label?: string;
   context?: Context;
 }
 
@@ -24,12 +25,16 @@ export interface Question {
   form: 'chips' | 'nights' | 'weekdays';
   options: Option[];
   optional?: boolean;
+  /** What an optional question comes to without an answer. */
+  usual?: string;
 }
 
 export type PatternRule = Omit<RuleDraft, 'id' | 'order' | 'enabled'>;
 
 export interface Pattern {
   id: string;
+  /** What the planner calls the cycle that it makes. */
+  cycleName?: CycleName;
   name: string;
   /** A fortnight of nights from a Monday, for its card. */
   sample: string;
@@ -49,10 +54,15 @@ export const nightsQuestion = (key: string, prompt: string, from: string, count:
   key,
   prompt,
   form: 'nights',
-  options: Array.from({ length: count }, (_, day) => addDays(from, day)).map((value) => ({
-    value,
-    label: shortDate(value),
-  })),
+  options: Array.from({ length: count }, (_, day) => ({ value: addDays(from, day) })),
+});
+
+export const weekdaysQuestion = (key: string, prompt: string, weekdays: readonly number[]): Question => ({
+  key,
+  prompt,
+  form: 'weekdays',
+  options: weekdays.map((weekday) => ({ value: String(weekday) })),
+  optional: true,
 });
 
 export const contextQuestion = (key: string, prompt: string, contexts: Context[]): Question => ({

@@ -1,6 +1,7 @@
 // The patterns in which two homes take turns.
 import { shortDate } from '../format/dates';
-import { addDays, dayNumber, isoWeekOf, weekdayOfDate } from '../planning/days';
+import { addDays, dayNumber, isoWeekOf, weekdayName, weekdayOfDate } from '../planning/days';
+import { WEEKDAYS } from '../planning/types';
 import {
   type Answers,
   contextQuestion,
@@ -9,9 +10,11 @@ import {
   nextNight,
   nightsQuestion,
   type Pattern,
+  type Question,
   type Setting,
   twoContextQuestions,
   twoContexts,
+  weekdaysQuestion,
 } from './pattern';
 
 const OTHER_NIGHTS = 'And where are the other nights?';
@@ -35,6 +38,7 @@ const NEXT_HANDOVER = 'Which night is your next handover?';
 
 export const weekOnWeekOff: Pattern = {
   id: 'weekOnWeekOff',
+  cycleName: 'weekOnWeekOff',
   name: 'Week on, week off',
   sample: 'BBBBAAAAAAABBB',
   questions: fromANight(NEXT_HANDOVER, 7),
@@ -45,6 +49,7 @@ export const weekOnWeekOff: Pattern = {
 
 export const threeFourFourThree: Pattern = {
   id: 'threeFourFourThree',
+  cycleName: '3-4-4-3',
   name: '3-4-4-3',
   sample: 'AAABBBBAAAABBB',
   questions: fromANight('Which night starts the next round: 3 nights, then 4, 4 and 3?', 14),
@@ -53,45 +58,60 @@ export const threeFourFourThree: Pattern = {
   ],
 };
 
-const weekendQuestion = ({ firstNight }: Setting) =>
-  `Where is the weekend from ${shortDate(nextNight(firstNight, FRIDAY))}?`;
+const WEEKEND_NIGHT: Question = {
+  ...weekdaysQuestion('weekendNight', 'Which night does the weekend start?', WEEKDAYS),
+  usual: String(FRIDAY),
+};
 
-const mondayBeforeTheWeekend = ({ firstNight }: Setting) => addDays(nextNight(firstNight, FRIDAY), -4);
+/** Within three nights of the coming Friday, so that moving it never hands the weekend to the other home. */
+const weekendStart = ({ firstNight }: Setting, { weekendNight = String(FRIDAY) }: Answers) =>
+  nextNight(addDays(nextNight(firstNight, FRIDAY), -3), Number(weekendNight));
+
+const weekendQuestion = (setting: Setting, answers: Answers) =>
+  `Where is the weekend from ${shortDate(weekendStart(setting, answers))}?`;
+
+const weekStart = (setting: Setting, answers: Answers) => addDays(weekendStart(setting, answers), -4);
 
 export const twoTwoThree: Pattern = {
   id: 'twoTwoThree',
+  cycleName: '2-2-3',
   name: '2-2-3',
   sample: 'AABBAAABBAABBB',
-  questions: (setting, answers) =>
-    twoContextQuestions(setting, answers, weekendQuestion(setting), OTHER_NIGHTS),
+  questions: (setting, answers) => [
+    ...twoContextQuestions(setting, answers, weekendQuestion(setting, answers), OTHER_NIGHTS),
+    WEEKEND_NIGHT,
+  ],
   rules: (setting, answers) => [
-    cycleOf('AABBAAABBAABBB', mondayBeforeTheWeekend(setting), twoContexts(setting, answers)),
+    cycleOf('AABBAAABBAABBB', weekStart(setting, answers), twoContexts(setting, answers)),
   ],
 };
 
 export const twoTwoFiveFive: Pattern = {
   id: 'twoTwoFiveFive',
+  cycleName: '2-2-5-5',
   name: '2-2-5-5',
   sample: 'AABBAAAAABBBBB',
   questions(setting, answers) {
     const pair = twoContexts(setting, answers);
+    const night = (index: number) => weekdayName(weekdayOfDate(addDays(weekStart(setting, answers), index)));
     const sharing = setting.contexts.filter(({ id }) => pair.includes(id));
     return [
       ...twoContextQuestions(
         setting,
         answers,
-        'Where are Monday and Tuesday nights?',
-        'And Wednesday and Thursday nights?',
+        `Where are ${night(0)} and ${night(1)} nights?`,
+        `And ${night(2)} and ${night(3)} nights?`,
       ),
       ...(answers.first && sharing.length === 2
-        ? [contextQuestion('weekend', weekendQuestion(setting), sharing)]
+        ? [contextQuestion('weekend', weekendQuestion(setting, answers), sharing)]
         : []),
+      WEEKEND_NIGHT,
     ];
   },
   rules: (setting, answers) => [
     cycleOf(
       answers.weekend === answers.first ? 'AABBAAAAABBBBB' : 'AABBBBBAABBAAA',
-      mondayBeforeTheWeekend(setting),
+      weekStart(setting, answers),
       twoContexts(setting, answers),
     ),
   ],

@@ -1,6 +1,6 @@
 // The patterns with one main home, and some weekends at another.
 import { shortDate } from '../format/dates';
-import { addDays, weekdayAfter, weekdayName } from '../planning/days';
+import { addDays, weekdayAfter } from '../planning/days';
 import {
   type Answers,
   cycleOf,
@@ -12,6 +12,7 @@ import {
   type Setting,
   twoContextQuestions,
   twoContexts,
+  weekdaysQuestion,
 } from './pattern';
 
 /** The nights of a weekend that ends on Sunday evening, and of one that ends on Monday morning. */
@@ -20,13 +21,7 @@ const ENDINGS = [
   [3, 'Monday morning'],
 ] as const;
 
-const MIDWEEK: Question = {
-  key: 'midweek',
-  prompt: 'Also a midweek night there, every week?',
-  form: 'weekdays',
-  options: [1, 2, 3, 4].map((weekday) => ({ value: String(weekday), label: weekdayName(weekday) })),
-  optional: true,
-};
+const MIDWEEK = weekdaysQuestion('midweek', 'Also a midweek night there, every week?', [1, 2, 3, 4]);
 
 /** `choices` are the weekends, each of which is offered with either ending. */
 const weekendQuestions = (
@@ -54,6 +49,7 @@ function chosenWeekends({ weekends = '' }: Answers) {
 
 export const everyOtherWeekend: Pattern = {
   id: 'everyOtherWeekend',
+  cycleName: 'everyOtherWeekend',
   name: 'Every other weekend',
   sample: 'AAAABBAAAAAAAA',
   questions(setting, answers) {

@@ -2,9 +2,13 @@ import equal from 'fast-deep-equal';
 
 import { cleanLink, hasLink } from './links';
 import { endingBefore } from './replacement';
-import { renumbered } from './ruleOrder';
+import { hasEnded, renumbered } from './ruleOrder';
 import { isRange, logicOf } from './ruleTypes';
 import type { Rule } from './types';
+
+/** The rules that a pattern chosen now would take the place of. */
+export const repeatingFrom = (rules: Rule[], first: string) =>
+  rules.filter((rule) => !isRange(rule) && !hasEnded(rule, rules, first));
 
 /** It keeps the rule's id, and with that the events already read. */
 const linkOf = (rule: Rule): Rule => {
@@ -25,7 +29,7 @@ function postponed(rules: Rule[], pattern: Rule[], first: string): Rule[] {
     .sort()
     .at(-1);
   const last = waiting.filter(({ startDate }) => startDate === lastStart);
-  return equal(likeness(last), likeness(pattern)) ? last : [];
+  return equal(likeness(last), likeness(pattern.filter((rule) => !isRange(rule)))) ? last : [];
 }
 
 /**
@@ -37,7 +41,7 @@ export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, f
   const patternIds = pattern.map(({ id }) => id);
   const spentIds = [...patternIds, ...postponed(rules, pattern, first).map(({ id }) => id)];
   const staying = rules.flatMap((rule) => {
-    if (isRange(rule)) return rule;
+    if (isRange(rule)) return patternIds.includes(rule.id) ? [] : rule;
     if (!isLater || (rule.startDate ?? '') >= from || spentIds.includes(rule.id)) {
       return hasLink(rule) ? linkOf(rule) : [];
     }
@@ -45,5 +49,23 @@ export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, f
     if (pattern.length === 0) return endingBefore(rule, from);
     return { ...rule, replacedBy: [...new Set([...(rule.replacedBy ?? []), ...patternIds])] };
   });
-  return renumbered([...staying, ...pattern.map((rule) => (isLater ? { ...rule, startDate: from } : rule))]);
+  // A link that the pattern takes over still marks the mornings before it.
+  const holdsAlready = (rule: Rule) =>
+    rules.some((old) => old.id === rule.id && isRange(old) && (old.startDate ?? '') < from);
+  const starting = pattern.map((rule) =>
+    isLater && !holdsAlready(rule) ? { ...rule, startDate: from } : rule,
+  );
+  return renumbered([...staying, ...starting]);
+}
+
+/** The list with a saved pattern's rules exchanged. Each keeps its position, and an added one follows the first. */
+export function withPatternEdited(rules: Rule[], oldIds: string[], pattern: Rule[]): Rule[] {
+  const added = pattern.filter(({ id }) => !rules.some((rule) => rule.id === id));
+  return renumbered(
+    rules.flatMap((rule) => {
+      const edited = pattern.filter(({ id }) => id === rule.id);
+      if (rule.id === oldIds[0]) return [...edited, ...added];
+      return oldIds.includes(rule.id) || edited.length > 0 ? edited : rule;
+    }),
+  );
 }

@@ -12,14 +12,8 @@ import {
   judgeReadings,
 } from './calendars';
 import { type ChangeRequest, judgeChange, judgeWayBack, type WayBack } from './changes';
-import {
-  havingRules,
-  judgeContext,
-  judgeDeleteContext,
-  judgePattern,
-  judgeRule,
-  judgeSettings,
-} from './records';
+import { judgePattern, judgePatternEdit } from './patterns';
+import { havingRules, judgeContext, judgeDeleteContext, judgeRule, judgeSettings } from './records';
 import type { Verdict } from './verdict';
 
 /** Every command can be repeated, so a double tap changes nothing the second time. */
@@ -32,7 +26,9 @@ export type Command =
   | { type: 'deleteRule'; id: string }
   | { type: 'moveRule'; id: string; index: number }
   /** These rules take the place of the repeating ones, from this morning on. */
-  | { type: 'choosePattern'; rules: RuleDraft[]; from: string }
+  | { type: 'choosePattern'; rules: RuleDraft[]; from: string; found?: FoundLink[] }
+  /** These rules take the place of a saved pattern's. With none, it is deleted. */
+  | { type: 'editPattern'; oldIds: string[]; rules: RuleDraft[]; found?: FoundLink[] }
   | ({ type: 'change' } & ChangeRequest)
   | { type: WayBack; date: string }
   | { type: 'changeSettings'; change: Partial<Settings> }
@@ -60,7 +56,9 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
     case 'moveRule':
       return havingRules(withRuleMoved(rules, command.id, command.index));
     case 'choosePattern':
-      return judgePattern(command.rules, command.from, stored, phone);
+      return judgePattern(command, stored, phone);
+    case 'editPattern':
+      return judgePatternEdit(command, stored);
     case 'change':
       return judgeChange(command, stored, phone);
     case 'undo':

@@ -1,17 +1,9 @@
 // The commands that change contexts, rules and settings.
-import { isRealDate } from '../../planning/days';
 import type { Faults } from '../../planning/faults';
 import { cleanName } from '../../planning/names';
-import { replaceRepeating } from '../../planning/replaceRepeating';
 import { withRule } from '../../planning/ruleOrder';
 import type { Context, Rule, RuleDraft } from '../../planning/types';
-import {
-  canDeleteContext,
-  cleanRule,
-  MAX_RULES,
-  validateContext,
-  validateRule,
-} from '../../planning/validation';
+import { canDeleteContext, cleanRule, validateContext, validateRule } from '../../planning/validation';
 import type { FoundLink } from '../../storage/calendars';
 import * as inputs from '../../storage/inputs';
 import { EARLIEST_EVENING, LATEST_EVENING, type Settings } from '../../storage/schema';
@@ -21,7 +13,7 @@ import { calendarInputs } from '../planInputs';
 import { saveFound } from './calendars';
 import { unless, type Verdict } from './verdict';
 
-const firstMorning = ({ phoneState }: Stored, phone: PhoneStatus) =>
+export const firstMorning = ({ phoneState }: Stored, phone: PhoneStatus) =>
   phoneState.progress?.open.date ?? phone.now.date;
 
 export const havingRules = (rules: Rule[]): Verdict => ({ write: (db) => inputs.replaceRules(db, rules) });
@@ -52,17 +44,6 @@ export function judgeRule(draft: RuleDraft, found: FoundLink[], stored: Stored, 
     await inputs.replaceRules(db, rules);
     await saveFound(db, found, { ...stored, rules });
   });
-}
-
-export function judgePattern(drafts: RuleDraft[], from: string, stored: Stored, phone: PhoneStatus): Verdict {
-  const first = firstMorning(stored, phone);
-  if (!isRealDate(from)) return { errors: { from: 'unrealDate' } };
-  // Today stays allowed: its morning may have closed while the pattern was being chosen.
-  if (from < first && from < phone.now.date) return { errors: { from: 'morningOver' } };
-  const faults = drafts.flatMap((draft) => Object.values(validateRule(draft, { ...stored, rules: [] })));
-  if (faults.length > 0) return { errors: { form: faults[0] } };
-  const rules = replaceRepeating(stored.rules, drafts.map(cleanRule), from, first);
-  return rules.length > MAX_RULES ? { errors: { form: 'tooManyRules' } } : havingRules(rules);
 }
 
 export function judgeSettings(change: Partial<Settings>): Verdict {

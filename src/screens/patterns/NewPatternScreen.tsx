@@ -1,0 +1,13 @@
+import { NO_PATTERN, PATTERNS } from '../../utils/patterns';
+import type { ScreenProps } from '../routes';
+import { PatternForm } from './PatternForm';
+import { usePatternEditor } from './usePatternEditor';
+
+export function NewPatternScreen({ navigation, route: { params } }: ScreenProps<'NewPattern'>) {
+  const editor = usePatternEditor({
+    pattern: PATTERNS.find(({ id }) => id === params.patternId) ?? NO_PATTERN,
+    from: params.from,
+    onSaved: () => navigation.popTo('Home'),
+  });
+  return <PatternForm editor={editor} onBack={navigation.goBack} />;
+}
