@@ -233,9 +233,7 @@ test('Home says what happens with no answer, and that line changes it', async ()
 test('a morning in a break names the break, and leads to it', async () => {
   const user = await visit();
   await user.setUpWeekdays();
-  await user.tap('home-month', 'month-break');
-  await user.find('rule-start').fill('2027-02-10');
-  await user.find('rule-end').fill('2027-02-12');
+  await user.chooseBreak('2027-02-10', '2027-02-12');
   await user.find('rule-name').fill('Half term');
   await user.page.getByRole('radio', { name: 'No alarm' }).click();
   await user.tap('rule-save', 'day-2027-02-11');

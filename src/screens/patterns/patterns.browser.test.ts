@@ -124,17 +124,9 @@ test('a court order: 1st, 3rd and 5th weekends with Thursdays, school holidays a
   );
   await user.tap('home-rules', 'rule-add');
   await user.fillRule('dateRange', { places: ['B'], start: '2028-12-24', end: '2028-12-26' });
-  await user.tap(
-    'rule-repeat-evenYears',
-    'rule-save',
-    'rules-done',
-    'home-month',
-    'month-break',
-    'rule-wake-one',
-  );
-  await user.find('rule-start').fill('2028-12-20');
-  await user.find('rule-end').fill('2029-01-02');
-  await user.tap('rule-save');
+  await user.tap('rule-repeat-evenYears', 'rule-save', 'rules-done');
+  await user.chooseBreak('2028-12-20', '2029-01-02');
+  await user.tap('rule-wake-one', 'rule-save');
   await user.sees('Break, 20 – 31 Dec');
   const mornings = await Promise.all(
     ['08', '09', '16', '18', '21', '25', '27'].map((day) => user.morning(`2028-12-${day}`)),

@@ -57,7 +57,7 @@ export function RangeFields(props: FieldsProps) {
             testID="rule-wake-off"
           />
           <Chip
-            label="One time"
+            label="Wake at"
             selected={hasTime}
             onPress={() => choose(hasTime ? wake : LIE_IN)}
             testID="rule-wake-one"
@@ -77,19 +77,6 @@ export function RangeFields(props: FieldsProps) {
       {hasTime && (props.asksAboutLater || draft.keepsLater) && (
         <KeepsLater {...props} time={formatTime(wake, hour12)} />
       )}
-      <OneContext {...props} optional={wake !== null || needsAlarm} />
-      <Chips label="Repeats" scrolls>
-        <Chip label="Once" selected={repeat === null} onPress={() => change({ repeat: null }, 'endDate')} />
-        {RANGE_REPEATS.map((each) => (
-          <Chip
-            key={each}
-            label={REPEAT_NAMES[each]}
-            selected={repeat === each}
-            onPress={() => change({ repeat: each })}
-            testID={`rule-repeat-${each}`}
-          />
-        ))}
-      </Chips>
       <Field label="Name (optional)" error={errors.name}>
         <Input
           aria-label="Name"
@@ -99,6 +86,21 @@ export function RangeFields(props: FieldsProps) {
           onChangeText={(name) => change({ name })}
           testID="rule-name"
         />
+      </Field>
+      <OneContext {...props} optional={wake !== null || needsAlarm} />
+      <Field label="Repeats">
+        <Chips label="Repeats">
+          <Chip label="Once" selected={repeat === null} onPress={() => change({ repeat: null }, 'endDate')} />
+          {RANGE_REPEATS.map((each) => (
+            <Chip
+              key={each}
+              label={REPEAT_NAMES[each]}
+              selected={repeat === each}
+              onPress={() => change({ repeat: each })}
+              testID={`rule-repeat-${each}`}
+            />
+          ))}
+        </Chips>
       </Field>
     </>
   );

@@ -94,7 +94,7 @@ if (isIphone) {
 
 test('a break takes its dates and time from the pickers, and asks about the later mornings', async () => {
   const { phone, stored } = await launch({ contexts: [A, { ...B, weekdayWake: { 7: 480 } }] });
-  await tap('home-month', 'month-break', 'rule-wake-one');
+  await tap('home-month', 'month-break', 'day-2027-02-11', 'day-2027-02-11', 'rule-wake-one');
   await pickDate('rule-start', '2027-02-09');
   await pickDate('rule-end', '2027-02-14');
   await pickTime('rule-wake', '06:40');

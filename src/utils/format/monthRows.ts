@@ -3,22 +3,26 @@ import { dateSpan, monthName } from './dates';
 import { ruleTitle } from './rules';
 import { addDays, dateOf, dayIn, dayNumber, daysBetween } from '../planning/days';
 import { winnersIn } from '../planning/paint';
-import { isBreak } from '../planning/ruleTypes';
 import type { Plan, Rule } from '../planning/types';
 
-export type MonthRow = { key: string } & ({ week: Week } | { title: string; ranges: string[] });
+export interface MonthTitle {
+  title: string;
+  breaks: { id: string; label: string }[];
+}
+
+export type MonthRow = { key: string } & ({ week: Week } | MonthTitle);
 
 type Winners = ReturnType<typeof winnersIn>;
 
-/** Each break and each named range that decides some of these mornings, with its dates among them. */
-function rangesIn(from: string, [places = [], breaks = []]: Winners, rules: Rule[]): string[] {
+/** Each break that decides some of these mornings, with its dates among them. */
+function breaksIn(from: string, [places = [], breaks = []]: Winners, rules: Rule[]) {
   const inDateOrder = new Set(places.flatMap((id, day) => [breaks[day], id]));
   return [...inDateOrder].flatMap((id) => {
     const rule = id && rules.find((each) => each.id === id);
-    if (!rule || rule.type !== 'dateRange' || !(isBreak(rule) || rule.name)) return [];
+    if (!rule || rule.type !== 'dateRange') return [];
     const days = places.flatMap((place, day) => (place === id || breaks[day] === id ? day : []));
     const span = dateSpan(addDays(from, Math.min(...days)), addDays(from, Math.max(...days)));
-    return `${ruleTitle(rule)}, ${span.replace(/ \d{4}$/, '')}`;
+    return { id: rule.id, label: `${ruleTitle(rule)}, ${span.replace(/ \d{4}$/, '')}` };
   });
 }
 
@@ -32,7 +36,7 @@ export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekd
     const own = plans.slice(done, daysBetween(from, next));
     const ownWinners = winners.map((layer) => layer.slice(done, done + own.length));
     const title = start.startsWith(from.slice(0, 4)) ? monthName(start) : `${monthName(start)} ${year}`;
-    rows.push({ key: `${year} ${month}`, title, ranges: rangesIn(start, ownWinners, rules) });
+    rows.push({ key: `${year} ${month}`, title, breaks: breaksIn(start, ownWinners, rules) });
     rows.push(
       ...weeksOf(start, own, firstWeekday, plans[done + own.length]).map((week) => ({
         key: `${month} ${week.start}`,

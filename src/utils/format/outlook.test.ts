@@ -24,7 +24,7 @@ test('only a break without an alarm is off until a date', () => {
   expect(offUntil(TUESDAY, plans(onBreak(510, TUESDAY, '2027-02-14'), everyDay('A')))).toBeNull();
 });
 
-test('the months hold every morning once, and name their breaks and named ranges', () => {
+test('the months hold every morning once, and name their breaks', () => {
   const rules = inOrder(
     { ...onBreak('off', '2027-02-27', '2027-03-02'), name: 'Skiing' },
     { ...between('B', '2027-02-13', '2027-02-14'), name: 'Wedding' },
@@ -32,11 +32,13 @@ test('the months hold every morning once, and name their breaks and named ranges
     everyDay('A'),
   );
   const rows = monthRows(TUESDAY, plans(...rules), rules, 7);
-  const titles = rows.filter(({ title }) => title).map(({ title, ranges }) => [title, ...ranges].join(': '));
+  const titles = rows
+    .filter(({ title }) => title)
+    .map(({ title, breaks }) => [title, ...breaks.map(({ label }) => label)].join(': '));
   expect([...titles.slice(0, 3), titles.at(-1)]).toEqual([
     'February: Wedding, 13 – 14 Feb: Skiing, 27 – 28 Feb',
     'March: Skiing, 1 – 2 Mar',
-    'April',
+    'April: Break, 3 – 4 Apr',
     'February 2028',
   ]);
   expect(rows.flatMap(({ week }) => week?.mornings ?? []).filter(Boolean)).toHaveLength(366);

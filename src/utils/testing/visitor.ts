@@ -159,6 +159,10 @@ export class Visitor {
     await this.find('override-save').waitFor({ state: 'detached' });
   }
 
+  /** From Home to the editor of a new break. */
+  chooseBreak = (start: string, end: string) =>
+    this.tap('home-month', 'month-break', `day-${start}`, `day-${end}`);
+
   async fillRule(type: RuleType, { places = [], weekdays = [], ...dates }: RuleFields) {
     await this.tap(`rule-type-${type}`, ...places.map((name) => `rule-context-${name}`));
     await this.tap(...weekdays.map((weekday) => `rule-weekday-${weekday}`));

@@ -1,0 +1,56 @@
+import { type ReactNode, type Ref, useMemo } from 'react';
+import { FlatList } from 'react-native';
+
+import { GridKey, pageContent, Stack, Text, WeekRow } from '../../components';
+import { useFirstWeekday } from '../../hooks/useFirstWeekday';
+import { useGridLook } from '../../hooks/useGridLook';
+import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { type MonthRow, monthRows } from '../../utils/format/monthRows';
+import { MonthHeading } from './MonthHeading';
+
+/** A title and the first weeks are drawn at once, and the rest of the year in the frames after. */
+const FIRST_ROWS = 6;
+
+interface Props {
+  onPress: (date: string) => void;
+  /** While dates are being chosen: those that are. */
+  chosen?: string[];
+  /** Notes above the first month. */
+  children?: ReactNode;
+  ref?: Ref<FlatList<MonthRow>>;
+}
+
+/** The coming year, month by month, for opening a morning or for choosing dates. */
+export function MonthList({ onPress, chosen, children, ref }: Props) {
+  const from = useFirstMorning();
+  const plans = useSnapshot((snapshot) => snapshot.plans);
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const firstWeekday = useFirstWeekday();
+  const look = useGridLook('day', onPress);
+  const rows = useMemo(() => monthRows(from, plans, rules, firstWeekday), [from, plans, rules, firstWeekday]);
+  return (
+    <FlatList
+      ref={ref}
+      data={rows}
+      renderItem={({ item }) =>
+        'week' in item ? (
+          <WeekRow week={item.week} look={look} selected={from} chosen={chosen} />
+        ) : (
+          <MonthHeading title={item.title} breaks={item.breaks} firstWeekday={firstWeekday} />
+        )
+      }
+      initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={FIRST_ROWS}
+      contentContainerStyle={pageContent}
+      ListHeaderComponent={
+        <Stack $gap="xs">
+          <Text preset="caption" tone="soft">
+            When you wake, and below it where you sleep.
+          </Text>
+          <GridKey contexts={look.contexts} />
+          {children}
+        </Stack>
+      }
+    />
+  );
+}
