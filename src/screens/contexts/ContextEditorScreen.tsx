@@ -20,7 +20,10 @@ import { type Context, CONTEXT_COLOURS } from '../../utils/planning/types';
 import { canDeleteContext } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
 import { ConfirmEdit } from '../rules/ConfirmEdit';
-import { WeekdayWakes } from './WeekdayWakes';
+import { AsAnotherPlace } from './AsAnotherPlace';
+import { SingleDays } from './SingleDays';
+import type { TimesProps } from './timesProps';
+import { WeekendField } from './WeekendField';
 
 const SUGGESTED_NAMES = ['With the kids', 'On my own', 'Partner’s'];
 
@@ -43,6 +46,16 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
   const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newContext(contexts));
   const [isDeleting, setIsDeleting] = useState(false);
   const remove = () => finish({ type: 'deleteContext', id: draft.id });
+  const others = contexts.filter(({ id }) => id !== draft.id);
+  const week: TimesProps = {
+    times: draft,
+    errors,
+    hour12,
+    onChange(times, weekdays) {
+      change(times, ...weekdays.map((weekday) => `weekday${weekday}`));
+    },
+  };
+  const copying = others.length > 0 && <AsAnotherPlace others={others} {...week} />;
 
   return (
     <Page
@@ -72,7 +85,7 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             testID="context-name"
           />
           {draft.name === '' && (
-            <Chips label="Suggested names" role="group">
+            <Chips label="Suggested names" role="group" scrolls>
               {SUGGESTED_NAMES.filter((name) => contexts.every((other) => other.name !== name)).map(
                 (name) => (
                   <Chip key={name} label={name} onPress={() => change({ name })} />
@@ -81,6 +94,8 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             </Chips>
           )}
         </Field>
+        {/* A new place is quickest made from another. A saved one shows its own times first. */}
+        {!route.params.id && copying}
         <Field label="Usual wake time" error={errors.defaultWake}>
           <WakeDial
             label="Usual wake time"
@@ -91,7 +106,9 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             testID="context-wake"
           />
         </Field>
-        <WeekdayWakes context={draft} errors={errors} hour12={hour12} onChange={change} />
+        <WeekendField {...week} />
+        <SingleDays {...week} />
+        {route.params.id !== undefined && copying}
         <Field label="Colour">
           <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>
@@ -109,7 +126,7 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
       {saved && isDeleting && (
         <ConfirmEdit
           title={`Delete ${saved.name}?`}
-          edit={{ contexts: contexts.filter((context) => context !== saved) }}
+          edit={{ contexts: others }}
           note={AFTER_DELETING}
           confirmLabel="Delete"
           onConfirm={remove}

@@ -6,7 +6,7 @@ const visit = previewSuite();
 async function withLateSundays() {
   const user = await visit();
   await user.setUpPlaces();
-  await user.tap('home-contexts', 'context-card-A', 'context-own-time', 'context-weekday-own-7');
+  await user.tap('home-contexts', 'context-card-A', 'context-days');
   await user.find('context-wake').fill('06:00');
   await user.find('context-weekday-wake-7').fill('08:00');
   await user.tap('context-save', 'contexts-done', 'home-rules');

@@ -122,7 +122,7 @@ test('a pattern starts on the date that is picked', async () => {
 
 test('a place takes its usual time and a weekday’s own from the pickers', async () => {
   const { phone, stored } = await launch();
-  await tap('home-contexts', 'context-card-B', 'context-own-time', 'context-weekday-own-5');
+  await tap('home-contexts', 'context-card-B', 'context-days');
   await pickTime('context-wake', '00:10');
   await pickTime('context-weekday-wake-5', '05:45');
   await tap('context-save');

@@ -3,7 +3,7 @@ import { type Context, type Wake, WEEKDAYS } from '../planning/types';
 import { weekdaysInWords } from './weekdays';
 
 /** The days that differ from the usual time, as "Fri 07:30 · Weekends off". */
-export function exceptionsInWords({ weekdayWake }: Context, hour12: boolean): string {
+export function exceptionsInWords({ weekdayWake }: Pick<Context, 'weekdayWake'>, hour12: boolean): string {
   const days = new Map<Wake, number[]>();
   for (const weekday of WEEKDAYS) {
     const wake = weekdayWake[weekday] ?? null;
