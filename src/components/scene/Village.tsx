@@ -1,15 +1,15 @@
 import equal from 'fast-deep-equal';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
 import type { ContextColour } from '../../utils/planning/types';
-import { maxContentWidth, space } from '../../utils/theme/theme';
+import { maxContentWidth, radius, space } from '../../utils/theme/theme';
 import { Touchable } from '../controls/Touchable';
+import { column } from '../layout/boxes';
 import { Text } from '../layout/Text';
-
-const HOUSE = { width: 116, height: 92 };
+import { HOUSE, HouseDrawing } from './HouseDrawing';
 
 export interface House {
   id: string;
@@ -21,11 +21,9 @@ export interface House {
   wake?: string;
 }
 
-const SHAPES = [
-  'M-26 6V-34L0-58L12-47V-56H20V-39.5L26-34V6Z',
-  'M-22 6V-50L0-70L22-50V-30H34L42-22V6Z',
-  'M-32 6V-30L-20-48H8V-56H16V-48H20L32-30V6Z',
-];
+/** About as wide as a letter of a sign, in points. */
+const LETTER = 9;
+const PLOT = { widest: 160, margin: 3, padding: space.xs };
 
 const styles = StyleSheet.create({
   street: {
@@ -36,67 +34,100 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.s,
   },
-  plot: { flex: 1, maxWidth: 160, alignItems: 'center', justifyContent: 'flex-start', paddingHorizontal: 2 },
+  plot: {
+    flex: 1,
+    maxWidth: PLOT.widest,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingHorizontal: PLOT.margin,
+  },
+  sign: { flexGrow: 1, alignSelf: 'stretch', padding: PLOT.padding, borderRadius: 14 },
+  list: { ...column, gap: space.s, paddingTop: HOUSE.height / 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.s,
+    paddingRight: 12,
+    borderRadius: radius,
+  },
+  words: { flex: 1 },
   hills: { position: 'absolute', top: 0, left: 0 },
   ground: { position: 'absolute', top: HOUSE.height - 4, left: 0, right: 0, bottom: -1 },
 });
 
-// These two are the same whether the light is on or off.
-const Glow = memo(function Glow({ colour }: { colour: string }) {
-  return [56, 43, 31].map((r) => <Circle key={r} cy={-24} r={r} fill={colour} opacity={0.06} />);
-});
-
-const Walls = memo(function Walls({ index, colour }: { index: number; colour: string }) {
-  return (
-    <>
-      <Path d={SHAPES[index]} fill={colour} stroke={colour} strokeWidth={4} strokeLinejoin="round" />
-      <Rect x={-58} y={2} width={116} height={7} fill={colour} />
-    </>
-  );
-});
-
-const Building = memo(function Building({
-  house,
-  index,
-  onPress,
-}: {
+interface BuildingProps {
   house: House;
   index: number;
+  asks?: boolean;
+  /** A name that does not fit its sign is cut short on one line, rather than broken inside a word. */
+  fits?: boolean;
   onPress?: (id: string) => void;
-}) {
+}
+
+/** While Home asks, the sign is filled like a button. It keeps its size, so an answer moves no house. */
+const Building = memo(function Building({ house, index, asks, fits, onPress }: BuildingProps) {
   const { colours } = useTheme();
-  const { id, name, wake, lit } = house;
-  const colour = colours[house.colour];
-  const drawing = (
-    <Svg aria-hidden {...HOUSE} viewBox="-58 -84 116 92">
-      <G opacity={lit ? 1 : 0}>
-        <Glow colour={colour} />
-      </G>
-      <Walls index={index} colour={colours.ground} />
-      <Rect x={-9} y={-32} width={18} height={18} rx={3} fill={colour} opacity={lit ? 1 : 0.28} />
-      <Path d="M0-32V-14M-9-23H9" stroke={colours.ground} strokeWidth={1.6} />
-    </Svg>
-  );
+  const { id, name, wake, colour, lit } = house;
+  const drawing = <HouseDrawing index={index} colour={colour} lit={lit} />;
   if (!name || !onPress) return <View style={styles.plot}>{drawing}</View>;
   return (
     <Touchable
-      role="radio"
-      aria-checked={lit}
-      aria-label={`${name}, ${wake}`}
+      {...(!asks && { role: 'radio', 'aria-checked': lit, 'aria-label': `${name}, ${wake}` })}
       onPress={() => onPress(id)}
       style={styles.plot}
       testID={`house-${name}`}
     >
       {drawing}
-      <Text preset="label" tone={lit ? house.colour : 'soft'} centred numberOfLines={2}>
-        {name}
-      </Text>
-      <Text preset="caption" tone={lit ? 'text' : 'soft'} centred>
-        {wake}
-      </Text>
+      <View
+        style={[styles.sign, asks && { backgroundColor: colours[colour] }]}
+        testID={asks ? `answer-${name}` : undefined}
+      >
+        <Text
+          preset="label"
+          tone={asks ? 'onFill' : lit ? colour : 'soft'}
+          centred
+          numberOfLines={fits ? 2 : 1}
+        >
+          {name}
+        </Text>
+        <Text preset="caption" tone={asks ? 'onFill' : lit ? 'text' : 'soft'} centred>
+          {wake}
+        </Text>
+      </View>
     </Touchable>
   );
 }, equal);
+
+function AnswerRow({ house: { id, name, wake, colour }, index, onPress }: BuildingProps) {
+  const backgroundColor = useTheme().colours[colour];
+  return (
+    <Touchable
+      onPress={() => onPress?.(id)}
+      style={[styles.row, { backgroundColor }]}
+      testID={`house-${name}`}
+    >
+      <HouseDrawing index={index} colour={colour} lit small />
+      <View style={styles.words} testID={`answer-${name}`}>
+        <Text preset="label" tone="onFill">
+          {name}
+        </Text>
+        <Text preset="caption" tone="onFill">
+          {wake}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Whether each name fits the two lines of its sign with no word broken. */
+function useSignsFit(houses: House[]) {
+  const { width, fontScale } = useWindowDimensions();
+  const plot = Math.min(PLOT.widest, (Math.min(width, maxContentWidth) - 2 * space.s) / houses.length);
+  const letters = Math.floor((plot - 2 * (PLOT.margin + PLOT.padding)) / (LETTER * fontScale));
+  const twoLines = new RegExp(`^.{0,${letters}}( .{0,${letters}})?$`);
+  return houses.map(({ name = '' }) => twoLines.test(name));
+}
 
 const Hills = memo(function Hills() {
   const { colours } = useTheme();
@@ -118,14 +149,34 @@ const Hills = memo(function Hills() {
   );
 });
 
+interface Props {
+  houses: House[];
+  /** The houses are the answers to a question. Names too long for their signs then get a row each. */
+  asks?: boolean;
+  onPress?: (id: string) => void;
+}
+
 /** One small house for each context, with a light on where the morning starts. */
-export function Village({ houses, onPress }: { houses: House[]; onPress?: (id: string) => void }) {
+export function Village({ houses, asks, onPress }: Props) {
+  const fits = useSignsFit(houses);
+  const isList = asks && fits.includes(false);
+  const Place = isList ? AnswerRow : Building;
   return (
     <View>
       <Hills />
-      <View style={styles.street} {...(onPress && { role: 'radiogroup', 'aria-label': 'Where you wake up' })}>
+      <View
+        style={isList ? styles.list : styles.street}
+        {...(onPress && { role: asks ? 'group' : 'radiogroup', 'aria-label': 'Where you wake up' })}
+      >
         {houses.map((house, index) => (
-          <Building key={house.id} house={house} index={index} onPress={onPress} />
+          <Place
+            key={house.id}
+            house={house}
+            index={index}
+            asks={asks}
+            fits={fits[index]}
+            onPress={onPress}
+          />
         ))}
       </View>
     </View>

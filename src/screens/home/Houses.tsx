@@ -9,7 +9,7 @@ import { contextIdOf, ringMinutes, usualPlan, wakeAt } from '../../utils/plannin
 import { formatWake } from '../../utils/planning/time';
 import type { Navigation } from '../routes';
 
-/** A tap on a house moves Home's morning there. The lit one opens the change sheet. */
+/** A tap on a house answers the question, or moves Home's morning there. The lit one opens the change sheet. */
 export function Houses({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
@@ -20,7 +20,8 @@ export function Houses({ date, submit }: { date: string; submit: Submit }) {
     return change?.isOff ? 'off' : change?.wakeMinutes;
   });
   if (!plan) return null;
-  const [litId, usualId] = [contextIdOf(plan), contextIdOf(usualPlan(plan))];
+  const asks = plan.kind === 'ask';
+  const [litId, usualId] = [contextIdOf(plan), asks ? null : contextIdOf(usualPlan(plan))];
 
   function choose(id: string) {
     if (id === litId) return navigation.navigate('Change', { date });
@@ -34,5 +35,5 @@ export function Houses({ date, submit }: { date: string; submit: Submit }) {
     const wake = id === litId ? ringMinutes(plan) : (ownWake ?? wakeAt(context, weekdayOfDate(date), plan));
     return { id, name, colour, lit: id === litId, wake: formatWake(wake ?? 'off', hour12) };
   });
-  return <Village houses={houses} onPress={choose} />;
+  return <Village houses={houses} asks={asks} onPress={choose} />;
 }

@@ -5,14 +5,9 @@ import { Button, ConfirmedButton, Row } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { morningName, shortDate } from '../../utils/format/dates';
-import { space } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
+import { BUTTON } from './buttonLook';
 import { UndoButton } from './UndoButton';
-
-const BUTTON = {
-  kind: 'quiet',
-  style: { flexGrow: 1, paddingHorizontal: space.s + space.xs },
-} as const;
 
 export const MorningActions = memo(function MorningActions({
   date,

@@ -4,13 +4,13 @@ import { useWindowDimensions } from 'react-native';
 import { ErrorText, Scene } from '../../components';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
-import { AnswerButtons } from './AnswerButtons';
 import { Cautions } from './Cautions';
 import { HomeMenu } from './HomeMenu';
 import { Houses } from './Houses';
 import { MorningActions } from './MorningActions';
 import { MorningSummary } from './MorningSummary';
 import { NotArmedBanner } from './NotArmedBanner';
+import { OtherAnswers } from './OtherAnswers';
 import { PreviewCaption } from './PreviewCaption';
 import { UnansweredLine } from './UnansweredLine';
 import { UpEarlyButtons } from './UpEarlyButtons';
@@ -24,8 +24,7 @@ const MENU = <HomeMenu />;
 const CAPTION = <PreviewCaption />;
 const CAUTIONS = <Cautions />;
 const UP_EARLY = <UpEarlyButtons />;
-// With a key it is moved, not made anew, when an answer puts it above the buttons.
-const STRIP = <WeekStrip key="strip" />;
+const STRIP = <WeekStrip />;
 
 /** Home's layout. Each part reads what it shows, so another place or time does not draw all this again. */
 export function MorningView({ date, kind, status }: Pick<HomeMorning, 'date' | 'kind' | 'status'>) {
@@ -43,8 +42,8 @@ export function MorningView({ date, kind, status }: Pick<HomeMorning, 'date' | '
   }
 
   const notArmed = status === 'notArmed';
-  const Buttons = status === 'needsAnswer' ? AnswerButtons : MorningActions;
-  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_ALL || status === 'needsAnswer';
+  const Buttons = status === 'needsAnswer' ? OtherAnswers : MorningActions;
+  const buttonsFirst = useWindowDimensions().height < ROOM_FOR_ALL;
   return (
     <Scene
       top={CAPTION}

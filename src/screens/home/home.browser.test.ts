@@ -147,7 +147,7 @@ test('a double tap on Undo takes back one decision', async () => {
   await user.sees('You changed this', 'home-reason');
   await user.find('home-undo').dblclick({ delay: 120 });
   await user.page.waitForTimeout(400);
-  expect(await user.text('home-reason')).toBe('You answered: B at 06:15');
+  expect(await user.text('home-reason')).toBe('You answered this');
 });
 
 test('a refused Undo says why, until the morning is changed', async () => {
@@ -260,4 +260,16 @@ test('a tap is one transaction of seven trips to SQLite, committed before the al
   const steps = await user.page.evaluate(() => window.steps);
   const beforeArming = steps.slice(0, steps.indexOf('system-alarm.ledger'));
   expect([beforeArming.at(0), beforeArming.at(-1), beforeArming.length]).toEqual(['BEGIN', 'COMMIT', 7]);
+});
+
+test('the houses are the answers, and an answer moves none of them', async () => {
+  const user = await visit('2027-02-12T22:00:00Z', { reducedMotion: 'reduce' });
+  await user.setUpWeekdays('Flat', 'Kids');
+  await user.sees('No alarm until you answer', 'home-unanswered');
+  expect(await user.page.getByRole('button', { name: /^Flat/ }).count()).toBe(1);
+  const before = await user.find('house-Flat').boundingBox();
+  await user.tap('answer-Flat');
+  await user.sees('You answered this', 'home-reason');
+  expect(await user.find('house-Flat').boundingBox()).toEqual(before);
+  expect(await user.systemAlarm()).toBe('2027-02-13T07:00Z');
 });

@@ -57,8 +57,8 @@ function wordsOf(reason: Reason, values: Values): string {
       if (time === null) return `You changed this: ${place}, no alarm`;
       return place === undefined ? `You changed this: ${time}` : `You changed this: ${place} at ${time}`;
     case 'answered':
-      if (time === null) return `You answered: ${place}, no alarm`;
-      return place === undefined ? `You answered: ${time}` : `You answered: ${place} at ${time}`;
+      // Home names the place just above.
+      return place === undefined ? `You answered: ${time}` : 'You answered this';
     case 'answeredNoAlarm':
       return 'You answered: no alarm';
     case 'skipped':

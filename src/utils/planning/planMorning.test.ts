@@ -295,7 +295,7 @@ describe('decisions', () => {
     ['override', 'deleted', 480, ['alarm', null, 480, 'You changed this: 08:00']],
     ['override', 'deleted', null, ['ask', null, null, 'The place for this date was deleted']],
     ['override', null, null, ['ask', null, null, 'The place for this date was deleted']],
-    ['prompt', 'A', null, ['alarm', 'A', 420, 'You answered: A at 07:00']],
+    ['prompt', 'A', null, ['alarm', 'A', 420, 'You answered this']],
     ['prompt', null, null, ['off', null, null, 'You answered: no alarm']],
     ['skip', null, null, ['off', null, null, 'You skipped this alarm']],
   ])('%s to %s at %s', (source, contextId, wakeMinutes, expected) => {

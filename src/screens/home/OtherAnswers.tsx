@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Row } from '../../components';
+import { haptics } from '../../hooks/haptics';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import type { Submit } from '../../hooks/useSubmit';
+import type { Navigation } from '../routes';
+import { BUTTON } from './buttonLook';
+import { UndoButton } from './UndoButton';
+
+/** The answers that are not a house. */
+export function OtherAnswers({ date, submit }: { date: string; submit: Submit }) {
+  const navigation = useNavigation<Navigation>();
+  const hasRules = useSnapshot(({ rules }) => rules.length > 0);
+
+  function wantNoAlarm() {
+    haptics.choose();
+    void submit({ type: 'change', date, parts: { isOff: true } });
+  }
+
+  return (
+    <Row $wrap>
+      <Button
+        {...BUTTON}
+        label="Other time"
+        onPress={() => navigation.navigate('Change', { date })}
+        testID="home-override"
+      />
+      <Button {...BUTTON} label="No alarm" onPress={wantNoAlarm} testID="home-no-alarm" />
+      <UndoButton date={date} submit={submit} {...BUTTON} />
+      {!hasRules && (
+        <Button {...BUTTON} label="Add a pattern" onPress={() => navigation.navigate('Patterns')} />
+      )}
+    </Row>
+  );
+}
