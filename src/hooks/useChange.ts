@@ -87,6 +87,7 @@ export function useChange(openedOn: string) {
       offersToday,
       chosenDate,
       isDayClear,
+      isTouched,
     },
     /** The plan that Save would give. */
     preview,

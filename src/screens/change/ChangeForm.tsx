@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Chip, Chips, Row, Sheet, Stack, WakeDial } from '../../components';
 import type { Change } from '../../hooks/useChange';
@@ -9,26 +9,32 @@ import { BreakLink } from './BreakLink';
 import { SheetMessage } from './SheetMessage';
 import { WaysBack } from './WaysBack';
 
+/** On a narrower screen some dates take two lines, and choosing a day would move the sheet. */
+const ROOM_FOR_LONG_DATE = 375;
+
 interface Props {
   change: Change;
   onSwap: () => void;
+  /** Asks first if anything was entered. */
+  onCancel: () => void;
   close: () => void;
 }
 
 /** The sheet never shrinks, and what comes and goes is below the dial, so nothing moves under the finger. */
-export function ChangeForm({ change, onSwap, close }: Props) {
+export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
   const { date, plan, preview, errors, isSwitchedOff } = change;
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const today = useSnapshot(({ now }) => now.date);
   const first = useFirstMorning();
   const [minHeight, setMinHeight] = useState(0);
+  const { width, fontScale } = useWindowDimensions();
   const isOff = preview.kind === 'off';
 
   return (
     <Sheet
-      title={longDate(date)}
-      onClose={close}
+      title={width / fontScale < ROOM_FOR_LONG_DATE ? shortDate(date) : longDate(date)}
+      onClose={onCancel}
       actions={
         <Button label="Save" onPress={async () => (await change.save()) && close()} testID="override-save" />
       }

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { ConfirmDiscard } from '../../components';
 import { useChange } from '../../hooks/useChange';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
 import type { ScreenProps } from '../routes';
@@ -20,15 +22,27 @@ function CloseSheet({ close }: { close: () => void }) {
 /** Both forms work on one change, so a time that was entered goes with the swap. */
 function Forms({ date, close }: { date: string; close: () => void }) {
   const change = useChange(date);
+  const { discarding, leave } = useLeaveGuard(change.isTouched);
+  const onDone = () => leave();
   const [isSwapping, setIsSwapping] = useState(false);
   function showSwap(isShown: boolean) {
     change.clearErrors();
     setIsSwapping(isShown);
   }
-  return isSwapping ? (
-    <SwapForm change={change} onBack={() => showSwap(false)} close={close} />
-  ) : (
-    <ChangeForm change={change} onSwap={() => change.isDayClear() && showSwap(true)} close={close} />
+  return (
+    <>
+      {isSwapping ? (
+        <SwapForm change={change} onBack={() => showSwap(false)} close={onDone} />
+      ) : (
+        <ChangeForm
+          change={change}
+          onSwap={() => change.isDayClear() && showSwap(true)}
+          onCancel={close}
+          close={onDone}
+        />
+      )}
+      {discarding && <ConfirmDiscard {...discarding} />}
+    </>
   );
 }
 
