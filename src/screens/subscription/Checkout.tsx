@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Button, Remark, Row, Stack, Text } from '../../components';
 import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
 import { target } from '../../utils/theme/theme';
-import { OUTCOMES, priceLine, trialLine } from './wording';
+import { OUTCOMES, priceLine, renewalTerms } from './wording';
 
+const STORE_NAME = Platform.select({ ios: 'the App Store', android: 'Google Play', default: 'the store' });
 const HALF = { flexGrow: 1, flexBasis: 120 };
 
 function News({ outcome }: { outcome: Outcome }) {
@@ -57,7 +58,7 @@ function MainButton({ paywall: { offers, busy, subscribe, reload }, offer, isUnl
   );
 }
 
-/** Always on screen: what the store last said, the price that will be billed, and the ways on and out. */
+/** What the store last said, the price with its whole terms, and the ways on and out. */
 export function Checkout(props: Props) {
   const { paywall, offer, isUnlocked, onClose } = props;
   const news = newsOf(paywall, isUnlocked);
@@ -65,12 +66,12 @@ export function Checkout(props: Props) {
     <>
       {news && <News outcome={news} />}
       {offer && (
-        <Stack $centred accessible style={{ gap: 0 }} testID="paywall-price">
-          <Text preset="context" centred>
+        <Stack $centred accessible style={{ gap: 0 }}>
+          <Text preset="context" centred testID="paywall-price">
             {priceLine(offer)}
           </Text>
-          <Text preset="caption" tone="soft" centred>
-            {[trialLine(offer), 'Renews until you cancel.'].filter(Boolean).join('. ')}
+          <Text preset="caption" tone="soft" centred testID="paywall-terms">
+            {renewalTerms(offer, STORE_NAME)}
           </Text>
         </Stack>
       )}

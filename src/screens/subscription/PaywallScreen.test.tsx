@@ -36,7 +36,8 @@ test('it waits for the store, gives up, and tries again', async () => {
   shown('paywall-message').toHaveTextContent('Store unreachable, try again');
   store.connection = 'online';
   await tap('paywall-retry');
-  shown('paywall-price').toHaveTextContent('£2.49 a monthAfter 7 days free. Renews until you cancel.');
+  shown('paywall-price').toHaveTextContent('£2.49 a month');
+  shown('paywall-terms').toHaveTextContent(/free for 7 days, then costs £2.49 a month/);
   expect(screen.queryByText(/nothing is charged/i)).toBeNull();
 });
 

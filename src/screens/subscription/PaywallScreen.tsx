@@ -13,8 +13,8 @@ import { PracticeCaption, PracticeControls } from './Practice';
 import { Terms } from './Terms';
 import { statusLine } from './wording';
 
-/** With larger text the pinned price and buttons would leave no room for the rest. */
-const PINNED_UP_TO_SCALE = 1.5;
+/** On a screen shorter than this, for text of the usual size, a pinned checkout would leave no room for the rest. */
+const PINNED_FROM_HEIGHT = 560;
 
 const FREE = 'Always free: places, rules, changes, widgets and backup. Opening the app arms your next alarm.';
 const FREE_WITHOUT_WIDGETS =
@@ -36,7 +36,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const status = useSubscriptionStatus();
   const free = useHasWatches() ? FREE : FREE_WITHOUT_WIDGETS;
   const canSave = useSnapshot((snapshot) => snapshot.canSave);
-  const isPinned = useWindowDimensions().fontScale <= PINNED_UP_TO_SCALE;
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height / fontScale >= PINNED_FROM_HEIGHT;
   const [chosenId, setChosenId] = useState<string>();
   const offers = Array.isArray(paywall.offers) && !status.isActive ? paywall.offers : [];
   const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];

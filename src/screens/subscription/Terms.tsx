@@ -1,11 +1,7 @@
-import { Platform } from 'react-native';
-
-import { Choice, Row, Stack, Text } from '../../components';
+import { Choice, Row, Stack } from '../../components';
 import type { Offer, Paywall } from '../../hooks/useSubscription';
 import { LinkButton } from './LinkButton';
-import { priceLine, renewalTerms, trialLine } from './wording';
-
-const STORE_NAME = Platform.select({ ios: 'the App Store', android: 'Google Play', default: 'the store' });
+import { priceLine, trialLine } from './wording';
 
 interface Props {
   offers: Offer[];
@@ -14,7 +10,7 @@ interface Props {
   links: Paywall['links'];
 }
 
-/** The choice of period, where there is one, and all that the stores require beside a price. */
+/** The choice of period, where there is one, and the links that the stores require. */
 export function Terms({ offers, chosen, onChoose, links }: Props) {
   return (
     <>
@@ -31,11 +27,6 @@ export function Terms({ offers, chosen, onChoose, links }: Props) {
             />
           ))}
         </Stack>
-      )}
-      {chosen && (
-        <Text preset="caption" tone="soft" centred testID="paywall-terms">
-          {renewalTerms(chosen, STORE_NAME)}
-        </Text>
       )}
       {Boolean(links.terms || links.privacy) && (
         <Row $wrap style={{ justifyContent: 'center', gap: 0 }}>

@@ -16,11 +16,9 @@ export const priceLine = ({ price, period }: Offer) =>
 export const trialLine = ({ trial }: Offer) => trial && `After ${lengthOf(trial)} free`;
 
 export function renewalTerms(offer: Offer, storeName: string): string {
-  const start = offer.trial
-    ? `It is free for ${lengthOf(offer.trial)}, then costs ${priceLine(offer)}.`
-    : `It costs ${priceLine(offer)}, from today.`;
-  const end = offer.trial ? 'the trial or a paid period ends' : 'a period ends';
-  return `Subscribing is optional. ${start} It renews by itself unless you cancel in ${storeName} at least 24 hours before ${end}.`;
+  return offer.trial
+    ? `It is free for ${lengthOf(offer.trial)}, then costs ${priceLine(offer)}. It renews by itself unless you cancel in ${storeName} at least 24 hours before the trial or a paid period ends. Subscribing is optional.`
+    : `It costs ${priceLine(offer)}, from today. It renews by itself unless you cancel in ${storeName} at least 24 hours before a period ends. Subscribing is optional.`;
 }
 
 export const LOCKED_BY_SILENCE = `The store has not answered for ${DAYS_WITHOUT_STORE} days, so paid features are locked. Your alarms go on.`;

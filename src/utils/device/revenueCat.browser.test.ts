@@ -61,7 +61,7 @@ test('only a build with a web key has the SDK, and it has no practice store in u
   expect(storesIn(resolve(__dirname, '../../../dist'), 'web')).toEqual(['practiceStore']);
   const user = await atPaywall();
   await user.sees('£2.49 a month', 'paywall-price');
-  await user.sees('After 7 days free', 'paywall-price');
+  await user.sees('free for 7 days', 'paywall-terms');
   expect(await user.page.getByRole('link').allInnerTexts()).toEqual(['Terms of use', 'Privacy policy']);
   expect(await user.page.getByText(/nothing is charged/i).count()).toBe(0);
   expect(await accessFaults(user, 'paywall-terms')).toEqual([]);
