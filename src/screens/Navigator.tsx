@@ -26,6 +26,7 @@ import { RuleEditorScreen } from './rules/RuleEditorScreen';
 import { RulesScreen } from './rules/RulesScreen';
 import { RuleTypeScreen } from './rules/RuleTypeScreen';
 import { ScheduleScreen } from './schedule/ScheduleScreen';
+import { PrivacyScreen } from './settings/PrivacyScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { PaywallScreen } from './subscription/PaywallScreen';
 import { WatchScreen } from './watch/WatchScreen';
@@ -61,6 +62,7 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Calendars" component={CalendarsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />

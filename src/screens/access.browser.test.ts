@@ -18,7 +18,14 @@ test('on the smallest phone every screen is accessible, its controls are large, 
   await open('context-add', 'context-save');
   await user.press('Back');
   for (const name of LONG_NAMES) await user.addPlace(name, '12:45');
-  await open(`context-card-${WIDE}`, 'context-own-time', 'context-weekday-own-5', 'context-save');
+  await open(
+    `context-card-${WIDE}`,
+    'context-weekend-later',
+    'context-days',
+    `context-as-${LONG}`,
+    'context-weekday-on-3',
+    'context-save',
+  );
   await open('context-save', 'context-add');
   await open('contexts-done', 'pattern-skip');
   await open(
@@ -74,6 +81,7 @@ test('on the smallest phone every screen is accessible, its controls are large, 
   await open('ringing-stop', 'home-history', 'history-row');
   await user.press('Back');
   await open('home-settings', 'delete-all');
+  await open('settings-privacy', 'privacy-parties');
   expect(faults).toEqual([]);
 }, 180_000);
 

@@ -30,6 +30,7 @@ export type Routes = {
   };
   History: undefined;
   Settings: undefined;
+  Privacy: undefined;
   Calendars: undefined;
   Backup: undefined;
   Watch: undefined;

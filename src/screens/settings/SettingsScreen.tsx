@@ -1,4 +1,4 @@
-import { Card, Field, Form, Note, Page, Stack, Text, Toggle } from '../../components';
+import { Card, Choice, Field, Form, Note, Page, Stack, Text, Toggle } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -10,7 +10,6 @@ import { SubscriptionRow } from '../subscription/SubscriptionRow';
 import { WatchRow } from '../watch/WatchRow';
 import { DeleteAllData } from './DeleteAllData';
 import { EveningSettings } from './EveningSettings';
-import { PrivacyCard } from './PrivacyCard';
 import { SleepingAppsNote } from './SleepingAppsNote';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -48,7 +47,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </Note>
           )}
         </Field>
-        <PrivacyCard hasWatches={hasWatches} />
+        <Choice
+          label="Privacy"
+          hint="What is kept and shared"
+          leadingIcon="lock"
+          icon="next"
+          onPress={() => navigation.navigate('Privacy')}
+          testID="settings-privacy"
+        />
         <DeleteAllData />
       </Form>
     </Page>
