@@ -18,6 +18,7 @@ import { ContextsScreen } from './contexts/ContextsScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { MonthScreen } from './month/MonthScreen';
+import { SetUpEndScreen } from './onboarding/SetUpEndScreen';
 import { NewPatternScreen } from './patterns/NewPatternScreen';
 import { PatternsScreen } from './patterns/PatternsScreen';
 import { SavedPatternScreen } from './patterns/SavedPatternScreen';
@@ -57,6 +58,7 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="NewPattern" component={NewPatternScreen} />
         <Stack.Screen name="SavedPattern" component={SavedPatternScreen} />
+        <Stack.Screen name="SetUpEnd" component={SetUpEndScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="RuleType" component={RuleTypeScreen} />
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />

@@ -40,7 +40,14 @@ test('a new user sets up a rotation with the native pickers, and is woken', asyn
     await pick('context-wake', `2027-01-01T${wake}Z`);
     await tap('context-save');
   }
-  await tap('contexts-done', 'pattern-skip', 'home-rules', 'rule-add', 'rule-type-alternatingWeeks');
+  await tap(
+    'contexts-done',
+    'pattern-skip',
+    'setup-skip',
+    'home-rules',
+    'rule-add',
+    'rule-type-alternatingWeeks',
+  );
   await tap('rule-context-A', 'rule-context-B');
   await pick('rule-anchor', '2027-01-30T00:00Z');
   await tap('rule-save', 'rules-done');

@@ -93,7 +93,7 @@ describe.each([
     await user.press('Allow notifications');
     await user.addPlace('A', '07:00');
     await user.addPlace('B', '06:15');
-    await user.tap('contexts-done', 'pattern-skip', 'answer-B');
+    await user.tap('contexts-done', 'pattern-skip', 'setup-skip', 'answer-B');
     await user.sees('Alarm not armed', 'home-status');
     expect([await user.text('home-time'), await user.systemAlarm()]).toEqual(['06:15', null]);
     await user.press('Open settings');
@@ -133,7 +133,7 @@ test('the nightly loop, with a reload at every turn', async () => {
   await user.page.reload();
   await user.tap('home-setup');
   await user.addPlace('Kids', '06:15');
-  await user.tap('contexts-done', 'pattern-skip', 'home-rules');
+  await user.tap('contexts-done', 'pattern-skip', 'setup-skip', 'home-rules');
   await user.addRule('alternatingWeeks', { places: ['Kids', 'Home'], anchor: '2027-02-03' });
   await user.page.reload();
   await user.sees('Armed, in 8 h 15 min', 'home-status');

@@ -36,7 +36,9 @@ test('on the smallest phone every screen is accessible, its controls are large, 
     'pattern-save',
   );
   await user.press('Back');
-  await open('pattern-skip', `answer-${WIDE}`);
+  await user.tap('confirm');
+  await open('pattern-skip', 'setup-skip');
+  await open('setup-skip', `answer-${WIDE}`);
   await open(
     'home-rules',
     'rules-pattern',

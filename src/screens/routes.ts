@@ -11,12 +11,13 @@ export type Routes = {
   Contexts: undefined;
   ContextEditor: { id?: string };
   Schedule: undefined;
-  /** The ordered list. */
   /** The choice of patterns, to hold `from` a morning. */
   Patterns: { from?: string; isSettingUp?: boolean } | undefined;
   NewPattern: { patternId: string; from?: string; isSettingUp?: boolean; calendarSourceId?: string };
+  SetUpEnd: undefined;
   /** `id` is that of any of its rules. */
   SavedPattern: { id: string; calendarSourceId?: string };
+  /** The ordered list. */
   Rules: undefined;
   RuleType: undefined;
   /** With a calendar, a new rule starts as a link to it. */

@@ -27,7 +27,9 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
         <Button
           label={isSettingUp ? 'Next: your pattern' : 'Done'}
           disabled={!enough}
-          onPress={() => (isSettingUp ? navigation.navigate('Patterns') : navigation.popTo('Home'))}
+          onPress={() =>
+            isSettingUp ? navigation.navigate('Patterns', { isSettingUp }) : navigation.popTo('Home')
+          }
           testID="contexts-done"
         />
       }

@@ -1,5 +1,6 @@
 import { NO_PATTERN, PATTERNS } from '../../utils/patterns';
 import type { ScreenProps } from '../routes';
+import { afterPattern } from './afterPattern';
 import { PatternForm } from './PatternForm';
 import { usePatternEditor } from './usePatternEditor';
 
@@ -7,7 +8,7 @@ export function NewPatternScreen({ navigation, route: { params } }: ScreenProps<
   const editor = usePatternEditor({
     pattern: PATTERNS.find(({ id }) => id === params.patternId) ?? NO_PATTERN,
     from: params.from,
-    onSaved: () => navigation.popTo('Home'),
+    onSaved: () => afterPattern(navigation, params.isSettingUp),
   });
   return <PatternForm editor={editor} onBack={navigation.goBack} />;
 }

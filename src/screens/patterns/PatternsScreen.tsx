@@ -3,6 +3,7 @@ import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { NO_PATTERN, type Pattern } from '../../utils/patterns';
 import { repeatingFrom } from '../../utils/planning/replaceRepeating';
 import type { ScreenProps } from '../routes';
+import { afterPattern } from './afterPattern';
 import { PatternCards } from './PatternCards';
 
 export function PatternsScreen({ navigation, route: { params } }: ScreenProps<'Patterns'>) {
@@ -18,7 +19,7 @@ export function PatternsScreen({ navigation, route: { params } }: ScreenProps<'P
         <Button
           label="No pattern: ask me each evening"
           kind="quiet"
-          onPress={() => (hasPattern ? open(NO_PATTERN) : navigation.popTo('Home'))}
+          onPress={() => (hasPattern ? open(NO_PATTERN) : afterPattern(navigation, params?.isSettingUp))}
           testID="pattern-skip"
         />
       }

@@ -18,7 +18,7 @@ async function main() {
   await user.addPlace('Kids', '06:15');
   await user.tap('contexts-done', 'pattern-twoTwoThree', 'pattern-first-Kids');
   await shoot('pattern', 'pattern-save');
-  await user.tap('pattern-save', 'day-2027-02-05');
+  await user.tap('pattern-save', 'setup-skip', 'day-2027-02-05');
   await user.find('override-time').fill('04:30');
   await user.find('override-time').blur();
   await shoot('change', 'override-save');

@@ -176,12 +176,18 @@ export class Visitor {
     await this.find('rule-save').waitFor({ state: 'detached' });
   }
 
-  /** Onboards, adds a place at 07:00 and one at 06:15, and ends on Home. */
-  async setUpPlaces(first = 'A', second = 'B') {
+  /** Onboards, adds a place at 07:00 and one at 06:15, and ends on the choice of patterns. */
+  async reachPatterns(first = 'A', second = 'B') {
     await this.onboard();
     await this.addPlace(first, '07:00');
     await this.addPlace(second, '06:15');
-    await this.tap('contexts-done', 'pattern-skip');
+    await this.tap('contexts-done');
+  }
+
+  /** The same, with no pattern, and ends on Home. */
+  async setUpPlaces(first = 'A', second = 'B') {
+    await this.reachPatterns(first, second);
+    await this.tap('pattern-skip', 'setup-skip');
   }
 
   /** The same, with Monday to Friday at the second place. */

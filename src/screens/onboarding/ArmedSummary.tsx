@@ -1,0 +1,60 @@
+import { BigTime, ContextName, Intro, Stack, StatusLine, Text } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { dayLabel, longDate } from '../../utils/format/dates';
+import type { Context } from '../../utils/planning/types';
+import { NotArmedBanner } from '../home/NotArmedBanner';
+
+/** The alarm that the phone holds now, or why it holds none. `place` is where it rings. */
+export function ArmedSummary({ place }: { place: Context | undefined }) {
+  const { alarm, morning, hour12 } = useSnapshot(({ alarm, morning, hour12 }) => ({
+    alarm,
+    morning,
+    hour12,
+  }));
+  const today = useSnapshot(({ now }) => now.date);
+  const isRefused = useSnapshot(
+    ({ permission, alarmError }) => permission !== 'granted' || alarmError !== null,
+  );
+  const asks = morning?.status === 'needsAnswer';
+  const first = morning && longDate(morning.date);
+
+  if (isRefused || morning?.status === 'notArmed') {
+    return (
+      <>
+        <Intro title="One thing is missing">Nothing will ring until this is put right.</Intro>
+        <NotArmedBanner titleTestID="setup-status" />
+      </>
+    );
+  }
+  if (!alarm) {
+    return (
+      <Stack testID="setup-status">
+        <Intro title="Nothing is armed yet">
+          {asks
+            ? `Next, say where you wake up on ${first}. That arms its alarm.`
+            : `${first} has no alarm. A notification tells you the evening before a morning that needs you.`}
+        </Intro>
+      </Stack>
+    );
+  }
+  return (
+    <Stack $gap="xs" style={{ alignItems: 'center' }}>
+      <Text preset="title" role="heading" centred>
+        Your first alarm
+      </Text>
+      <Text tone="soft" centred testID="setup-day">
+        {dayLabel({ date: alarm.date, wakeMinutes: alarm.shownMinutes }, today)}
+      </Text>
+      <BigTime minutes={alarm.shownMinutes} hour12={hour12} testID="setup-time" />
+      {place && <ContextName large name={place.name} colour={place.colour} testID="setup-context" />}
+      <StatusLine icon="tick" tone="armed" testID="setup-status">
+        Armed
+      </StatusLine>
+      {morning && morning.date !== alarm.date && (
+        <Text preset="caption" tone={asks ? 'answer' : 'soft'} centred>
+          {asks ? `${first} still needs your answer.` : `${first} has no alarm.`}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Card, StatusLine, Text } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { target } from '../../utils/theme/theme';
+import type { Navigation } from '../routes';
+
+/** How the mornings after the first get armed. */
+export function ArmingNote() {
+  const navigation = useNavigation<Navigation>();
+  const armsItself = useSnapshot(({ unlocked }) => unlocked.backgroundArming);
+  const hadSubscription = useSnapshot(({ subscription: { kind } }) => kind !== 'never' && kind !== 'unknown');
+  if (armsItself) {
+    return (
+      <Card $gap="s" testID="setup-arming">
+        <StatusLine icon="repeat" tone="text">
+          Mornings arm themselves
+        </StatusLine>
+        <Text preset="caption" tone="soft">
+          You can close the app. When it is unsure where a morning starts, it asks the evening before.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card $gap="s" testID="setup-arming">
+      <StatusLine icon="lock" tone="text">
+        Open the app each day
+      </StatusLine>
+      <Text preset="caption" tone="soft">
+        That arms your next alarm, Snooze included. If you forget, an evening notification has an Arm button.
+        With the subscription, every morning arms itself.
+      </Text>
+      <Button
+        label={hadSubscription ? 'See the subscription' : 'See the free trial'}
+        kind="outlined"
+        height={target.least}
+        onPress={() => navigation.navigate('Paywall', { wanted: 'backgroundArming' })}
+        testID="setup-trial"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Navigation } from '../routes';
+
+/** Leads Home, or to the end of set-up with only Home beneath it. */
+export function afterPattern(
+  navigation: Pick<Navigation, 'popTo' | 'reset' | 'getState'>,
+  isSettingUp?: boolean,
+) {
+  if (!isSettingUp) return navigation.popTo('Home');
+  const home = { name: 'Home', key: navigation.getState().routes[0]?.key } as const;
+  navigation.reset({ index: 1, routes: [home, { name: 'SetUpEnd' }] });
+}
