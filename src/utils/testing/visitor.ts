@@ -65,7 +65,7 @@ export class Visitor {
   press = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true }).click();
 
   async tap(...testIDs: string[]) {
-    for (const testID of testIDs) await this.find(testID).click();
+    for (const testID of testIDs) await this.find(testID).filter({ visible: true }).click();
   }
 
   /** Waits for the words, anywhere on screen or in one element. */
