@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { type ChangeParts, decisionsOf, noChange, withParts } from '../utils/planning/changes';
+import { type ChangeParts, noChange, withParts } from '../utils/planning/changes';
 import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
-import { contextIdOf, ringMinutes, unskipped, wakesOn } from '../utils/planning/plans';
+import { contextIdOf, ringMinutes, unskipped } from '../utils/planning/plans';
 import type { Plan } from '../utils/planning/types';
+import { wakesOn } from '../utils/planning/wakes';
 import { haptics } from './haptics';
 import { usePreview } from './usePreview';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
@@ -37,14 +38,13 @@ export function useChange(openedOn: string) {
   function previewed(): Plan {
     // Another alarm for today keeps only the place of the morning that is over.
     const base = isOver ? { ...noChange(date), contextId: contextIdOf(plan) } : stored?.change;
-    const decisions = decisionsOf(withParts(base ?? noChange(date), touched, 'override'));
-    return planner.plan(date, { decisions });
+    return planner.plan(date, { changes: [withParts(base ?? noChange(date), touched, 'override')] });
   }
   const preview = isTouched ? previewed() : plan;
   const shown = unskipped(preview);
   const { contextId } = shown;
   // A question that would ring nothing starts the dial at the earliest time of any place.
-  const [earliest = NaN] = wakesOn(contexts, weekdayOfDate(date)).sort((a, b) => a - b);
+  const [earliest = NaN] = wakesOn(contexts, weekdayOfDate(date), shown).sort((a, b) => a - b);
   const minutes = touched.wakeMinutes ?? ringMinutes(shown) ?? (shown.kind === 'ask' ? earliest : NaN);
   const offersToday = openedOn === first && openedOn === addDays(now.date, 1);
 

@@ -24,7 +24,8 @@ function changedMornings(dates: string[]) {
     : `${count}: ${named.join(', ')}`;
 }
 
-function linesOf({ changedDates, placeNames, rules, ruleOrder, mornings, calendars, settings }: Losses) {
+function linesOf(losses: Losses) {
+  const { changedDates, placeNames, dayKindNames, rules, ruleOrder, mornings, calendars, settings } = losses;
   const lines: [IconName, string | false][] = [
     ['calendar', changedDates.length > 0 && changedMornings(changedDates)],
     [
@@ -32,6 +33,7 @@ function linesOf({ changedDates, placeNames, rules, ruleOrder, mornings, calenda
       placeNames.length > 0 &&
         `${counted(placeNames.length, 'new or edited place')}: ${placeNames.join(', ')}`,
     ],
+    ['sun', dayKindNames.length > 0 && `New or edited kinds of day: ${dayKindNames.join(', ')}`],
     ['repeat', rules > 0 && counted(rules, 'new or edited rule')],
     ['repeat', ruleOrder && 'The order of your rules'],
     ['clock', mornings > 0 && `${counted(mornings, 'morning')} of history`],

@@ -60,7 +60,7 @@ export const PastMorning = memo(function PastMorning({ row, hour12, first, last 
   const time = row.wakeMinutes === null ? null : formatTime(row.wakeMinutes, hour12);
   const where = row.contextName ?? (row.source === null ? 'Not answered' : 'No place');
   const source = row.source ? SOURCES[row.source] : row.contextName && 'not answered';
-  const spoken = [fullDate(row.date), time, where, source, words].filter(Boolean).join(', ');
+  const spoken = [fullDate(row.date), time, where, row.dayKindName, source, words].filter(Boolean).join(', ');
   return (
     <Frame
       $gap="m"
@@ -86,6 +86,11 @@ export const PastMorning = memo(function PastMorning({ row, hour12, first, last 
           </Text>
           {time && <Text style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>{time}</Text>}
         </Row>
+        {row.dayKindName && (
+          <Text preset="caption" tone="soft">
+            {row.dayKindName}
+          </Text>
+        )}
         <Row $wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
           <Remark icon={icon} tone={tone}>
             {words}

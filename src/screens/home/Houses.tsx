@@ -5,7 +5,8 @@ import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
 import { weekdayOfDate } from '../../utils/planning/days';
-import { contextIdOf, ringMinutes, usualPlan, wakeAt } from '../../utils/planning/plans';
+import { contextIdOf, ringMinutes, usualPlan } from '../../utils/planning/plans';
+import { wakeAt } from '../../utils/planning/wakes';
 import { formatWake } from '../../utils/planning/time';
 import type { Navigation } from '../routes';
 

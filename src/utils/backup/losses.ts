@@ -7,6 +7,7 @@ import type { Contents } from '../storage/checkValues';
 /** What this phone has that a backup lacks, or has otherwise. */
 export interface Losses {
   placeNames: string[];
+  dayKindNames: string[];
   rules: number;
   /** Whether the rules that both have stand in another order. */
   ruleOrder: boolean;
@@ -27,7 +28,12 @@ const unordered = (rules: Rule[]) => rules.map(({ order: _, ...rule }) => rule);
 const sharedIds = (rules: Rule[], others: Rule[]) =>
   rules.map(({ id }) => id).filter((id) => others.some((other) => other.id === id));
 
-const partsOf = ({ contextId, wakeMinutes, isOff }: MorningChange) => [contextId, wakeMinutes, isOff];
+const partsOf = ({ contextId, dayKindId, wakeMinutes, isOff }: MorningChange) => [
+  contextId,
+  dayKindId,
+  wakeMinutes,
+  isOff,
+];
 
 /** Without the settings that a restore leaves to the phone. */
 const choicesIn = ({ settings }: Contents) => ({ ...settings, backupOn: null, earlyUser: null, setUp: null });
@@ -43,6 +49,7 @@ export function lossesOf(here: Contents, backup: Contents, from: string): Losses
   const theirMornings = new Set(backup.mornings.summaries);
   return {
     placeNames: missingFrom(backup.contexts, here.contexts).map(({ name }) => name),
+    dayKindNames: missingFrom(backup.dayKinds, here.dayKinds).map(({ name }) => name),
     rules: missingFrom(unordered(backup.rules), unordered(here.rules)).length,
     ruleOrder: !equal(sharedIds(here.rules, backup.rules), sharedIds(backup.rules, here.rules)),
     changedDates: [...new Set(changed.map(({ date }) => date))].sort(),

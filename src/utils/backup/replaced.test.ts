@@ -8,7 +8,7 @@ const [HOUR, DAY] = [3_600_000, 86_400_000];
 const OWN_THURSDAY = ['2027-02-11T04:30Z'];
 const SECRET = context('Hideaway', 500);
 const NOTHING = {
-  ...{ placeNames: [], rules: 0, ruleOrder: false, changedDates: [] },
+  ...{ placeNames: [], dayKindNames: [], rules: 0, ruleOrder: false, changedDates: [] },
   ...{ mornings: 0, calendars: [], settings: false },
 };
 

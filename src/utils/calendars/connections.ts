@@ -62,7 +62,7 @@ export function createConnections(host: FeatureHost, ports: CalendarPorts, { syn
       const year = yearAhead(snapshot, ports);
       const events = await fetchEvents(calendar, year, ports);
       const find = await matcherOf({ sourceId: id, salt, calendar, year, events }, host.engine);
-      const found = find(host.snapshot()?.rules ?? []);
+      const found = find(host.snapshot() ?? snapshot);
       const result = await host.engine.submit({ type: 'connectCalendar', id, kind, found });
       return result.ok ? {} : { error: result.errors.form };
     } catch (error) {

@@ -5,14 +5,14 @@ import { fingerprintOf } from '../engine/fingerprint';
 import { marksOf } from '../planning/eventMarks';
 import { folded, keywordMatcher } from '../planning/keywords';
 import { keywordOf, readsSource } from '../planning/links';
-import type { Link } from '../planning/types';
+import type { DayKind, Link, Rule } from '../planning/types';
 import type { FoundLink } from '../storage/calendars';
 import { eventHash } from './eventHash';
 import type { ListedCalendar } from './identity';
 import { CalendarError, type CalendarEvent } from './ports';
 import type { YearAhead } from './read';
 
-export type LinkedRule = Link & { id: string };
+export type LinkedRule = Link & Pick<Rule, 'id' | 'dayKindIds'>;
 
 interface Fetched {
   sourceId: string;
@@ -36,9 +36,9 @@ export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedE
   const fold = (title: string) =>
     foldedTitles.get(title) ?? (foldedTitles.set(title, folded(title)).get(title) as string);
 
-  function withKeyword(keyword: string) {
+  function withKeyword(keyword: string, mustBegin: boolean) {
     if (calendar.isBusyOnly) throw new CalendarError('busyOnly');
-    const hasKeyword = keywordMatcher(keyword);
+    const hasKeyword = keywordMatcher(keyword, { mustBegin });
     const known = new Set(
       matchedBefore.filter((each) => fold(each.keyword) === fold(keyword)).map(({ hash }) => hash),
     );
@@ -48,9 +48,10 @@ export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedE
     );
   }
 
-  function find(rule: LinkedRule): FoundLink {
+  function find(rule: LinkedRule, dayKinds: DayKind[]): FoundLink {
+    const isShift = dayKinds.some(({ id, sort }) => id === rule.dayKindIds?.[0] && sort === 'shift');
     const keyword = keywordOf(rule);
-    const matches = keyword === null ? events : withKeyword(keyword);
+    const matches = keyword === null ? events : withKeyword(keyword, isShift);
     const unsound = matches.find((event) => !isSound(event));
     if (unsound) throw new CalendarError(unsound.problem ?? 'malformed');
     const cached = matches.map((event) => ({
@@ -78,10 +79,10 @@ export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedE
 
   const { id: externalId, title, account, hasNamesake } = calendar;
   const eventsAhead = events.filter(({ end }) => end > year.now).length;
-  return (rules: LinkedRule[]): FoundCalendar => ({
+  return ({ rules, dayKinds }: { rules: LinkedRule[]; dayKinds: DayKind[] }): FoundCalendar => ({
     title,
     connection: { externalId, account, hasNamesake, salt, eventsAhead },
     isEmpty: fetched.events?.length === 0,
-    links: rules.filter((rule) => readsSource(rule, sourceId)).map(find),
+    links: rules.filter((rule) => readsSource(rule, sourceId)).map((rule) => find(rule, dayKinds)),
   });
 }

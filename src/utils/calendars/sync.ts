@@ -46,7 +46,7 @@ export function createSync(host: FeatureHost, ports: CalendarPorts) {
         const isLinked = snapshot.rules.some((rule) => readsSource(rule, sourceId));
         const events = isLinked ? await fetchEvents(calendar, year, ports, cancelled) : null;
         const find = await matcherOf({ sourceId, salt, calendar, year, events }, host.engine);
-        return { sourceId, externalId, found: find(snapshot.rules), problem: null };
+        return { sourceId, externalId, found: find(snapshot), problem: null };
       } catch (error) {
         return { sourceId, externalId, found: null, problem: await explained(error, kind, ports) };
       }

@@ -2,6 +2,7 @@ import { calendarName } from '../format/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
 import { readsSource } from '../planning/links';
+import type { DayKind } from '../planning/types';
 import type { FoundLink } from '../storage/calendars';
 import type { CalendarSource } from '../storage/schema';
 import { calendarOf } from './identity';
@@ -42,7 +43,10 @@ export function createTryOut(host: FeatureHost, ports: CalendarPorts) {
     const matcher = matchers.get(key) ?? fetchMatcher(source, snapshot);
     matchers.set(key, matcher);
     try {
-      return { ...NOTHING_TRIED, found: (await matcher)([rule]).links };
+      return {
+        ...NOTHING_TRIED,
+        found: (await matcher)({ rules: [rule], dayKinds: snapshot.dayKinds }).links,
+      };
     } catch (cause) {
       const problem = source.connection ? await explained(cause, source.kind, ports) : 'unconnected';
       const error = `“${calendarName(source)}”: ${problemWords(problem, source.kind)}`;
@@ -50,9 +54,11 @@ export function createTryOut(host: FeatureHost, ports: CalendarPorts) {
     }
   }
 
-  return async function tryOut(rule: LinkedRule): Promise<Trial> {
-    const snapshot = host.snapshot();
-    if (!snapshot?.unlocked.calendars) return NOTHING_TRIED;
+  /** `dayKinds` is for a kind that is not saved yet either. */
+  return async function tryOut(rule: LinkedRule, dayKinds?: DayKind[]): Promise<Trial> {
+    const saved = host.snapshot();
+    if (!saved?.unlocked.calendars) return NOTHING_TRIED;
+    const snapshot = { ...saved, dayKinds: dayKinds ?? saved.dayKinds };
     const sources = snapshot.calendarSources.filter(({ id }) => readsSource(rule, id));
     const trials = await Promise.all(sources.map((source) => tryIn(source, rule, snapshot)));
     return {

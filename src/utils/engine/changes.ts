@@ -1,6 +1,16 @@
 // Finding a morning's change among the stored ones, and the ways back that it offers.
 import type { MorningId } from '../../../plugins/system-alarm';
-import { areSwapped, hasParts, type MorningChange, noChange, undone } from '../planning/changes';
+import {
+  areSwapped,
+  hasParts,
+  type MorningChange,
+  noChange,
+  protectedAfter,
+  undone,
+} from '../planning/changes';
+import { replaceProtectedAlarms } from '../storage/calendars';
+import type { Database } from '../storage/database';
+import { saveChanges } from '../storage/inputs';
 import type { Records, Stored } from '../storage/stored';
 import { plannedTurn } from './mornings';
 import { isSameMorning, hasRungOrEndedEarly, type PhoneStatus } from './phoneStatus';
@@ -11,7 +21,15 @@ export const changeOn = (morning: MorningId, { changes }: Records) =>
 export const withChanges = <Kept extends Records>(records: Kept, fresh: MorningChange[]): Kept => ({
   ...records,
   changes: [...records.changes.filter((old) => !fresh.some((each) => isSameMorning(each, old))), ...fresh],
+  protectedAlarms: protectedAfter(records.protectedAlarms, fresh),
 });
+
+/** Writes what `withChanges` gives. */
+export async function saveSteps(db: Database, fresh: MorningChange[], { protectedAlarms }: Records) {
+  await saveChanges(db, fresh);
+  const [first, left] = [protectedAlarms[0], protectedAfter(protectedAlarms, fresh)];
+  if (first && left.length < protectedAlarms.length) await replaceProtectedAlarms(db, first.date, left);
+}
 
 const isStillAhead = (date: string, { phoneState }: Stored) => date >= (phoneState.progress?.open.date ?? '');
 

@@ -23,12 +23,13 @@ const ENDINGS: Record<Ending, Pick<NewRow, 'outcome' | 'witnessed'>> = {
 
 const isEnding = (entry: JournalEntry): entry is JournalEntry & { kind: Ending } => entry.kind in ENDINGS;
 
-const planColumns = ({ date, turn, kind, source, context, shownMinutes }: Morning) => ({
+const planColumns = ({ date, turn, kind, source, context, dayKindName, shownMinutes }: Morning) => ({
   date,
   turn,
   wakeMinutes: shownMinutes,
   contextName: context?.name ?? null,
   contextColour: context?.colour ?? null,
+  dayKindName,
   source: kind === 'ask' ? null : source,
 });
 

@@ -1,9 +1,9 @@
 // A date's morning as the stored records and the phone have it.
 import type { MorningId } from '../../../plugins/system-alarm';
-import { hasParts } from '../planning/changes';
+import { hasParts, kindDecisionsOf } from '../planning/changes';
 import { weekdayOfDate } from '../planning/days';
 import { planMorning } from '../planning/planMorning';
-import { closingMinutes, contextIdOf, ringMinutes, unskipped } from '../planning/plans';
+import { closingMinutes, contextIdOf, dayKindOf, ringMinutes, unskipped } from '../planning/plans';
 import type { Plan } from '../planning/types';
 import type { Morning } from '../storage/schema';
 import type { Records } from '../storage/stored';
@@ -26,7 +26,9 @@ export function plannedTurn(date: string, records: Records, phone: PhoneStatus):
 
 export function planOn(morning: MorningId, records: Records, phone: PhoneStatus): Plan {
   const changes = records.changes.filter((change) => isSameMorning(change, morning));
-  return planMorning(morning.date, planInputs(records, changes, phone));
+  const inputs = planInputs(records, changes, phone);
+  const otherKinds = records.changes.filter(({ date }) => date !== morning.date).flatMap(kindDecisionsOf);
+  return planMorning(morning.date, { ...inputs, decisions: [...inputs.decisions, ...otherKinds] });
 }
 
 export function plannedMorning({ date, turn }: MorningId, records: Records, phone: PhoneStatus): Morning {
@@ -36,6 +38,7 @@ export function plannedMorning({ date, turn }: MorningId, records: Records, phon
   return {
     ...{ date, turn, kind, source, contextId, wakeMinutes },
     context: context ? { name: context.name, colour: context.colour } : null,
+    dayKindName: dayKindOf(plan)?.name ?? null,
     shownMinutes: ringMinutes(unskipped(plan)),
     closingMinutes: closingMinutes(plan, weekdayOfDate(date), records.contexts),
     kept: false,

@@ -105,7 +105,7 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
   return async function runPass(db: Database, command?: Command): Promise<PassResult> {
     const before = await readPhone(device, { withJournal: true });
     const { stored, errors } = await commit(db, before, command);
-    const { contexts, rules, settings, calendarSources, phoneState } = stored;
+    const { contexts, dayKinds, rules, settings, calendarSources, phoneState } = stored;
     const { progress, onboardingDone, announced, entitlement } = phoneState;
     const features = unlocked(
       { hasStore: device.hasStore, earlyUser: settings.earlyUser, entitlement },
@@ -127,7 +127,7 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
     const unarmed: AlarmErrorCode | null = wantsAlarm && !phone.alarm ? 'ERR_ALARM_REFUSED' : null;
     const snapshot: Snapshot = {
       ...phoneReport(phone),
-      ...{ contexts, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
+      ...{ contexts, dayKinds, rules, settings, onboardingDone, announced, entitlement, permission, canSave },
       calendarSources,
       disconnectedCalendars: phoneState.disconnectedCalendars,
       calendars: calendarInputs(stored),

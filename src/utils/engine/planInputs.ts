@@ -11,6 +11,7 @@ export const calendarInputs = ({ calendarSources, calendarLinks }: Records): Cal
 
 export const planInputs = (records: Records, changes: MorningChange[], phone: PhoneStatus): PlanInputs => ({
   contexts: records.contexts,
+  dayKinds: records.dayKinds,
   rules: records.rules,
   decisions: changes.flatMap(decisionsOf),
   unanswered: records.settings.unanswered,

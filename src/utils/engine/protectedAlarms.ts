@@ -2,7 +2,7 @@
 import { outcomeOf } from '../planning/byCalendar';
 import { addDays } from '../planning/days';
 import { usualPlan } from '../planning/plans';
-import type { ProtectedAlarm } from '../planning/types';
+import type { Plan, ProtectedAlarm } from '../planning/types';
 import { HOUR } from '../planning/units';
 import type { Records } from '../storage/stored';
 import { plannedTurn, planOn } from './mornings';
@@ -13,6 +13,14 @@ const BEDTIME = 22 * 60;
 
 const isNear = (date: string, minutes: number, { now, instantOf }: PhoneStatus) =>
   now.epochMs >= Math.min(instantOf(date, minutes) - NEAR, instantOf(addDays(date, -1), BEDTIME));
+
+/** The alarm that `was` has, if `now` would move it, remove it or call it into question. */
+function keptAgainst(was: Plan, now: Plan) {
+  const { contextId, wakeMinutes } = was;
+  const beginsToAsk = now.kind === 'ask' && (was.kind !== 'ask' || was.isProtected);
+  const isDisturbed = wakeMinutes !== null && (now.wakeMinutes !== wakeMinutes || beginsToAsk);
+  return isDisturbed ? { contextId, wakeMinutes, against: outcomeOf(now) } : null;
+}
 
 interface Occasion {
   /** The open morning. */
@@ -33,15 +41,14 @@ export function protectedAlarmsAfter(
     .flatMap((date) => {
       const morning = plannedTurn(date, before, phone);
       const planned = planOn(morning, before, phone);
-      const was = usualPlan(planned);
-      const { contextId, wakeMinutes } = was;
-      if (wakeMinutes === null) return [];
-      // A changed morning follows its change. Its protected alarm stays beneath that, for an Undo to uncover.
-      const isNearAndUnchanged = planned === was && isNear(date, wakeMinutes, phone);
-      if (!isNearAndUnchanged && !was.isProtected) return [];
-      const now = usualPlan(planOn(morning, { ...after, protectedAlarms: [] }, phone));
-      const beginsToAsk = now.kind === 'ask' && (was.kind !== 'ask' || was.isProtected);
-      const isDisturbed = now.wakeMinutes !== wakeMinutes || beginsToAsk;
-      return isDisturbed ? { date, contextId, wakeMinutes, against: outcomeOf(now) } : [];
+      const fresh = planOn(morning, { ...after, protectedAlarms: [] }, phone);
+      const isAtRisk = ({ wakeMinutes, isProtected }: Plan) =>
+        isProtected || (wakeMinutes !== null && isNear(date, wakeMinutes, phone));
+      const kept = isAtRisk(planned) && keptAgainst(planned, fresh);
+      if (kept) return { ...kept, date, isOverChange: Boolean(planned.beneath) };
+      // Beneath a change that the sync leaves alone, a protected alarm stays for an Undo to uncover.
+      const usual = usualPlan(planned);
+      const beneath = usual.isProtected && keptAgainst(usual, usualPlan(fresh));
+      return beneath ? { ...beneath, date, isOverChange: false } : [];
     });
 }

@@ -33,7 +33,7 @@ export interface PhoneReport {
 
 /** All that the screens may draw from. To plan with an edit, they have `usePreview`. */
 export interface ScreenSnapshot
-  extends PhoneReport, Pick<Records, 'contexts' | 'rules' | 'settings' | 'calendarSources'> {
+  extends PhoneReport, Pick<Records, 'contexts' | 'dayKinds' | 'rules' | 'settings' | 'calendarSources'> {
   onboardingDone: boolean;
   /** Which calendars are connected, and the mornings that each link has marked. */
   calendars: CalendarInputs;

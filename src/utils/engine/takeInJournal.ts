@@ -3,9 +3,8 @@ import { withParts } from '../planning/changes';
 import { MIN_CONTEXTS } from '../planning/validation';
 import type { Database } from '../storage/database';
 import { deleteUpEarlyRows, saveAlarmEvents, saveRows } from '../storage/history';
-import { saveChanges } from '../storage/inputs';
 import { savePhoneState, saveSettings, type Stored } from '../storage/stored';
-import { changeOn, withChanges } from './changes';
+import { changeOn, saveSteps, withChanges } from './changes';
 import { journalRows, silentRows } from './historyRows';
 import { findOpenMorning, firstProgress, hasOnlyTimePassed, progressAt } from './openMorning';
 import type { PhoneStatus } from './phoneStatus';
@@ -63,7 +62,7 @@ export function takeInJournal(
 
   const undone = journal.filter(({ kind }) => kind === 'upEarlyUndone');
   async function write(db: Database) {
-    if (answers.length > 0) await saveChanges(db, answers);
+    if (answers.length > 0) await saveSteps(db, answers, stored);
     if (newest) await saveAlarmEvents(db, journal);
     if (undone.length > 0) await deleteUpEarlyRows(db, undone);
     if (rows.length > 0) await saveRows(db, rows, phoneState.progress?.seen.at ?? 0);

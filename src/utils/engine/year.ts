@@ -1,11 +1,12 @@
 // The coming year: as plans for the screens, and as the list for the alarm module.
 import type { AlarmList, ListedMorning, WantedAlarm } from '../../../plugins/system-alarm';
 import { decisionsOf, hasParts } from '../planning/changes';
-import { addDays, dateOf, dayNumber } from '../planning/days';
+import { addDays, dateOf, dayNumber, weekdayOf } from '../planning/days';
 import type { Span } from '../planning/ruleTypes/ruleType';
 import { planMornings } from '../planning/planMorning';
-import { usualPlan, wakeOn } from '../planning/plans';
+import { usualPlan } from '../planning/plans';
 import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } from '../planning/types';
+import { type Day, wakeAt } from '../planning/wakes';
 import type { Morning, Progress } from '../storage/schema';
 import type { Records, Stored } from '../storage/stored';
 import { ALARM_WORDS } from './alarmWords';
@@ -37,6 +38,11 @@ function wantedAlarmOf(
   return kind === 'ask'
     ? { minutes: wakeMinutes, label, asks: isProtected ? 'quietly' : 'aloud' }
     : { minutes: wakeMinutes, label };
+}
+
+function answerMinutes(context: Context, weekday: number, day: Day = {}) {
+  const wake = wakeAt(context, weekday, day);
+  return wake === 'off' ? null : wake;
 }
 
 /**
@@ -89,15 +95,16 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
         morning.label = open.wakeMinutes === null ? morning.label : (open.context?.name ?? morning.label);
       }
       if (plan.beneath) morning.usual = wanted(usualPlan(plan));
+      if ((plan.dayKinds ?? plan.inBreak) && (morning.asks ?? morning.usual?.asks)) {
+        morning.answerMinutes = contexts.map((each) => answerMinutes(each, weekdayOf(from + index), plan));
+      }
       mornings.push(morning);
     });
   }
   const answers = contexts.map((context) => ({
     id: context.id,
     label: context.name,
-    minutes: WEEKDAYS.map((weekday) => wakeOn(context, weekday)).map((wake) =>
-      wake === 'off' ? null : wake,
-    ),
+    minutes: WEEKDAYS.map((weekday) => answerMinutes(context, weekday)),
   }));
   const list = {
     mornings,
@@ -122,10 +129,10 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
 export function createYearPlanner() {
   let last: { sources: unknown[]; year: Year } | undefined;
   return (records: Stored, progress: Progress, phone: PhoneStatus): Year => {
-    const { contexts, rules, changes, settings, calendarLinks, protectedAlarms } = records;
+    const { contexts, dayKinds, rules, changes, settings, calendarLinks, protectedAlarms } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
     const calendars = [calendarLinks, protectedAlarms, records.calendarSources.map(({ id }) => id).join()];
-    const sources = [contexts, rules, changes, settings, ...calendars, position, clockGaps(phone)];
+    const sources = [contexts, dayKinds, rules, changes, settings, ...calendars, position, clockGaps(phone)];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };
     }

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../planning/names';
 import { MAX_ALTERNATING_WEEKS } from '../planning/ruleTypes/alternatingWeeks';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '../planning/ruleTypes/cycle';
 import { formatTime } from '../planning/time';
-import { MAX_CONTEXTS, MAX_RULES, MIN_CONTEXTS } from '../planning/validation';
+import { MAX_CONTEXTS, MAX_DAY_KINDS, MAX_RULES, MIN_CONTEXTS } from '../planning/validation';
 import { fullDate, shortDate } from './dates';
 
 const WORDS: Record<Extract<Fault, string>, string> = {
@@ -14,6 +14,12 @@ const WORDS: Record<Extract<Fault, string>, string> = {
   timeMissing: 'Enter a wake time.',
   tooManyPlaces: `You can have at most ${MAX_CONTEXTS} places.`,
   tooFewPlaces: `You need at least ${MIN_CONTEXTS} places, so this one cannot be deleted. You can rename it instead.`,
+
+  kindNameMissing: 'Enter a name for this kind of day.',
+  tooManyKinds: `You can have at most ${MAX_DAY_KINDS} kinds of day. Delete one to add another.`,
+  kindMissing: 'Choose a kind of day.',
+  kindDeleted: 'That kind of day was deleted.',
+  kindCalendarMissing: 'Choose the calendar to read.',
 
   tooManyRules: `You have reached the limit of ${MAX_RULES} rules. Delete one to add another.`,
   secondOtherwise: 'You already have a rule for all other mornings. Change that one instead.',
@@ -67,6 +73,8 @@ export function faultWords(fault: Fault, hour12 = false): string {
   switch (fault.code) {
     case 'nameTaken':
       return `You already have a place called ${fault.name}.`;
+    case 'kindNameTaken':
+      return `You already have a kind of day called ${fault.name}.`;
     case 'weekdayTimeMissing':
       return `Enter a wake time for ${weekdayName(fault.weekday)}.`;
     case 'tooFarAhead':

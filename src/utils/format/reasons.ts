@@ -1,6 +1,6 @@
 // Home's one line on why a morning does what it does. It is at most 80 characters, with the longest names.
 import { weekdayName } from '../planning/days';
-import { ringMinutes } from '../planning/plans';
+import { dayKindOf, ringMinutes } from '../planning/plans';
 import type { CycleName, Reason } from '../planning/reasons';
 import { formatTime } from '../planning/time';
 import type { Context, Plan } from '../planning/types';
@@ -23,6 +23,7 @@ interface Values {
   /** Null for no alarm. */
   time: string | null;
   candidates: string[];
+  dayKind: string;
 }
 
 function wordsOf(reason: Reason, values: Values): string {
@@ -49,6 +50,8 @@ function wordsOf(reason: Reason, values: Values): string {
       return `${wordsOf(reason.rule, values)}, and a calendar event`;
     case 'dayOff':
       return `${weekdayName(reason.weekday)}s are off`;
+    case 'dayKind':
+      return values.dayKind;
     case 'inBreak':
       return 'You are on a break';
     case 'laterInBreak':
@@ -95,5 +98,6 @@ export function reasonWords(plan: Plan, { contexts, hour12 }: { contexts: Contex
     place: nameOf(plan.contextId),
     time: minutes === null ? null : formatTime(minutes, hour12),
     candidates: plan.candidates?.flatMap((id) => nameOf(id) ?? []) ?? [],
+    dayKind: dayKindOf(plan)?.name ?? '',
   });
 }

@@ -1,6 +1,7 @@
 // Which saved rules make up which pattern. Nothing but the rules is stored, so a pattern is recognised by trying
 // its answers until they give the same rules.
 import { addDays, dayNumber, modulo } from '../planning/days';
+import { givesPlace } from '../planning/kindRules';
 import { hasLink } from '../planning/links';
 import { untilReplaced } from '../planning/replacement';
 import { hasEnded } from '../planning/ruleOrder';
@@ -85,13 +86,17 @@ function candidates(rule: Rule, others: Rule[]): [Pattern, Rule[]][] {
 
 /** The link that, with this usual place, is all that "It's in my calendar" saves. */
 export function soleLink(rules: Rule[]): Rule | undefined {
-  const [link, another] = rules.filter(({ type, enabled }) => enabled && type === 'calendar');
+  const [link, another] = rules.filter(
+    (rule) => rule.enabled && rule.type === 'calendar' && givesPlace(rule),
+  );
   return another || link?.endDate || link?.contextIds.includes(null) ? undefined : link;
 }
 
 /** The running patterns from the `first` morning on, and then those that are scheduled, by date. */
 export function savedPatterns(rules: Rule[], contexts: Context[], first: string): SavedPattern[] {
-  let free = rules.filter((rule) => rule.enabled && !hasLink(rule) && !hasEnded(rule, rules, first));
+  let free = rules.filter(
+    (rule) => rule.enabled && givesPlace(rule) && !hasLink(rule) && !hasEnded(rule, rules, first),
+  );
   const patterns: SavedPattern[] = [];
   for (const rule of free) {
     if (!free.includes(rule) || rule.type === 'dateRange' || rule.type === 'weekdays') continue;

@@ -1,17 +1,14 @@
 // What the calendars make of the rules' plans: agreement settles a morning, and disagreement asks.
 import { weekdayOf } from './days';
 import { contextOf, question, settled } from './outcomes';
-import { wakeOn } from './plans';
 import type { QuestionCode, RuleReason } from './reasons';
 import type { Context, ProtectedAlarm, Plan, PlanInputs } from './types';
 import { unreadDays, type Votes, votesByDay, WEIGHTS } from './votes';
+import { wakeOn } from './wakes';
 
 function weighed(plan: Plan, isUsual: boolean, votes: Votes, weekday: number, inputs: PlanInputs): Plan {
-  const between = (contexts: Context[], code: QuestionCode): Plan => ({
-    // An event that may mean one place may as well mean any other.
-    ...question(code, weekday, inputs, contexts.length > 1 ? contexts : undefined),
-    candidates: contexts.map(({ id }) => id),
-  });
+  const between = (contexts: Context[], code: QuestionCode): Plan =>
+    question(code, weekday, inputs, { candidates: contexts.map(({ id }) => id) });
   const pointedTo = inputs.contexts.filter(({ id }) => votes.has(id));
   const [context] = pointedTo;
   if (!context || pointedTo.length < votes.size) return question('placeDeleted', weekday, inputs);
@@ -82,7 +79,9 @@ export function withProtectedAlarm(
     isProtected: true,
   } as const;
   if (plan.kind === 'ask' && plan.reason.code !== 'noRule') return asking;
-  return plan.kind !== 'ask' && was && now && was !== now
-    ? { ...asking, reason: { code: 'calendarMoved' }, candidates: [was.id, now.id] }
-    : { ...asking, reason: { code: 'calendarChanged' } };
+  if (plan.kind !== 'ask' && was && now && was !== now) {
+    return { ...asking, reason: { code: 'calendarMoved' }, candidates: [was.id, now.id] };
+  }
+  const changedTo = plan.kind === 'ask' ? undefined : (plan.wakeMinutes ?? 'off');
+  return { ...asking, reason: { code: 'calendarChanged' }, changedTo };
 }

@@ -1,11 +1,13 @@
 // What the user has changed about single mornings, and the steps that change it further or take it back.
 import equal from 'fast-deep-equal';
 
-import type { Decision } from './types';
+import type { Decision, ProtectedAlarm } from './types';
 
 /** Setting one part leaves the others. Null leaves a part to the rules. */
 export interface ChangeParts {
   contextId: string | null;
+  /** A kind's id, or `NO_KIND`. */
+  dayKindId: string | null;
   wakeMinutes: number | null;
   /** No alarm. The time stays beneath it, because a skipped morning is over at that time. */
   isOff: boolean;
@@ -29,6 +31,7 @@ export interface MorningChange extends ChangeFields {
 const UNCHANGED: ChangeFields = {
   source: 'override',
   contextId: null,
+  dayKindId: null,
   wakeMinutes: null,
   isOff: false,
   swap: null,
@@ -37,18 +40,27 @@ const UNCHANGED: ChangeFields = {
 export const noChange = (date: string, turn = 0): MorningChange => ({ date, turn, ...UNCHANGED, undo: null });
 
 /** A morning that was put back has none, but keeps its record for Undo. */
-export const hasParts = ({ contextId, wakeMinutes, isOff }: ChangeParts) =>
-  contextId !== null || wakeMinutes !== null || isOff;
+export const hasParts = ({ contextId, dayKindId, wakeMinutes, isOff }: ChangeParts) =>
+  contextId !== null || dayKindId !== null || wakeMinutes !== null || isOff;
+
+/** A change's kind bears on its neighbours too, since a shift can close a gap. */
+export const kindDecisionsOf = ({ date, dayKindId }: MorningChange): Decision[] =>
+  dayKindId ? [{ date, source: 'override', contextId: null, wakeMinutes: null, dayKindId }] : [];
 
 /** The change as the planner takes it. */
-export function decisionsOf({ date, source, contextId, wakeMinutes, isOff }: MorningChange): Decision[] {
-  const none = { date, contextId: null, wakeMinutes: null };
-  if (contextId === null && wakeMinutes === null) {
-    return isOff ? [{ ...none, source: source === 'prompt' ? source : 'skip' }] : [];
-  }
-  const chosen = { date, source, contextId, wakeMinutes };
-  return isOff ? [chosen, { ...none, source: 'skip' }] : [chosen];
+export function decisionsOf(change: MorningChange): Decision[] {
+  const { date, source, contextId, wakeMinutes, isOff } = change;
+  const decisions = kindDecisionsOf(change);
+  const isChosen = contextId !== null || wakeMinutes !== null;
+  if (isChosen) decisions.push({ date, source, contextId, wakeMinutes });
+  const offSource = source === 'prompt' && !isChosen ? source : 'skip';
+  if (isOff) decisions.push({ date, source: offSource, contextId: null, wakeMinutes: null });
+  return decisions;
 }
+
+/** A step on a morning, even one that alters nothing, answers for an alarm that was kept over its change. */
+export const protectedAfter = (alarms: ProtectedAlarm[], changes: MorningChange[]) =>
+  alarms.filter(({ date, isOverChange }) => !isOverChange || !changes.some((change) => change.date === date));
 
 function step(old: MorningChange, fields: Partial<ChangeFields>, otherDate: string | null = null) {
   const fresh: MorningChange = { ...old, ...fields };

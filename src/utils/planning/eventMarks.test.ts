@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import moment from 'moment-timezone';
 
 import { dateOf, dayNumber } from './days';
-import { DAYTIME, marksOf, OVERNIGHT } from './eventMarks';
+import { DAYTIME, marksOf, OVERNIGHT, STARTS } from './eventMarks';
 
 const HOUR = 3_600_000;
 const ZONES = [
@@ -13,7 +13,7 @@ const ZONES = [
   'Asia/Kathmandu',
 ];
 
-test('a timed event marks each 04:00 that it covers, or else its start date, in any zone and across clock changes', () => {
+test('a timed event marks its start date and each 04:00 that it covers, in any zone and across clock changes', () => {
   const span = [dayNumber('2027-03-24'), dayNumber('2027-04-08')];
   const events = fc.tuple(fc.integer({ min: -400, max: 2000 }), fc.oneof(fc.nat(60), fc.nat(2500)));
   fc.assert(
@@ -23,12 +23,11 @@ test('a timed event marks each 04:00 that it covers, or else its start date, in 
       const at = (date, minutes) => moment.tz(`${date} 0${minutes / 60}:00`, zone).valueOf();
       const near = Array.from({ length: 70 }, (_, index) => span[0] - 10 + index);
       const covered = near.filter((day) => start <= at(dateOf(day), 240) && at(dateOf(day), 240) < end);
-      const expected =
-        covered.length > 0
-          ? covered.map((day) => [day, OVERNIGHT])
-          : [[dayNumber(moment.tz(start, zone).format('YYYY-MM-DD')), DAYTIME]];
+      const startDay = dayNumber(moment.tz(start, zone).format('YYYY-MM-DD'));
+      const marks = Object.fromEntries(covered.map((day) => [day, OVERNIGHT]));
+      marks[startDay] = STARTS + (covered.length > 0 ? (marks[startDay] ?? 0) : DAYTIME);
       expect(marksOf([{ start, end, allDay: false }], span, at)).toEqual(
-        Object.fromEntries(expected.filter(([day]) => day >= span[0] && day <= span[1])),
+        Object.fromEntries(Object.entries(marks).filter(([day]) => day >= span[0] && day <= span[1])),
       );
     }),
     { seed: 4, numRuns: 300 },

@@ -10,6 +10,8 @@ export const OVERNIGHT = 1;
 export const DAYTIME = 2;
 /** An all-day event includes this day. */
 export const ALL_DAY = 4;
+/** A timed event starts on this day. */
+export const STARTS = 8;
 
 const DEAD_OF_NIGHT = 4 * 60;
 
@@ -42,14 +44,19 @@ export function marksOf(events: EventTime[], span: Span, instantOf: InstantOf): 
     firstDayFrom(0, span, instantOf),
   ];
   const layer = () => new Uint8Array(last - first + 1);
-  const layers = { [OVERNIGHT]: layer(), [DAYTIME]: layer(), [ALL_DAY]: layer() };
+  const layers = { [OVERNIGHT]: layer(), [DAYTIME]: layer(), [ALL_DAY]: layer(), [STARTS]: layer() };
   const mark = (kind: keyof typeof layers, from: number, before: number) =>
     layers[kind].fill(kind, Math.max(0, from - first), Math.max(0, before - first));
 
   for (const { start, end, allDay } of events) {
-    if (allDay) mark(ALL_DAY, start / DAY, end / DAY);
-    else if (morningFrom(start) < morningFrom(end)) mark(OVERNIGHT, morningFrom(start), morningFrom(end));
-    else mark(DAYTIME, midnightFrom(start + 1) - 1, midnightFrom(start + 1));
+    if (allDay) {
+      mark(ALL_DAY, start / DAY, end / DAY);
+      continue;
+    }
+    const dayAfter = midnightFrom(start + 1);
+    mark(STARTS, dayAfter - 1, dayAfter);
+    if (morningFrom(start) < morningFrom(end)) mark(OVERNIGHT, morningFrom(start), morningFrom(end));
+    else mark(DAYTIME, dayAfter - 1, dayAfter);
   }
   const days: DayMarks = {};
   const all = Object.values(layers);

@@ -9,6 +9,14 @@ type PlaceFault =
   | 'tooManyPlaces'
   | 'tooFewPlaces';
 
+type KindFault =
+  | 'kindNameMissing'
+  | { code: 'kindNameTaken'; name: string }
+  | 'tooManyKinds'
+  | 'kindMissing'
+  | 'kindDeleted'
+  | 'kindCalendarMissing';
+
 type RuleFault =
   | 'tooManyRules'
   | 'secondOtherwise'
@@ -57,6 +65,7 @@ type StorageFault =
 
 export type Fault =
   | PlaceFault
+  | KindFault
   | RuleFault
   | LinkFault
   | ChangeFault

@@ -7,6 +7,7 @@ const PLAIN: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ß: 
 const UNPLAIN = /[øłđħßς]/g;
 const ONLY_ASCII = /^[!-~]+( [!-~]+)*$/;
 
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const PART_OF_A_WORD = /[\p{L}\p{M}\p{N}]/u;
 /** Thai, Lao, Tibetan, Myanmar, Khmer, Japanese and Chinese. */
 const WRITTEN_WITHOUT_SPACES = /[\u0e00-\u109f\u1780-\u17ff\u3005-\u30ff\u3400-\u9fff]/;
@@ -24,12 +25,16 @@ export const folded = (text: string) =>
 const runsOn = (character: string) =>
   PART_OF_A_WORD.test(character) && !WRITTEN_WITHOUT_SPACES.test(character);
 
-/** Gives a test of whether a folded title has the keyword as whole words. */
-export function keywordMatcher(keyword: string) {
+/**
+ * Gives a test of whether a folded title has the keyword as whole words. If it `mustBegin` the title, only signs
+ * may come before it: "off" then finds "[Off]", and not "Drop off".
+ */
+export function keywordMatcher(keyword: string, { mustBegin = false } = {}) {
   const wanted = folded(keyword);
   const [opensWord, closesWord] = [runsOn(wanted.charAt(0)), runsOn(wanted.slice(-1))];
   return (title: string) => {
     for (let at = title.indexOf(wanted); at !== -1 && at < title.length; at = title.indexOf(wanted, at + 1)) {
+      if (mustBegin && LETTER_OR_DIGIT.test(title.slice(0, at))) return false;
       const isCut =
         (opensWord && runsOn(title.charAt(at - 1))) ||
         (closesWord && runsOn(title.charAt(at + wanted.length)));

@@ -2,6 +2,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Faults } from './faults';
+import { givesKind } from './kindRules';
 import { folded } from './keywords';
 import { cleanName, isBlank } from './names';
 import type { CalendarInputs, Link, Rule, RuleDraft } from './types';
@@ -32,11 +33,12 @@ export function linkFaults(draft: RuleDraft, sourceIds: string[]): Faults {
   const isTooLong =
     (keyword ?? '').length > MAX_KEYWORD_CODE_UNITS ||
     countGraphemes(keywordOf(draft) ?? '') > MAX_KEYWORD_LENGTH;
+  const unknown =
+    calendarSourceId && !sourceIds.includes(calendarSourceId) ? 'calendarDisconnected' : undefined;
   return {
     contextIds: contextIds.length === 1 ? undefined : 'linkPlaceMissing',
     keyword: isTooLong ? 'keywordTooLong' : undefined,
-    calendarSourceId:
-      calendarSourceId && !sourceIds.includes(calendarSourceId) ? 'calendarDisconnected' : undefined,
+    calendarSourceId: givesKind(draft) && !calendarSourceId ? 'kindCalendarMissing' : unknown,
   };
 }
 
@@ -55,6 +57,6 @@ export const unreadBy = (rule: Rule, { sourceIds, links }: CalendarInputs) =>
 export const linksIn = (rules: Rule[]) =>
   rules
     .filter(hasLink)
-    .map((rule) => JSON.stringify([rule.id, rule.enabled, rule.contextIds, cleanLink(rule)]))
+    .map((rule) => JSON.stringify([rule.id, rule.enabled, rule.contextIds, rule.dayKindIds, cleanLink(rule)]))
     .sort()
     .join();

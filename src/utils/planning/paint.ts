@@ -1,9 +1,10 @@
+import { givesKind } from './kindRules';
 import { untilReplaced } from './replacement';
 import { type Break, isBreak, isLast, isRange, logicOf } from './ruleTypes';
 import { NO_MATCH, type Span } from './ruleTypes/ruleType';
 import type { Rule, RuleType } from './types';
 
-/** The rules that are on, first to last. */
+/** The rules that are on, first to last, without those that give kinds. */
 interface Layers {
   placing: Rule[];
   /** Whether or not they have a place. */
@@ -19,7 +20,7 @@ export function layersOf(rules: Rule[]): Layers {
   const ordered = rules.length > 1 ? [...rules].sort((a, b) => rank(a) - rank(b)) : rules;
   let isLow = false;
   for (const rule of ordered) {
-    if (!rule.enabled) continue;
+    if (!rule.enabled || givesKind(rule)) continue;
     if (isBreak(rule)) {
       layers.breaks.push(rule);
       if (rule.contextIds.length === 0) continue;

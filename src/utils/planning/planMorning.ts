@@ -1,12 +1,14 @@
 import { withProtectedAlarm, weighEvents } from './byCalendar';
+import { onDay, withKinds } from './byDay';
 import { dayNumber, weekdayOf } from './days';
 import { logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
 import { contextOf, question, settled } from './outcomes';
 import { layersOf, paint, paintPlaces } from './paint';
-import { contextIdOf, strength, wakeAt, wakeOn } from './plans';
+import { contextIdOf, strength } from './plans';
 import type { Reason } from './reasons';
-import type { ClockGap, Decision, Plan, PlanInputs, Rule, Wake } from './types';
+import { type ClockGap, type Decision, NO_KIND, type Plan, type PlanInputs, type Rule } from './types';
+import { wakeAt, wakeOn } from './wakes';
 
 function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, rule.contextIds[position]);
@@ -14,21 +16,6 @@ function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInput
   const wake = wakeOn(context, weekday);
   const reason: Reason = wake === 'off' ? { code: 'dayOff', weekday } : logicOf(rule).reason(rule, weekday);
   return settled('auto', context.id, wake, reason);
-}
-
-function breakReason(wake: Wake, breakWake: Wake, weekday: number): Reason {
-  if (wake === breakWake) return { code: 'inBreak' };
-  return wake === 'off' ? { code: 'dayOff', weekday } : { code: 'laterInBreak' };
-}
-
-/** A break needs no answer. Without a context, it rings at the earliest time that any context would. */
-function onBreak(plan: Plan, inBreak: Plan['inBreak'] & object, weekday: number, inputs: PlanInputs): Plan {
-  const context = contextOf(inputs, contextIdOf(plan));
-  const wakes = (context ? [context] : inputs.contexts)
-    .map((each) => wakeAt(each, weekday, { inBreak }))
-    .filter((wake) => wake !== 'off');
-  const wake = wakes.length > 0 ? Math.min(...wakes) : 'off';
-  return { ...settled('auto', context?.id ?? null, wake, breakReason(wake, inBreak.wake, weekday)), inBreak };
 }
 
 function moved(wake: number, gap: ClockGap): number {
@@ -44,8 +31,19 @@ function byDecision(decision: Decision, beneath: Plan, weekday: number, inputs: 
   }
   const context = contextOf(inputs, isTimeOnly ? contextIdOf(beneath) : decision.contextId);
   const wake = wakeMinutes ?? (context && wakeAt(context, weekday, beneath));
-  if (wake === undefined) return beneath.inBreak ? beneath : question('placeDeleted', weekday, inputs);
+  if (wake === undefined) {
+    const { inBreak, dayKinds } = beneath;
+    return inBreak ? beneath : question('placeDeleted', weekday, inputs, { dayKinds });
+  }
   return settled(source, context?.id ?? null, wake, { code: source === 'override' ? 'changed' : 'answered' });
+}
+
+/** `placed` is the morning's plan before breaks and kinds. A kind that has been deleted changes nothing. */
+function byChosenKind(id: string, placed: Plan, beneath: Plan, weekday: number, inputs: PlanInputs): Plan {
+  const dayKinds = inputs.dayKinds?.filter((each) => each.id === id) ?? [];
+  if (dayKinds.length === 0 && id !== NO_KIND) return beneath;
+  const plan = onDay(placed, { inBreak: beneath.inBreak, dayKinds }, weekday, inputs);
+  return { ...plan, source: plan.kind === 'ask' ? 'auto' : 'override', beneath };
 }
 
 /** The plans of `count` mornings in a row. */
@@ -64,32 +62,50 @@ export function planMornings(from: string, count: number, inputs: PlanInputs): P
   for (let index = painted.indexOf(undefined); index !== -1; index = painted.indexOf(undefined, index + 1)) {
     painted[index] = uncovered[index % 7] ??= question('noRule', weekdayOf(first + index), inputs);
   }
-  const plans = weighEvents(painted as Plan[], first, usual, inputs);
+  const placed = weighEvents(painted as Plan[], first, usual, inputs);
+  const plans = withKinds(placed, first, inputs);
 
-  function revise(day: number, change: (plan: Plan, weekday: number) => Plan) {
+  function revise(day: number, change: (plan: Plan, weekday: number, placed: Plan) => Plan) {
     const plan = plans[day - first];
-    if (plan) plans[day - first] = change(plan, weekdayOf(day));
+    if (plan) plans[day - first] = change(plan, weekdayOf(day), placed[day - first] as Plan);
   }
   if (layers.breaks.length > 0) {
-    paint(layers.breaks, span, ({ id, wake, keepsLater }) => ({
+    paint(layers.breaks, span, ({ id, wake, keepsLater, overShifts }) => ({
       id,
       wake,
       keepsLater: Boolean(keepsLater),
+      overShifts: Boolean(overShifts),
     })).forEach(
       (inBreak, index) =>
-        inBreak && revise(first + index, (plan, weekday) => onBreak(plan, inBreak, weekday, inputs)),
+        inBreak &&
+        revise(first + index, ({ dayKinds }, weekday, plan) =>
+          onDay(plan, { inBreak, dayKinds }, weekday, inputs),
+        ),
     );
   }
-  for (const alarm of inputs.protectedAlarms ?? [])
-    revise(dayNumber(alarm.date), (plan) => withProtectedAlarm(alarm, plan, inputs));
+  function protect(isOverChange: boolean) {
+    for (const alarm of inputs.protectedAlarms ?? []) {
+      if (Boolean(alarm.isOverChange) === isOverChange)
+        revise(dayNumber(alarm.date), (plan) => withProtectedAlarm(alarm, plan, inputs));
+    }
+  }
+  protect(false);
   const decisions = inputs.decisions.filter(({ date }) => (count === 1 ? date === from : date >= from));
-  for (const decision of decisions.sort((a, b) => strength(a) - strength(b))) {
+  for (const { date, dayKindId: id } of decisions) {
+    if (id)
+      revise(dayNumber(date), (beneath, weekday, plan) => byChosenKind(id, plan, beneath, weekday, inputs));
+  }
+  for (const decision of decisions
+    .filter(({ dayKindId }) => !dayKindId)
+    .sort((a, b) => strength(a) - strength(b))) {
     revise(dayNumber(decision.date), (beneath, weekday) => ({
       ...byDecision(decision, beneath, weekday, inputs),
       inBreak: beneath.inBreak,
+      dayKinds: beneath.dayKinds,
       beneath,
     }));
   }
+  protect(true);
   for (const gap of inputs.clockGaps ?? []) {
     revise(dayNumber(gap.date), (plan) =>
       plan.wakeMinutes === null ? plan : { ...plan, movedTo: moved(plan.wakeMinutes, gap) },

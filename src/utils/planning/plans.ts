@@ -1,20 +1,8 @@
 // Questions that anyone may ask of a plan.
-import { type Context, type Decision, DECISION_SOURCES, type Plan, type Wake } from './types';
+import { type Context, type Decision, DECISION_SOURCES, type Plan } from './types';
+import { wakesOn } from './wakes';
 
 const NOON = 12 * 60;
-
-export const wakeOn = (context: Context, weekday: number): Wake =>
-  context.weekdayWake[weekday] ?? context.defaultWake;
-
-export const wakesOn = (contexts: Context[], weekday: number) =>
-  contexts.map((context) => wakeOn(context, weekday)).filter((wake) => wake !== 'off');
-
-/** What rings at a context, given the break that the morning may lie in. A weekday that is off stays off. */
-export function wakeAt(context: Context, weekday: number, { inBreak }: Pick<Plan, 'inBreak'>): Wake {
-  const own = wakeOn(context, weekday);
-  if (!inBreak || own === 'off') return own;
-  return inBreak.keepsLater && inBreak.wake !== 'off' ? Math.max(own, inBreak.wake) : inBreak.wake;
-}
 
 export const strength = ({ source }: Pick<Decision, 'source'>) => DECISION_SOURCES.indexOf(source);
 
@@ -30,11 +18,17 @@ export function contextIdOf(plan: Plan): string | null {
   return kind === 'ask' ? null : contextId;
 }
 
+/** The kind that gives the morning its time, or else the first that it has. */
+export function dayKindOf(plan: Plan) {
+  const { reason, dayKinds } = unskipped(plan);
+  return dayKinds?.find(({ id }) => reason.code !== 'dayKind' || id === reason.dayKindId);
+}
+
 /** The time that really rings. */
 export const ringMinutes = (plan: Pick<Plan, 'movedTo' | 'wakeMinutes'>) => plan.movedTo ?? plan.wakeMinutes;
 
 /** When a morning is over if nothing rings: its wake time, skipped or not, or else the day's latest, or noon. */
 export function closingMinutes(plan: Plan, weekday: number, contexts: Context[]): number {
-  const wakes = wakesOn(contexts, weekday);
+  const wakes = wakesOn(contexts, weekday, plan.kind === 'ask' ? plan : undefined);
   return unskipped(plan).wakeMinutes ?? (wakes.length > 0 ? Math.max(...wakes) : NOON);
 }

@@ -14,6 +14,7 @@ export type Reason =
   | RuleReason
   | { code: 'ruleAndEvent'; rule: RuleReason }
   | { code: 'dayOff'; weekday: number }
+  | { code: 'dayKind'; dayKindId: string }
   | {
       code: 'inBreak' | 'laterInBreak' | 'changed' | 'answered' | 'answeredNoAlarm' | 'skipped' | 'alarmKept';
     }

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 
+import { givesKind } from './kindRules';
 import { cleanLink, hasLink } from './links';
 import { endingBefore } from './replacement';
 import { hasEnded, renumbered } from './ruleOrder';
@@ -8,7 +9,7 @@ import type { Rule } from './types';
 
 /** The rules that a pattern chosen now would take the place of. */
 export const repeatingFrom = (rules: Rule[], first: string) =>
-  rules.filter((rule) => !isRange(rule) && !hasEnded(rule, rules, first));
+  rules.filter((rule) => !isRange(rule) && !givesKind(rule) && !hasEnded(rule, rules, first));
 
 /** It keeps the rule's id, and with that the events already read. */
 const linkOf = (rule: Rule): Rule => {
@@ -33,7 +34,7 @@ function postponed(rules: Rule[], pattern: Rule[], first: string): Rule[] {
 }
 
 /**
- * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges and links stay.
+ * The list with a pattern's rules in place of the repeating ones, from a morning on. Date ranges, links and kinds stay.
  * From the `first` morning that is still to come, the old rules have nothing left to do and go.
  */
 export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, first: string): Rule[] {
@@ -41,7 +42,7 @@ export function replaceRepeating(rules: Rule[], pattern: Rule[], from: string, f
   const patternIds = pattern.map(({ id }) => id);
   const spentIds = [...patternIds, ...postponed(rules, pattern, first).map(({ id }) => id)];
   const staying = rules.flatMap((rule) => {
-    if (isRange(rule)) return patternIds.includes(rule.id) ? [] : rule;
+    if (isRange(rule) || givesKind(rule)) return patternIds.includes(rule.id) ? [] : rule;
     if (!isLater || (rule.startDate ?? '') >= from || spentIds.includes(rule.id)) {
       return hasLink(rule) ? linkOf(rule) : [];
     }

@@ -3,6 +3,7 @@ import { dateOf, dayNumber, daysBetween } from './days';
 import { untilReplaced } from './replacement';
 import { isBreak, isLast, isRange, logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
+import { givesKind } from './kindRules';
 import { hasLink } from './links';
 import { winnersIn } from './paint';
 import { MORNINGS_AHEAD, type Rule } from './types';
@@ -25,12 +26,11 @@ export function sampleSpans(rules: Rule[], from: string): Span[] {
 const winningIds = (rules: Rule[], spans: Span[]) =>
   new Set(spans.flatMap((span) => winnersIn(rules, span).flatMap((layer) => [...new Set(layer)])));
 
-/** Numbers the list as it stands, with `otherwise` at its end. */
+const sectionOf = (rule: Rule) => 2 * Number(givesKind(rule)) + Number(isLast(rule));
+
+/** Numbers the list as it stands: the rules that give places, then those that give kinds, each with `otherwise` last. */
 export const renumbered = (rules: Rule[]) =>
-  [...rules.filter((rule) => !isLast(rule)), ...rules.filter(isLast)].map((rule, order) => ({
-    ...rule,
-    order,
-  }));
+  [...rules].sort((a, b) => sectionOf(a) - sectionOf(b)).map((rule, order) => ({ ...rule, order }));
 
 const insertAt = (rules: Rule[], index: number, rule: Rule) =>
   renumbered([...rules.slice(0, index), rule, ...rules.slice(index)]);
@@ -50,13 +50,17 @@ function isShorterOverlap(short: Rule, long: Rule, spans: Span[]) {
  * Christmas stays above the winter holidays. If it could then never win, it goes on top.
  */
 function withNewRule(rules: Rule[], rule: Rule, from: string): Rule[] {
-  const leadingRanges = [...rules, null].findIndex((each) => !each || !isRange(each));
+  const isAlike = (each: Rule) => givesKind(each) === givesKind(rule);
+  const leadingRanges = [...rules, null].findIndex((each) => !each || (isAlike(each) && !isRange(each)));
   const onTop = insertAt(rules, isRange(rule) ? 0 : leadingRanges, rule);
+  if (givesKind(rule)) return onTop;
   const spans = sampleSpans(onTop, from);
   const [before, after] = [winningIds(rules, spans), winningIds(onTop, spans)];
   const isHidden = (each: Rule) =>
     logicOf(each).tier === logicOf(rule).tier && before.has(each.id) && !after.has(each.id);
-  const lastAbove = rules.findLastIndex((each) => isHidden(each) || isShorterOverlap(each, rule, spans));
+  const lastAbove = rules.findLastIndex(
+    (each) => isAlike(each) && (isHidden(each) || isShorterOverlap(each, rule, spans)),
+  );
   if (lastAbove === -1) return onTop;
   const lower = insertAt(rules, lastAbove + 1, rule);
   return winningIds(lower, spans).has(rule.id) ? lower : onTop;
@@ -96,6 +100,7 @@ export function markRules(rules: Rule[], from: string): (RuleMark | null)[] {
   return rules.map((rule) => {
     if (hasEnded(rule, rules, from)) return 'ended';
     if (!rule.enabled) return 'off';
+    if (givesKind(rule)) return null;
     if (!winning.has(rule.id) && !hasLink(rule)) return firstCovered(rule, from) ? 'hidden' : 'noMorning';
     if (!rule.contextIds.includes(null)) return null;
     return isBreak(rule) ? 'unassignedBreak' : 'unassigned';

@@ -13,6 +13,10 @@ export const MORNINGS_AHEAD = 366;
 /** Minutes after midnight, or no alarm. */
 export type Wake = number | 'off';
 
+/** From soft to harsh. */
+export const PLACE_SOUNDS = ['dawn', 'chimes', 'pulse', 'siren'] as const;
+export type PlaceSound = (typeof PLACE_SOUNDS)[number];
+
 /** A place where one sleeps. The screens call it a place. */
 export interface Context {
   id: string;
@@ -22,8 +26,29 @@ export interface Context {
   /** The own time of a weekday that is off, for when it is switched on again. */
   wakeBeforeOff?: Partial<Record<number, number>>;
   colour: ContextColour;
+  /** Without one, the phone's standard sound rings. */
+  sound?: PlaceSound;
+  vibratesFirst?: boolean;
   createdAt: string;
 }
+
+export const DAY_KIND_SORTS = ['holiday', 'shift'] as const;
+export type DayKindSort = (typeof DAY_KIND_SORTS)[number];
+
+/** `sunday` is that place's own Sunday. */
+export type KindWake = Wake | 'sunday';
+
+/** A kind of day changes a morning's time, and never its place. A holiday only delays or silences it. */
+export interface DayKind {
+  id: string;
+  name: string;
+  sort: DayKindSort;
+  /** By context. One that is missing is "as usual". */
+  wakes: Partial<Record<string, KindWake>>;
+}
+
+/** In place of a kind's id in a change: "Wake as usual". */
+export const NO_KIND = 'none';
 
 /** An all-day event from Friday to Sunday: those mornings, those nights, or the two nights between. */
 export const ALL_DAY_MEANINGS = ['mornings', 'nights', 'handovers'] as const;
@@ -43,6 +68,8 @@ interface RuleBase extends Link {
   enabled: boolean;
   /** Null where the context was deleted. */
   contextIds: (string | null)[];
+  /** Only in a rule that gives kinds of day, whose `contextIds` is empty. Read as that would be; null is no kind. */
+  dayKindIds?: (string | null)[] | null;
   /** Without a start, a rule also runs backwards. Both ends are included. */
   startDate?: string | null;
   endDate?: string | null;
@@ -71,9 +98,12 @@ interface RuleFields {
     wake?: Wake | null;
     /** In a break at 06:40, a Sunday that is usually 08:00 stays at 08:00. */
     keepsLater?: boolean | null;
+    /** Shifts do not ring in this break. */
+    overShifts?: boolean | null;
     name?: string | null;
     repeat?: RangeRepeat | null;
   };
+  /** The usual place, or the kind of a day without a shift. */
   otherwise: unknown;
   /** A link alone. */
   calendar: unknown;
@@ -92,6 +122,7 @@ export interface RuleDraft extends RuleBase {
   handoverWeekday?: number | null;
   wake?: Wake | null;
   keepsLater?: boolean | null;
+  overShifts?: boolean | null;
   name?: string | null;
   repeat?: RangeRepeat | null;
 }
@@ -106,6 +137,8 @@ export interface Decision {
   source: DecisionSource;
   contextId: string | null;
   wakeMinutes: number | null;
+  /** A kind that replaces all others that morning. A decision that has one decides nothing else. */
+  dayKindId?: string | null;
 }
 
 /** What rings on a morning whose question goes unanswered. */
@@ -118,7 +151,7 @@ export interface ClockGap {
   length: number;
 }
 
-/** For each day number, the kinds of event on it, as a sum of the flags in `eventMarks.ts`. */
+/** For each day number, the sorts of event on it, as a sum of the flags in `eventMarks.ts`. */
 export type DayMarks = Record<string, number>;
 
 /** What one rule's link has found in one calendar. There is none until it has been read on this phone. */
@@ -142,12 +175,17 @@ export interface ProtectedAlarm {
   wakeMinutes: number;
   /** The outcome that it keeps away. An edit that gives the morning any other takes effect. */
   against: string;
+  /** It keeps a changed morning's alarm, such as one with another place whose shift the calendar has moved. */
+  isOverChange?: boolean;
 }
 
 export interface PlanInputs {
   contexts: Context[];
   rules: Rule[];
   decisions: Decision[];
+  dayKinds?: DayKind[];
+  /** The day numbers of the public holidays that the user has off. */
+  publicHolidays?: { dayKindId: string; days: number[] } | null;
   unanswered?: Unanswered;
   calendars?: CalendarInputs;
   protectedAlarms?: ProtectedAlarm[];
@@ -167,11 +205,15 @@ export interface Plan {
   /** When it really rings, where the wake time falls in a clock gap. */
   movedTo?: number;
   /** The break that the morning lies in. */
-  inBreak?: { id: string; wake: Wake; keepsLater: boolean };
+  inBreak?: { id: string; wake: Wake; keepsLater: boolean; overShifts: boolean };
+  /** The morning's kinds, shifts first, whether or not they change its time. */
+  dayKinds?: DayKind[];
   /** For a question that a calendar event raised: the contexts that it is between. */
   candidates?: string[];
   /** It asks without sound, and its alarm stays meanwhile. */
   isProtected?: boolean;
+  /** For a protected alarm whose place has stayed: what the calendar now wants. */
+  changedTo?: Wake;
   /** For a decided morning: the plan without that decision. */
   beneath?: Plan;
 }

@@ -2,6 +2,7 @@
 import { dayNumber } from './days';
 import { ALL_DAY, DAYTIME, OVERNIGHT } from './eventMarks';
 import { betweenItsDates, type Span } from './ruleTypes/ruleType';
+import { givesKind, givesPlace } from './kindRules';
 import { hasLink, isSameKeyword, readsSource, unreadBy } from './links';
 import { type CalendarInputs, type LinkMarks, MORNINGS_AHEAD, type Rule, type RuleDraft } from './types';
 
@@ -12,18 +13,20 @@ type Weight = (typeof WEIGHTS)[keyof typeof WEIGHTS];
 /** The weight for each context. Null is one that was deleted. */
 export type Votes = Map<string | null, Weight>;
 
-const daysOf = (rule: RuleDraft, links: LinkMarks[]) =>
+export const daysOf = (rule: RuleDraft, links: LinkMarks[]) =>
   links
     .filter(({ ruleId, sourceId }) => ruleId === rule.id && readsSource(rule, sourceId))
     .flatMap(({ days }) => Object.entries(days).map(([day, kinds]) => ({ day: Number(day), kinds })));
 
 /** The days on which a rule's link counts. Only a calendar rule's dates limit it. */
-const spanOf = (rule: RuleDraft): Span =>
+export const spanOf = (rule: RuleDraft): Span =>
   rule.type === 'calendar'
     ? (betweenItsDates(rule, [-Infinity, Infinity])[0] ?? [0, -1])
     : [-Infinity, Infinity];
 
-const isIn = (day: number, [first, last]: Span) => day >= first && day <= last;
+export const isIn = (day: number, [first, last]: Span) => day >= first && day <= last;
+
+const marksPlace = (rule: Rule) => rule.enabled && hasLink(rule) && givesPlace(rule);
 
 type Vote = (day: number, weight: Weight) => void;
 
@@ -41,7 +44,7 @@ function voteAllDay({ allDay }: Rule, day: number, joined: Set<number>, vote: Vo
 
 function countVotes(rules: Rule[], links: LinkMarks[]): Map<number, Votes> {
   const linked = rules
-    .filter((rule) => rule.enabled && hasLink(rule))
+    .filter(marksPlace)
     .map((rule) => ({ rule, contextId: rule.contextIds[0] ?? null, days: daysOf(rule, links) }));
   const joined = new Map(linked.map(({ contextId }) => [contextId, new Set<number>()]));
   for (const { contextId, days } of linked) {
@@ -77,7 +80,7 @@ export function votesByDay(rules: Rule[], links: LinkMarks[]) {
 /** Gives a test for the days of this span: whether some link's reads on this phone have never covered one. */
 export function unreadDays(rules: Rule[], { sourceIds, links }: CalendarInputs, [first, last]: Span) {
   const partlyRead = rules
-    .filter((rule) => rule.enabled && hasLink(rule))
+    .filter(marksPlace)
     .flatMap((rule) =>
       sourceIds
         .filter((id) => readsSource(rule, id))
@@ -99,6 +102,7 @@ export function sameLinkAs(draft: RuleDraft, rules: Rule[], from: string) {
     return (
       rule.enabled &&
       rule.id !== draft.id &&
+      givesKind(rule) === givesKind(draft) &&
       isSameKeyword(rule, draft) &&
       (draft.calendarSourceId ? readsSource(rule, draft.calendarSourceId) : hasLink(rule)) &&
       Math.max(first, otherFirst, dayNumber(from)) <= Math.min(last, otherLast)
@@ -133,6 +137,8 @@ export function markLink(rule: Rule, calendars: CalendarInputs | undefined, from
   if (!hasLink(rule)) return null;
   if (!calendars?.sourceIds.some((id) => readsSource(rule, id))) return 'noCalendar';
   if (unreadBy(rule, calendars).length > 0) return 'unread';
+  if (givesKind(rule))
+    return daysOf(rule, calendars.links).some(({ day }) => day >= dayNumber(from)) ? null : 'noMatch';
   if (!rule.allDay && firstAllDayStay(rule, calendars.links, from)) return 'needsMeaning';
   return markedBy(rule, calendars.links, from).length > 0 ? null : 'noMatch';
 }

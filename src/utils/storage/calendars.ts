@@ -133,8 +133,8 @@ export async function loadMatchedEvents(db: Database, sourceId: string) {
 export async function replaceProtectedAlarms(db: Database, from: string, protectedAlarms: ProtectedAlarm[]) {
   await db.runAsync('DELETE FROM calendar_holds WHERE date >= ?', [from]);
   await db.runAsync(
-    `INSERT INTO calendar_holds (date, context_id, wake_minutes, against)
-     ${fromJsonRows('date', 'contextId', 'wakeMinutes', 'against')}`,
+    `INSERT INTO calendar_holds (date, context_id, wake_minutes, against, over_change)
+     ${fromJsonRows('date', 'contextId', 'wakeMinutes', 'against', 'isOverChange')}`,
     [JSON.stringify(protectedAlarms)],
   );
 }

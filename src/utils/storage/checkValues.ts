@@ -2,7 +2,15 @@
 import { hasFaults } from '../planning/faults';
 import { isTooLong } from '../planning/names';
 import { type CalendarInputs, type Context, type Rule, WEEKDAYS } from '../planning/types';
-import { MAX_CONTEXTS, MAX_RULES, MIN_CONTEXTS, validateContext, validateRule } from '../planning/validation';
+import {
+  MAX_CONTEXTS,
+  MAX_DAY_KINDS,
+  MAX_RULES,
+  MIN_CONTEXTS,
+  validateContext,
+  validateDayKind,
+  validateRule,
+} from '../planning/validation';
 import { BackupError } from './backupError';
 import type { Database } from './database';
 import { HistorySchema, parseStored, SettingsSchema } from './schema';
@@ -38,8 +46,9 @@ const isNoNumber = (column: string) => `typeof(${column}) NOT IN ('integer', 're
 const SELECT_ODD_ROWS = `
   SELECT 1 FROM history WHERE ${isNoDate('date')} OR witnessed NOT IN (0, 1) OR ${isNoNumber('finished_at')}
   UNION ALL SELECT 1 FROM decisions WHERE ${isNoDate('date')} OR is_off NOT IN (0, 1)
-    OR octet_length(concat(context_id, swap, undo)) > ${MAX_ROW_BYTES}
+    OR octet_length(concat(context_id, day_kind_id, swap, undo)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM contexts WHERE octet_length(concat(id, weekday_wake, created_at)) > ${MAX_ROW_BYTES}
+  UNION ALL SELECT 1 FROM day_kinds WHERE octet_length(concat(id, wakes)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM rules WHERE octet_length(concat(id, fields)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM calendar_sources WHERE octet_length(concat(id, title)) > ${MAX_ROW_BYTES}
   UNION ALL SELECT 1 FROM settings WHERE octet_length(value) > ${MAX_ROW_BYTES}
@@ -51,12 +60,15 @@ const SELECT_ODD_ROWS = `
 async function checkHistory(copy: Database): Promise<Contents['mornings']> {
   const rows = await copy.getAllAsync<{ date: string; last: string; summaries: string }>(
     `SELECT min(date) AS date, max(date) AS last, turn, wake_minutes AS wakeMinutes,
-       context_name AS contextName, context_colour AS contextColour, source, outcome, snoozes,
+       context_name AS contextName, context_colour AS contextColour, day_kind_name AS dayKindName,
+       source, outcome, snoozes,
        json_group_array(concat_ws(' ', date, turn, wake_minutes, outcome)) AS summaries
-     FROM history GROUP BY turn, wake_minutes, context_name, context_colour, source, outcome, snoozes`,
+     FROM history GROUP BY turn, wake_minutes, context_name, context_colour, day_kind_name, source, outcome, snoozes`,
     [],
   );
-  const names = new Set(parseStored(HistorySchema, rows).map(({ contextName }) => contextName ?? ''));
+  const names = new Set(
+    parseStored(HistorySchema, rows).flatMap((row) => [row.contextName ?? '', row.dayKindName ?? '']),
+  );
   must(![...names].some(isTooLong));
   const dates = rows.flatMap(({ date, last }) => [date, last]).sort();
   const summaries = rows.flatMap((row) => JSON.parse(row.summaries) as string[]);
@@ -68,12 +80,15 @@ const isValidContext = (context: Context, contexts: Context[]) =>
   Object.keys(context.weekdayWake).every((key) => WEEKDAYS.some((weekday) => String(weekday) === key));
 
 /** A saved rule may outlive its contexts and its calendar, so it is checked as if they were still there. */
-function isValidRule(rule: Rule, { contexts, rules }: Records) {
+function isValidRule(rule: Rule, { contexts, dayKinds, rules }: Records) {
   const contextIds = rule.contextIds.map((id, index) => id ?? `deleted ${index}`);
   const deleted = contextIds.filter((id) => !rule.contextIds.includes(id)).map((id) => ({ id }) as Context);
   const calendars = { sourceIds: [rule.calendarSourceId ?? ''] } as CalendarInputs;
   return !hasFaults(
-    validateRule({ ...rule, contextIds }, { contexts: [...contexts, ...deleted], rules, calendars }),
+    validateRule(
+      { ...rule, contextIds },
+      { contexts: [...contexts, ...deleted], dayKinds, rules, calendars },
+    ),
   );
 }
 
@@ -81,10 +96,13 @@ export async function checkValues(copy: Database): Promise<Contents> {
   const settingNames = JSON.stringify(Object.keys(SettingsSchema.entries));
   must((await copy.getAllAsync(SELECT_ODD_ROWS, [settingNames])).length === 0);
   const { phoneState: _, ...records } = await createStoredReader()(copy, BEFORE_ANY_DATE);
-  const { contexts, rules } = records;
+  const { contexts, dayKinds, rules } = records;
   // Restoring it would cancel the alarm and give nothing in return.
   if (contexts.length < MIN_CONTEXTS) throw new BackupError('notSetUp');
   must(contexts.length <= MAX_CONTEXTS && contexts.every((context) => isValidContext(context, contexts)));
+  must(
+    dayKinds.length <= MAX_DAY_KINDS && !dayKinds.some((each) => hasFaults(validateDayKind(each, dayKinds))),
+  );
   must(rules.length <= MAX_RULES && rules.every((rule) => isValidRule(rule, records)));
   return { ...records, mornings: await checkHistory(copy) };
 }

@@ -22,12 +22,13 @@ export interface NewRow extends HistoryRow {
  */
 export const saveRows = (db: Database, rows: NewRow[], lastPassAt: number) =>
   db.runAsync(
-    `INSERT INTO history (date, turn, wake_minutes, context_name, context_colour, source, outcome, snoozes,
-       witnessed, finished_at)
-     ${fromJsonRows('date', 'turn', 'wakeMinutes', 'contextName', 'contextColour', 'source', 'outcome', 'snoozes', 'witnessed', 'finishedAt')}
+    `INSERT INTO history (date, turn, wake_minutes, context_name, context_colour, day_kind_name, source, outcome,
+       snoozes, witnessed, finished_at)
+     ${fromJsonRows('date', 'turn', 'wakeMinutes', 'contextName', 'contextColour', 'dayKindName', 'source', 'outcome', 'snoozes', 'witnessed', 'finishedAt')}
      WHERE TRUE -- or else SQLite would take the next ON for a join's
      ON CONFLICT DO UPDATE SET wake_minutes = excluded.wake_minutes, context_name = excluded.context_name,
-       context_colour = excluded.context_colour, source = excluded.source, outcome = excluded.outcome,
+       context_colour = excluded.context_colour, day_kind_name = excluded.day_kind_name,
+       source = excluded.source, outcome = excluded.outcome,
        snoozes = excluded.snoozes, witnessed = excluded.witnessed, finished_at = excluded.finished_at
      WHERE CASE
        WHEN history.outcome = 'rang' THEN excluded.outcome = 'rang'
@@ -43,16 +44,20 @@ export const deleteUpEarlyRows = (db: Database, mornings: MorningId[]) =>
     [JSON.stringify(mornings)],
   );
 
-export const saveAlarmEvents = (db: Database, events: { date: string; kind: string; at: number }[]) =>
-  db.runAsync(`INSERT INTO alarm_events (date, kind, at) ${fromJsonRows('date', 'kind', 'at')}`, [
-    JSON.stringify(events),
-  ]);
+export const saveAlarmEvents = (
+  db: Database,
+  events: { date: string; minutes: number; kind: string; at: number }[],
+) =>
+  db.runAsync(
+    `INSERT INTO alarm_events (date, minutes, kind, at) ${fromJsonRows('date', 'minutes', 'kind', 'at')}`,
+    [JSON.stringify(events)],
+  );
 
 /** The mornings before this one and from `since` on, newest first. A silent one gives way to a later turn. */
 export async function loadHistoryPage(db: Database, before: MorningId, since: string): Promise<HistoryRow[]> {
   const rows = await db.getAllAsync(
     `SELECT date, turn, wake_minutes AS wakeMinutes, context_name AS contextName,
-       context_colour AS contextColour, source, outcome, snoozes
+       context_colour AS contextColour, day_kind_name AS dayKindName, source, outcome, snoozes
      FROM history WHERE (date, turn) < (?, ?) AND date >= ?
        AND (outcome NOT IN ('noAlarm', 'skipped', 'notArmed')
          OR NOT EXISTS (SELECT 1 FROM history later WHERE later.date = history.date AND later.turn > history.turn))

@@ -328,6 +328,15 @@ test('a database of format 7 opens whole', async () => {
   phone.kill();
 });
 
+test('a database of format 8 opens whole', async () => {
+  const phone = new Phone('2027-02-09 22:00', { file: copyOf('format-8.db') });
+  const { contexts, plans } = await phone.open();
+  expect(contexts).toEqual([A, { ...B, sound: 'chimes', vibratesFirst: true }]);
+  expect(plans.slice(0, 3).map(({ wakeMinutes }) => wakeMinutes)).toEqual([280, null, 375]);
+  expect(await history(phone)).toEqual(['2027-02-09 04:40 B Early auto rang']);
+  phone.kill();
+});
+
 test('a migration that fails leaves nothing half done', async () => {
   const disk = new SqliteDisk();
   disk.raw.exec('CREATE TABLE history (in_the_way)');

@@ -270,6 +270,15 @@ export const MIGRATIONS = [
      json(iif(value ->> '$.snoozes' > 0, json_object('date', coalesce(value ->> '$.ringingOn', value ->> '$.open.date'),
        'turn', value ->> '$.open.turn', 'count', value ->> '$.snoozes'), NULL)))
    WHERE name = 'progress' AND json_valid(value);`,
+
+  `-- Kinds of day, a sound for each place, and the alarm's time in the log.
+   CREATE TABLE day_kinds (id TEXT PRIMARY KEY, name TEXT NOT NULL, sort TEXT NOT NULL, wakes TEXT NOT NULL);
+   ALTER TABLE decisions ADD COLUMN day_kind_id TEXT;
+   ALTER TABLE history ADD COLUMN day_kind_name TEXT;
+   ALTER TABLE calendar_holds ADD COLUMN over_change INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE contexts ADD COLUMN sound TEXT;
+   ALTER TABLE contexts ADD COLUMN vibrates_first INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE alarm_events ADD COLUMN minutes INTEGER;`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

@@ -10,6 +10,7 @@ import { between, count, date, minutes } from './schemas/values';
 
 export * from './schemas/calendars';
 export { ContextsSchema } from './schemas/contexts';
+export { DayKindsSchema } from './schemas/dayKinds';
 export type { Entitlement } from './schemas/entitlement';
 export { RulesSchema } from './schemas/rules';
 
@@ -20,6 +21,7 @@ const choice = { contextId: v.nullable(v.string()), wakeMinutes: v.nullable(minu
 const changeFields = v.object({
   source: v.picklist(['override', 'prompt']),
   ...choice,
+  dayKindId: v.nullable(v.string()),
   isOff: v.boolean(),
   swap: v.nullable(v.object({ date, contextIdBefore: v.nullable(v.string()) })),
 });
@@ -62,6 +64,7 @@ const MorningSchema = v.object({
   ...choice,
   /** As it is called and coloured now, so that the morning outlives a change to it. Skipped mornings have it too. */
   context: v.nullable(v.object({ name: v.string(), colour })),
+  dayKindName: v.optional(v.nullable(v.string()), null),
   /** The time that really rings, or that would have but for a skip. */
   shownMinutes: v.nullable(minutes),
   /** When it is over if nothing rings. */
@@ -107,6 +110,7 @@ export const HistorySchema = v.array(
     wakeMinutes: v.nullable(minutes),
     contextName: v.nullable(v.string()),
     contextColour: v.nullable(colour),
+    dayKindName: v.nullable(v.string()),
     /** Null for a question that nobody answered. */
     source: v.nullable(planSource),
     outcome: v.picklist(['rang', 'upEarly', 'missed', 'unknown', 'skipped', 'noAlarm', 'notArmed']),

@@ -1,7 +1,8 @@
 import type { GenericSchema } from 'valibot';
 
 import type { MorningChange } from '../planning/changes';
-import type { Context, ProtectedAlarm, Rule } from '../planning/types';
+import { LONGEST_GAP_DAYS } from '../planning/kindsByDay';
+import type { Context, DayKind, ProtectedAlarm, Rule } from '../planning/types';
 import { type Database, fromJsonRows, StorageError } from './database';
 import {
   CalendarLinksSchema,
@@ -9,6 +10,7 @@ import {
   CalendarSourcesSchema,
   ChangesSchema,
   ContextsSchema,
+  DayKindsSchema,
   ProtectedAlarmsSchema,
   parseStored,
   type PhoneState,
@@ -22,6 +24,7 @@ import {
 /** All that planning needs: the user's own records, and what this phone has read of their calendars. */
 export interface Records {
   contexts: Context[];
+  dayKinds: DayKind[];
   rules: Rule[];
   changes: MorningChange[];
   settings: Settings;
@@ -38,17 +41,20 @@ export interface Stored extends Records {
 // One statement, because each costs several trips to the database's thread.
 const SELECT_STORED = `
   WITH since AS MATERIALIZED (
-    SELECT date(min(date), '-1 day') AS date FROM (SELECT ? AS date UNION ALL
+    SELECT date(min(date), '-${1 + LONGEST_GAP_DAYS} days') AS date FROM (SELECT ? AS date UNION ALL
       SELECT dates.value FROM phone_state, json_each(phone_state.value, '$.openDates') AS dates
       WHERE name = 'progress'))
   SELECT
     (SELECT json_group_array(json_object(
       'id', id, 'name', name, 'defaultWake', default_wake, 'weekdayWake', json(weekday_wake),
-      'colour', colour, 'createdAt', created_at) ORDER BY rowid) FROM contexts) AS contexts,
+      'colour', colour, 'sound', sound, 'vibratesFirst', vibrates_first, 'createdAt', created_at) ORDER BY rowid)
+      FROM contexts) AS contexts,
+    (SELECT json_group_array(json_object('id', id, 'name', name, 'sort', sort, 'wakes', json(wakes)) ORDER BY rowid)
+      FROM day_kinds) AS dayKinds,
     (SELECT json_group_array(json_set(fields, '$.id', id, '$.order', position) ORDER BY position) FROM rules) AS rules,
     (SELECT json_group_array(json_object(
       'date', date, 'turn', turn, 'source', source, 'contextId', context_id, 'wakeMinutes', wake_minutes,
-      'isOff', json(iif(is_off, 'true', 'false')), 'swap', json(swap), 'undo', json(undo)))
+      'dayKindId', day_kind_id, 'isOff', json(iif(is_off, 'true', 'false')), 'swap', json(swap), 'undo', json(undo)))
       FROM decisions WHERE date >= (SELECT date FROM since)) AS changes,
     (SELECT json_group_array(json_object(
       'id', id, 'kind', kind, 'title', coalesce(connections.title, sources.title),
@@ -65,7 +71,8 @@ const SELECT_STORED = `
           AND day >= (SELECT unixepoch(date) / 86400 - 1 FROM since)))))
       FROM calendar_links AS links) AS calendarLinks,
     (SELECT json_group_array(json_object(
-      'date', date, 'contextId', context_id, 'wakeMinutes', wake_minutes, 'against', against))
+      'date', date, 'contextId', context_id, 'wakeMinutes', wake_minutes, 'against', against,
+      'isOverChange', over_change))
       FROM calendar_holds WHERE date >= (SELECT date FROM since)) AS protectedAlarms,
     (SELECT json_group_object(name, json(value)) FROM settings) AS settings,
     (SELECT json_group_object(name, json(value)) FROM phone_state) AS phoneState`;
@@ -81,16 +88,18 @@ function remembering<Output>(schema: GenericSchema<unknown, Output>) {
 
 export function createStoredReader() {
   const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
+  const dayKinds = remembering(DayKindsSchema);
   const [changes, settings] = [remembering(ChangesSchema), remembering(SettingsSchema)];
   const [sources, links] = [remembering(CalendarSourcesSchema), remembering(CalendarLinksSchema)];
   const [protectedAlarms, phoneState] = [remembering(ProtectedAlarmsSchema), remembering(PhoneStateSchema)];
 
-  /** Nothing dated is ever pruned, since the clock can be wrong. It is read from the day before any open date. */
+  /** Nothing dated is ever pruned, since the clock can be wrong. It is read from eight days before any open date, since a shift that long ago can still begin a gap. */
   return async function loadStored(db: Database, today: string): Promise<Stored> {
     const [row] = await db.getAllAsync<Record<keyof Stored, string>>(SELECT_STORED, [today]);
     if (!row) throw new StorageError('unreadable');
     return {
       contexts: contexts(row.contexts),
+      dayKinds: dayKinds(row.dayKinds),
       rules: rules(row.rules),
       changes: changes(row.changes),
       settings: settings(row.settings),

@@ -5,6 +5,7 @@ import { MIGRATIONS } from './migrations';
 /** What a backup holds. Every other table is this phone's own, and never leaves it. */
 export const USER_TABLES = [
   'contexts',
+  'day_kinds',
   'rules',
   'decisions',
   'settings',

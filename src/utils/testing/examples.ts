@@ -2,7 +2,15 @@ import type { Command } from '../engine/commands';
 import { reasonWords } from '../format/reasons';
 import type { ChangeParts } from '../planning/changes';
 import { planMorning } from '../planning/planMorning';
-import type { Context, DecisionSource, PlanInputs, Rule, Wake } from '../planning/types';
+import type {
+  Context,
+  DayKind,
+  DayKindSort,
+  DecisionSource,
+  PlanInputs,
+  Rule,
+  Wake,
+} from '../planning/types';
 
 /** A context whose id is its name. */
 export const context = (name: string, defaultWake: number, more: Partial<Context> = {}): Context => ({
@@ -43,6 +51,17 @@ export const onBreak = (wake: Wake, startDate: string, endDate: string) =>
   rule({ type: 'dateRange', contextIds: [], startDate, endDate, wake });
 
 export const otherwise = (contextId: string) => rule({ type: 'otherwise', contextIds: [contextId] });
+
+/** A kind of day whose id is its name. */
+export const dayKind = (sort: DayKindSort, name: string, wakes: DayKind['wakes']): DayKind => ({
+  id: name,
+  name,
+  sort,
+  wakes,
+});
+
+/** The same rule, giving kinds of day where it named places. */
+export const givingKinds = (each: Rule): Rule => ({ ...each, contextIds: [], dayKindIds: each.contextIds });
 
 export const inOrder = (...rules: Rule[]) => rules.map((each, order) => ({ ...each, order }));
 

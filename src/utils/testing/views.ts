@@ -43,6 +43,7 @@ export async function history(phone: Phone) {
       row.date,
       timeOf(row.wakeMinutes),
       row.contextName,
+      row.dayKindName,
       row.source,
       row.outcome,
       row.snoozes && `×${row.snoozes}`,

@@ -14,10 +14,9 @@ import { addDays, isRealDate } from '../../planning/days';
 import type { Fault, Faults } from '../../planning/faults';
 import { contextIdOf, unskipped } from '../../planning/plans';
 import { isTimeOfDay } from '../../planning/time';
-import { MORNINGS_AHEAD } from '../../planning/types';
-import { saveChanges } from '../../storage/inputs';
+import { MORNINGS_AHEAD, NO_KIND } from '../../planning/types';
 import type { Stored } from '../../storage/stored';
-import { changeOn, changeToTakeBack, otherChange, withChanges } from '../changes';
+import { changeOn, changeToTakeBack, otherChange, saveSteps, withChanges } from '../changes';
 import { plannedTurn, hasClosed, plannedMorning, planOn } from '../mornings';
 import { comesTwice, isSameMorning, isSounding, hasRungOrEndedEarly, type PhoneStatus } from '../phoneStatus';
 import { unless, type Verdict } from './verdict';
@@ -44,7 +43,10 @@ function dateFault(date: string, stored: Stored): Fault | undefined {
   return date > lastDate ? { code: 'tooFarAhead', lastDate } : undefined;
 }
 
-function partFaults({ contextId, wakeMinutes }: Partial<ChangeParts>, { contexts }: Stored): Faults | null {
+function partFaults(parts: Partial<ChangeParts>, { contexts, dayKinds }: Stored): Faults | null {
+  const { contextId, dayKindId, wakeMinutes } = parts;
+  if (dayKindId && dayKindId !== NO_KIND && !dayKinds.some(({ id }) => id === dayKindId))
+    return { form: 'kindDeleted' };
   if (typeof wakeMinutes === 'number' && !isTimeOfDay(wakeMinutes)) return { time: 'timeMissing' };
   return contextId && !contexts.some(({ id }) => id === contextId) ? { form: 'placeDeleted' } : null;
 }
@@ -65,7 +67,7 @@ function saving(changes: MorningChange[], stored: Stored, phone: PhoneStatus): V
   // Taking back a second alarm takes its whole turn away, which leaves nothing to check.
   const planned = changes.filter((each) => isSameMorning(each, plannedTurn(each.date, after, phone)));
   const faults = Object.assign({}, ...planned.map((each) => pastFaults(each, after, phone))) as Faults;
-  return unless(faults, (db) => saveChanges(db, changes));
+  return unless(faults, (db) => saveSteps(db, changes, stored));
 }
 
 /** Each morning gets the other's place. `parts` are set on the first, and may name the place that it gives. */
@@ -104,13 +106,14 @@ function judgeStep(
   return saving([withParts(old, parts, asks ? 'prompt' : 'override')], stored, phone);
 }
 
-/** Another alarm for today, as the date's next turn. It starts at the place where the day did. */
+/** Another alarm for today, as the date's next turn. It has the place and the chosen kind that the day had. */
 function judgeNextTurn(request: ChangeRequest, stored: Stored, phone: PhoneStatus): Verdict {
   // Today has no alarm left to switch off.
   if (request.parts.isOff && request.swapWith === undefined) return { write: async () => {} };
   if (typeof request.parts.wakeMinutes !== 'number') return { errors: { time: 'timeMissing' } };
   const morning = plannedTurn(request.date, stored, phone);
-  const parts = { contextId: contextIdOf(planOn(morning, stored, phone)), ...request.parts };
+  const { dayKindId } = changeOn(morning, stored);
+  const parts = { contextId: contextIdOf(planOn(morning, stored, phone)), dayKindId, ...request.parts };
   do morning.turn += 1;
   while (hasRungOrEndedEarly(phone, morning) || comesTwice(phone, morning));
   return judgeStep(morning, { ...request, parts }, stored, phone);
@@ -123,6 +126,22 @@ export function judgeChange(request: ChangeRequest, stored: Stored, phone: Phone
   if (isForToday && isFinishedToday(date, stored, phone)) return judgeNextTurn(request, stored, phone);
   const form = dateFault(date, stored);
   return form ? { errors: { form } } : judgeStep(plannedTurn(date, stored, phone), request, stored, phone);
+}
+
+export function judgeKinds(
+  dayKindIds: Record<string, string | null>,
+  stored: Stored,
+  phone: PhoneStatus,
+): Verdict {
+  const changes: MorningChange[] = [];
+  for (const [date, dayKindId] of Object.entries(dayKindIds)) {
+    const form = dateFault(date, stored);
+    const errors = form ? { form } : partFaults({ dayKindId }, stored);
+    if (errors) return { errors };
+    const old = changeOn(plannedTurn(date, stored, phone), stored);
+    changes.push(withParts(old, { dayKindId }, old.source));
+  }
+  return saving(changes, stored, phone);
 }
 
 export type WayBack = 'undo' | 'putBack' | 'putBothBack';

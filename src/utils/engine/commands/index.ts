@@ -1,5 +1,5 @@
 import { renumbered, withRuleMoved, withRuleSwitched } from '../../planning/ruleOrder';
-import type { Context, RuleDraft } from '../../planning/types';
+import type { Context, DayKind, RuleDraft } from '../../planning/types';
 import type { FoundLink } from '../../storage/calendars';
 import type { Entitlement, Settings } from '../../storage/schema';
 import { savePhoneState, type Stored } from '../../storage/stored';
@@ -11,7 +11,8 @@ import {
   judgeDisconnect,
   judgeReadings,
 } from './calendars';
-import { type ChangeRequest, judgeChange, judgeWayBack, type WayBack } from './changes';
+import { type ChangeRequest, judgeChange, judgeKinds, judgeWayBack, type WayBack } from './changes';
+import { judgeDayKind, judgeDeleteDayKind } from './dayKinds';
 import { judgePattern, judgePatternEdit } from './patterns';
 import { havingRules, judgeContext, judgeDeleteContext, judgeRule, judgeSettings } from './records';
 import type { Verdict } from './verdict';
@@ -20,6 +21,8 @@ import type { Verdict } from './verdict';
 export type Command =
   | { type: 'saveContext'; context: Context }
   | { type: 'deleteContext'; id: string }
+  | { type: 'saveDayKind'; dayKind: DayKind }
+  | { type: 'deleteDayKind'; id: string }
   /** With what its link has `found`, a new link never passes through being unread. */
   | { type: 'saveRule'; rule: RuleDraft; found?: FoundLink[] }
   | { type: 'switchRule'; id: string; enabled: boolean }
@@ -30,6 +33,8 @@ export type Command =
   /** These rules take the place of a saved pattern's. With none, it is deleted. */
   | { type: 'editPattern'; oldIds: string[]; rules: RuleDraft[]; found?: FoundLink[] }
   | ({ type: 'change' } & ChangeRequest)
+  /** The kind part of several mornings' changes, by date. */
+  | { type: 'changeKinds'; dayKindIds: Record<string, string | null> }
   | { type: WayBack; date: string }
   | { type: 'changeSettings'; change: Partial<Settings> }
   | { type: 'noteEntitlement'; entitlement: Omit<Entitlement, 'heardAt'> }
@@ -47,6 +52,10 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgeContext(command.context, stored);
     case 'deleteContext':
       return judgeDeleteContext(command.id, stored);
+    case 'saveDayKind':
+      return judgeDayKind(command.dayKind, stored);
+    case 'deleteDayKind':
+      return judgeDeleteDayKind(command.id, stored);
     case 'saveRule':
       return judgeRule(command.rule, command.found ?? [], stored, phone);
     case 'switchRule':
@@ -61,6 +70,8 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgePatternEdit(command, stored);
     case 'change':
       return judgeChange(command, stored, phone);
+    case 'changeKinds':
+      return judgeKinds(command.dayKindIds, stored, phone);
     case 'undo':
     case 'putBack':
     case 'putBothBack':

@@ -4,7 +4,9 @@ import { cleanName } from '../../planning/names';
 import { withRule } from '../../planning/ruleOrder';
 import type { Context, Rule, RuleDraft } from '../../planning/types';
 import { canDeleteContext, cleanRule, validateContext, validateRule } from '../../planning/validation';
+import { acrossPlaces } from '../../planning/wakes';
 import type { FoundLink } from '../../storage/calendars';
+import type { Database } from '../../storage/database';
 import * as inputs from '../../storage/inputs';
 import { EARLIEST_EVENING, LATEST_EVENING, type Settings } from '../../storage/schema';
 import { saveSettings, type Stored } from '../../storage/stored';
@@ -18,12 +20,22 @@ export const firstMorning = ({ phoneState }: Stored, phone: PhoneStatus) =>
 
 export const havingRules = (rules: Rule[]): Verdict => ({ write: (db) => inputs.replaceRules(db, rules) });
 
-export const judgeContext = (context: Context, { contexts }: Stored) =>
-  unless(validateContext(context, contexts), (db) =>
-    inputs.saveContext(db, { ...context, name: cleanName(context.name) }),
+async function fitKindsTo(db: Database, after: Context[], { contexts, dayKinds }: Stored) {
+  if (dayKinds.length === 0 || after.length === contexts.length) return;
+  await inputs.replaceDayKinds(
+    db,
+    dayKinds.map((each) => acrossPlaces(each, contexts, after)),
   );
+}
 
-export function judgeDeleteContext(id: string, { contexts, rules, settings }: Stored): Verdict {
+export const judgeContext = (context: Context, stored: Stored) =>
+  unless(validateContext(context, stored.contexts), async (db) => {
+    await inputs.saveContext(db, { ...context, name: cleanName(context.name) });
+    await fitKindsTo(db, [...stored.contexts.filter(({ id }) => id !== context.id), context], stored);
+  });
+
+export function judgeDeleteContext(id: string, stored: Stored): Verdict {
+  const { contexts, rules, settings } = stored;
   const unassigned = rules.map((rule) => ({
     ...rule,
     contextIds: rule.contextIds.map((old) => (old === id ? null : old)),
@@ -32,6 +44,11 @@ export function judgeDeleteContext(id: string, { contexts, rules, settings }: St
   return unless(blocked ? { form: 'tooFewPlaces' } : {}, async (db) => {
     await inputs.deleteContext(db, id);
     await inputs.replaceRules(db, unassigned);
+    await fitKindsTo(
+      db,
+      contexts.filter((context) => context.id !== id),
+      stored,
+    );
     const { unanswered } = settings;
     if (typeof unanswered === 'object' && unanswered.contextId === id)
       await saveSettings(db, { unanswered: 'earliest' });

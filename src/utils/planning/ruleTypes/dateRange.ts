@@ -49,6 +49,7 @@ export const dateRange: RuleLogic<'dateRange'> = {
     endDate: draft.endDate ?? '',
     ...(hasWake(draft) && { wake: draft.wake }),
     ...(typeof draft.wake === 'number' && draft.keepsLater && { keepsLater: true }),
+    ...(hasWake(draft) && draft.overShifts && { overShifts: true }),
     ...(draft.name && !isBlank(draft.name) && { name: cleanName(draft.name) }),
     ...(draft.repeat && { repeat: draft.repeat }),
   }),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { count, date, minutes } from './values';
+import { count, date, flag, minutes } from './values';
 
 export const CALENDAR_KINDS = ['device', 'google'] as const;
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
@@ -13,10 +13,6 @@ const CALENDAR_PROBLEMS = [
 ] as const;
 export type CalendarProblem = (typeof CALENDAR_PROBLEMS)[number];
 
-const flag = v.pipe(
-  v.union([v.number(), v.boolean()]),
-  v.transform((value) => Boolean(value)),
-);
 const span = v.tuple([v.number(), v.number()]);
 
 export const CalendarSourcesSchema = v.array(
@@ -77,5 +73,11 @@ export const MatchedEventsSchema = v.array(v.object({ keyword: v.string(), hash:
 export type MatchedEvent = v.InferOutput<typeof MatchedEventsSchema>[number];
 
 export const ProtectedAlarmsSchema = v.array(
-  v.object({ date, contextId: v.nullable(v.string()), wakeMinutes: minutes, against: v.string() }),
+  v.object({
+    date,
+    contextId: v.nullable(v.string()),
+    wakeMinutes: minutes,
+    against: v.string(),
+    isOverChange: flag,
+  }),
 );

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { isTimeOfDay } from '../../planning/time';
-import { type Context, CONTEXT_COLOURS } from '../../planning/types';
-import { minutes, wake } from './values';
+import { type Context, CONTEXT_COLOURS, PLACE_SOUNDS } from '../../planning/types';
+import { flag, minutes, wake } from './values';
 
 const row = v.object({
   id: v.string(),
@@ -10,6 +10,8 @@ const row = v.object({
   defaultWake: minutes,
   weekdayWake: v.record(v.string(), v.nullable(v.union([wake, v.object({ off: minutes })]))),
   colour: v.picklist(CONTEXT_COLOURS),
+  sound: v.nullable(v.picklist(PLACE_SOUNDS)),
+  vibratesFirst: flag,
   createdAt: v.string(),
 });
 
@@ -22,8 +24,13 @@ export const storedWeekdays = ({ weekdayWake, wakeBeforeOff }: Context) =>
     }),
   );
 
-function contextOf({ weekdayWake, ...rest }: v.InferOutput<typeof row>): Context {
-  const context: Context = { ...rest, weekdayWake: {} };
+function contextOf({ weekdayWake, sound, vibratesFirst, ...rest }: v.InferOutput<typeof row>): Context {
+  const context: Context = {
+    ...rest,
+    weekdayWake: {},
+    ...(sound && { sound }),
+    ...(vibratesFirst && { vibratesFirst }),
+  };
   for (const [key, own] of Object.entries(weekdayWake)) {
     const isKept = own !== null && typeof own === 'object';
     context.weekdayWake = { ...context.weekdayWake, [key]: isKept ? 'off' : own };
