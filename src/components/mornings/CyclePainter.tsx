@@ -35,6 +35,8 @@ interface Props {
   error?: string | undefined;
   /** Its controls' ids begin with this. */
   testID: string;
+  /** Each choice's id is this and its name. */
+  choiceID?: string;
 }
 
 /** Paints a cycle of any length on real dates, with any named, coloured choices. */
@@ -49,6 +51,7 @@ export function CyclePainter({
   words,
   error,
   testID,
+  choiceID = `${testID}-first`,
 }: Props) {
   const { ids } = painting;
   const [typed, setTyped] = useState(ids.length > 0 ? String(ids.length) : '');
@@ -126,7 +129,7 @@ export function CyclePainter({
                   colour={colour}
                   selected={id === brush}
                   onPress={() => choose(id)}
-                  testID={`${testID}-first-${name}`}
+                  testID={`${choiceID}-${name}`}
                 />
               ))}
             </Chips>

@@ -15,7 +15,10 @@ const WORDS = {
   later: 'All a night later',
 };
 
-type Props = Pick<ComponentProps<typeof CyclePainter>, 'painting' | 'onChange' | 'from' | 'error' | 'testID'>;
+type Props = Pick<
+  ComponentProps<typeof CyclePainter>,
+  'painting' | 'onChange' | 'from' | 'error' | 'testID' | 'choiceID'
+>;
 
 /** The painter with the user's places, and their wake times above the nights. */
 export function PlacePainter(props: Props) {

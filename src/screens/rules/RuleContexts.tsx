@@ -1,4 +1,4 @@
-import { Chip, Chips, Field, IconButton } from '../../components';
+import { Chip, Chips, Field, Rows, SectionRow } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { FieldsProps } from './editorDraft';
@@ -64,30 +64,32 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
           ))}
         </Chips>
       )}
-      {contextIds.length > 0 && (
-        <Chips label="Places in turn" role="group">
-          {contextIds.map((contextId, index) => {
-            const position = contexts.findIndex(({ id }) => id === contextId);
-            const context = contexts[position];
-            const label = `${stepName(index)}: ${context?.name ?? 'no place'}`;
-            return (
-              <Chip
-                key={index}
-                label={label}
-                aria-label={`${label}. Change`}
-                colour={context?.colour}
-                onPress={() => put(index, contexts[(position + 1) % contexts.length]?.id ?? null)}
-                testID="rule-step"
-              />
-            );
-          })}
-          <IconButton
+      <Rows>
+        {contextIds.map((contextId, index) => {
+          const position = contexts.findIndex(({ id }) => id === contextId);
+          const context = contexts[position];
+          return (
+            <SectionRow
+              key={index}
+              title={context?.name ?? 'No place'}
+              tone={context?.colour}
+              value={stepName(index)}
+              icon="repeat"
+              accessibilityHint="Changes its place"
+              onPress={() => put(index, contexts[(position + 1) % contexts.length]?.id ?? null)}
+              testID="rule-step"
+            />
+          );
+        })}
+        {contextIds.length > 0 && (
+          <SectionRow
+            title="Remove the last"
+            tone="soft"
             icon="minus"
-            label="Remove the last"
             onPress={() => change({ contextIds: contextIds.slice(0, -1) })}
           />
-        </Chips>
-      )}
+        )}
+      </Rows>
     </Field>
   );
 }

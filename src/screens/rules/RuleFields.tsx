@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Chip, Chips, Field, WeekdayPicker } from '../../components';
 import { ordinalName } from '../../utils/format/rules';
 import { MAX_ALTERNATING_WEEKS } from '../../utils/planning/ruleTypes/alternatingWeeks';
-import { MAX_CYCLE_DAYS } from '../../utils/planning/ruleTypes/cycle';
 import { ORDINALS, WEEKEND_MORNINGS } from '../../utils/planning/ruleTypes/monthlyWeekends';
 import type { RuleType } from '../../utils/planning/types';
+import { CycleNights } from './CycleNights';
 import type { FieldsProps } from './editorDraft';
 import { RangeFields } from './RangeFields';
 import { ContextSequence, OneContext } from './RuleContexts';
@@ -91,8 +91,7 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
   ),
   cycle: (props) => (
     <>
-      <ContextSequence {...props} most={MAX_CYCLE_DAYS} stepName={(index) => `Day ${index + 1}`} />
-      <Anchor {...props} label="The morning of day 1" />
+      <CycleNights {...props} />
       <StartAndEnd {...props} />
     </>
   ),

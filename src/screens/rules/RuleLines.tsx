@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
 
-import { Dot, Remark, Row, Text } from '../../components';
+import { Remark, Row, Text } from '../../components';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { nightsByPlace } from '../../utils/format/ruleNights';
 import { LINK_MARKS, linkInWords, replacementInWords, RULE_MARKS } from '../../utils/format/rules';
+import { shapeOf } from '../../utils/format/stays';
 import { replacementOf } from '../../utils/planning/replacement';
 import type { RuleMark } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
 import { markLink } from '../../utils/planning/votes';
 
 /** Who has which nights. */
-export function RulePlaces({ rule, namesOnly }: { rule: Rule; namesOnly?: boolean }) {
+export function RulePlaces({ rule }: { rule: Rule }) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const from = useFirstMorning();
   const places = useMemo(() => nightsByPlace(rule, from), [rule, from]);
@@ -18,11 +19,13 @@ export function RulePlaces({ rule, namesOnly }: { rule: Rule; namesOnly?: boolea
     const context = contexts.find(({ id }) => id === contextId);
     return (
       context && (
-        <Row key={context.id}>
-          <Dot $tone={context.colour} $size={8} />
+        <Row key={context.id} $gap="xs" style={{ alignItems: 'flex-start' }}>
+          <Text aria-hidden preset="caption" tone={context.colour} style={{ flexShrink: 0 }}>
+            {shapeOf(context.id, contexts)}
+          </Text>
           <Text preset="caption">
             {context.name}
-            {nights && !namesOnly && <Text preset="caption" tone="soft">{` · ${nights}`}</Text>}
+            {nights && <Text preset="caption" tone="soft">{` · ${nights}`}</Text>}
           </Text>
         </Row>
       )

@@ -1,19 +1,20 @@
 // What saving the editor's draft would do.
 import { useMemo, useState } from 'react';
 
-import { Dialog, Icon, Remark, Stack, Text, Touchable } from '../../components';
+import { Card, Dialog, Icon, Remark, Row, Stack, Text, Touchable } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { lossesInWords, ruleInALine } from '../../utils/format/rules';
+import { lossesInWords, ruleDetail, ruleTitle } from '../../utils/format/rules';
 import { dateOf, daysBetween } from '../../utils/planning/days';
 import { hasFaults } from '../../utils/planning/faults';
 import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
 import type { Rule, RuleDraft } from '../../utils/planning/types';
 import { cleanRule, validateRule } from '../../utils/planning/validation';
 import { markedBy } from '../../utils/planning/votes';
+import { space, target } from '../../utils/theme/theme';
 import { MorningsPreview } from './MorningsPreview';
-import { MarkRemark } from './RuleLines';
+import { MarkRemark, RulePlaces } from './RuleLines';
 
 /** The rule that the draft stands for, the list with it saved, and its mark there. Null until the draft is whole. */
 export function useOnceSaved(draft: RuleDraft) {
@@ -33,7 +34,7 @@ export type OnceSaved = NonNullable<ReturnType<typeof useOnceSaved>>;
 function previewStart(rule: Rule, { calendars }: TriedLink, first: string) {
   const [firstMarked] = rule.type === 'calendar' ? markedBy(rule, calendars.links, first) : [];
   const covered = firstMarked === undefined ? firstCovered(rule, first) : dateOf(firstMarked);
-  return covered && daysBetween(first, covered) >= 7 ? covered : first;
+  return covered && daysBetween(first, covered) >= 6 ? covered : first;
 }
 
 interface Props {
@@ -44,7 +45,7 @@ interface Props {
 /** The whole rule, five weeks of it, every change, and which rule loses mornings to which. */
 function WholePreview({ saved: { rule, rules, mark }, link, from }: Props & { from: string }) {
   const first = useFirstMorning();
-  const summary = useSnapshot((snapshot) => ruleInALine(rule, first, snapshot));
+  const detail = useSnapshot(({ hour12 }) => ruleDetail(rule, hour12));
   const changes = useChangedMornings({ rules, calendars: link.calendars });
   const losses = useMemo(
     () => lossesInWords(lossesAround(rule, rules, first), rule.id),
@@ -52,9 +53,15 @@ function WholePreview({ saved: { rule, rules, mark }, link, from }: Props & { fr
   );
   return (
     <>
-      <Text preset="label" testID="rule-summary">
-        {summary}
-      </Text>
+      <Card $gap="xs" testID="rule-summary">
+        <Text>{ruleTitle(rule)}</Text>
+        {detail !== '' && (
+          <Text preset="caption" tone="soft">
+            {detail}
+          </Text>
+        )}
+        <RulePlaces rule={rule} />
+      </Card>
       <Text preset="caption" testID="rule-all-changes">
         {changes}
       </Text>
@@ -68,7 +75,7 @@ function WholePreview({ saved: { rule, rules, mark }, link, from }: Props & { fr
   );
 }
 
-const LINE = { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 } as const;
+const LINE = { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: target.least } as const;
 
 /** The next morning that changes, and why the rule does nothing if that is so. It opens to more. */
 function ChangesLine(props: Props & { from: string }) {
@@ -109,8 +116,22 @@ export function RulePreview({ saved, link }: { saved: OnceSaved | null; link: Tr
   const from = saved ? previewStart(saved.rule, link, first) : first;
   return (
     <Stack $gap="xs">
-      {saved && <ChangesLine saved={saved} link={link} from={from} />}
-      <MorningsPreview from={from} weeks={1} rules={saved?.rules} calendars={link.calendars} />
+      {saved ? (
+        <ChangesLine saved={saved} link={link} from={from} />
+      ) : (
+        // As tall as the line that follows it, which would otherwise rise over the field that was just tapped.
+        <Row style={LINE}>
+          <Text preset="caption" tone="soft">
+            Your coming mornings, as they are now
+          </Text>
+        </Row>
+      )}
+      <MorningsPreview
+        from={from}
+        untitled={from === first}
+        rules={saved?.rules}
+        calendars={link.calendars}
+      />
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { Button, ErrorText, Page, pageContent, Stack, Text, Toggle } from '../../components';
+import { Button, ErrorText, Page, pageContent, Section, Stack, Text } from '../../components';
 import { useDragGesture } from '../../hooks/useDragGesture';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -49,6 +49,12 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
   const mover = (position: number, to: number) =>
     isMovable(current[position]) && isMovable(current[to]) ? () => move(position, to) : undefined;
 
+  const arrows = {
+    label: showsArrows ? 'Hide arrows' : 'Move with arrows',
+    onPress: () => setShowsArrows(!showsArrows),
+    testID: 'rules-arrows',
+  };
+
   return (
     <Page
       title="All rules"
@@ -66,20 +72,15 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
         initialNumToRender={8}
         contentContainerStyle={pageContent}
         ListHeaderComponent={
-          <Stack $gap="xs" style={{ marginBottom: space.s }}>
-            <Text preset="caption" tone="soft">
-              {current.length > 0
-                ? 'The first rule that matches a morning wins. If none does, the app asks.'
-                : 'Without a rule, the app asks every evening.'}
-            </Text>
-            {current.filter(isMovable).length > 1 && (
-              <Toggle
-                label="Move with arrows"
-                on={showsArrows}
-                onChange={setShowsArrows}
-                testID="rules-arrows"
-              />
-            )}
+          <Stack style={{ marginBottom: space.m }}>
+            <Section
+              title="First match wins"
+              action={current.filter(isMovable).length > 1 ? arrows : undefined}
+            >
+              <Text preset="caption" tone="soft">
+                If no rule matches a morning, the app asks.
+              </Text>
+            </Section>
           </Stack>
         }
         ListFooterComponent={

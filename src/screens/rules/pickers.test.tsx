@@ -27,14 +27,14 @@ const pickTime = (testID, time) => pick(testID, `2027-01-01T${time}Z`);
 test.each([
   ['weekdays', ['context-A', 'weekday-2'], null],
   ['alternatingWeeks', ['context-A', 'context-B'], '2027-02-06'],
-  ['cycle', ['context-A', 'context-B', 'context-B'], '2027-02-06'],
+  ['cycle', ['context-A', 'later'], '2027-02-10'],
   ['monthlyWeekends', ['context-A', 'ordinal-1', 'weekday-6'], null],
   ['weekParity', ['context-A', 'context-B', 'weekday-5'], null],
   ['otherwise', ['context-A'], null],
 ])('a rule of type %s takes From and Until, and each can be cleared', async (type, choices, anchorDate) => {
   const { stored } = await launch({ rules: [] });
   await tap('home-rules', 'rule-add', `rule-type-${type}`, ...choices.map((choice) => `rule-${choice}`));
-  if (anchorDate) await pickDate('rule-anchor', anchorDate);
+  if (type === 'alternatingWeeks') await pickDate('rule-anchor', anchorDate);
   await pickDate('rule-start', '2027-02-01');
   await pickDate('rule-end', '2027-06-30');
   await tap('rule-save');
@@ -42,7 +42,7 @@ test.each([
     stored().rules.map((rule) => [rule.type, rule.anchorDate ?? null, rule.startDate, rule.endDate]);
   expect(dates()).toEqual([[type, anchorDate, '2027-02-01', '2027-06-30']]);
 
-  await tap('rule-edit', 'rule-end-clear', 'rule-start-clear', 'rule-save');
+  await tap('schedule-rules', 'rule-open', 'rule-end-clear', 'rule-start-clear', 'rule-save');
   expect(dates()).toEqual([[type, anchorDate, undefined, undefined]]);
 });
 

@@ -5,7 +5,7 @@ import { Rows, Section, SectionRow } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { dateSpan } from '../../utils/format/dates';
 import { rangeDetail } from '../../utils/format/rules';
-import { rangesByDate } from '../../utils/format/schedule';
+import { rangesByDate } from '../../utils/format/rangesByDate';
 import type { RuleOf } from '../../utils/planning/types';
 import type { Navigation } from '../routes';
 import { RulePlaces, RuleRemarks } from '../rules/RuleLines';
@@ -19,7 +19,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
   const [showsPast, setShowsPast] = useState(false);
   const [firstComing, moreComing] = useFirstRows(coming, 'schedule-more-dates');
   const [firstPast, morePast] = useFirstRows(showsPast ? past : [], 'schedule-more-past');
-  const add = () => navigation.navigate('RuleEditor', { isBreak: true });
+  const add = () => navigation.navigate('Month', { adds: 'break' });
 
   const rowOf = (range: RuleOf<'dateRange'>) => (
     <SectionRow
@@ -41,7 +41,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
         coming.length > 0
           ? {
               label: 'Add',
-              'aria-label': 'Add dates',
+              'aria-label': 'Add a break',
               icon: 'plus',
               onPress: add,
               testID: 'schedule-add-dates',
@@ -52,7 +52,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
       <Rows>
         {coming.length === 0 && (
           <SectionRow
-            title="Add dates"
+            title="Add a break"
             detail="A week off, a trip, or Christmas at the other place"
             icon="plus"
             onPress={add}
@@ -63,7 +63,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
         {moreComing}
         {past.length > 0 && (
           <SectionRow
-            title="Past dates"
+            title="Past"
             tone="soft"
             value={String(past.length)}
             icon={showsPast ? 'up' : 'down'}

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
-import { Form, Page, Rows, SectionRow } from '../../components';
+import { Form, GridKey, Page, Rows, SectionRow, Stack } from '../../components';
+import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { daysIntoWeek } from '../../utils/format/cells';
 import { markRules } from '../../utils/planning/ruleOrder';
 import type { ScreenProps } from '../routes';
 import { AddAndDone } from '../rules/AddAndDone';
@@ -12,6 +14,9 @@ import { WhereYouSleep } from './WhereYouSleep';
 /** The rules as people think of them. Their types and their order are one row away. */
 export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
   const [rules, from] = [useSnapshot((snapshot) => snapshot.rules), useFirstMorning()];
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  // Late in the week, the rest of it counts for too little.
+  const weeks = daysIntoWeek(from, useFirstWeekday()) > 3 ? 3 : 2;
   const marks = useMemo(
     () => new Map(markRules(rules, from).map((mark, index) => [rules[index]?.id, mark])),
     [rules, from],
@@ -24,7 +29,15 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
       footer={<AddAndDone addID="rule-add" doneID="rules-done" />}
     >
       <Form compact>
-        <MorningsPreview from={from} weeks={2} />
+        <Stack $gap="xs">
+          <MorningsPreview
+            from={from}
+            weeks={weeks}
+            untitled
+            onPress={(date) => navigation.navigate('Change', { date })}
+          />
+          <GridKey contexts={contexts} />
+        </Stack>
         <WhereYouSleep {...listing} />
         <HolidaysAndDates {...listing} />
         <Rows>

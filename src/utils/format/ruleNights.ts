@@ -50,7 +50,7 @@ function nextStay(rule: Rule, contextId: string | null, from: string) {
 function nightsOf(rule: Rule, contextId: string | null, from: string): string | null {
   switch (rule.type) {
     case 'weekdays':
-      return rule.weekdays.length === 7 ? null : `Wake there ${weekdayRuns(rule.weekdays)}`;
+      return rule.weekdays.length === 7 ? null : `${weekdayRuns(rule.weekdays)} mornings`;
     case 'monthlyWeekends':
       return nightsBefore(rule.weekdays);
     case 'weekParity':

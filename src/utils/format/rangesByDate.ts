@@ -1,9 +1,7 @@
-// The order and the words of the schedule's rows.
-import { addDays, dateOf, dayNumber, daysBetween, weekdayName, weekdayOfDate } from '../planning/days';
-import { contextIdOf } from '../planning/plans';
+// The order of the schedule's dates.
+import { dateOf, dayNumber } from '../planning/days';
 import { logicOf } from '../planning/ruleTypes';
-import { type Context, MORNINGS_AHEAD, type Plan, type Rule, type RuleOf } from '../planning/types';
-import { shortDate } from './dates';
+import { MORNINGS_AHEAD, type Rule, type RuleOf } from '../planning/types';
 
 type Range = RuleOf<'dateRange'>;
 
@@ -29,17 +27,4 @@ export function rangesByDate(rules: Rule[], from: string) {
     coming: ranges.filter(({ endDate }) => endDate >= from),
     past: ranges.filter(({ endDate }) => endDate < from).reverse(),
   };
-}
-
-/** The next evening on which one changes places. `plans` begin with this morning's. */
-export function nextHandover(plans: Plan[], today: string, contexts: Context[]): string | null {
-  const places = plans.map(contextIdOf);
-  const day = places.findIndex((id, index) => id && places[index - 1] && id !== places[index - 1]);
-  const place = contexts.find(({ id }) => id === places[day])?.name;
-  if (!place) return null;
-  const evening = addDays(today, day - 1);
-  if (evening === today) return `Next handover this evening, to ${place}`;
-  return daysBetween(today, evening) < 7
-    ? `Next handover on ${weekdayName(weekdayOfDate(evening))} evening, to ${place}`
-    : `Next handover on the evening of ${shortDate(evening)}, to ${place}`;
 }
