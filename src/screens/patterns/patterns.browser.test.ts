@@ -116,12 +116,12 @@ test('a scheduled pattern can be chosen again from later, or deleted, and the ol
   const untilMarch6 = 27 + 28 + 5;
   expect((await year()).slice(0, untilMarch6 + 14)).toBe(`${before.slice(0, untilMarch6)}BBBBBBBAAAAAAA`);
 
-  await user.tap('home-rules');
+  await user.tap('home-rules', 'schedule-rules');
   await user.sees('Replaced by “Your week on, week off pattern” from Sat 6 Mar 2027');
-  await user.find('rule-edit').last().click();
+  await user.find('rule-open').last().click();
   await user.tap('rule-delete');
   await user.sees('“Your 2-2-3 pattern”, which it replaced, will go on.');
-  await user.tap('confirm', 'rules-done');
+  await user.tap('confirm', 'list-done');
   expect(await year()).toBe(before);
 });
 

@@ -6,6 +6,7 @@ import { useDragGesture } from '../../hooks/useDragGesture';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import { counted } from '../../utils/format/dates';
+import { givesPlace } from '../../utils/planning/kindRules';
 import { isLast } from '../../utils/planning/ruleTypes';
 import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
 import type { Rule } from '../../utils/planning/types';
@@ -19,7 +20,7 @@ const isMovable = (rule: Rule | undefined) => rule !== undefined && !isLast(rule
 
 /** Every rule in the order in which they count. */
 export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
-  const saved = useSnapshot((snapshot) => snapshot.rules);
+  const saved = useSnapshot((snapshot) => snapshot.rules.filter(givesPlace));
   const from = useFirstMorning();
   const { submit, errors } = useSubmit();
   const dragging = useDragGesture(move);

@@ -4,6 +4,7 @@ import { Form, GridKey, Page, Rows, SectionRow, Stack } from '../../components';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { daysIntoWeek } from '../../utils/format/cells';
+import { givesPlace } from '../../utils/planning/kindRules';
 import { markRules } from '../../utils/planning/ruleOrder';
 import type { ScreenProps } from '../routes';
 import { AddAndDone } from '../rules/AddAndDone';
@@ -13,7 +14,7 @@ import { WhereYouSleep } from './WhereYouSleep';
 
 /** The rules as people think of them. Their types and their order are one row away. */
 export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
-  const [rules, from] = [useSnapshot((snapshot) => snapshot.rules), useFirstMorning()];
+  const [rules, from] = [useSnapshot((snapshot) => snapshot.rules.filter(givesPlace)), useFirstMorning()];
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   // Late in the week, the rest of it counts for too little.
   const weeks = daysIntoWeek(from, useFirstWeekday()) > 3 ? 3 : 2;
