@@ -19,15 +19,15 @@ const styles = StyleSheet.create({
     minHeight: 37,
     justifyContent: 'center',
     borderRadius: 8,
-    borderWidth: 1.5,
   },
-  // As wide as the column, so that "12:45p" stays on one line on the smallest phone.
-  day: { fontSize: 12, lineHeight: 16, textAlign: 'center', marginHorizontal: -2.5 },
+  // Drawn over the date, so that it takes no width from "12:45p" on the smallest phone.
+  frame: { position: 'absolute', inset: 0, borderRadius: 8, borderWidth: 1.5 },
+  day: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
   time: { fontSize: 13, fontWeight: '600', letterSpacing: -0.3 },
-  longTime: { fontSize: 11, letterSpacing: -0.5 },
+  twelveHour: { fontSize: 11.5, letterSpacing: -0.5 },
   silent: { fontWeight: '400' },
-  lock: { position: 'absolute', top: 0, left: -1 },
-  dot: { position: 'absolute', top: 2, right: 2, width: 5, height: 5, borderRadius: 3 },
+  lock: { position: 'absolute', top: 2, left: 0 },
+  dot: { position: 'absolute', top: 3, right: 3, width: 5, height: 5, borderRadius: 3 },
 });
 
 /** A browser's voice control finds a button only by the words on it, so there they end its name. */
@@ -56,13 +56,19 @@ export const MorningCell = memo(function MorningCell(props: Props) {
       ? (words.colour ?? 'text')
       : 'soft';
   const face = (
-    <View style={[styles.face, { backgroundColor: fill, borderColor: selected ? colours.text : fill }]}>
-      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.day, { color: ink('soft') }]}>
+    <View style={[styles.face, { backgroundColor: fill }]}>
+      {selected && <View style={[styles.frame, { borderColor: colours.text }]} />}
+      <Text
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        numberOfLines={2}
+        adjustsFontSizeToFit={words.time.length > 5}
+        style={[styles.day, { color: ink('soft') }]}
+      >
         {words.time ? `${words.day}\n` : words.day}
         <Text
           style={[
             styles.time,
-            words.time.length > 5 && styles.longTime,
+            words.isTwelveHour && styles.twelveHour,
             !words.rings && styles.silent,
             { color: ink(timeTone) },
           ]}

@@ -19,6 +19,8 @@ export interface House {
   name?: string;
   /** What would ring there. */
   wake?: string;
+  /** What stands for it in a short band of the week. */
+  shape?: string;
 }
 
 /** About as wide as a letter of a sign, in points. */
@@ -92,6 +94,9 @@ const Building = memo(function Building({ house, index, asks, fits, onPress }: B
           {name}
         </Text>
         <Text preset="caption" tone={asks ? 'onFill' : lit ? 'text' : 'soft'} centred>
+          {house.shape && !asks && (
+            <Text aria-hidden preset="caption" tone={colour}>{`${house.shape} `}</Text>
+          )}
           {wake}
         </Text>
       </View>

@@ -1,14 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import { Button } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
+import { breakOn } from '../../utils/format/monthRows';
 import { ruleTitle } from '../../utils/format/rules';
 import { target } from '../../utils/theme/theme';
 
 /** Names the break that the morning lies in, and leads to it. */
-export function BreakLink({ ruleId }: { ruleId: string }) {
+export function BreakLink({ date }: { date: string }) {
   const navigation = useNavigation();
-  const rule = useSnapshot(({ rules }) => rules.find(({ id }) => id === ruleId));
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const rule = useMemo(() => breakOn(date, rules), [date, rules]);
   if (!rule) return null;
   return (
     <Button
@@ -17,7 +20,7 @@ export function BreakLink({ ruleId }: { ruleId: string }) {
       kind="quiet"
       icon="calendar"
       height={target.least}
-      onPress={() => navigation.dispatch(StackActions.replace('RuleEditor', { id: ruleId }))}
+      onPress={() => navigation.dispatch(StackActions.replace('RuleEditor', { id: rule.id }))}
       testID="override-break"
     />
   );

@@ -22,7 +22,7 @@ interface Props {
 
 /** The sheet never shrinks, and what comes and goes is below the dial, so nothing moves under the finger. */
 export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
-  const { date, plan, preview, errors, isSwitchedOff } = change;
+  const { date, preview, errors, isSwitchedOff } = change;
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const today = useSnapshot(({ now }) => now.date);
@@ -95,7 +95,7 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
           />
           <Chip label="Swap" aria-label="Swap with another morning" onPress={onSwap} testID="override-swap" />
         </Row>
-        {plan.inBreak && <BreakLink ruleId={plan.inBreak.id} />}
+        <BreakLink date={date} />
         <WaysBack change={change} close={close} />
       </Stack>
     </Sheet>

@@ -4,6 +4,7 @@ import { Village } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
+import { shapeOf } from '../../utils/format/stays';
 import { weekdayOfDate } from '../../utils/planning/days';
 import { contextIdOf, ringMinutes, usualPlan } from '../../utils/planning/plans';
 import { wakeAt } from '../../utils/planning/wakes';
@@ -34,7 +35,14 @@ export function Houses({ date, submit }: { date: string; submit: Submit }) {
   const houses = contexts.map((context) => {
     const { id, name, colour } = context;
     const wake = id === litId ? ringMinutes(plan) : (ownWake ?? wakeAt(context, weekdayOfDate(date), plan));
-    return { id, name, colour, lit: id === litId, wake: formatWake(wake ?? 'off', hour12) };
+    return {
+      id,
+      name,
+      colour,
+      shape: shapeOf(id, contexts),
+      lit: id === litId,
+      wake: formatWake(wake ?? 'off', hour12),
+    };
   });
   return <Village houses={houses} asks={asks} onPress={choose} />;
 }

@@ -45,7 +45,7 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
       ListHeaderComponent={
         <Stack $gap="xs">
           <Text preset="caption" tone="soft">
-            When you wake, and below it where you sleep.
+            A band is where you sleep, from evening to morning.
           </Text>
           <GridKey contexts={look.contexts} />
           {children}

@@ -35,6 +35,14 @@ test('a break can be tapped last morning first, and opens from the month’s hea
   expect(await user.morning('2027-03-01')).toBe('Monday 1 March, B, 06:15');
 });
 
+test('a break that is added from the schedule is chosen in the month, and returns there', async () => {
+  const user = await visit();
+  await user.setUpWeekdays();
+  await user.tap('home-rules', 'schedule-add-dates', 'month-cancel', 'schedule-add-dates');
+  await user.tap('day-2027-02-15', 'day-2027-02-19', 'rule-wake-off', 'rule-save');
+  await user.sees('15 – 19 Feb', 'schedule-dates');
+});
+
 test('a first morning can be taken back, and is not lost without a question', async () => {
   const user = await visit();
   await user.setUpWeekdays();

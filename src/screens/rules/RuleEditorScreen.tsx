@@ -47,7 +47,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
     [saved, planner, first],
   );
   const replacement = !isRange(draft) && replacementOf(draft, rules);
-  const preview = <RulePreview saved={saved} link={link} />;
+  const preview = <RulePreview draft={draft} saved={saved} link={link} />;
   // The choice of a type is a step of the editor, and closes with it.
   const close = () => navigation.pop(navigation.getState().routes.at(-2)?.name === 'RuleType' ? 2 : 1);
 

@@ -6,7 +6,7 @@ import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { lossesInWords, ruleDetail, ruleTitle } from '../../utils/format/rules';
-import { dateOf, daysBetween } from '../../utils/planning/days';
+import { dateOf, daysBetween, isRealDate } from '../../utils/planning/days';
 import { hasFaults } from '../../utils/planning/faults';
 import { firstCovered, lossesAround, markRules, withRule } from '../../utils/planning/ruleOrder';
 import type { Rule, RuleDraft } from '../../utils/planning/types';
@@ -110,10 +110,20 @@ function ChangesLine(props: Props & { from: string }) {
   );
 }
 
-/** A week of the rule's first mornings, or of the coming ones as they are while the draft is not whole. */
-export function RulePreview({ saved, link }: { saved: OnceSaved | null; link: TriedLink }) {
+/** A week of the rule's first mornings, or of those from its start as they are while the draft is not whole. */
+export function RulePreview({
+  draft,
+  saved,
+  link,
+}: {
+  draft: RuleDraft;
+  saved: OnceSaved | null;
+  link: TriedLink;
+}) {
   const first = useFirstMorning();
-  const from = saved ? previewStart(saved.rule, link, first) : first;
+  const { startDate } = draft;
+  const isAhead = startDate && isRealDate(startDate) && startDate > first;
+  const from = saved ? previewStart(saved.rule, link, first) : isAhead ? startDate : first;
   return (
     <Stack $gap="xs">
       {saved ? (

@@ -30,6 +30,8 @@ test('a new break has nothing chosen, and asks about the alarm if only a place i
   await user.tap('rule-wake-usual', 'rule-save');
   await user.find('rule-save').waitFor({ state: 'detached' });
   expect(await user.systemAlarm()).toBe('2027-02-09T07:00Z');
+  await user.tap('day-2027-02-10', 'override-break');
+  expect(await user.find('rule-wake-usual').getAttribute('aria-checked')).toBe('true');
 });
 
 test('a break between the usual times asks about the later mornings, and again for another time', async () => {
@@ -79,6 +81,7 @@ test('a break wholly in the past says why it would do nothing', async () => {
   const user = await visit();
   await user.setUpWeekdays();
   await user.chooseBreak('2027-02-15', '2027-02-19');
+  await user.find('preview-2027-02-15').waitFor();
   await user.find('rule-start').fill('2026-02-15');
   await user.find('rule-end').fill('2026-02-19');
   await user.tap('rule-wake-off', 'rule-save');

@@ -56,6 +56,7 @@ export interface CellWords {
   rings: boolean;
   isChanged: boolean;
   isUnarmed: boolean;
+  isTwelveHour: boolean;
 }
 
 function shortTime(minutes: number, hour12: boolean) {
@@ -95,6 +96,7 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
     rings: minutes !== null,
     isChanged,
     isUnarmed,
+    isTwelveHour: style.hour12,
   };
 }
 

@@ -26,6 +26,13 @@ function breaksIn(from: string, [places = [], breaks = []]: Winners, rules: Rule
   });
 }
 
+/** The break that sets a morning's alarm, or else the one that gives only its place. */
+export function breakOn(date: string, rules: Rule[]) {
+  const [places, breaks] = winnersIn(rules, [dayNumber(date), dayNumber(date)]);
+  const winner = breaks?.[0] ?? places?.[0];
+  return rules.find(({ id, type }) => id === winner && type === 'dateRange');
+}
+
 /** The year as a title and its weeks for each month. */
 export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekday: number): MonthRow[] {
   const rows: MonthRow[] = [];
