@@ -1,7 +1,7 @@
 // What rings at a place. Strongest first: a shift, a break, a holiday, the place's usual time.
 import type { Context, DayKind, KindWake, Plan, Wake } from './types';
 
-const SUNDAY = 7;
+export const SUNDAY = 7;
 
 /** What lies over a morning, wherever it starts. */
 export type Day = Pick<Plan, 'inBreak' | 'dayKinds'>;
