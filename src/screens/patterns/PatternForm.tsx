@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Button, ConfirmDiscard, DateField, ErrorText, Form, Page } from '../../components';
+import { Button, ConfirmDiscard, DateField, ErrorText, Form, Page, Remark } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useIsTyping } from '../../hooks/useIsTyping';
 import { inMyCalendar, NO_PATTERN, paintMyOwn } from '../../utils/patterns';
@@ -30,6 +30,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
   const { pattern, saved } = subject;
   const { height, fontScale } = useWindowDimensions();
   const pinsChanges = !useIsTyping() && height / fontScale >= PINS_CHANGES_FROM && Boolean(saved);
+  const linkPlace = subject.contexts.find(({ id }) => id === editor.linkDraft.contextIds[0]);
   const linkRule = rules?.find(({ type }) => type === 'calendar');
   const changes = outcome && (saved ? editor.isEdited : editor.replaced.length > 0) && (
     <PatternChanges replaced={editor.replaced} rules={outcome} calendars={link.calendars} />
@@ -75,6 +76,9 @@ export function PatternForm({ editor, onBack, children }: Props) {
             onAnswer={(value) => answer(question.key, value)}
           />
         ))}
+        {pattern === inMyCalendar && linkPlace && (
+          <Remark icon="calendar" tone={linkPlace.colour}>{`Matching events mean: ${linkPlace.name}`}</Remark>
+        )}
         {pattern === inMyCalendar && (
           <LinkFields
             draft={editor.linkDraft}
