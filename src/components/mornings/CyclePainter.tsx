@@ -31,7 +31,7 @@ interface Props {
   look: Omit<GridLook, 'contexts'>;
   /** The mornings from `from` on, for their wake times. Without it the grid has the bands alone. */
   plansOf?: (count: number) => Plan[];
-  words: Record<'length' | 'fill' | 'paint' | 'hint' | 'earlier' | 'later', string>;
+  words: Record<'length' | 'fill' | 'paint' | 'hint' | 'move' | 'earlier' | 'later', string>;
   error?: string | undefined;
   /** Its controls' ids begin with this. */
   testID: string;
@@ -58,7 +58,8 @@ export function CyclePainter({
   const [cutOff, setCutOff] = useState<Painting['ids']>([]);
   const [brush, setBrush] = useState<string | null>();
   const [isTyping, setIsTyping] = useState(false);
-  const isBlank = !choices.some(({ id }) => ids.includes(id));
+  const isChosen = (id: string | null) => choices.some((choice) => choice.id === id);
+  const hasGaps = !ids.every(isChosen);
 
   function resize(text: string) {
     const length = /^\d+$/.test(text.trim()) ? Number(text) : 0;
@@ -77,9 +78,10 @@ export function CyclePainter({
 
   function choose(id: string | null) {
     setBrush(id);
-    if (!isBlank || ids.length === 0) return;
-    setCutOff([]);
-    onChange({ ...painting, ids: ids.map(() => id) });
+    if (!hasGaps) return;
+    const filled = (each: Painting['ids']) => each.map((old) => (isChosen(old) ? old : id));
+    setCutOff(filled);
+    onChange({ ...painting, ids: filled(ids) });
   }
 
   function onPress(morning: string) {
@@ -93,9 +95,9 @@ export function CyclePainter({
   const count = Math.ceil((lead + Math.max(ids.length, LEAST_DAYS)) / 7) * 7 - lead + 1;
   const bandsAlone = () =>
     Array.from({ length: count }, (_, day) => ({ contextId: idOn(painting, addDays(from, day)) }));
-  const plans = ids.length === 0 ? [] : (plansOf?.(count) ?? bandsAlone());
+  const plans = ids.length === 0 ? [] : plansOf && !hasGaps ? plansOf(count) : bandsAlone();
   const contexts = choices.flatMap(({ id, name, colour }) => (id && colour ? { id, name, colour } : []));
-  const brushLabel = isBlank ? words.fill : words.paint;
+  const brushLabel = hasGaps ? words.fill : words.paint;
   const slim = { kind: 'quiet', height: target.least, style: { flexGrow: 1 } } as const;
   return (
     <>
@@ -120,7 +122,7 @@ export function CyclePainter({
       </Field>
       {ids.length > 0 && (
         <>
-          <Field label={brushLabel} hint={isBlank ? undefined : words.hint} error={error}>
+          <Field label={brushLabel} hint={words.hint} error={error}>
             <Chips label={brushLabel}>
               {choices.map(({ id, name, colour }) => (
                 <Chip
@@ -142,21 +144,23 @@ export function CyclePainter({
             look={{ ...look, contexts, onPress }}
           />
           <GridKey contexts={contexts} />
-          {!isBlank && (
-            <Row $wrap>
-              <Button
-                {...slim}
-                label={words.earlier}
-                onPress={() => onChange(shifted(painting, -1))}
-                testID={`${testID}-earlier`}
-              />
-              <Button
-                {...slim}
-                label={words.later}
-                onPress={() => onChange(shifted(painting, 1))}
-                testID={`${testID}-later`}
-              />
-            </Row>
+          {!hasGaps && (
+            <Field label={words.move}>
+              <Row $wrap>
+                <Button
+                  {...slim}
+                  label={words.earlier}
+                  onPress={() => onChange(shifted(painting, -1))}
+                  testID={`${testID}-earlier`}
+                />
+                <Button
+                  {...slim}
+                  label={words.later}
+                  onPress={() => onChange(shifted(painting, 1))}
+                  testID={`${testID}-later`}
+                />
+              </Row>
+            </Field>
           )}
         </>
       )}

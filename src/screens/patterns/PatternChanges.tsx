@@ -1,6 +1,4 @@
-import { View } from 'react-native';
-
-import { Note, Remark } from '../../components';
+import { Card, Remark, Text } from '../../components';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { ruleTitle } from '../../utils/format/rules';
 import type { CalendarInputs, Rule } from '../../utils/planning/types';
@@ -10,27 +8,34 @@ const NAMED = 3;
 const someOf = (names: string[]) =>
   names.slice(0, NAMED).join(', ') + (names.length > NAMED ? ` and ${names.length - NAMED} more` : '');
 
-interface Props {
-  /** The repeating rules that a new pattern takes the place of. */
-  replaced: Rule[];
-  /** All the rules, once it is saved. */
+interface Edit {
+  /** All the rules, once the pattern is saved. */
   rules: Rule[];
   calendars: CalendarInputs;
 }
 
-/** Which mornings saving the pattern changes. */
-export function PatternChanges({ replaced, rules, calendars }: Props) {
-  const changes = useChangedMornings({ rules, calendars });
+/** The next morning that saving the pattern changes, to stand beside Save. */
+export function ChangesInBrief(edit: Edit) {
+  const changes = useChangedMornings(edit, true);
+  return (
+    <Text preset="caption" aria-live="polite" testID="pattern-changes">
+      {changes}
+    </Text>
+  );
+}
+
+/** Which mornings saving the pattern changes, and the repeating rules that it takes the place of. */
+export function PatternChanges({ replaced, ...edit }: Edit & { replaced: Rule[] }) {
+  const changes = useChangedMornings(edit);
   const titles = someOf(replaced.map((rule) => `“${ruleTitle(rule)}”`));
   return (
-    <View aria-live="polite" testID="pattern-changes">
-      {replaced.length > 0 ? (
-        <Note>{`This replaces ${titles}. Breaks, dates, calendar links and your changes to single mornings stay.\n${changes}`}</Note>
-      ) : (
-        <Remark icon="info" tone="soft">
-          {changes}
+    <Card $gap="s">
+      {replaced.length > 0 && (
+        <Remark icon="warning" tone="answer">
+          {`This replaces ${titles}. Breaks, dates, calendar links and your changes to single mornings stay.`}
         </Remark>
       )}
-    </View>
+      <Text preset="caption">{changes}</Text>
+    </Card>
   );
 }

@@ -8,14 +8,14 @@ import { inMyCalendar, NO_PATTERN, paintMyOwn } from '../../utils/patterns';
 import { withStart, withTouchUp } from '../../utils/patterns/draft';
 import { LinkFields } from '../rules/LinkFields';
 import { LinkOutcome } from '../rules/LinkOutcome';
-import { PatternChanges } from './PatternChanges';
+import { ChangesInBrief, PatternChanges } from './PatternChanges';
 import { PatternPreview } from './PatternPreview';
 import { PlacePainter } from './PlacePainter';
 import { QuestionField } from './QuestionField';
 import type { PatternEditor } from './usePatternEditor';
 
 /** On a shorter screen the changes follow the fields, as they would otherwise leave them no room. */
-const PINS_CHANGES_FROM = 640;
+const PINS_CHANGES_FROM = 480;
 
 interface Props {
   editor: PatternEditor;
@@ -27,14 +27,13 @@ interface Props {
 export function PatternForm({ editor, onBack, children }: Props) {
   const { subject, draft, change, errors, from, questions, answers, rules, outcome, link, discarding } =
     editor;
-  const { pattern, saved } = subject;
+  const [{ pattern, saved }, { replaced }] = [subject, editor];
   const { height, fontScale } = useWindowDimensions();
-  const pinsChanges = !useIsTyping() && height / fontScale >= PINS_CHANGES_FROM && Boolean(saved);
+  const pinsChanges = !useIsTyping() && height / fontScale >= PINS_CHANGES_FROM;
   const linkPlace = subject.contexts.find(({ id }) => id === editor.linkDraft.contextIds[0]);
   const linkRule = rules?.find(({ type }) => type === 'calendar');
-  const changes = outcome && (saved ? editor.isEdited : editor.replaced.length > 0) && (
-    <PatternChanges replaced={editor.replaced} rules={outcome} calendars={link.calendars} />
-  );
+  const edit = outcome &&
+    (saved ? editor.isEdited : replaced.length > 0) && { rules: outcome, calendars: link.calendars };
 
   function answer(key: string, value: string | undefined) {
     haptics.choose();
@@ -47,7 +46,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
       onBack={onBack}
       footer={
         <>
-          {pinsChanges && changes}
+          {edit && pinsChanges && <ChangesInBrief {...edit} />}
           <ErrorText message={errors.form} />
           <Button
             label={saved ? 'Save' : pattern === NO_PATTERN ? 'Ask me each evening' : 'Use this pattern'}
@@ -109,7 +108,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
             }
           />
         )}
-        {!pinsChanges && changes}
+        {edit && (!saved || !pinsChanges) && <PatternChanges {...edit} replaced={replaced} />}
         {children}
       </Form>
       {discarding && <ConfirmDiscard {...discarding} />}

@@ -8,11 +8,12 @@ import type { Rule } from '../../utils/planning/types';
 
 const WORDS = {
   length: 'How many nights until it repeats?',
-  fill: 'Where are most of those nights?',
+  fill: 'Fill the empty nights with',
   paint: 'Paint with',
   hint: 'Tap a morning to change the night before it.',
-  earlier: 'All a night earlier',
-  later: 'All a night later',
+  move: 'Move every handover',
+  earlier: 'A night earlier',
+  later: 'A night later',
 };
 
 type Props = Pick<

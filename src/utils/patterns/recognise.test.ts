@@ -101,6 +101,14 @@ test.each([
   ['a named rhythm between three places', [cycle('AABBCCCBBAABBB')], ['paintMyOwn']],
   ['a cycle that is switched off', [{ ...cycle('AB'), enabled: false }], []],
   ['a cycle that has ended', [{ ...cycle('AB'), endDate: TODAY }], []],
+  [
+    'a cycle that is replaced before it begins',
+    [
+      { ...cycle('AB'), startDate: '2027-03-01', replacedBy: ['usual'] },
+      { ...otherwise('A'), id: 'usual', startDate: '2027-02-01' },
+    ],
+    ['mostlyOnePlace'],
+  ],
   ['weekends without a usual place', [weekends], []],
   [
     'weekends beside an unrelated weekday',

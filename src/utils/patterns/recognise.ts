@@ -102,6 +102,7 @@ export function savedPatterns(rules: Rule[], contexts: Context[], first: string)
     if (!free.includes(rule) || rule.type === 'dateRange' || rule.type === 'weekdays') continue;
     const from = rule.startDate && rule.startDate > first ? rule.startDate : first;
     const until = untilReplaced(rule, rules).endDate ?? null;
+    if (until && until < from) continue;
     const alike = free.filter(
       (other) =>
         other.startDate === rule.startDate && (untilReplaced(other, rules).endDate ?? null) === until,
