@@ -7,6 +7,7 @@ import { useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
 import { ago } from '../../utils/format/dates';
 import { space, target } from '../../utils/theme/theme';
+import { WatchFields } from '../early/WatchFields';
 import { ConfirmEdit } from '../rules/ConfirmEdit';
 import { CalendarLinks } from './CalendarLinks';
 
@@ -87,6 +88,7 @@ export function CalendarCard({
         />
       )}
       <CalendarLinks sourceId={id} />
+      <WatchFields sourceId={id} />
       <Button
         label="Disconnect"
         aria-label={`Disconnect ${name}`}

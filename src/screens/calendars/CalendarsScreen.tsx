@@ -49,8 +49,7 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>) {
         <CalendarGroup kind="device" isAvailable />
         <CalendarGroup kind="google" isAvailable={hasGoogle} />
         <Remark icon="lock" tone="soft">
-          Calendars are only read, never changed. The app keeps the times of matching events, and no title or
-          location.
+          Calendars are only read, never changed. The app keeps times of events, and no title or location.
         </Remark>
       </Form>
     </Page>

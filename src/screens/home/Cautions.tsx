@@ -8,6 +8,7 @@ import { shortDate } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
 import { HOUR } from '../../utils/planning/units';
 import { CalendarNotes } from '../calendars/CalendarNotes';
+import { NextEarlyEvent } from '../early/EarlyEventCard';
 import { SubscriptionLine } from '../subscription/SubscriptionLine';
 
 const MISSED_SHOWN_MS = 12 * HOUR;
@@ -43,6 +44,7 @@ export function Cautions() {
       {!canSave && (
         <Note>Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.</Note>
       )}
+      <NextEarlyEvent />
       <SubscriptionLine />
       <CalendarNotes />
       {missed && <Note>{missed}</Note>}

@@ -8,6 +8,7 @@ import type { MonthRow } from '../../utils/format/monthRows';
 import { ALARM_KEPT } from '../../utils/format/reasons';
 import type { ScreenProps } from '../routes';
 import { Conflicts } from './Conflicts';
+import { EarlyEvents } from './EarlyEvents';
 import { MonthList } from './MonthList';
 import { SpanPrompt } from './SpanPrompt';
 import { type Span, useDateChoice } from './useDateChoice';
@@ -60,6 +61,7 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
     >
       <MonthList ref={list} onPress={isAdding ? choose : open} chosen={isAdding ? chosen : undefined}>
         <Conflicts from={from} onPress={open} />
+        <EarlyEvents />
         {isKept && (
           <Remark icon="info" tone="answer">
             {ALARM_KEPT}

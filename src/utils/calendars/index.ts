@@ -6,6 +6,7 @@ import type { Rule } from '../planning/types';
 import { HOUR } from '../planning/units';
 import { CALENDAR_KINDS } from '../storage/schema';
 import { createConnections, isConnected } from './connections';
+import { createEarlyNotices } from './earlyNotices';
 import type { CalendarPorts } from './ports';
 import { createSync } from './sync';
 import { createTryOut } from './tryOut';
@@ -27,9 +28,10 @@ const WHILE_OPEN = HOUR;
 export const queryOf = (rule: Pick<Rule, 'id' | 'calendarSourceId' | 'keyword'>) =>
   hasLink(rule) ? JSON.stringify([rule.id, rule.calendarSourceId ?? null, keywordOf(rule)]) : null;
 
-function hasNewQuery(old: Rule[], rules: Rule[]) {
-  if (old === rules) return false;
-  const known = new Set([null, ...old.map(queryOf)]);
+function hasNewQuery(before: Snapshot, { rules, settings }: Snapshot) {
+  if (settings.watchedCalendars.some((id) => !before.settings.watchedCalendars.includes(id))) return true;
+  if (before.rules === rules) return false;
+  const known = new Set([null, ...before.rules.map(queryOf)]);
   return rules.some((rule) => !known.has(queryOf(rule)));
 }
 
@@ -39,6 +41,7 @@ export function createCalendars(host: FeatureHost, ports: CalendarPorts, isShopp
   const { sync, settled } = syncing;
   const connections = createConnections(host, ports, syncing);
   const keepNotice = createUnreadNotice(ports);
+  const keepEarlyNotices = createEarlyNotices(host.engine, ports);
   let last: Snapshot | null = null;
   let triedAt: number | undefined;
   let openedAt: number | null = null;
@@ -57,7 +60,7 @@ export function createCalendars(host: FeatureHost, ports: CalendarPorts, isShopp
     triedAt ??= now;
     // At a waking the store may answer only after the calendars were found locked.
     const isNewlyUnlocked = snapshot.unlocked.calendars && !before.unlocked.calendars;
-    if (hasNewQuery(before.rules, snapshot.rules) || (isNewlyUnlocked && hasUserSubscribed(before, now))) {
+    if (hasNewQuery(before, snapshot) || (isNewlyUnlocked && hasUserSubscribed(before, now))) {
       return sync('edit');
     }
     return isNewlyUnlocked || Math.abs(now - triedAt) >= WHILE_OPEN ? syncByItself() : settled();
@@ -76,10 +79,14 @@ export function createCalendars(host: FeatureHost, ports: CalendarPorts, isShopp
         (kind) => isConnected(before, kind) && !isConnected(snapshot, kind),
       );
       for (const kind of dropped) void connections.release(kind);
-      return Promise.all([keepNotice(snapshot), syncIfDue(before, snapshot)]);
+      return Promise.all([keepNotice(snapshot), keepEarlyNotices(snapshot), syncIfDue(before, snapshot)]);
     },
     erased: () =>
-      Promise.all([keepNotice(null), ...CALENDAR_KINDS.map((kind) => connections.release(kind, true))]),
+      Promise.all([
+        keepNotice(null),
+        keepEarlyNotices(null),
+        ...CALENDAR_KINDS.map((kind) => connections.release(kind, true)),
+      ]),
   };
 
   return {

@@ -2,6 +2,7 @@
 import type { FoundCalendar } from '../engine/commands/calendars';
 import type { Engine } from '../engine/engine';
 import { fingerprintOf } from '../engine/fingerprint';
+import { firstStartsOf } from '../planning/earlyEvents';
 import { marksOf } from '../planning/eventMarks';
 import { folded, keywordMatcher } from '../planning/keywords';
 import { keywordOf, readsSource } from '../planning/links';
@@ -12,7 +13,13 @@ import type { ListedCalendar } from './identity';
 import { CalendarError, type CalendarEvent } from './ports';
 import type { YearAhead } from './read';
 
-export type LinkedRule = Link & Pick<Rule, 'id' | 'dayKindIds'>;
+export type LinkedRule = Link & Pick<Rule, 'id' | 'dayKindIds'> & Partial<Pick<Rule, 'enabled'>>;
+
+interface Wanted {
+  rules: LinkedRule[];
+  dayKinds: DayKind[];
+  settings?: { watchedCalendars: string[] };
+}
 
 interface Fetched {
   sourceId: string;
@@ -48,10 +55,14 @@ export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedE
     );
   }
 
-  function find(rule: LinkedRule, dayKinds: DayKind[]): FoundLink {
+  function matchesOf(rule: LinkedRule, dayKinds: DayKind[]) {
     const isShift = dayKinds.some(({ id, sort }) => id === rule.dayKindIds?.[0] && sort === 'shift');
     const keyword = keywordOf(rule);
-    const matches = keyword === null ? events : withKeyword(keyword, isShift);
+    return keyword === null ? events : withKeyword(keyword, isShift);
+  }
+
+  function linkOf(rule: LinkedRule, matches: CalendarEvent[]): FoundLink {
+    const keyword = keywordOf(rule);
     const unsound = matches.find((event) => !isSound(event));
     if (unsound) throw new CalendarError(unsound.problem ?? 'malformed');
     const cached = matches.map((event) => ({
@@ -77,12 +88,34 @@ export async function matcherOf(fetched: Fetched, engine: Pick<Engine, 'matchedE
     };
   }
 
+  /** A linked event says where or what the day is, so it is no appointment. */
+  function watch(linked: CalendarEvent[]) {
+    const [{ span, period }, isLinked] = [year, new Set(linked)];
+    return {
+      span,
+      starts: firstStartsOf(
+        events.filter((event) => !isLinked.has(event)),
+        span,
+        period.offsetAt,
+      ),
+    };
+  }
+
   const { id: externalId, title, account, hasNamesake } = calendar;
   const eventsAhead = events.filter(({ end }) => end > year.now).length;
-  return ({ rules, dayKinds }: { rules: LinkedRule[]; dayKinds: DayKind[] }): FoundCalendar => ({
-    title,
-    connection: { externalId, account, hasNamesake, salt, eventsAhead },
-    isEmpty: fetched.events?.length === 0,
-    links: rules.filter((rule) => readsSource(rule, sourceId)).map((rule) => find(rule, dayKinds)),
-  });
+  return ({ rules, dayKinds, settings }: Wanted): FoundCalendar => {
+    const matched = rules
+      .filter((rule) => readsSource(rule, sourceId))
+      .map((rule) => ({ rule, matches: matchesOf(rule, dayKinds) }));
+    const isWatched = settings?.watchedCalendars.includes(sourceId);
+    return {
+      title,
+      connection: { externalId, account, hasNamesake, salt, eventsAhead },
+      isEmpty: fetched.events?.length === 0,
+      links: matched.map(({ rule, matches }) => linkOf(rule, matches)),
+      watched: isWatched
+        ? watch(matched.flatMap(({ rule, matches }) => (rule.enabled ? matches : [])))
+        : null,
+    };
+  };
 }

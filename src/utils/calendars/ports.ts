@@ -1,5 +1,6 @@
 import type { Clock } from '../../../plugins/system-alarm';
 import type { DeviceClock } from '../engine/ports';
+import type { DatedNotices } from '../outputs/datedNotices';
 import type { EventTime } from '../planning/eventMarks';
 import type { CalendarKind, CalendarProblem } from '../storage/schema';
 
@@ -69,6 +70,8 @@ export interface CalendarPorts extends Pick<DeviceClock, 'offsetsAround'> {
   /** Google is null in a build without a client id. */
   providers: Record<CalendarKind, CalendarProvider | null>;
   unreadNotice: UnreadNoticePort;
+  /** They have sound. */
+  earlyNotices: DatedNotices;
   isOnline(): Promise<boolean>;
   randomId(): string;
   /** How long a list of calendars, or one calendar's events, may take. */

@@ -43,8 +43,10 @@ export function createSync(host: FeatureHost, ports: CalendarPorts) {
       const [sourceId, { externalId, salt }] = [source.id, source.connection];
       try {
         const calendar = calendarOf(source, snapshot.calendarSources, await offered);
-        const isLinked = snapshot.rules.some((rule) => readsSource(rule, sourceId));
-        const events = isLinked ? await fetchEvents(calendar, year, ports, cancelled) : null;
+        const isWanted =
+          snapshot.settings.watchedCalendars.includes(sourceId) ||
+          snapshot.rules.some((rule) => readsSource(rule, sourceId));
+        const events = isWanted ? await fetchEvents(calendar, year, ports, cancelled) : null;
         const find = await matcherOf({ sourceId, salt, calendar, year, events }, host.engine);
         return { sourceId, externalId, found: find(snapshot), problem: null };
       } catch (error) {

@@ -34,8 +34,12 @@ function causeOf(
   return Math.abs(now.epochMs - lastSyncAt) >= STALE_AFTER ? 'stale' : null;
 }
 
-/** The calendars that mornings depend on. `cause` is null for one that is being read. */
+/** The calendars that mornings depend on, or that are watched. `cause` is null for one that is being read. */
 export const linkedCalendars = (snapshot: ScreenSnapshot) =>
   snapshot.calendarSources
-    .filter(({ id }) => snapshot.rules.some((rule) => rule.enabled && readsSource(rule, id)))
+    .filter(
+      ({ id }) =>
+        snapshot.settings.watchedCalendars.includes(id) ||
+        snapshot.rules.some((rule) => rule.enabled && readsSource(rule, id)),
+    )
     .map((source) => ({ ...source, cause: causeOf(source, snapshot) }));

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { CalendarPorts } from '../calendars';
 import { clock } from './clock';
+import { earlyNotices } from './datedNotices';
 import { googleCalendars } from './googleCalendars';
 import { phoneCalendars } from './phoneCalendars';
 import { unreadNotice } from './unreadNotice';
@@ -13,6 +14,7 @@ configure({ reachabilityShouldRun: () => false });
 export const calendars: CalendarPorts = {
   providers: { device: phoneCalendars, google: googleCalendars },
   unreadNotice,
+  earlyNotices,
   // What it last heard may be from before the app was suspended.
   isOnline: async () => (await refresh()).isConnected !== false,
   offsetsAround: clock.offsetsAround,

@@ -2,7 +2,7 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 jest.mock('@revenuecat/purchases-js-hybrid-mappings', () => ({}));
-jest.mock('./storeNotices', () => ({}));
+jest.mock('./datedNotices', () => ({}));
 jest.useFakeTimers({ now: Date.parse('2027-02-08T22:00Z') });
 
 const DAY = 86_400_000;

@@ -8,7 +8,7 @@ import Purchases, {
 import { StoreError, type StorePort } from '../subscription';
 import { offerOf, replyOf, storeErrorOf } from './revenueCatMapping';
 import { storeLinks } from './storeLinks';
-import { storeNotices } from './storeNotices';
+import { storeNotices } from './datedNotices';
 
 /** RevenueCat stamps its replies to the second, and each must carry a later time than the one before. */
 const BETWEEN_REPLIES_MS = 1100;

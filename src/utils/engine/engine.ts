@@ -120,7 +120,7 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
       }),
 
     /** Saves something that no plan depends on, without a pass. */
-    remember: (change: Partial<Pick<PhoneState, 'announced'>>) =>
+    remember: (change: Partial<Pick<PhoneState, 'announced' | 'earlyNotices'>>) =>
       enqueue(async () => savePhoneState(await connection.get(), change)),
 
     history: createHistoryReader(read, () => latest),

@@ -5,6 +5,7 @@ import { createStoredReader, type Stored } from '../storage/stored';
 import { afterChange, followTravel } from './calendars';
 import { takeInJournal } from './takeInJournal';
 import { type Command, judge } from './commands';
+import { earlyEventsOf } from './earlyEvents';
 import { lastDateToArm } from './manualArming';
 import { changedTurn, hasClosed, plannedMorning } from './mornings';
 import { errorCode, type PhoneStatus, readPhone } from './phoneStatus';
@@ -137,6 +138,8 @@ export function createPass(device: EngineDevice, hasAskedForAlarms: () => boolea
       plans: year?.plans ?? [],
       inputs: year?.inputs ?? planInputs(stored, [], phone),
       changes: year?.changes ?? {},
+      earlyEvents: earlyEventsOf(year?.plans ?? [], stored, phone),
+      earlyNotices: phoneState.earlyNotices,
       upEarly: progress && upEarlyDate(stored, phone),
       missed: phone.missed,
       armThrough: phone.list?.armThrough ?? null,

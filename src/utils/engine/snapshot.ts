@@ -6,6 +6,7 @@ import type {
   LocalTime,
   Permission,
 } from '../../../plugins/system-alarm';
+import type { EarlyEvent } from '../planning/earlyEvents';
 import type { CalendarInputs, Plan } from '../planning/types';
 import type { StorageProblem } from '../storage/database';
 import type { Morning, PhoneState } from '../storage/schema';
@@ -44,6 +45,7 @@ export interface ScreenSnapshot
   /** A year of plans, from that morning on. */
   plans: Plan[];
   changes: Year['changes'];
+  earlyEvents: EarlyEvent[];
   /** The date of a morning that ended with "I'm up", while that can still be undone. */
   upEarly: string | null;
   missed: AlarmState['missed'];
@@ -59,7 +61,9 @@ export interface ScreenSnapshot
 
 /** What a pass publishes. The features get all of it. */
 export interface Snapshot
-  extends ScreenSnapshot, Pick<PhoneState, 'announced' | 'disconnectedCalendars' | 'entitlement'> {
+  extends
+    ScreenSnapshot,
+    Pick<PhoneState, 'announced' | 'disconnectedCalendars' | 'earlyNotices' | 'entitlement'> {
   inputs: Year['inputs'];
 }
 

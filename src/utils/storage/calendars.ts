@@ -1,6 +1,8 @@
 import equal from 'fast-deep-equal';
 
+import type { FirstStarts } from '../planning/earlyEvents';
 import type { EventTime } from '../planning/eventMarks';
+import type { Span } from '../planning/ruleTypes/ruleType';
 import type { ProtectedAlarm } from '../planning/types';
 import { DAY } from '../planning/units';
 import { type Database, fromJsonRows } from './database';
@@ -19,6 +21,7 @@ export const CALENDAR_CACHE_TABLES = [
   'calendar_events',
   'calendar_marks',
   'calendar_holds',
+  'calendar_starts',
 ];
 
 /** All that is kept of an event. The hash is of its id, salted. */
@@ -77,6 +80,7 @@ export async function saveSource(db: Database, source: CalendarSource, old?: Cal
 export async function deleteSource(db: Database, id: string) {
   await db.runAsync('DELETE FROM calendar_sources WHERE id = ?', [id]);
   await db.runAsync('DELETE FROM calendar_connections WHERE source_id = ?', [id]);
+  await deleteFirstStarts(db, id);
 }
 
 export async function saveMarks(db: Database, link: StoredLink) {
@@ -138,3 +142,17 @@ export async function replaceProtectedAlarms(db: Database, from: string, protect
     [JSON.stringify(protectedAlarms)],
   );
 }
+
+export async function saveFirstStarts(db: Database, sourceId: string, span: Span, starts: FirstStarts) {
+  await db.runAsync('DELETE FROM calendar_starts WHERE source_id = ? AND day BETWEEN ? AND ?', [
+    sourceId,
+    ...span,
+  ]);
+  await db.runAsync(
+    'INSERT INTO calendar_starts (source_id, day, minutes) SELECT ?, key, value FROM json_each(?)',
+    [sourceId, JSON.stringify(starts)],
+  );
+}
+
+export const deleteFirstStarts = (db: Database, sourceId: string) =>
+  db.runAsync('DELETE FROM calendar_starts WHERE source_id = ?', [sourceId]);

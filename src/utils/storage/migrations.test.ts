@@ -337,6 +337,14 @@ test('a database of format 8 opens whole', async () => {
   phone.kill();
 });
 
+test('a database of format 9 opens whole', async () => {
+  const phone = new Phone('2027-02-08 22:00', { file: copyOf('format-9.db') });
+  expect((await phone.open()).earlyEvents).toEqual([
+    { date: '2027-02-11', startMinutes: 420, wakeMinutes: 345 },
+  ]);
+  phone.kill();
+});
+
 test('a migration that fails leaves nothing half done', async () => {
   const disk = new SqliteDisk();
   disk.raw.exec('CREATE TABLE history (in_the_way)');

@@ -279,6 +279,14 @@ export const MIGRATIONS = [
    ALTER TABLE contexts ADD COLUMN sound TEXT;
    ALTER TABLE contexts ADD COLUMN vibrates_first INTEGER NOT NULL DEFAULT 0;
    ALTER TABLE alarm_events ADD COLUMN minutes INTEGER;`,
+
+  `-- The first start of each date in a watched calendar.
+   CREATE TABLE calendar_starts (
+     source_id TEXT NOT NULL,
+     day INTEGER NOT NULL,
+     minutes INTEGER NOT NULL,
+     PRIMARY KEY (source_id, day)
+   ) WITHOUT ROWID;`,
 ];
 
 export async function formatVersion(db: Database): Promise<number> {

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import type { MorningChange } from '../planning/changes';
+import { MAX_MINUTES_NEEDED } from '../planning/earlyEvents';
 import { CONTEXT_COLOURS, DECISION_SOURCES } from '../planning/types';
 import { StorageError } from './database';
 import { CalendarSourcesSchema } from './schemas/calendars';
@@ -46,6 +47,9 @@ export const SettingsSchema = v.object({
     v.union([v.picklist(['off', 'earliest']), v.object({ contextId: v.string() })]),
     'off',
   ),
+  /** The calendars in which early events are looked for, and the time from waking to an event. */
+  watchedCalendars: v.optional(v.array(v.string()), []),
+  minutesNeeded: v.optional(between(0, MAX_MINUTES_NEEDED), 60),
   /** Set up before there was a subscription, and so keeps what was free then. */
   earlyUser: v.optional(v.boolean(), false),
   /** When planning began, or the data was restored. `date` is the first that History can have. */
@@ -98,6 +102,10 @@ export const PhoneStateSchema = v.object({
   entitlement: v.fallback(v.nullable(EntitlementSchema), null),
   /** Names the alarm that "Tomorrow is ready" last stood for. */
   announced: v.fallback(v.nullable(v.string()), null),
+  /** By date, the start of an early event for which the user has kept the alarm. No backup may hold it. */
+  keptEarly: v.fallback(v.record(v.string(), minutes), {}),
+  /** The early events whose notifications the phone has been given. */
+  earlyNotices: v.fallback(v.array(v.object({ date, startMinutes: minutes, at: v.number() })), []),
   /** The disconnected calendars that links still name, so that connecting one again revives them. */
   disconnectedCalendars: v.fallback(CalendarSourcesSchema, []),
 });

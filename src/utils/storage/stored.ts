@@ -1,6 +1,7 @@
 import type { GenericSchema } from 'valibot';
 
 import type { MorningChange } from '../planning/changes';
+import type { FirstStarts } from '../planning/earlyEvents';
 import { LONGEST_GAP_DAYS } from '../planning/kindsByDay';
 import type { Context, DayKind, ProtectedAlarm, Rule } from '../planning/types';
 import { type Database, fromJsonRows, StorageError } from './database';
@@ -11,6 +12,7 @@ import {
   ChangesSchema,
   ContextsSchema,
   DayKindsSchema,
+  FirstStartsSchema,
   ProtectedAlarmsSchema,
   parseStored,
   type PhoneState,
@@ -31,6 +33,8 @@ export interface Records {
   calendarSources: CalendarSource[];
   calendarLinks: StoredLink[];
   protectedAlarms: ProtectedAlarm[];
+  /** By calendar. One that is not watched has none. */
+  firstStarts: Record<string, FirstStarts>;
 }
 
 /** All that a pass reads. None of it grows with the years. */
@@ -74,6 +78,8 @@ const SELECT_STORED = `
       'date', date, 'contextId', context_id, 'wakeMinutes', wake_minutes, 'against', against,
       'isOverChange', over_change))
       FROM calendar_holds WHERE date >= (SELECT date FROM since)) AS protectedAlarms,
+    (SELECT json_group_object(id, json((SELECT json_group_object(CAST(day AS TEXT), minutes) FROM calendar_starts
+      WHERE source_id = id AND day >= (SELECT unixepoch(date) / 86400 FROM since)))) FROM calendar_sources) AS firstStarts,
     (SELECT json_group_object(name, json(value)) FROM settings) AS settings,
     (SELECT json_group_object(name, json(value)) FROM phone_state) AS phoneState`;
 
@@ -88,7 +94,7 @@ function remembering<Output>(schema: GenericSchema<unknown, Output>) {
 
 export function createStoredReader() {
   const [contexts, rules] = [remembering(ContextsSchema), remembering(RulesSchema)];
-  const dayKinds = remembering(DayKindsSchema);
+  const [dayKinds, firstStarts] = [remembering(DayKindsSchema), remembering(FirstStartsSchema)];
   const [changes, settings] = [remembering(ChangesSchema), remembering(SettingsSchema)];
   const [sources, links] = [remembering(CalendarSourcesSchema), remembering(CalendarLinksSchema)];
   const [protectedAlarms, phoneState] = [remembering(ProtectedAlarmsSchema), remembering(PhoneStateSchema)];
@@ -106,6 +112,7 @@ export function createStoredReader() {
       calendarSources: sources(row.calendarSources),
       calendarLinks: links(row.calendarLinks),
       protectedAlarms: protectedAlarms(row.protectedAlarms),
+      firstStarts: firstStarts(row.firstStarts),
       phoneState: phoneState(row.phoneState),
     };
   };

@@ -1,3 +1,4 @@
+import type { DatedNotices } from '../outputs/datedNotices';
 import type { Entitlement } from '../storage/schema';
 
 /** What the store says of the subscription. `lastCheckedAt` is the store's own time when it said so. */
@@ -42,13 +43,8 @@ export class StoreError extends Error {
 
 export type NoticeId = 'subscription-ending' | 'subscription-ended';
 
-/** Soundless, since the store may be heard at any hour. A notice replaces the one with its id. */
-export interface StoreNotices {
-  /** At once, or at this instant. */
-  show(id: NoticeId, notice: { title: string; body: string; at?: number }): Promise<void>;
-  /** Whether it is waiting or on screen. */
-  withdraw(id: NoticeId): Promise<void>;
-}
+/** Soundless, since the store may be heard at any hour. */
+export type StoreNotices = DatedNotices<NoticeId>;
 
 export interface PracticeSwitches {
   isUnreachable: boolean;

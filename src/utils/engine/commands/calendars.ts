@@ -1,8 +1,16 @@
 // The commands with which a sync hands over what it has found. Each is judged against the present records.
+import type { FirstStarts } from '../../planning/earlyEvents';
 import { isSameKeyword, readsSource } from '../../planning/links';
 import type { Span } from '../../planning/ruleTypes/ruleType';
 import { DAY, MINUTE } from '../../planning/units';
-import { deleteLink, deleteSource, type FoundLink, saveLink, saveSource } from '../../storage/calendars';
+import {
+  deleteLink,
+  deleteSource,
+  type FoundLink,
+  saveFirstStarts,
+  saveLink,
+  saveSource,
+} from '../../storage/calendars';
 import type { Database } from '../../storage/database';
 import type { CalendarKind, CalendarProblem, CalendarSource } from '../../storage/schema';
 import type { Records } from '../../storage/stored';
@@ -27,6 +35,8 @@ export interface FoundCalendar {
   /** It had no event at all, matching or not. */
   isEmpty: boolean;
   links: FoundLink[];
+  /** Null unless it is watched for early events. */
+  watched: { span: Span; starts: FirstStarts } | null;
 }
 
 export interface CalendarReading {
@@ -63,6 +73,12 @@ export async function saveFound(db: Database, links: FoundLink[], { rules, calen
   }
 }
 
+async function saveRead(db: Database, sourceId: string, { links, watched }: FoundCalendar, records: Records) {
+  await saveFound(db, links, records);
+  if (watched && records.settings.watchedCalendars.includes(sourceId))
+    await saveFirstStarts(db, sourceId, watched.span, watched.starts);
+}
+
 const afterRead = ({ title, connection }: FoundCalendar, now: number) => ({
   title,
   connection: { ...connection, emptySince: null },
@@ -84,7 +100,7 @@ export function judgeConnect({ id, kind, found }: Connecting, records: Records, 
     async write(db) {
       if (isTaken) return;
       await saveSource(db, { id, kind, ...afterRead(found, phone.now.epochMs), lastError: null });
-      await saveFound(db, found.links, records);
+      await saveRead(db, id, found, records);
     },
   };
 }
@@ -119,7 +135,7 @@ export function judgeReadings(
           continue;
         }
         await saveSource(db, { ...old, ...(found && afterRead(found, now)), lastError: problem }, old);
-        await saveFound(db, found?.links ?? [], records);
+        if (found) await saveRead(db, sourceId, found, records);
       }
     },
   };

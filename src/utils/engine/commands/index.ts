@@ -1,3 +1,4 @@
+import type { EarlyEvent } from '../../planning/earlyEvents';
 import { renumbered, withRuleMoved, withRuleSwitched } from '../../planning/ruleOrder';
 import type { Context, DayKind, RuleDraft } from '../../planning/types';
 import type { FoundLink } from '../../storage/calendars';
@@ -13,6 +14,7 @@ import {
 } from './calendars';
 import { type ChangeRequest, judgeChange, judgeKinds, judgeWayBack, type WayBack } from './changes';
 import { judgeDayKind, judgeDeleteDayKind } from './dayKinds';
+import { judgeKeep, judgeWatch } from './earlyEvents';
 import { judgePattern, judgePatternEdit } from './patterns';
 import { havingRules, judgeContext, judgeDeleteContext, judgeRule, judgeSettings } from './records';
 import type { Verdict } from './verdict';
@@ -42,6 +44,9 @@ export type Command =
   /** `askedAt` is when the user asked for the sync, and null if nobody did. */
   | { type: 'noteCalendars'; readings: CalendarReading[]; askedAt: number | null }
   | { type: 'disconnectCalendar'; id: string }
+  | { type: 'watchCalendar'; id: string; isWatched: boolean }
+  /** The alarm stays as it is, and this event is no longer warned of. */
+  | { type: 'keepDespite'; event: EarlyEvent }
   | { type: 'finishOnboarding' };
 
 /** Refuses a command with its reasons, or gives the write that carries it out. */
@@ -88,6 +93,10 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgeReadings(command.readings, command.askedAt, stored, phone);
     case 'disconnectCalendar':
       return judgeDisconnect(command.id);
+    case 'watchCalendar':
+      return judgeWatch(command.id, command.isWatched, stored);
+    case 'keepDespite':
+      return judgeKeep(command.event, stored, phone);
     case 'finishOnboarding':
       return { write: (db) => savePhoneState(db, { onboardingDone: true }) };
   }

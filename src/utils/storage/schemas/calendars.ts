@@ -61,6 +61,9 @@ export const CalendarLinksSchema = v.array(
 );
 export type StoredLink = v.InferOutput<typeof CalendarLinksSchema>[number];
 
+/** By calendar. */
+export const FirstStartsSchema = v.record(v.string(), v.record(v.string(), minutes));
+
 export const EventTimesSchema = v.array(
   v.object({
     start: v.number(),

@@ -11,6 +11,7 @@ import {
 import type { Link, Rule } from '../../planning/types';
 import { DAY } from '../../planning/units';
 import type { CalendarProblem } from '../../storage/schema';
+import { FakeDatedNotices } from './FakeDatedNotices';
 import { FakeUnreadNotice } from './FakeUnreadNotice';
 import type { Step } from './step';
 
@@ -106,9 +107,11 @@ export class FakeCalendars {
   patienceMs = 1;
 
   readonly unreadNotice: FakeUnreadNotice;
+  readonly earlyNotices: FakeDatedNotices;
 
   constructor(readonly system: FakeSystem) {
     this.unreadNotice = new FakeUnreadNotice(system);
+    this.earlyNotices = new FakeDatedNotices(system);
   }
 
   ports(step: Step): CalendarPorts {
@@ -116,6 +119,7 @@ export class FakeCalendars {
     return {
       providers: { device: this.device.provider(step), google: this.google.provider(step) },
       unreadNotice: this.unreadNotice.port(step),
+      earlyNotices: this.earlyNotices.port(step),
       isOnline: () => step(() => this.isOnline),
       offsetsAround: () => this.system.clock().offsetAt,
       randomId: () => `id-${count++}`,

@@ -1,21 +1,9 @@
 import type { FakeSystem } from '../../../../plugins/system-alarm/testing';
 import { DAY } from '../../planning/units';
-import {
-  type NoticeId,
-  StoreError,
-  type StorePort,
-  type StoreProblem,
-  type StoreReply,
-  VOUCHED,
-} from '../../subscription';
+import { StoreError, type StorePort, type StoreProblem, type StoreReply, VOUCHED } from '../../subscription';
 import { type Account, afterPurchase, replyAt, TRIAL_DAYS } from '../../subscription/practiceAccount';
+import { FakeDatedNotices } from './FakeDatedNotices';
 import type { Step } from './step';
-
-interface Notice {
-  title: string;
-  body: string;
-  at: number;
-}
 
 /** An app store, the SDK's cache of it, and the phone's notifications about it. All outlive the app. */
 export class FakeStore {
@@ -38,10 +26,11 @@ export class FakeStore {
   realTime = () => this.system.now;
   private answeredAt = 0;
   private listener?: (reply: StoreReply) => void;
-  private readonly held = new Map<NoticeId, Notice>();
-  private readonly past = new Set<Notice>();
+  private readonly datedNotices: FakeDatedNotices;
 
-  constructor(readonly system: FakeSystem) {}
+  constructor(readonly system: FakeSystem) {
+    this.datedNotices = new FakeDatedNotices(system);
+  }
 
   /** A paid subscription that renews, with no trial. The app learns of it when it next asks. */
   subscribe() {
@@ -69,22 +58,12 @@ export class FakeStore {
     if (this.cached) this.listener?.(this.cached);
   }
 
-  private isShown = ({ at }: Notice) => at <= this.system.now;
-
-  /** Every notification that has come so far. */
   get notified() {
-    return [...this.past, ...[...this.held.values()].filter(this.isShown)].sort((a, b) => a.at - b.at);
+    return this.datedNotices.notified;
   }
 
-  /** Those that are waiting or on screen. */
   get notices() {
-    return [...this.held.values()];
-  }
-
-  private withdraw(id: NoticeId) {
-    const notice = this.held.get(id);
-    if (notice && this.isShown(notice)) this.past.add(notice);
-    this.held.delete(id);
+    return this.datedNotices.held;
   }
 
   private charge() {
@@ -143,14 +122,7 @@ export class FakeStore {
           return this.answer();
         }),
       onReply: (listener) => void (this.listener = listener),
-      notices: {
-        show: (id, { title, body, at }) =>
-          step(() => {
-            this.withdraw(id);
-            this.held.set(id, { title, body, at: at ?? this.system.now });
-          }),
-        withdraw: (id) => step(() => this.withdraw(id)),
-      },
+      notices: this.datedNotices.port(step),
     };
   }
 }

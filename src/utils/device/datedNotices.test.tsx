@@ -1,11 +1,11 @@
-import { storeNotices } from './storeNotices';
+import { earlyNotices, storeNotices } from './datedNotices';
 
 // The phone's notification centre: it keeps what is waiting and what is shown.
 jest.mock('expo-notifications', () => {
   const [waiting, shown, channels] = [new Map(), new Map(), new Map()];
   return {
     ...{ waiting, shown, channels },
-    AndroidImportance: { DEFAULT: 5 },
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationChannelAsync: async (id, channel) => channels.set(id, channel),
     scheduleNotificationAsync: async (request) =>
@@ -31,4 +31,13 @@ test('one reminder waits at most, nothing sounds, and both can be withdrawn', as
   await storeNotices.withdraw('subscription-ending');
   await storeNotices.withdraw('subscription-ended');
   expect(waiting.size + shown.size).toBe(0);
+});
+
+test('an early event is notified with sound', async () => {
+  await earlyNotices.show('early', { title: 'Early', body: '', at: 1000 });
+  const { content, trigger } = waiting.get('early');
+  expect([content.sound, channels.get(trigger.channelId)]).toEqual([
+    true,
+    { name: 'Early events', importance: 6 },
+  ]);
 });
