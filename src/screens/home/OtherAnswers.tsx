@@ -4,6 +4,7 @@ import { Button, Row } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
+import { givesPlace } from '../../utils/planning/kindRules';
 import type { Navigation } from '../routes';
 import { BUTTON } from './buttonLook';
 import { UndoButton } from './UndoButton';
@@ -11,7 +12,7 @@ import { UndoButton } from './UndoButton';
 /** The answers that are not a house. */
 export function OtherAnswers({ date, submit }: { date: string; submit: Submit }) {
   const navigation = useNavigation<Navigation>();
-  const hasRules = useSnapshot(({ rules }) => rules.length > 0);
+  const hasRules = useSnapshot(({ rules }) => rules.some(givesPlace));
 
   function wantNoAlarm() {
     haptics.choose();
