@@ -63,7 +63,7 @@ test('a painting survives its place, another date and any length, and Back asks'
   await user.press('Back');
   await user.press('Keep editing');
   await user.tap('pattern-save');
-  await user.page.getByLabel('Thursday 7 January, A').waitFor();
+  await user.sees('Armed', 'home-status');
   expect(await user.placesIn(/^day-/)).toBe('BBAAAAA');
 });
 

@@ -125,6 +125,20 @@ test.each([
   ['a usual place that carries a link', [{ ...otherwise('A'), keyword: 'home' }], []],
 ])('%s', (_what, rules, expected) => expect(kinds(inOrder(...rules))).toEqual(expected));
 
+test.each([
+  ['AABBAAABBAABBB', '2026-06-02', 'twoTwoThree', { first: 'B' }],
+  ['BBBBBBBAAAAAAA', '2026-12-26', 'weekOnWeekOff', { night: '2027-01-08', first: 'B' }],
+  [
+    'BBBAABAAAAAABA',
+    '2026-12-19',
+    'everyOtherWeekend',
+    { first: 'B', weekends: '2027-01-15 3', midweek: '3' },
+  ],
+])('%s from %s, as earlier releases saved it, opens as %s', (nights, anchor, id, answers) => {
+  const [saved] = savedPatterns([cycle(nights, anchor)], [A, B], FIRST);
+  expect([saved.pattern.id, saved.answers]).toEqual([id, answers]);
+});
+
 describe('a running pattern and a scheduled one', () => {
   const running = chosen([], named('weekOnWeekOff'), { night: '2027-01-08', first: 'A' });
   const rules = chosen(
