@@ -207,7 +207,7 @@ test('the month lists coming conflicts, and one can be answered ahead', async ()
   await user.tap('conflict-2027-03-10');
   await user.sees('Rule says A, calendar event says B');
   await user.tap('override-context-B', 'override-save');
-  await user.sees('1 morning,', 'month-conflicts');
+  await user.sees('1 morning.', 'month-conflicts');
   expect(await user.morning('2027-03-10')).toBe('Wednesday 10 March, B, 06:15, changed');
 });
 
