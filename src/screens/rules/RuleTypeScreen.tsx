@@ -1,26 +1,21 @@
 import { Form, Page, Rows, Section, SectionRow } from '../../components';
 import { RULE_TYPE_WORDS } from '../../utils/format/rules';
+import { logicOf } from '../../utils/planning/ruleTypes';
 import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
 
-const GROUPS: { title: string; types: RuleType[] }[] = [
-  { title: 'On certain dates', types: ['dateRange', 'calendar'] },
-  {
-    title: 'Again and again',
-    types: ['weekdays', 'alternatingWeeks', 'monthlyWeekends', 'weekParity', 'cycle'],
-  },
-  { title: 'When nothing else says', types: ['otherwise'] },
-];
+const HEADINGS = { range: 'On certain dates', repeating: 'Again and again', last: 'When nothing else says' };
+const TYPES = Object.keys(RULE_TYPE_WORDS) as RuleType[];
 
 /** The first step of a new rule. A form never changes its type, so no tap can empty one. */
 export function RuleTypeScreen({ navigation }: ScreenProps<'RuleType'>) {
   return (
     <Page title="Rule type" onBack={navigation.goBack}>
       <Form compact>
-        {GROUPS.map(({ title, types }) => (
+        {Object.entries(HEADINGS).map(([tier, title]) => (
           <Section key={title} title={title}>
             <Rows>
-              {types.map((type) => (
+              {TYPES.filter((type) => logicOf({ type }).tier === tier).map((type) => (
                 <SectionRow
                   key={type}
                   title={RULE_TYPE_WORDS[type].name}

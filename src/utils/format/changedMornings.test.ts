@@ -44,3 +44,10 @@ test.each([
 ])('changed mornings are named, the next one first: %s', (_what, before, after, lines) => {
   expect(changedMornings(FROM, [year(before), year(after)], contexts, false).split('\n')).toEqual(lines);
 });
+
+test('in brief the next change is named, and later mornings that will ask are counted', () => {
+  const plans = [year([onWeekdays('B', [3])]), year([onWeekdays('B', [2])])];
+  expect(changedMornings(FROM, plans, contexts, false, true)).toBe(
+    '106 mornings will change, first Tue 9 Feb: B, 06:15. Of the rest, 53 will ask',
+  );
+});
