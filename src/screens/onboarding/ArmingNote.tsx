@@ -10,6 +10,8 @@ export function ArmingNote() {
   const navigation = useNavigation<Navigation>();
   const armsItself = useSnapshot(({ unlocked }) => unlocked.backgroundArming);
   const hadSubscription = useSnapshot(({ subscription: { kind } }) => kind !== 'never' && kind !== 'unknown');
+  const isArmed = useSnapshot(({ alarm }) => alarm !== null);
+  if (armsItself && !isArmed) return null;
   if (armsItself) {
     return (
       <Card $gap="s" testID="setup-arming">

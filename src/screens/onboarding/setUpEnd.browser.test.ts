@@ -32,6 +32,7 @@ test('without a pattern it says that nothing is armed, and leads to the question
   await user.reachPatterns();
   await user.tap('pattern-skip');
   await user.sees(/Nothing is armed yet[^]*Tuesday 9 February/, 'setup-status');
+  expect(await user.find('setup-arming').count()).toBe(0);
   await user.tap('setup-skip', 'answer-B');
   await user.sees('Armed', 'home-status');
 });
