@@ -1,12 +1,19 @@
 import pLimit from 'p-limit';
 
-import type { AlarmErrorCode, Hindrance, LocalTime } from '../../../plugins/system-alarm';
+import type {
+  AlarmErrorCode,
+  Hindrance,
+  LabelledStyle,
+  LocalTime,
+  SoundName,
+} from '../../../plugins/system-alarm';
 import { type FieldErrors, fieldErrors } from '../format/faults';
 import type { Fault } from '../planning/faults';
 import { loadMatchedEvents } from '../storage/calendars';
 import { StorageError } from '../storage/database';
 import type { PhoneState } from '../storage/schema';
 import { savePhoneState } from '../storage/stored';
+import { readAlarmLog } from './alarmLog';
 import type { Command } from './commands';
 import { createConnection } from './connection';
 import { createHistoryReader, type Read } from './historyReader';
@@ -92,17 +99,23 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
   /** Goes to the phone at once, outside the queue. The pass afterwards shows what really happened. */
   const tellPhone = (call: Promise<unknown>) => call.then(refresh, refresh);
 
+  /** The same, and gives the reason if it was refused. */
+  async function askPhone(call: Promise<unknown>): Promise<AlarmErrorCode | null> {
+    const refused = await call.then(() => null, errorCode);
+    await refresh();
+    return refused;
+  }
+
   device.alarm.addListener('change', refresh);
 
   return {
     refresh,
     stop: () => tellPhone(device.alarm.stop()),
-    /** Gives the reason if it was refused. */
-    async snooze(): Promise<AlarmErrorCode | null> {
-      const refused = await device.alarm.snooze().then(() => null, errorCode);
-      await refresh();
-      return refused;
-    },
+    snooze: () => askPhone(device.alarm.snooze()),
+    startTestRing: (style: LabelledStyle) => askPhone(device.alarm.startTestRing(style)),
+    endTestRing: () => tellPhone(device.alarm.endTestRing()),
+    /** A sound that cannot be previewed is only not heard. */
+    previewSound: (sound: SoundName | null) => device.alarm.previewSound(sound).catch(() => {}),
     finishEarly: (date: string) => tellPhone(device.alarm.finishEarly(date)),
     undoFinishEarly: (date: string) => tellPhone(device.alarm.undoFinishEarly(date)),
     requestAlarmPermission: () =>
@@ -124,6 +137,8 @@ export function createEngine(device: EngineDevice, listener: PassListener) {
       enqueue(async () => savePhoneState(await connection.get(), change)),
 
     history: createHistoryReader(read, () => latest),
+
+    alarmLog: () => read((db) => readAlarmLog(db, latest?.now ?? device.clock.now(), device.clock)),
 
     /** Which of a calendar's events each keyword has matched. */
     matchedEvents: (sourceId: string) => read((db) => loadMatchedEvents(db, sourceId)),

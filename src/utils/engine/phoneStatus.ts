@@ -32,8 +32,8 @@ export async function readPhone(
     // In this order, a morning that the state no longer holds has its ending in the journal.
     answer = { ...(await alarm.state()), journal: withJournal ? await alarm.readJournal() : [], error: null };
   } catch (error) {
-    const nothing = { alarm: null, hindrances: [], list: null, finished: [], missed: null, journal: [] };
-    answer = { ...nothing, now: clock.now(), error: errorCode(error) };
+    const nothing = { alarm: null, hindrances: [], list: null, finished: [], missed: null, testRing: null };
+    answer = { ...nothing, journal: [], now: clock.now(), error: errorCode(error) };
   }
   const offsetAt = clock.offsetsAround(answer.now);
   return {

@@ -5,6 +5,7 @@ import type {
   Hindrance,
   LocalTime,
   Permission,
+  TestRing,
 } from '../../../plugins/system-alarm';
 import type { EarlyEvent } from '../planning/earlyEvents';
 import type { CalendarInputs, Plan } from '../planning/types';
@@ -30,6 +31,7 @@ export interface PhoneReport {
   now: LocalTime;
   hour12: boolean;
   alarm: ShownAlarm | null;
+  testRing: TestRing | null;
 }
 
 /** All that the screens may draw from. To plan with an edit, they have `usePreview`. */
@@ -72,13 +74,20 @@ export interface Failure extends PhoneReport {
   problem: StorageProblem | 'unexpected' | 'deleted';
 }
 
-export function phoneReport({ now, hour12, alarm, instantOf, localTimeAt }: PhoneStatus): PhoneReport {
+export function phoneReport({
+  now,
+  hour12,
+  alarm,
+  testRing,
+  instantOf,
+  localTimeAt,
+}: PhoneStatus): PhoneReport {
   const shown = alarm && {
     ...alarm,
     shownMinutes: localTimeAt(instantOf(alarm.date, alarm.minutes)).minutes,
     atMinutes: localTimeAt(alarm.at).minutes,
   };
-  return { now, hour12, alarm: shown };
+  return { now, hour12, alarm: shown, testRing };
 }
 
 /** Armed is the alarm module's word for this very morning and time, never a stored one. */

@@ -16,6 +16,7 @@ import { fingerprintOf } from './fingerprint';
 import { plannedTurn, planOn } from './mornings';
 import type { PhoneStatus } from './phoneStatus';
 import { planInputs } from './planInputs';
+import { ringStyleOf } from './ringStyle';
 
 const LABEL_WITHOUT_CONTEXT = 'Wake up';
 
@@ -112,6 +113,7 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
     eveningMinutes: settings.eveningMinutes,
     answers,
     words: ALARM_WORDS,
+    ringStyles: contexts.map((context) => ({ label: context.name, ...ringStyleOf(context) })),
   };
   const shown = decided.filter(
     ({ date, turn }) => date > addDays(open.date, 1) || turn === plannedTurn(date, records, phone).turn,

@@ -1,5 +1,5 @@
 import { type Database, fromJsonRows } from './database';
-import { type HistoryRow, HistorySchema, parseStored } from './schema';
+import { AlarmEventsSchema, type HistoryRow, HistorySchema, parseStored } from './schema';
 
 export const HISTORY_PAGE_SIZE = 28;
 
@@ -51,6 +51,15 @@ export const saveAlarmEvents = (
   db.runAsync(
     `INSERT INTO alarm_events (date, minutes, kind, at) ${fromJsonRows('date', 'minutes', 'kind', 'at')}`,
     [JSON.stringify(events)],
+  );
+
+/** In the order in which they happened, whatever the clock read. */
+export const loadAlarmEvents = async (db: Database, since: number) =>
+  parseStored(
+    AlarmEventsSchema,
+    await db.getAllAsync('SELECT date, minutes, kind, at FROM alarm_events WHERE at >= ? ORDER BY id', [
+      since,
+    ]),
   );
 
 /** The mornings before this one and from `since` on, newest first. A silent one gives way to a later turn. */

@@ -127,6 +127,11 @@ export const HistorySchema = v.array(
 );
 export type HistoryRow = v.InferOutput<typeof HistorySchema>[number];
 
+/** Before format 8 an event had no time of its alarm. */
+export const AlarmEventsSchema = v.array(
+  v.object({ date, minutes: v.nullable(minutes), kind: v.string(), at: v.number() }),
+);
+
 export function parseStored<Output>(schema: v.GenericSchema<unknown, Output>, value: unknown): Output {
   const result = v.safeParse(schema, value, { abortEarly: true });
   if (!result.success) throw new StorageError('unreadable', result.issues[0].message);
