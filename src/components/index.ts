@@ -31,7 +31,7 @@ export { GridKey } from './mornings/GridKey';
 export { CyclePainter } from './mornings/CyclePainter';
 export { ContextName, StatusLine } from './mornings/Lines';
 export { type GridLook, MorningGrid, WeekdayHeader, WeekRow } from './mornings/MorningGrid';
-export { RingCard } from './mornings/RingCard';
+export { RingCard, StopCard } from './mornings/RingCard';
 export { Scene } from './scene/Scene';
 export { Sky } from './scene/Sky';
 export { type House, Village } from './scene/Village';

@@ -3,6 +3,8 @@ import { haptics } from './haptics';
 import { useApp } from './useApp';
 import { useSnapshot } from './useSnapshot';
 
+export type SettingsTopic = 'alarms' | Hindrance;
+
 /** What the system allows, and the ways to put it right. */
 export function useAlarmAccess() {
   const { engine, requestNotificationPermission } = useApp();
@@ -12,7 +14,7 @@ export function useAlarmAccess() {
     hindrances: useSnapshot(({ hindrances }) => hindrances),
     allowAlarms: () => engine.requestAlarmPermission().then(haptics.arming),
     allowNotifications: requestNotificationPermission,
-    openSettings: (topic: 'alarms' | Hindrance) => void engine.openSettings(topic),
+    openSettings: (topic: SettingsTopic) => void engine.openSettings(topic),
     retry: () => void engine.refresh().then(haptics.arming),
   };
 }

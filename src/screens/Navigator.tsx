@@ -15,6 +15,9 @@ import { CalendarsScreen } from './calendars/CalendarsScreen';
 import { ChangeSheet } from './change/ChangeSheet';
 import { ContextEditorScreen } from './contexts/ContextEditorScreen';
 import { ContextsScreen } from './contexts/ContextsScreen';
+import { AlarmLogScreen } from './help/AlarmLogScreen';
+import { HelpScreen } from './help/HelpScreen';
+import { TestRingScreen } from './help/TestRingScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { MonthScreen } from './month/MonthScreen';
@@ -65,6 +68,9 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="TestRing" component={TestRingScreen} />
+        <Stack.Screen name="AlarmLog" component={AlarmLogScreen} />
         <Stack.Screen name="Calendars" component={CalendarsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />

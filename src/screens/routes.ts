@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { RuleType } from '../utils/planning/types';
+import type { Context, RuleType } from '../utils/planning/types';
 
 export type Routes = {
   Home: undefined;
@@ -32,6 +32,10 @@ export type Routes = {
   History: undefined;
   Settings: undefined;
   Privacy: undefined;
+  Help: undefined;
+  /** Shows the latest test ring. Testing again uses this sound, or else the next alarm's. */
+  TestRing: { ringStyle?: Pick<Context, 'sound' | 'vibratesFirst'> } | undefined;
+  AlarmLog: undefined;
   Calendars: undefined;
   Backup: undefined;
   Watch: undefined;

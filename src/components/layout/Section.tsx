@@ -29,11 +29,11 @@ const Line = styled(Touchable)`
 const ACTION = { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 } as const;
 
 /** Rows in one card, with a line between them. Each child must draw something. */
-export function Rows({ children }: { children: ReactNode }) {
+export function Rows({ children, testID }: { children: ReactNode; testID?: string }) {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
   return (
-    <Group>
+    <Group testID={testID}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -80,3 +80,15 @@ export function RingCard({ snoozeMinutes, snoozedText, onStop, onSnooze }: Props
     </Card>
   );
 }
+
+/** For a ring that cannot be snoozed. */
+export function StopCard({ onStop }: Pick<Props, 'onStop'>) {
+  const stop = useRef<View>(null);
+  useEffect(() => void (stop.current && focusOn(stop.current)), []);
+  return (
+    <Card>
+      <BreathingBorder />
+      <Button ref={stop} label="Stop" large height={target.snooze} onPress={onStop} testID="ringing-stop" />
+    </Card>
+  );
+}

@@ -22,10 +22,14 @@ import type { ScreenProps } from '../routes';
 import { ConfirmEdit } from '../rules/ConfirmEdit';
 import { AsAnotherPlace } from './AsAnotherPlace';
 import { SingleDays } from './SingleDays';
+import { SoundField } from './SoundField';
 import type { TimesProps } from './timesProps';
 import { WeekendField } from './WeekendField';
 
 const SUGGESTED_NAMES = ['With the kids', 'On my own', 'Partner’s'];
+
+/** Spelled out in a draft, so that choosing a sound and then the standard one again is no edit. */
+const USUAL_RING = { sound: undefined, vibratesFirst: false };
 
 const newContext = (others: Context[]): Context => ({
   id: randomUUID(),
@@ -43,7 +47,10 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const saved = contexts.find(({ id }) => id === route.params.id);
-  const { draft, change, errors, finish, discarding } = useDraft(() => saved ?? newContext(contexts));
+  const { draft, change, errors, finish, discarding } = useDraft<Context>(() => ({
+    ...USUAL_RING,
+    ...(saved ?? newContext(contexts)),
+  }));
   const [isDeleting, setIsDeleting] = useState(false);
   const remove = () => finish({ type: 'deleteContext', id: draft.id });
   const others = contexts.filter(({ id }) => id !== draft.id);
@@ -109,6 +116,7 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
         <WeekendField {...week} />
         <SingleDays {...week} />
         {route.params.id !== undefined && copying}
+        <SoundField style={draft} onChange={change} />
         <Field label="Colour">
           <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { Note } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useAnswerRefusal } from '../../hooks/useAnswerRefusal';
@@ -9,20 +7,10 @@ import { formatTime } from '../../utils/planning/time';
 import { HOUR } from '../../utils/planning/units';
 import { CalendarNotes } from '../calendars/CalendarNotes';
 import { NextEarlyEvent } from '../early/EarlyEventCard';
+import { HINDRANCES } from '../help/whatSilences';
 import { SubscriptionLine } from '../subscription/SubscriptionLine';
 
 const MISSED_SHOWN_MS = 12 * HOUR;
-
-const HINDRANCES = {
-  notificationsDenied: Platform.select({
-    android: 'Notifications are off, so the alarm rings without its buttons and no warning can reach you.',
-    default: 'Notifications are off, so questions and warnings cannot reach you.',
-  }),
-  fullScreenDenied: 'Full-screen alerts are off, so the alarm cannot fill the lock screen.',
-  doNotDisturb: 'Do Not Disturb is set to silence alarms.',
-  batteryRestricted:
-    'Battery use is restricted for this app, so the alarm cannot ring. Under Battery, choose Unrestricted.',
-};
 
 /** What would hide or mute the alarm, and an alarm that was missed lately. */
 export function Cautions() {

@@ -8,8 +8,8 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { RestoreButton } from '../backup/RestoreButton';
 import { Restored } from '../backup/Restored';
 import { RestorePage } from '../backup/RestorePage';
+import { SleepingAppsNote } from '../help/SleepingAppsNote';
 import { NotArmedBanner } from '../home/NotArmedBanner';
-import { SleepingAppsNote } from '../settings/SleepingAppsNote';
 
 const STEPS = {
   idea: {

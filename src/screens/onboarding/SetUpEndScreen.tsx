@@ -2,6 +2,7 @@ import { Button, Scene, Village } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
 import { contextIdOf } from '../../utils/planning/plans';
+import { TestRingButton } from '../help/TestRingButton';
 import type { ScreenProps } from '../routes';
 import { ArmedSummary } from './ArmedSummary';
 import { ArmingNote } from './ArmingNote';
@@ -16,7 +17,12 @@ export function SetUpEndScreen({ navigation }: ScreenProps<'SetUpEnd'>) {
   return (
     <Scene
       village={<Village houses={contexts.map(({ id, colour }) => ({ id, colour, lit: id === place?.id }))} />}
-      actions={<ArmingNote />}
+      actions={
+        <>
+          <TestRingButton label="Hear it now, in a test ring" kind="outlined" testID="setup-test-ring" />
+          <ArmingNote />
+        </>
+      }
       pinned={<Button label="Done" onPress={() => navigation.popTo('Home')} testID="setup-skip" />}
     >
       <ArmedSummary place={place} />

@@ -3,20 +3,23 @@ import { Keyboard } from 'react-native';
 
 import { Cover, IconButton, Interrupted, Row } from '../../components';
 import { useHasRing, useIsRinging } from '../../hooks/useRing';
+import { useTestRing } from '../../hooks/useTestRing';
 import { RingScene } from './RingScene';
+import { TestRingScene } from './TestRingScene';
 
 const RingCover = createContext({ isUp: false, lift() {} });
 
 export const useRingCover = () => use(RingCover);
 
-/** Shows a ring over every screen. After Snooze it stays until lifted, so that a second tap hits nothing. */
+/** Shows a ring or the test ring over every screen. After Snooze it stays until lifted, so that a second tap hits nothing. */
 export function RingLayer({ children }: { children: ReactNode }) {
   const [hasRing, isRinging] = [useHasRing(), useIsRinging()];
   const [wasUp, setWasUp] = useState(false);
   const isUp = isRinging || (hasRing && wasUp);
   if (isUp !== wasUp) setWasUp(isUp);
   const cover = useMemo(() => ({ isUp, lift: () => setWasUp(false) }), [isUp]);
-  useEffect(() => void (isRinging && Keyboard.dismiss()), [isRinging]);
+  const isTesting = useTestRing()?.status === 'ringing';
+  useEffect(() => void ((isRinging || isTesting) && Keyboard.dismiss()), [isRinging, isTesting]);
 
   const back = (
     <Row>
@@ -25,10 +28,10 @@ export function RingLayer({ children }: { children: ReactNode }) {
   );
   return (
     <RingCover value={cover}>
-      <Interrupted value={isUp}>{children}</Interrupted>
-      {isUp && (
+      <Interrupted value={isUp || isTesting}>{children}</Interrupted>
+      {(isUp || isTesting) && (
         <Cover label="Alarm" onBack={cover.lift}>
-          <RingScene top={back} />
+          {isUp ? <RingScene top={back} /> : <TestRingScene />}
         </Cover>
       )}
     </RingCover>

@@ -5,12 +5,12 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useHasWatches } from '../../hooks/useWatch';
 import { BackupRow } from '../backup/BackupRow';
 import { CalendarsRow } from '../calendars/CalendarsRow';
+import { HelpRow } from '../help/HelpRow';
 import type { ScreenProps } from '../routes';
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
 import { WatchRow } from '../watch/WatchRow';
 import { DeleteAllData } from './DeleteAllData';
 import { EveningSettings } from './EveningSettings';
-import { SleepingAppsNote } from './SleepingAppsNote';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const notificationsOn = useSnapshot(({ settings }) => settings.notificationsOn);
@@ -20,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <Page title="Settings" onBack={navigation.goBack}>
       <Form>
-        <SleepingAppsNote />
+        <HelpRow />
         <Stack $gap="s">
           <CalendarsRow />
           {hasWatches && <WatchRow />}

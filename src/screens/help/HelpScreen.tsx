@@ -1,0 +1,54 @@
+import { Card, Choice, Form, Page, Rows, SectionRow, Stack, Text } from '../../components';
+import { APP_VERSION } from '../../hooks/useAlarmLog';
+import { useTestRing } from '../../hooks/useTestRing';
+import { ALARM_LOG_DAYS } from '../../utils/format/alarmLog';
+import type { ScreenProps } from '../routes';
+import { Silencers } from './Silencers';
+import { TestRingButton } from './TestRingButton';
+import { ENDINGS } from './testRingWords';
+
+export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
+  const status = useTestRing()?.status;
+  const isGoing = status === 'waiting' || status === 'ringing';
+  return (
+    <Page title="Help" onBack={navigation.goBack}>
+      <Form>
+        <Stack $gap="s">
+          <Card>
+            <Stack $gap="xs">
+              <Text preset="action" role="heading">
+                Will it wake you?
+              </Text>
+              <Text tone="soft">
+                Hear it ring in a few seconds, as on a real morning. Your alarm stays as it is.
+              </Text>
+            </Stack>
+            <TestRingButton label="Test ring" testID="test-ring" />
+          </Card>
+          {status && (
+            <Rows>
+              <SectionRow
+                title="Last test"
+                detail={isGoing ? 'It is about to ring' : ENDINGS[status].title}
+                onPress={() => navigation.navigate('TestRing')}
+                testID="test-ring-last"
+              />
+            </Rows>
+          )}
+        </Stack>
+        <Silencers />
+        <Choice
+          label="Alarm log"
+          hint={`The last ${ALARM_LOG_DAYS} days, to read or share`}
+          leadingIcon="clock"
+          icon="next"
+          onPress={() => navigation.navigate('AlarmLog')}
+          testID="help-log"
+        />
+        <Text preset="caption" tone="soft" centred testID="help-version">
+          {`Wake Time Planner ${APP_VERSION}`}
+        </Text>
+      </Form>
+    </Page>
+  );
+}

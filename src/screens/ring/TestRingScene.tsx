@@ -1,0 +1,18 @@
+import { Intro, Scene, StatusLine, StopCard, Stack, Village } from '../../components';
+import { useEndTestRing } from '../../hooks/useTestRing';
+
+export function TestRingScene() {
+  return (
+    <Scene
+      village={<Village houses={[{ id: 'here', colour: 'amber', lit: true }]} />}
+      pinned={<StopCard onStop={useEndTestRing()} />}
+    >
+      <Stack $gap="s" $centred testID="test-ring-ringing">
+        <StatusLine icon="bell" tone="answer">
+          Ringing
+        </StatusLine>
+        <Intro title="This is a test">Your real alarm stays as it is.</Intro>
+      </Stack>
+    </Scene>
+  );
+}
