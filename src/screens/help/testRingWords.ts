@@ -27,7 +27,7 @@ export const ENDINGS: Record<TestRingEnding, { title: string; findings: FindingP
       {
         verdict: 'caution',
         title: 'No Stop reached the app',
-        detail: 'A test ends by itself after a minute. Try again, and tap Stop on the screen.',
+        detail: 'It ran out, or was ended another way. Try again, and tap Stop on the screen.',
       },
     ],
   },
