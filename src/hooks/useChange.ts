@@ -3,8 +3,9 @@ import { shallowEqual } from 'react-redux';
 
 import { type ChangeParts, noChange, withParts } from '../utils/planning/changes';
 import { addDays, daysBetween, weekdayOfDate } from '../utils/planning/days';
-import { contextIdOf, ringMinutes, unskipped } from '../utils/planning/plans';
-import type { Plan } from '../utils/planning/types';
+import { LONGEST_GAP_DAYS } from '../utils/planning/kindsByDay';
+import { contextIdOf, doTheSame, ringMinutes, unskipped } from '../utils/planning/plans';
+import { NO_KIND } from '../utils/planning/types';
 import { wakesOn } from '../utils/planning/wakes';
 import { haptics } from './haptics';
 import { usePreview } from './usePreview';
@@ -35,18 +36,27 @@ export function useChange(openedOn: string) {
   const plan = planned ?? planner.plan(date);
   const isTouched = Object.keys(touched).length > 0;
 
-  function previewed(): Plan {
-    // Another alarm for today keeps only the place of the morning that is over.
-    const base = isOver ? { ...noChange(date), contextId: contextIdOf(plan) } : stored?.change;
-    return planner.plan(date, { changes: [withParts(base ?? noChange(date), touched, 'override')] });
-  }
-  const preview = isTouched ? previewed() : plan;
+  // Another alarm for today keeps only the place of the morning that is over.
+  const base = isOver ? { ...noChange(date), contextId: contextIdOf(plan) } : stored?.change;
+  const edit = { changes: [withParts(base ?? noChange(date), touched, 'override')] };
+  const preview = isTouched ? planner.plan(date, edit) : plan;
   const shown = unskipped(preview);
   const { contextId } = shown;
   // A question that would ring nothing starts the dial at the earliest time of any place.
   const [earliest = NaN] = wakesOn(contexts, weekdayOfDate(date), shown).sort((a, b) => a - b);
   const minutes = touched.wakeMinutes ?? ringMinutes(shown) ?? (shown.kind === 'ask' ? earliest : NaN);
   const offersToday = openedOn === first && openedOn === addDays(now.date, 1);
+
+  /** A shift can open or close a gap of days without one. */
+  function otherDatesChanged(): string[] {
+    if (touched.dayKindId === undefined) return [];
+    const [from, count] = [addDays(date, -LONGEST_GAP_DAYS), 2 * LONGEST_GAP_DAYS + 1];
+    const before = planner.plans(from, count, {});
+    return planner
+      .plans(from, count, edit)
+      .flatMap((each, day) => (doTheSame(each, before[day]) ? [] : addDays(from, day)))
+      .filter((each) => each !== date && each >= first);
+  }
 
   function touch(parts: Partial<ChangeParts>) {
     setTouched((old) => ({ ...old, ...parts }));
@@ -91,6 +101,7 @@ export function useChange(openedOn: string) {
     },
     /** The plan that Save would give. */
     preview,
+    otherDates: otherDatesChanged(),
     /** By the user, and not by a break or the weekday. */
     isSwitchedOff: ['skipped', 'answeredNoAlarm'].includes(preview.reason.code),
     pickContext(id: string) {
@@ -101,10 +112,13 @@ export function useChange(openedOn: string) {
         Number.isNaN(wakeMinutes ?? NaN) ? rest : { ...rest, wakeMinutes },
       );
     },
+    /** Choosing the morning's own kind takes it off. */
+    pickKind: (id: string) =>
+      touch({ dayKindId: shown.dayKinds?.some((each) => each.id === id) ? NO_KIND : id }),
     setMinutes: (wakeMinutes: number) => touch({ wakeMinutes, isOff: false }),
     setOff(isOff: boolean) {
       // A time that was entered and then switched off is not saved beneath it.
-      setTouched(({ contextId: picked }) => ({ ...(picked && { contextId: picked }), isOff }));
+      setTouched(({ wakeMinutes: _, ...rest }) => ({ ...rest, isOff }));
       clearErrors();
     },
     pickDate(picked: string) {

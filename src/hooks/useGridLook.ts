@@ -6,11 +6,15 @@ import { useSnapshot } from './useSnapshot';
 export function useGridLook(testID?: string, onPress?: (date: string) => void) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const earlyDates = useSnapshot(({ earlyEvents }) => earlyEvents.map(({ date }) => date));
   const latest = useRef(onPress);
   useLayoutEffect(() => {
     latest.current = onPress;
   });
   const pressLatest = useCallback((date: string) => latest.current?.(date), []);
   const press = onPress && pressLatest;
-  return useMemo(() => ({ contexts, hour12, testID, onPress: press }), [contexts, hour12, testID, press]);
+  return useMemo(
+    () => ({ contexts, hour12, earlyDates, testID, onPress: press }),
+    [contexts, hour12, earlyDates, testID, press],
+  );
 }

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 
 import type { CellWords } from '../../utils/format/cells';
 import { Touchable } from '../controls/Touchable';
-import { Icon } from '../layout/Icon';
+import { DateMark } from './DateMark';
 import { BAND, CELL_MARGIN, MAX_TEXT_SCALE } from './gridSizes';
 
 // A month draws hundreds of these, so they do without styled-components.
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   time: { fontSize: 13, fontWeight: '600', letterSpacing: -0.3 },
   twelveHour: { fontSize: 11.5, letterSpacing: -0.5 },
   silent: { fontWeight: '400' },
-  lock: { position: 'absolute', top: 2, left: 0 },
+  mark: { position: 'absolute', top: 2, left: 1 },
   dot: { position: 'absolute', top: 3, right: 3, width: 5, height: 5, borderRadius: 3 },
 });
 
@@ -52,7 +52,7 @@ export const MorningCell = memo(function MorningCell(props: Props) {
   const ink = (usual: keyof typeof colours) => colours[chosen ? 'onFill' : usual];
   const timeTone = words.asks
     ? 'answer'
-    : words.rings && !words.isUnarmed
+    : words.rings && words.mark !== 'unarmed'
       ? (words.colour ?? 'text')
       : 'soft';
   const face = (
@@ -76,9 +76,9 @@ export const MorningCell = memo(function MorningCell(props: Props) {
           {words.time}
         </Text>
       </Text>
-      {words.isUnarmed && (
-        <View style={styles.lock}>
-          <Icon name="lock" tone="soft" size={10} />
+      {words.mark && (
+        <View style={styles.mark}>
+          <DateMark mark={words.mark} tone={chosen ? 'onFill' : 'soft'} />
         </View>
       )}
       {words.isChanged && <View style={[styles.dot, { backgroundColor: ink('text') }]} />}

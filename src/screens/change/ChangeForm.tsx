@@ -24,6 +24,7 @@ interface Props {
 export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
   const { date, preview, errors, isSwitchedOff } = change;
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const dayKinds = useSnapshot((snapshot) => snapshot.dayKinds);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const today = useSnapshot(({ now }) => now.date);
   const first = useFirstMorning();
@@ -85,6 +86,20 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
             />
           ))}
         </Chips>
+        {dayKinds.length > 0 && (
+          <Chips label="Kind of day" role="group" centred>
+            {dayKinds.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                role="checkbox"
+                selected={preview.dayKinds?.some((each) => each.id === id) ?? false}
+                onPress={() => change.pickKind(id)}
+                testID={`override-kind-${name}`}
+              />
+            ))}
+          </Chips>
+        )}
         <Row $wrap style={{ justifyContent: 'center' }}>
           <Chip
             label="No alarm"

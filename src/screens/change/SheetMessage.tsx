@@ -17,7 +17,8 @@ const ROOM = {
 } as const;
 
 /** The one thing that the sheet most needs to say: a refusal, why nothing rings, why it asks, or what is usual. */
-export function SheetMessage({ change: { date, plan, preview, errors, isSwitchedOff } }: { change: Change }) {
+export function SheetMessage({ change }: { change: Change }) {
+  const { date, plan, preview, errors, isSwitchedOff, otherDates } = change;
   const first = useFirstMorning();
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
@@ -25,7 +26,12 @@ export function SheetMessage({ change: { date, plan, preview, errors, isSwitched
   const error = errors.form ?? errors.day ?? errors.time;
 
   function warning() {
+    if (otherDates.length > 0) {
+      return `These days without a shift change too: ${otherDates.map(shortDate).join(', ')}`;
+    }
     if (preview.kind === 'off' && !isSwitchedOff) {
+      if (preview.reason.code === 'dayKind')
+        return 'This kind of day has no alarm. Enter a time to be woken.';
       return preview.inBreak?.wake === 'off'
         ? 'This break has no alarm. Enter a time to be woken.'
         : 'This weekday is off there. Enter a time to be woken.';

@@ -12,6 +12,7 @@ import { MorningSummary } from './MorningSummary';
 import { NotArmedBanner } from './NotArmedBanner';
 import { OtherAnswers } from './OtherAnswers';
 import { PreviewCaption } from './PreviewCaption';
+import { QuickChanges } from './QuickChanges';
 import { UnansweredLine } from './UnansweredLine';
 import { UpEarlyButtons } from './UpEarlyButtons';
 import { WeekStrip } from './WeekStrip';
@@ -53,6 +54,7 @@ export function MorningView({ date, kind, status }: Pick<HomeMorning, 'date' | '
           {!buttonsFirst && STRIP}
           <ErrorText message={refusal} />
           {UP_EARLY}
+          <QuickChanges date={date} submit={submit} />
           <Buttons key={date} date={date} submit={submit} />
           {buttonsFirst && STRIP}
         </>

@@ -25,6 +25,7 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
   const from = useFirstMorning();
   const plans = useSnapshot((snapshot) => snapshot.plans);
   const rules = useSnapshot((snapshot) => snapshot.rules);
+  const sorts = useSnapshot(({ dayKinds }) => [...new Set(dayKinds.map(({ sort }) => sort))]);
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('day', onPress);
   const rows = useMemo(() => monthRows(from, plans, rules, firstWeekday), [from, plans, rules, firstWeekday]);
@@ -47,7 +48,7 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
           <Text preset="caption" tone="soft">
             A band is where you sleep, from evening to morning.
           </Text>
-          <GridKey contexts={look.contexts} />
+          <GridKey contexts={look.contexts} sorts={sorts} />
           {children}
         </Stack>
       }

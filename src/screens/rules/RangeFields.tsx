@@ -9,23 +9,24 @@ import { StartAndEnd } from './RuleDates';
 
 const LIE_IN = 8 * 60 + 30;
 
-function KeepsLater({ draft: { keepsLater }, errors, change, time }: FieldsProps & { time: string }) {
-  const label = `Some of these mornings are usually later than ${time}`;
+interface YesOrNoProps extends FieldsProps {
+  field: 'keepsLater' | 'overShifts';
+  label: string;
+  answers: { value: boolean; label: string; testID: string }[];
+}
+
+function YesOrNo({ draft, errors, change, field, label, answers }: YesOrNoProps) {
   return (
-    <Field label={label} error={errors.keepsLater}>
+    <Field label={label} error={errors[field]}>
       <Stack $gap="xs" role="radiogroup" aria-label={label}>
-        <Choice
-          label="Keep their later times"
-          selected={keepsLater === true}
-          onPress={() => change({ keepsLater: true })}
-          testID="rule-later-keep"
-        />
-        <Choice
-          label={`Wake at ${time} on those too`}
-          selected={keepsLater === false}
-          onPress={() => change({ keepsLater: false })}
-          testID="rule-later-wake"
-        />
+        {answers.map(({ value, ...answer }) => (
+          <Choice
+            key={answer.testID}
+            {...answer}
+            selected={draft[field] === value}
+            onPress={() => change({ [field]: value })}
+          />
+        ))}
       </Stack>
     </Field>
   );
@@ -36,6 +37,7 @@ export function RangeFields(props: FieldsProps) {
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const { wake = null, repeat = null, needsAlarm } = draft;
   const hasTime = typeof wake === 'number';
+  const time = hasTime ? formatTime(wake, hour12) : '';
   // Another time is asked about afresh: 05:00 with the later mornings kept would wake nobody.
   const choose = (chosen: Wake | null) =>
     change({ wake: chosen, needsAlarm: false, ...(chosen !== wake && { keepsLater: null }) }, 'contextIds');
@@ -75,7 +77,26 @@ export function RangeFields(props: FieldsProps) {
         )}
       </Field>
       {hasTime && (props.asksAboutLater || draft.keepsLater) && (
-        <KeepsLater {...props} time={formatTime(wake, hour12)} />
+        <YesOrNo
+          {...props}
+          field="keepsLater"
+          label={`Some of these mornings are usually later than ${time}`}
+          answers={[
+            { value: true, label: 'Keep their later times', testID: 'rule-later-keep' },
+            { value: false, label: `Wake at ${time} on those too`, testID: 'rule-later-wake' },
+          ]}
+        />
+      )}
+      {wake !== null && (props.asksAboutShifts || draft.overShifts) && (
+        <YesOrNo
+          {...props}
+          field="overShifts"
+          label="You have shifts in this break"
+          answers={[
+            { value: false, label: 'They still ring', testID: 'rule-shifts-ring' },
+            { value: true, label: 'No shifts in this break', testID: 'rule-shifts-off' },
+          ]}
+        />
       )}
       <Field label="Name (optional)" error={errors.name}>
         <Input

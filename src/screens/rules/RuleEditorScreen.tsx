@@ -42,8 +42,11 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const Fields = RULE_FIELDS[draft.type];
   const link = useCalendarLink(draft);
   const saved = useOnceSaved(draft);
-  const asksAboutLater = useMemo(
-    () => saved !== null && planner.liesBetweenItsMornings(saved.rule, first),
+  const asks = useMemo(
+    () => ({
+      asksAboutLater: saved !== null && planner.liesBetweenItsMornings(saved.rule, first),
+      asksAboutShifts: saved !== null && planner.overlapsShifts(saved.rule, first),
+    }),
     [saved, planner, first],
   );
   const replacement = !isRange(draft) && replacementOf(draft, rules);
@@ -56,8 +59,10 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
     // A past rule folds away, so a break with the wrong year would seem to be saved.
     if (!stored && saved?.mark === 'ended' && isBreak(saved.rule))
       return refuse({ endDate: 'These dates are past, so the break would do nothing.' });
-    if (asksAboutLater && typeof draft.keepsLater !== 'boolean')
+    if (asks.asksAboutLater && typeof draft.keepsLater !== 'boolean')
       return refuse({ keepsLater: 'Choose whether the later mornings keep their times.' });
+    if (asks.asksAboutShifts && typeof draft.overShifts !== 'boolean')
+      return refuse({ overShifts: 'Choose whether your shifts still ring.' });
     if (mustSayWhenItStarts(draft, first)) return refuse({ start: 'Choose whether it starts then or now.' });
     const tried = await link.settled();
     if (!tried) return;
@@ -83,7 +88,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
             {replacementInWords(replacement)}
           </Note>
         )}
-        <Fields draft={draft} errors={errors} change={change} asksAboutLater={asksAboutLater} />
+        <Fields draft={draft} errors={errors} change={change} {...asks} />
         {saved && <DoubleOddWeekNote rules={[saved.rule]} from={first} />}
         {LINKABLE[draft.type] && !params.isBreak && (
           <LinkFields draft={draft} errors={errors} change={change} link={link}>

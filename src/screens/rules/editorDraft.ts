@@ -17,6 +17,8 @@ export interface FieldsProps {
   errors: FieldErrors;
   /** The draft is a break whose time is later than some of its mornings, and earlier than others. */
   asksAboutLater?: boolean;
+  /** The draft is a break in which a shift would ring. */
+  asksAboutShifts?: boolean;
   /** Also clears the errors of these fields, and of those named as `mended`. */
   change: (fields: Partial<EditorDraft>, ...mended: string[]) => void;
 }
@@ -39,9 +41,11 @@ export const blank = (id: string, type: RuleType): EditorDraft => ({
 export function draftOf(rule: Rule, preview: Preview, first: string): EditorDraft {
   if (!isBreak(rule)) return { ...rule, startsNow: true };
   const placed = { ...rule, contextIds: rule.contextIds.filter(Boolean) };
-  return preview.liesBetweenItsMornings(placed, first)
-    ? { ...placed, keepsLater: Boolean(rule.keepsLater) }
-    : placed;
+  return {
+    ...placed,
+    ...(preview.liesBetweenItsMornings(placed, first) && { keepsLater: Boolean(rule.keepsLater) }),
+    ...(preview.overlapsShifts(placed, first) && { overShifts: Boolean(rule.overShifts) }),
+  };
 }
 
 /** A rule runs backwards from its anchor too, which nobody expects of a date next month. */

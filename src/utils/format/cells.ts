@@ -1,8 +1,8 @@
 // What the grid of mornings says of each date.
 import { addDays, modulo, shortWeekdayName, weekdayOfDate } from '../planning/days';
-import { contextIdOf, ringMinutes } from '../planning/plans';
+import { contextIdOf, dayKindOf, ringMinutes } from '../planning/plans';
 import { formatTime, timeParts } from '../planning/time';
-import type { Context, ContextColour, Plan } from '../planning/types';
+import type { Context, ContextColour, DayKind, DayKindSort, Plan } from '../planning/types';
 import { longDate } from './dates';
 
 /** What a band can stand for. */
@@ -18,6 +18,8 @@ export interface CellStyle {
   isStrip?: boolean;
   /** In limited mode: the mornings after this date are marked as not armed yet. */
   armThrough?: string | null;
+  /** The dates with an early event. */
+  earlyDates?: string[];
 }
 
 /** All that the grid shows of a plan. Two plans that differ only in their reasons look the same. */
@@ -28,6 +30,7 @@ export interface Outline {
   /** Null for no alarm, and absent where there is no time to show. */
   minutes?: number | null;
   isChanged: boolean;
+  dayKind?: Pick<DayKind, 'name' | 'sort'>;
 }
 
 export function outlineOf(plan: GridMorning): Outline {
@@ -39,6 +42,7 @@ export function outlineOf(plan: GridMorning): Outline {
     asks,
     minutes: ringMinutes(plan),
     isChanged: plan.source !== 'auto',
+    dayKind: dayKindOf(plan),
   };
 }
 
@@ -46,6 +50,9 @@ export const placesOf = ({ placeIds }: Outline, contexts: Place[]) =>
   placeIds.flatMap((id) => contexts.find((context) => context.id === id) ?? []);
 
 export const eitherOf = (places: Place[]) => places.map(({ name }) => name).join(' or ');
+
+/** What the corner of a date can show. */
+export type Mark = 'unarmed' | 'early' | DayKindSort;
 
 export interface CellWords {
   day: string;
@@ -55,7 +62,8 @@ export interface CellWords {
   asks: boolean;
   rings: boolean;
   isChanged: boolean;
-  isUnarmed: boolean;
+  /** The most pressing, if it has several. */
+  mark: Mark | null;
   isTwelveHour: boolean;
 }
 
@@ -75,7 +83,8 @@ function spokenOutcome({ asks, minutes }: Outline, hour12: boolean): string {
 export const outcomeWords = (plan: Plan, hour12: boolean) => spokenOutcome(outlineOf(plan), hour12);
 
 export function cellWords(date: string, morning: Outline, style: CellStyle): CellWords {
-  const { asks, minutes, isChanged } = morning;
+  const { asks, minutes, isChanged, dayKind } = morning;
+  const isEarly = style.earlyDates?.includes(date);
   const places = placesOf(morning, style.contexts);
   const isUnarmed = minutes !== null && date > (style.armThrough ?? date);
   const silent = asks ? 'ask' : 'off';
@@ -86,6 +95,8 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
       longDate(date),
       eitherOf(places),
       spokenOutcome(morning, style.hour12),
+      dayKind?.name,
+      isEarly && 'early event',
       isChanged && 'changed',
       isUnarmed && 'not armed yet',
     ]
@@ -95,7 +106,7 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
     asks,
     rings: minutes !== null,
     isChanged,
-    isUnarmed,
+    mark: isUnarmed ? 'unarmed' : isEarly ? 'early' : (dayKind?.sort ?? null),
     isTwelveHour: style.hour12,
   };
 }

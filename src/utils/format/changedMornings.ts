@@ -1,6 +1,5 @@
 import { addDays } from '../planning/days';
-import { doTheSame } from '../planning/lookAhead';
-import { contextIdOf } from '../planning/plans';
+import { contextIdOf, doTheSame } from '../planning/plans';
 import type { Context, Plan } from '../planning/types';
 import { outcomeWords } from './cells';
 import { counted, fullDate, shortDate } from './dates';

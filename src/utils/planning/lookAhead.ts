@@ -2,7 +2,7 @@
 import { dateOf, weekdayOf } from './days';
 import { contextOf } from './outcomes';
 import { planMornings } from './planMorning';
-import { contextIdOf, ringMinutes } from './plans';
+import { doTheSame } from './plans';
 import { sampleSpans, withRule } from './ruleOrder';
 import { isBreak } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
@@ -11,12 +11,6 @@ import { wakingAt, withHolidays } from './wakes';
 
 const plansIn = ([first, last]: Span, inputs: PlanInputs) =>
   planMornings(dateOf(first), last - first + 1, inputs);
-
-/** Whether two plans give the same place and alarm, whatever their reasons. */
-export const doTheSame = (one: Plan, other: Plan | undefined) =>
-  one.kind === other?.kind &&
-  contextIdOf(one) === contextIdOf(other) &&
-  ringMinutes(one) === ringMinutes(other);
 
 /** The first morning from this one on that differs between two sets of inputs. */
 export function firstChange(from: string, before: PlanInputs, after: PlanInputs): string | null {

@@ -27,6 +27,12 @@ export function dayKindOf(plan: Plan) {
 /** The time that really rings. */
 export const ringMinutes = (plan: Pick<Plan, 'movedTo' | 'wakeMinutes'>) => plan.movedTo ?? plan.wakeMinutes;
 
+/** Whether two plans give the same place and alarm, whatever their reasons. */
+export const doTheSame = (one: Plan, other: Plan | undefined) =>
+  one.kind === other?.kind &&
+  contextIdOf(one) === contextIdOf(other) &&
+  ringMinutes(one) === ringMinutes(other);
+
 /** When a morning is over if nothing rings: its wake time, skipped or not, or else the day's latest, or noon. */
 export function closingMinutes(plan: Plan, weekday: number, contexts: Context[]): number {
   const wakes = wakesOn(contexts, weekday, plan.kind === 'ask' ? plan : undefined);
