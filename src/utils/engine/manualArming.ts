@@ -11,7 +11,7 @@ const latest = (...dates: string[]) => dates.reduce((a, b) => (a > b ? a : b));
 
 /**
  * The last date that the module may arm without background arming. Opening the app moves it to the
- * first alarm after today, and nothing else moves it.
+ * first alarm after today, and a pass in the background leaves it.
  */
 export function lastDateToArm(
   { list }: Pick<Year, 'list'>,
