@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const utils = (...names) => names.map((name) => `src/utils/${name}`);
-const DRAWING = utils('theme', 'format', 'planning', 'patterns');
+const DRAWING = utils('theme', 'format', 'planning', 'patterns', 'holidays');
 const FEATURES = utils('outputs', 'calendars', 'subscription', 'backup', 'glance');
 const BELOW_FEATURES = [...utils('engine', 'storage', 'format', 'planning'), 'plugins'];
 
@@ -15,10 +15,11 @@ const mayImport = {
   'src/utils/device': [...utils('store'), ...FEATURES, ...BELOW_FEATURES],
   'src/utils/store': [...FEATURES, ...utils('engine'), 'plugins'],
   ...Object.fromEntries(FEATURES.map((feature) => [feature, [...utils('outputs'), ...BELOW_FEATURES]])),
-  'src/utils/engine': BELOW_FEATURES,
+  'src/utils/engine': [...BELOW_FEATURES, ...utils('holidays')],
   'src/utils/storage': utils('planning'),
   'src/utils/patterns': utils('format', 'planning'),
-  'src/utils/format': utils('planning'),
+  'src/utils/format': utils('holidays', 'planning'),
+  'src/utils/holidays': utils('planning'),
   'src/utils/theme': utils('planning'),
   'src/utils/planning': [],
   plugins: [],
