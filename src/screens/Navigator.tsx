@@ -19,6 +19,7 @@ import { AlarmLogScreen } from './help/AlarmLogScreen';
 import { HelpScreen } from './help/HelpScreen';
 import { TestRingScreen } from './help/TestRingScreen';
 import { HistoryScreen } from './history/HistoryScreen';
+import { HolidaysScreen } from './holidays/HolidaysScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { MonthScreen } from './month/MonthScreen';
 import { SetUpEndScreen } from './onboarding/SetUpEndScreen';
@@ -59,6 +60,7 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Month" component={MonthScreen} />
         <Stack.Screen name="Patterns" component={PatternsScreen} />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="Holidays" component={HolidaysScreen} />
         <Stack.Screen name="NewPattern" component={NewPatternScreen} />
         <Stack.Screen name="SavedPattern" component={SavedPatternScreen} />
         <Stack.Screen name="SetUpEnd" component={SetUpEndScreen} />

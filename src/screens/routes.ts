@@ -11,6 +11,7 @@ export type Routes = {
   Contexts: undefined;
   ContextEditor: { id?: string };
   Schedule: undefined;
+  Holidays: undefined;
   /** The choice of patterns, to hold `from` a morning. */
   Patterns: { from?: string; isSettingUp?: boolean } | undefined;
   NewPattern: { patternId: string; from?: string; isSettingUp?: boolean; calendarSourceId?: string };

@@ -1,8 +1,10 @@
 import { Card, Remark, StatusLine, Text } from '../../components';
 import type { Offer } from '../../hooks/useBackupRestore';
+import { useHolidayChoice, useRegion } from '../../hooks/usePublicHolidays';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
 import { shortDate } from '../../utils/format/dates';
+import { REGION_UNKNOWN } from '../../utils/format/holidays';
 import { formatTime } from '../../utils/planning/time';
 
 /** The alarm module's word, as everywhere. */
@@ -25,6 +27,8 @@ function NextAlarm() {
 /** What a restore has done, and what it has left for the user. */
 export function Restored({ offer, showsAlarm }: { offer: Offer; showsAlarm?: boolean }) {
   const isAllowed = useSnapshot(({ permission }) => permission === 'granted');
+  const holidays = useHolidayChoice();
+  const region = useRegion(holidays?.region ?? null);
   const calendars = offer.contents.calendarSources.map((source) => `“${calendarName(source)}”`).join(', ');
   return (
     <Card $gap="s" role="alert" testID="backup-restored">
@@ -38,6 +42,11 @@ export function Restored({ offer, showsAlarm }: { offer: Offer; showsAlarm?: boo
           icon="calendar"
           tone="answer"
         >{`Connect ${calendars} again, in Settings under Calendars.`}</Remark>
+      )}
+      {holidays && !region && (
+        <Remark icon="warning" tone="answer">
+          {REGION_UNKNOWN}
+        </Remark>
       )}
     </Card>
   );

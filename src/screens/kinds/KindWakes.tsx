@@ -12,7 +12,7 @@ import { laterWeekend } from '../../utils/planning/weekTimes';
 import { space } from '../../utils/theme/theme';
 
 const TIMELESS = ['sunday', 'off', undefined] as const;
-const HALF_A_ROW = { flexGrow: 1, minWidth: '45%' } as const;
+const HALF_A_ROW = { flexGrow: 1, flexBasis: '45%' } as const;
 
 interface Props {
   dayKind: Pick<DayKind, 'sort' | 'wakes'>;
@@ -54,11 +54,11 @@ function PlaceWake({ context, dayKind: { sort, wakes }, errors, onChange }: Prop
               icon={isOpen ? 'up' : 'down'}
               aria-expanded={isOpen}
               onPress={() => setIsOpen(!isOpen)}
-              style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale }}
+              style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale }}
               testID={`kind-place-${name}`}
             />
             {hasTime && (
-              <View style={{ width: (hour12 ? 132 : 108) * fontScale, maxWidth: '100%', marginVertical: 6 }}>
+              <View style={{ width: 132 * fontScale, maxWidth: '100%', marginVertical: 6 }}>
                 <TimePicker
                   label={`Wake time: ${name}`}
                   minutes={wake}

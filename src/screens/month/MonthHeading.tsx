@@ -23,6 +23,13 @@ const styles = StyleSheet.create({
     marginTop: space.xs,
   },
   title: { flexGrow: 1 },
+  holidays: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });
 
@@ -44,9 +51,10 @@ function Link({
   );
 }
 
-/** A month's name, its breaks, each of which opens, and the weekdays. */
+/** A month's name, its public holidays, its breaks, each of which opens, and the weekdays. */
 export const MonthHeading = memo(function MonthHeading({
   title,
+  holidays,
   breaks,
   firstWeekday,
 }: MonthTitle & { firstWeekday: number }) {
@@ -58,6 +66,18 @@ export const MonthHeading = memo(function MonthHeading({
         <Text preset="context" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
+        {holidays.length > 0 && (
+          <View style={styles.holidays} testID="month-holidays">
+            {holidays.map((holiday) => (
+              <View key={holiday} style={styles.link}>
+                <Icon name="sun" tone="soft" size={16} />
+                <Text preset="caption" tone="soft">
+                  {holiday}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
         {breaks.length > MOST_LISTED && !isUnfolded ? (
           <Link
             label={counted(breaks.length, 'break')}

@@ -28,7 +28,10 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
   const sorts = useSnapshot(({ dayKinds }) => [...new Set(dayKinds.map(({ sort }) => sort))]);
   const firstWeekday = useFirstWeekday();
   const look = useGridLook('day', onPress);
-  const rows = useMemo(() => monthRows(from, plans, rules, firstWeekday), [from, plans, rules, firstWeekday]);
+  const rows = useMemo(
+    () => monthRows(from, plans, rules, firstWeekday, look.holidays),
+    [from, plans, rules, firstWeekday, look.holidays],
+  );
   return (
     <FlatList
       ref={ref}
@@ -37,7 +40,12 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
         'week' in item ? (
           <WeekRow week={item.week} look={look} selected={from} chosen={chosen} />
         ) : (
-          <MonthHeading title={item.title} breaks={item.breaks} firstWeekday={firstWeekday} />
+          <MonthHeading
+            title={item.title}
+            holidays={item.holidays}
+            breaks={item.breaks}
+            firstWeekday={firstWeekday}
+          />
         )
       }
       initialNumToRender={FIRST_ROWS}

@@ -1,8 +1,9 @@
-import { Button, Scene, Village } from '../../components';
+import { Button, Rows, Scene, Village } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
 import { contextIdOf } from '../../utils/planning/plans';
 import { TestRingButton } from '../help/TestRingButton';
+import { PublicHolidaysRow } from '../holidays/PublicHolidaysRow';
 import type { ScreenProps } from '../routes';
 import { ArmedSummary } from './ArmedSummary';
 import { ArmingNote } from './ArmingNote';
@@ -21,6 +22,9 @@ export function SetUpEndScreen({ navigation }: ScreenProps<'SetUpEnd'>) {
         <>
           <TestRingButton label="Hear it now, in a test ring" kind="outlined" testID="setup-test-ring" />
           <ArmingNote />
+          <Rows>
+            <PublicHolidaysRow testID="setup-holidays" />
+          </Rows>
         </>
       }
       pinned={<Button label="Done" onPress={() => navigation.popTo('Home')} testID="setup-skip" />}

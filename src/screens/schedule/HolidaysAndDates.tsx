@@ -7,6 +7,7 @@ import { dateSpan } from '../../utils/format/dates';
 import { rangeDetail } from '../../utils/format/rules';
 import { rangesByDate } from '../../utils/format/rangesByDate';
 import type { RuleOf } from '../../utils/planning/types';
+import { PublicHolidaysRow } from '../holidays/PublicHolidaysRow';
 import type { Navigation } from '../routes';
 import { RulePlaces, RuleRemarks } from '../rules/RuleLines';
 import type { Listing } from './listing';
@@ -50,6 +51,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
       }
     >
       <Rows>
+        <PublicHolidaysRow testID="schedule-holidays" />
         {coming.length === 0 && (
           <SectionRow
             title="Add a break"

@@ -1,3 +1,4 @@
+import { plannedHolidays } from '../holidays';
 import { decisionsOf, type MorningChange } from '../planning/changes';
 import type { CalendarInputs, PlanInputs } from '../planning/types';
 import type { Records } from '../storage/stored';
@@ -12,6 +13,7 @@ export const calendarInputs = ({ calendarSources, calendarLinks }: Records): Cal
 export const planInputs = (records: Records, changes: MorningChange[], phone: PhoneStatus): PlanInputs => ({
   contexts: records.contexts,
   dayKinds: records.dayKinds,
+  publicHolidays: plannedHolidays(records.settings.publicHolidays),
   rules: records.rules,
   decisions: changes.flatMap(decisionsOf),
   unanswered: records.settings.unanswered,

@@ -1,4 +1,5 @@
 // What the grid of mornings says of each date.
+import type { NamesByDate } from '../holidays';
 import { addDays, modulo, shortWeekdayName, weekdayOfDate } from '../planning/days';
 import { contextIdOf, dayKindOf, ringMinutes } from '../planning/plans';
 import { formatTime, timeParts } from '../planning/time';
@@ -14,6 +15,8 @@ export type GridMorning = Plan | Pick<Plan, 'contextId'>;
 export interface CellStyle {
   contexts: Place[];
   hour12: boolean;
+  /** The ticked public holidays. */
+  holidays?: NamesByDate;
   /** Seven mornings from any weekday, so each names its weekday instead of its date. */
   isStrip?: boolean;
   /** In limited mode: the mornings after this date are marked as not armed yet. */
@@ -98,6 +101,7 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
       dayKind?.name,
       isEarly && 'early event',
       isChanged && 'changed',
+      ...(style.holidays?.[date] ?? []),
       isUnarmed && 'not armed yet',
     ]
       .filter(Boolean)

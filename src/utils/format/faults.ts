@@ -19,6 +19,8 @@ const WORDS: Record<Extract<Fault, string>, string> = {
   tooManyKinds: `You can have at most ${MAX_DAY_KINDS} kinds of day. Delete one to add another.`,
   kindMissing: 'Choose a kind of day.',
   kindDeleted: 'That kind of day was deleted.',
+  regionUnknown: 'The app has no public holidays for that region.',
+  holidaysMissing: 'Tick the holidays that you have off.',
   kindCalendarMissing: 'Choose the calendar to read.',
 
   tooManyRules: `You have reached the limit of ${MAX_RULES} rules. Delete one to add another.`,

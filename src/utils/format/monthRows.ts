@@ -1,12 +1,16 @@
 import { type Week, weeksOf } from './cells';
 import { dateSpan, monthName } from './dates';
+import { holidaysAmong } from './holidays';
 import { ruleTitle } from './rules';
+import type { NamesByDate } from '../holidays';
 import { addDays, dateOf, dayIn, dayNumber, daysBetween } from '../planning/days';
 import { winnersIn } from '../planning/paint';
 import type { Plan, Rule } from '../planning/types';
 
 export interface MonthTitle {
   title: string;
+  /** Its ticked public holidays, each with its dates. */
+  holidays: string[];
   breaks: { id: string; label: string }[];
 }
 
@@ -34,7 +38,13 @@ export function breakOn(date: string, rules: Rule[]) {
 }
 
 /** The year as a title and its weeks for each month. */
-export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekday: number): MonthRow[] {
+export function monthRows(
+  from: string,
+  plans: Plan[],
+  rules: Rule[],
+  firstWeekday: number,
+  names?: NamesByDate,
+): MonthRow[] {
   const rows: MonthRow[] = [];
   const winners = winnersIn(rules, [dayNumber(from), dayNumber(from) + plans.length - 1]);
   for (let start = from, done = 0; done < plans.length; done = daysBetween(from, start)) {
@@ -43,7 +53,8 @@ export function monthRows(from: string, plans: Plan[], rules: Rule[], firstWeekd
     const own = plans.slice(done, daysBetween(from, next));
     const ownWinners = winners.map((layer) => layer.slice(done, done + own.length));
     const title = start.startsWith(from.slice(0, 4)) ? monthName(start) : `${monthName(start)} ${year}`;
-    rows.push({ key: `${year} ${month}`, title, breaks: breaksIn(start, ownWinners, rules) });
+    const holidays = names ? holidaysAmong(dayNumber(start), own.length, names) : [];
+    rows.push({ key: `${year} ${month}`, title, holidays, breaks: breaksIn(start, ownWinners, rules) });
     rows.push(
       ...weeksOf(start, own, firstWeekday, plans[done + own.length]).map((week) => ({
         key: `${month} ${week.start}`,

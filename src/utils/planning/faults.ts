@@ -15,6 +15,8 @@ type KindFault =
   | 'tooManyKinds'
   | 'kindMissing'
   | 'kindDeleted'
+  | 'regionUnknown'
+  | 'holidaysMissing'
   | 'kindCalendarMissing';
 
 type RuleFault =

@@ -103,6 +103,8 @@ export async function checkValues(copy: Database): Promise<Contents> {
   must(
     dayKinds.length <= MAX_DAY_KINDS && !dayKinds.some((each) => hasFaults(validateDayKind(each, dayKinds))),
   );
+  const holidays = records.settings.publicHolidays;
+  must(!holidays || dayKinds.some(({ id, sort }) => id === holidays.dayKindId && sort === 'holiday'));
   must(rules.length <= MAX_RULES && rules.every((rule) => isValidRule(rule, records)));
   return { ...records, mornings: await checkHistory(copy) };
 }

@@ -50,6 +50,11 @@ export const SettingsSchema = v.object({
   /** The calendars in which early events are looked for, and the time from waking to an event. */
   watchedCalendars: v.optional(v.array(v.string()), []),
   minutesNeeded: v.optional(between(0, MAX_MINUTES_NEEDED), 60),
+  /** The region may be one that only another version's table has. */
+  publicHolidays: v.optional(
+    v.nullable(v.object({ region: v.string(), keys: v.array(v.string()), dayKindId: v.string() })),
+    null,
+  ),
   /** Set up before there was a subscription, and so keeps what was free then. */
   earlyUser: v.optional(v.boolean(), false),
   /** When planning began, or the data was restored. `date` is the first that History can have. */

@@ -5,7 +5,7 @@ import { renumbered } from '../../planning/ruleOrder';
 import type { DayKind } from '../../planning/types';
 import { validateDayKind } from '../../planning/validation';
 import * as inputs from '../../storage/inputs';
-import type { Stored } from '../../storage/stored';
+import { saveSettings, type Stored } from '../../storage/stored';
 import { unless, type Verdict } from './verdict';
 
 /** A kind keeps its sort, since its links have found their events by it. */
@@ -20,13 +20,14 @@ export function judgeDayKind(draft: DayKind, { dayKinds }: Stored): Verdict {
   );
 }
 
-export const judgeDeleteDayKind = (id: string, { dayKinds, rules, changes }: Stored): Verdict => ({
+export const judgeDeleteDayKind = (id: string, { dayKinds, rules, changes, settings }: Stored): Verdict => ({
   async write(db) {
     await inputs.replaceDayKinds(
       db,
       dayKinds.filter((each) => each.id !== id),
     );
     await inputs.replaceRules(db, renumbered(withoutKind(rules, id)));
+    if (settings.publicHolidays?.dayKindId === id) await saveSettings(db, { publicHolidays: null });
     const chosen = changes.filter(({ dayKindId }) => dayKindId === id);
     await inputs.saveChanges(
       db,

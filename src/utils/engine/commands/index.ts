@@ -16,6 +16,7 @@ import { type ChangeRequest, judgeChange, judgeKinds, judgeWayBack, type WayBack
 import { judgeDayKind, judgeDeleteDayKind } from './dayKinds';
 import { judgeKeep, judgeWatch } from './earlyEvents';
 import { judgePattern, judgePatternEdit } from './patterns';
+import { type HolidaysRequest, judgePublicHolidays } from './publicHolidays';
 import { havingRules, judgeContext, judgeDeleteContext, judgeRule, judgeSettings } from './records';
 import type { Verdict } from './verdict';
 
@@ -25,6 +26,7 @@ export type Command =
   | { type: 'deleteContext'; id: string }
   | { type: 'saveDayKind'; dayKind: DayKind }
   | { type: 'deleteDayKind'; id: string }
+  | ({ type: 'savePublicHolidays' } & HolidaysRequest)
   /** With what its link has `found`, a new link never passes through being unread. */
   | { type: 'saveRule'; rule: RuleDraft; found?: FoundLink[] }
   | { type: 'switchRule'; id: string; enabled: boolean }
@@ -61,6 +63,8 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
       return judgeDayKind(command.dayKind, stored);
     case 'deleteDayKind':
       return judgeDeleteDayKind(command.id, stored);
+    case 'savePublicHolidays':
+      return judgePublicHolidays(command, stored);
     case 'saveRule':
       return judgeRule(command.rule, command.found ?? [], stored, phone);
     case 'switchRule':

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { Remark, Rows, SectionRow, Stack } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import type { FieldErrors } from '../../utils/format/faults';
+import { kindWakesInBrief } from '../../utils/format/kindWakes';
+import { type DayKind, WEEKDAYS } from '../../utils/planning/types';
+import { withHolidays } from '../../utils/planning/wakes';
+import { KindWakes } from '../kinds/KindWakes';
+
+interface Props {
+  regionName: string;
+  dayKind: DayKind;
+  errors: FieldErrors;
+  onRegion: () => void;
+  onWakes: (wakes: DayKind['wakes'], contextId: string) => void;
+}
+
+export function RegionAndWake({ regionName, dayKind, errors, onRegion, onWakes }: Props) {
+  const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  // "As on Sunday" does nothing for someone who has not given Sundays a time of their own.
+  const changesNothing = contexts.every((context) =>
+    WEEKDAYS.every((weekday) => !withHolidays(context, weekday, { dayKinds: [dayKind] }).dayKind),
+  );
+  const [wasOpened, setWasOpened] = useState(changesNothing);
+  const isOpen = wasOpened || contexts.some(({ id }) => errors[id]);
+  return (
+    <Stack $gap="s">
+      <Rows>
+        <SectionRow title="Region" value={regionName} onPress={onRegion} testID="holidays-change-region" />
+        <SectionRow
+          title="Wake"
+          value={isOpen ? undefined : kindWakesInBrief(dayKind, contexts, hour12)}
+          icon={isOpen ? 'up' : 'down'}
+          aria-expanded={isOpen}
+          onPress={() => setWasOpened(!isOpen)}
+          testID="holidays-wake"
+        />
+      </Rows>
+      {isOpen && <KindWakes dayKind={dayKind} errors={errors} onChange={onWakes} />}
+      {changesNothing && (
+        <Remark icon="info" tone="answer">
+          That is no later than usual. For a lie-in, choose a later time or no alarm.
+        </Remark>
+      )}
+    </Stack>
+  );
+}
