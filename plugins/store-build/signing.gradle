@@ -1,12 +1,18 @@
 // Applied to the phone app, whose key the Wear module takes. Read at each build, so no password is written down.
-def keystore = System.getenv('ANDROID_UPLOAD_KEYSTORE')
 
-if (keystore) {
+// Prebuild may have found the rest of the key in .env, which Gradle does not read.
+def exported = { String name ->
+  def value = System.getenv(name)
+  if (!value) throw new GradleException(name + ' is not exported. See docs/release.md. Gradle does not read .env.')
+  value
+}
+
+if (System.getenv('ANDROID_UPLOAD_KEYSTORE')) {
   def upload = android.signingConfigs.create('upload')
-  upload.storeFile = file(keystore)
-  upload.storePassword = System.getenv('ANDROID_UPLOAD_KEYSTORE_PASSWORD')
-  upload.keyAlias = System.getenv('ANDROID_UPLOAD_KEY_ALIAS')
-  upload.keyPassword = System.getenv('ANDROID_UPLOAD_KEY_PASSWORD')
+  upload.storeFile = file(exported('ANDROID_UPLOAD_KEYSTORE'))
+  upload.storePassword = exported('ANDROID_UPLOAD_KEYSTORE_PASSWORD')
+  upload.keyAlias = exported('ANDROID_UPLOAD_KEY_ALIAS')
+  upload.keyPassword = exported('ANDROID_UPLOAD_KEY_PASSWORD')
   android.buildTypes.release.signingConfig = upload
 }
 

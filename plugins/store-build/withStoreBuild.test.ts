@@ -75,7 +75,7 @@ test.each(['plain', 'store'])(
       /signingConfig signingConfigs\.debug.*\napply from: new File\(rootDir, '(.+?)'\)\n$/s,
     );
     const gradle = readFileSync(join(android, script), 'utf8');
-    expect([...gradle.matchAll(/getenv\('(\w+)'\)/g)].map(([, name]) => name)).toEqual(UPLOAD_KEY);
+    expect([...gradle.matchAll(/exported\('(\w+)'\)/g)].map(([, name]) => name)).toEqual(UPLOAD_KEY);
     expect(gradle).toContain('android.buildTypes.release.signingConfig = upload');
   },
 );
