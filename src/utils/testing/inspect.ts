@@ -12,6 +12,8 @@ export const LONG_NAMES = ['Grandmother’s Lake House', 'W'.repeat(24), 'Partne
 
 // As text, so that no compiler adds helpers that the page lacks.
 const FIND_FAULTS = `(async () => {
+  // First, since a long list can drop a row while it runs.
+  const { violations } = await axe.run();
   const visible = (selector) => [...document.querySelectorAll(selector)].filter((each) => each.checkVisibility());
   const nameOf = (element) => element.getAttribute('aria-label') ?? element.textContent.trim();
   const controls = visible('input, button, [role=radio], [role=checkbox], [role=switch]')
@@ -23,7 +25,6 @@ const FIND_FAULTS = `(async () => {
     const { left, right } = element.getBoundingClientRect();
     return (left < 0 || right > innerWidth + 0.5) && !scrollsSideways(element);
   };
-  const { violations } = await axe.run();
   return [
     ...controls.filter((each) => each.offsetWidth < leastWidth(each) || each.offsetHeight < 48)
       .map((control) => 'too small: ' + nameOf(control)),
