@@ -1,11 +1,12 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
 
 const utils = (...names) => names.map((name) => `src/utils/${name}`);
-const DRAWING = utils('theme', 'format', 'planning', 'patterns', 'holidays');
+const DRAWING = utils('theme', 'language', 'format', 'planning', 'patterns', 'holidays');
 const FEATURES = utils('outputs', 'calendars', 'subscription', 'backup', 'glance');
-const BELOW_FEATURES = [...utils('engine', 'storage', 'format', 'planning'), 'plugins'];
+const BELOW_FEATURES = [...utils('engine', 'storage', 'language', 'format', 'planning'), 'plugins'];
 
 // Each folder, and the others that it may import from.
 const mayImport = {
@@ -13,14 +14,15 @@ const mayImport = {
   'src/components': DRAWING,
   'src/hooks': [...utils('store', 'engine'), ...FEATURES, ...DRAWING, 'plugins'],
   'src/utils/device': [...utils('store'), ...FEATURES, ...BELOW_FEATURES],
-  'src/utils/store': [...FEATURES, ...utils('engine'), 'plugins'],
+  'src/utils/store': [...FEATURES, ...utils('engine', 'language'), 'plugins'],
   ...Object.fromEntries(FEATURES.map((feature) => [feature, [...utils('outputs'), ...BELOW_FEATURES]])),
   'src/utils/engine': [...BELOW_FEATURES, ...utils('holidays')],
   'src/utils/storage': utils('planning'),
   'src/utils/patterns': utils('format', 'planning'),
-  'src/utils/format': utils('holidays', 'planning'),
+  'src/utils/format': utils('holidays', 'language', 'planning'),
   'src/utils/holidays': utils('planning'),
   'src/utils/theme': utils('planning'),
+  'src/utils/language': [],
   'src/utils/planning': [],
   plugins: [],
 };
@@ -60,6 +62,33 @@ const restrictedImports = ({ inPlugins = '', patterns = [], paths = [] } = {}) =
   ],
 });
 
+/** Text that nobody reads: codes and ids, lengths and colours, SQL, and what is said only to a developer. */
+const NOT_MESSAGES = {
+  ignore: [
+    '^[^A-Za-z]*$',
+    '^[a-z][a-zA-Z0-9]*$',
+    '^[a-zA-Z0-9]*([-_.:/#@%=][a-zA-Z0-9]*)+$',
+    '^[A-Z0-9_]+$',
+    '^(YYYY|rgba?\\()',
+    '^M-?[0-9]',
+  ],
+  ignoreNames: [{ regex: { pattern: '(testID|ID|Id|^d$|^key$|^viewBox$|^points$|^transform$)' } }],
+  ignoreFunctions: [
+    'styled.*',
+    'styled',
+    'css',
+    'require',
+    'console.*',
+    'Error',
+    '*Error',
+    'super',
+    '*.navigate',
+    '*.replace',
+    '*.push',
+    '*.popTo',
+  ],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', '.cache'] },
   expo,
@@ -73,6 +102,21 @@ module.exports = defineConfig([
   {
     files: ['src/utils/testing/**', 'src/**/*.test.{ts,tsx}'],
     rules: restrictedImports({ inPlugins: '(?!testing$)' }),
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [
+      '**/*.test.*',
+      'src/utils/{testing,storage,theme}/**',
+      'src/utils/holidays/{generate,nameFixes}.ts',
+    ],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': ['error', NOT_MESSAGES],
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-expression-in-message': 'error',
+    },
   },
   { files: ['*.config.js'], languageOptions: { globals: globals.node } },
   {

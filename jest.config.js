@@ -1,9 +1,12 @@
 // These are published only as ES modules.
 const MODULES = 'p-limit|p-timeout|yocto-queue';
 
+const SPEAK_ENGLISH = '<rootDir>/src/utils/testing/speakEnglish.ts';
+
 const inNode = {
   transformIgnorePatterns: [`/node_modules/(?!${MODULES})`],
   testEnvironment: 'node',
+  setupFilesAfterEnv: [SPEAK_ENGLISH],
   roots: ['<rootDir>/src', '<rootDir>/plugins'],
 };
 
@@ -13,7 +16,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/src/utils/testing/phoneMocks.ts'],
+  setupFilesAfterEnv: [SPEAK_ENGLISH, '<rootDir>/src/utils/testing/phoneMocks.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
     `/node_modules/(?!(${MODULES}|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|react-redux|@reduxjs|immer))`,

@@ -28,10 +28,12 @@ function Content() {
 
 export function Root() {
   useKeepFresh();
+  // Every screen is drawn afresh in a new language.
+  const language = useAppState(({ snapshot, failure }) => (failure ?? snapshot)?.language);
   return (
     <ThemeProvider theme={useSkyTheme()}>
       <StatusBar barStyle="light-content" />
-      <RingLayer>
+      <RingLayer key={language}>
         <ErrorBoundary fallback={(retry) => <FailureView problem="unexpected" onRetry={retry} />}>
           <Content />
         </ErrorBoundary>

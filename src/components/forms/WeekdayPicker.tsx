@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { shortWeekdayName, weekdayName } from '../../utils/planning/days';
+import { shortWeekdayName, weekdayName } from '../../utils/format/dates';
 import { WEEKDAYS } from '../../utils/planning/types';
 import { space, target } from '../../utils/theme/theme';
 import { Touchable } from '../controls/Touchable';

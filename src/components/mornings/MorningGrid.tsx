@@ -14,7 +14,8 @@ import {
   weeksOf,
 } from '../../utils/format/cells';
 import { staysOf } from '../../utils/format/stays';
-import { addDays, dayNumber, isoWeekOf, modulo, shortWeekdayName } from '../../utils/planning/days';
+import { shortWeekdayName } from '../../utils/format/dates';
+import { addDays, dayNumber, isoWeekOf, modulo } from '../../utils/planning/days';
 import { space } from '../../utils/theme/theme';
 import { Text as Caption } from '../layout/Text';
 import { MAX_TEXT_SCALE } from './gridSizes';

@@ -6,7 +6,7 @@ import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { nightName, shortDate } from '../../utils/format/dates';
 import { reasonWords } from '../../utils/format/reasons';
 import { contextIdOf, ringMinutes, usualPlan } from '../../utils/planning/plans';
-import { formatWake } from '../../utils/planning/time';
+import { formatWake } from '../../utils/format/wakes';
 import { typePresets } from '../../utils/theme/theme';
 
 /** Room for two lines is always kept, so that a new message does not move the dial. */

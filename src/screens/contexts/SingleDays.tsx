@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, Choice, Field, IconButton, Row, Text, TimePicker } from '../../components';
 import { exceptionsInWords } from '../../utils/format/contexts';
-import { shortWeekdayName, weekdayName } from '../../utils/planning/days';
+import { shortWeekdayName, weekdayName } from '../../utils/format/dates';
 import { type Wake, WEEKDAYS } from '../../utils/planning/types';
 import { withWake } from '../../utils/planning/weekTimes';
 import { target } from '../../utils/theme/theme';

@@ -8,7 +8,7 @@ import { shapeOf } from '../../utils/format/stays';
 import { weekdayOfDate } from '../../utils/planning/days';
 import { contextIdOf, ringMinutes, usualPlan } from '../../utils/planning/plans';
 import { wakeAt } from '../../utils/planning/wakes';
-import { formatWake } from '../../utils/planning/time';
+import { formatWake } from '../../utils/format/wakes';
 import type { Navigation } from '../routes';
 
 /** A tap on a house answers the question, or moves Home's morning there. The lit one opens the change sheet. */

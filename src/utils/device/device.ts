@@ -1,3 +1,7 @@
+// Hermes has no plural rules.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { systemAlarm } from '../../../plugins/system-alarm';
@@ -20,5 +24,6 @@ export const device: Device = {
   store,
   backup,
   watch,
+  languageTags: () => getLocales().map(({ languageTag }) => languageTag),
   isInUse: () => AppState.currentState === 'active',
 };

@@ -7,6 +7,7 @@ import {
   localTime,
   type MorningId,
 } from '../../../plugins/system-alarm';
+import { type Language, speak } from '../language/languages';
 import type { EngineDevice } from './ports';
 
 /** What the phone says at one moment. */
@@ -16,6 +17,7 @@ export interface PhoneStatus extends AlarmState {
   /** Why the alarm module did not answer. The alarm is then unknown, and never shown as armed. */
   error: AlarmErrorCode | null;
   hour12: boolean;
+  language: Language;
   instantOf(date: string, minutes: number): number;
   localTimeAt(epochMs: number): LocalTime;
 }
@@ -24,7 +26,7 @@ export const errorCode = (error: unknown): AlarmErrorCode =>
   (error as { code?: AlarmErrorCode } | null)?.code ?? 'ERR_ALARM_REFUSED';
 
 export async function readPhone(
-  { alarm, clock }: EngineDevice,
+  { alarm, clock, languageTags }: EngineDevice,
   { withJournal = false } = {},
 ): Promise<PhoneStatus> {
   let answer: AlarmState & Pick<PhoneStatus, 'journal' | 'error'>;
@@ -39,6 +41,8 @@ export async function readPhone(
   return {
     ...answer,
     hour12: clock.hour12(),
+    // Android can change it while the app runs.
+    language: speak(languageTags()),
     instantOf: (date, minutes) => instantOf(date, minutes, offsetAt),
     localTimeAt: (now) => localTime({ now, zone: answer.now.zone, offsetAt }),
   };

@@ -13,6 +13,8 @@ export interface DeviceClock {
 export interface EngineDevice {
   alarm: SystemAlarm;
   clock: DeviceClock;
+  /** The user's language tags, most wanted first. */
+  languageTags(): string[];
   /** False for a build without a store key. */
   hasStore: boolean;
   /** Whether someone has the app in front of them. */

@@ -7,6 +7,7 @@ import type {
   Permission,
   TestRing,
 } from '../../../plugins/system-alarm';
+import type { Language } from '../language/languages';
 import type { EarlyEvent } from '../planning/earlyEvents';
 import type { CalendarInputs, Plan } from '../planning/types';
 import type { StorageProblem } from '../storage/database';
@@ -30,6 +31,7 @@ export interface ShownAlarm extends HeldAlarm {
 export interface PhoneReport {
   now: LocalTime;
   hour12: boolean;
+  language: Language;
   alarm: ShownAlarm | null;
   testRing: TestRing | null;
 }
@@ -77,6 +79,7 @@ export interface Failure extends PhoneReport {
 export function phoneReport({
   now,
   hour12,
+  language,
   alarm,
   testRing,
   instantOf,
@@ -87,7 +90,7 @@ export function phoneReport({
     shownMinutes: localTimeAt(instantOf(alarm.date, alarm.minutes)).minutes,
     atMinutes: localTimeAt(alarm.at).minutes,
   };
-  return { now, hour12, alarm: shown, testRing };
+  return { now, hour12, language, alarm: shown, testRing };
 }
 
 /** Armed is the alarm module's word for this very morning and time, never a stored one. */

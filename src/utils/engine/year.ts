@@ -134,7 +134,17 @@ export function createYearPlanner() {
     const { contexts, dayKinds, rules, changes, settings, calendarLinks, protectedAlarms } = records;
     const position = JSON.stringify([progress.open, progress.openDates]);
     const calendars = [calendarLinks, protectedAlarms, records.calendarSources.map(({ id }) => id).join()];
-    const sources = [contexts, dayKinds, rules, changes, settings, ...calendars, position, clockGaps(phone)];
+    const sources = [
+      contexts,
+      dayKinds,
+      rules,
+      changes,
+      settings,
+      ...calendars,
+      position,
+      clockGaps(phone),
+      phone.language,
+    ];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };
     }

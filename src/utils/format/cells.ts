@@ -1,10 +1,10 @@
 // What the grid of mornings says of each date.
 import type { NamesByDate } from '../holidays';
-import { addDays, modulo, shortWeekdayName, weekdayOfDate } from '../planning/days';
+import { addDays, modulo, weekdayOfDate } from '../planning/days';
 import { contextIdOf, dayKindOf, ringMinutes } from '../planning/plans';
 import { formatTime, timeParts } from '../planning/time';
 import type { Context, ContextColour, DayKind, DayKindSort, Plan } from '../planning/types';
-import { longDate } from './dates';
+import { longDate, shortWeekdayName } from './dates';
 
 /** What a band can stand for. */
 export type Place = Pick<Context, 'id' | 'name' | 'colour'>;

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import moment from 'moment';
 
 import { addDays, dayNumber } from '../planning/days';
@@ -6,31 +7,56 @@ import { MINUTE } from '../planning/units';
 // Read as UTC, a plain date cannot slip a day in any zone.
 const write = (date: string, pattern: string) => moment.utc(Date.parse(date)).format(pattern);
 
+// Each language orders a date in its own way, so moment's patterns are messages too.
+export const shortDate = (date: string) => write(date, t({ id: 'date.short', message: 'ddd D MMM' }));
+export const fullDate = (date: string) => write(date, t({ id: 'date.full', message: 'ddd D MMM YYYY' }));
+export const longDate = (date: string) => write(date, t({ id: 'date.long', message: 'dddd D MMMM' }));
+export const dayAndMonth = (date: string) => write(date, t({ id: 'date.dayAndMonth', message: 'D MMM' }));
+const withYear = (date: string) => write(date, t({ id: 'date.withYear', message: 'D MMM YYYY' }));
 export const shortWeekday = (date: string) => write(date, 'ddd');
-export const shortDate = (date: string) => write(date, 'ddd D MMM');
-export const fullDate = (date: string) => write(date, 'ddd D MMM YYYY');
-export const longDate = (date: string) => write(date, 'dddd D MMMM');
+export const longWeekday = (date: string) => write(date, 'dddd');
 export const monthName = (date: string) => write(date, 'MMMM');
 export const dayOfMonth = (date: string) => write(date, 'D');
+
+/** 1 is Monday. */
+export const weekdayName = (weekday: number) => moment.weekdays(weekday % 7);
+export const shortWeekdayName = (weekday: number) => moment.weekdaysShort(weekday % 7);
+
+/** For a date or weekday that begins a line, since most languages write them in lower case. */
+export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 interface Dated {
   date: string;
   wakeMinutes?: number | null;
 }
 
-/** "this morning", "today" for an alarm after noon, "tomorrow", or a weekday for one further off. */
-export function morningName({ date, wakeMinutes }: Dated, today: string): string {
+/** How a morning is spoken of, for a message's `select`. It is "today" with an alarm after noon. */
+export function whenOf({ date, wakeMinutes }: Dated, today: string) {
   const ahead = dayNumber(date) - dayNumber(today);
-  if (ahead <= 0) return (wakeMinutes ?? 0) < 12 * 60 ? 'this morning' : 'today';
-  return ahead === 1 ? 'tomorrow' : write(date, 'dddd');
+  if (ahead <= 0) return (wakeMinutes ?? 0) < 12 * 60 ? 'thisMorning' : 'today';
+  return ahead === 1 ? 'tomorrow' : 'later';
 }
 
-export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+/** How the night before a morning is spoken of. Within the week its weekday will do. */
+export function nightOf(morning: string, today: string) {
+  const date = addDays(morning, -1);
+  const ahead = dayNumber(date) - dayNumber(today);
+  const when = ahead < 0 ? 'lastNight' : ahead === 0 ? 'tonight' : ahead < 7 ? 'thisWeek' : 'later';
+  return { when, weekday: longWeekday(date), date: shortDate(date) } as const;
+}
 
 export function dayLabel(morning: Dated, today: string): string {
-  const name = capitalise(morningName(morning, today));
-  const weekday = write(morning.date, 'dddd');
-  return name === weekday ? longDate(morning.date) : `${name}, ${weekday}`;
+  const weekday = longWeekday(morning.date);
+  switch (whenOf(morning, today)) {
+    case 'thisMorning':
+      return t`This morning, ${weekday}`;
+    case 'today':
+      return t`Today, ${weekday}`;
+    case 'tomorrow':
+      return t`Tomorrow, ${weekday}`;
+    case 'later':
+      return capitalise(longDate(morning.date));
+  }
 }
 
 /** A weekday alone is only clear within the coming week. */
@@ -38,25 +64,46 @@ export const nearDate = (date: string, today: string) =>
   dayNumber(date) - dayNumber(today) < 7 ? shortWeekday(date) : shortDate(date);
 
 export function dateSpan(start: string, end: string): string {
-  if (start === end) return write(end, 'D MMM YYYY');
+  if (start === end) return withYear(end);
   const shared = (length: number) => start.slice(0, length) === end.slice(0, length);
-  const opening = shared(7) ? 'D' : shared(4) ? 'D MMM' : 'D MMM YYYY';
-  return `${write(start, opening)} – ${write(end, 'D MMM YYYY')}`;
+  const day = write(start, t({ id: 'date.day', message: 'D' }));
+  return `${shared(7) ? day : shared(4) ? dayAndMonth(start) : withYear(start)} – ${withYear(end)}`;
 }
 
 export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD');
 
+/** A time to come, as it stands after "in". */
 export function countdown(milliseconds: number): string {
-  const minutes = Math.max(1, Math.ceil(milliseconds / MINUTE));
-  const hours = Math.floor(minutes / 60);
-  if (hours >= 48)
-    return [`${Math.floor(hours / 24)} days`, hours % 24 > 0 && `${hours % 24} h`].filter(Boolean).join(' ');
-  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`].filter(Boolean).join(' ');
+  const total = Math.max(1, Math.ceil(milliseconds / MINUTE));
+  const [days, minutes] = [Math.floor(total / 1440), total % 60];
+  const hours = Math.floor((days >= 2 ? total % 1440 : total) / 60);
+  if (days >= 2) return hours > 0 ? t`${days} days ${hours} h` : t`${days} days`;
+  if (hours === 0) return t`${minutes} min`;
+  return minutes > 0 ? t`${hours} h ${minutes} min` : t`${hours} h`;
 }
 
 /** Names both, because custody plans count nights and rules count mornings. */
-export const nightAndMorning = (date: string) =>
-  `${shortWeekday(addDays(date, -1))} night → ${shortDate(date)}`;
+export function nightAndMorning(morning: string) {
+  const [weekday, date] = [shortWeekday(addDays(morning, -1)), shortDate(morning)];
+  return t`${weekday} night → ${date}`;
+}
+
+/** How long before now, as "just now", "5 min ago" or "3 days ago". */
+export function ago(at: number, now: number): string {
+  const minutes = Math.floor((now - at) / MINUTE);
+  const [hours, days] = [Math.floor(minutes / 60), Math.floor(minutes / 1440)];
+  if (minutes < 1) return t`just now`;
+  if (minutes < 60) return t`${minutes} min ago`;
+  return hours < 24 ? t`${hours} h ago` : plural(days, { one: '# day ago', other: '# days ago' });
+}
+
+// TO DELETE once unused: these three give pieces of sentences.
+/** "this morning", "today" for an alarm after noon, "tomorrow", or a weekday for one further off. */
+export function morningName({ date, wakeMinutes }: Dated, today: string): string {
+  const ahead = dayNumber(date) - dayNumber(today);
+  if (ahead <= 0) return (wakeMinutes ?? 0) < 12 * 60 ? 'this morning' : 'today';
+  return ahead === 1 ? 'tomorrow' : write(date, 'dddd');
+}
 
 /** The night before a morning, as "tonight", "Friday night" or "the night of Fri 22 Jan". */
 export function nightName(morning: string, today: string): string {
@@ -67,13 +114,3 @@ export function nightName(morning: string, today: string): string {
 }
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-/** How long before now, as "just now", "5 min ago" or "3 days ago". */
-export function ago(at: number, now: number): string {
-  const minutes = Math.floor((now - at) / MINUTE);
-  if (minutes < 1) return 'just now';
-  if (minutes < 60) return `${minutes} min ago`;
-  return minutes < 24 * 60
-    ? `${Math.floor(minutes / 60)} h ago`
-    : `${counted(Math.floor(minutes / 1440), 'day')} ago`;
-}

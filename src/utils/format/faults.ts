@@ -1,4 +1,3 @@
-import { weekdayName } from '../planning/days';
 import type { Fault, Faults } from '../planning/faults';
 import { MAX_KEYWORD_LENGTH } from '../planning/links';
 import { MAX_NAME_LENGTH } from '../planning/names';
@@ -6,7 +5,7 @@ import { MAX_ALTERNATING_WEEKS } from '../planning/ruleTypes/alternatingWeeks';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '../planning/ruleTypes/cycle';
 import { formatTime } from '../planning/time';
 import { MAX_CONTEXTS, MAX_DAY_KINDS, MAX_RULES, MIN_CONTEXTS } from '../planning/validation';
-import { fullDate, shortDate } from './dates';
+import { fullDate, shortDate, weekdayName } from './dates';
 
 const WORDS: Record<Extract<Fault, string>, string> = {
   nameMissing: 'Enter a name for this place.',

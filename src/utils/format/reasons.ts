@@ -1,5 +1,5 @@
 // Home's one line on why a morning does what it does. It is at most 80 characters, with the longest names.
-import { weekdayName } from '../planning/days';
+import { weekdayName } from './dates';
 import { dayKindOf, ringMinutes } from '../planning/plans';
 import type { CycleName, Reason } from '../planning/reasons';
 import { formatTime } from '../planning/time';

@@ -1,15 +1,8 @@
 // Rules store mornings, and people count nights.
-import {
-  dateOf,
-  dayNumber,
-  shortWeekdayName,
-  weekdayAfter,
-  weekdayBefore,
-  weekdayName,
-} from '../planning/days';
+import { dateOf, dayNumber, weekdayAfter, weekdayBefore } from '../planning/days';
 import { paint } from '../planning/paint';
 import { MORNINGS_AHEAD, type Rule } from '../planning/types';
-import { counted, fullDate, shortDate } from './dates';
+import { counted, fullDate, shortDate, shortWeekdayName, weekdayName } from './dates';
 
 /** As "Wed, Fri–Sun". A run may go round the end of the week. */
 function weekdayRuns(weekdays: number[]) {

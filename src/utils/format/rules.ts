@@ -1,4 +1,4 @@
-import { weekdayBefore, weekdayName, weekdayOfDate } from '../planning/days';
+import { weekdayBefore, weekdayOfDate } from '../planning/days';
 import { hasLink } from '../planning/links';
 import type { Loss, RuleMark } from '../planning/ruleOrder';
 import { type Break, isBreak } from '../planning/ruleTypes';
@@ -7,7 +7,7 @@ import { formatTime } from '../planning/time';
 import type { AllDayMeaning, Context, RangeRepeat, Rule, RuleOf, RuleType } from '../planning/types';
 import type { LinkMark } from '../planning/votes';
 import { calendarName } from './calendars';
-import { counted, dateSpan, fullDate } from './dates';
+import { counted, dateSpan, fullDate, weekdayName } from './dates';
 import { cycleWords } from './reasons';
 import { nightsBefore, nightsByPlace } from './ruleNights';
 

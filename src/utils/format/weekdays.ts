@@ -1,4 +1,4 @@
-import { shortWeekdayName } from '../planning/days';
+import { shortWeekdayName } from './dates';
 
 export function weekdaysInWords(weekdays: readonly number[]): string {
   const weekendDays = weekdays.filter((weekday) => weekday > 5).length;

@@ -1,6 +1,6 @@
 // The patterns in which two homes take turns.
-import { shortDate } from '../format/dates';
-import { addDays, dayNumber, isoWeekOf, weekdayName, weekdayOfDate } from '../planning/days';
+import { shortDate, weekdayName } from '../format/dates';
+import { addDays, dayNumber, isoWeekOf, weekdayOfDate } from '../planning/days';
 import { WEEKDAYS } from '../planning/types';
 import {
   type Answers,

@@ -1,6 +1,6 @@
 // A saved pattern in words, for its row in the schedule.
-import { counted, shortDate } from '../format/dates';
-import { addDays, daysBetween, weekdayName, weekdayOfDate } from '../planning/days';
+import { counted, shortDate, weekdayName } from '../format/dates';
+import { addDays, daysBetween, weekdayOfDate } from '../planning/days';
 import { planMornings } from '../planning/planMorning';
 import { MAX_CYCLE_DAYS } from '../planning/ruleTypes/cycle';
 import type { Context } from '../planning/types';

@@ -21,12 +21,6 @@ export const weekdayOf = (day: number) => modulo(day + 3, 7) + 1;
 
 export const weekdayOfDate = (date: string) => weekdayOf(dayNumber(date));
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
-export const weekdayName = (weekday: number) => WEEKDAY_NAMES[weekday - 1] ?? '';
-
-export const shortWeekdayName = (weekday: number) => weekdayName(weekday).slice(0, 3);
-
 export const weekdayBefore = (weekday: number) => modulo(weekday - 2, 7) + 1;
 export const weekdayAfter = (weekday: number) => (weekday % 7) + 1;
 

@@ -1,5 +1,3 @@
-import type { Wake } from './types';
-
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function timeParts(minutes: number, hour12 = false): { digits: string; period: 'AM' | 'PM' | null } {
@@ -12,9 +10,6 @@ export function formatTime(minutes: number, hour12 = false): string {
   const { digits, period } = timeParts(minutes, hour12);
   return period ? `${digits} ${period}` : digits;
 }
-
-export const formatWake = (wake: Wake, hour12 = false) =>
-  wake === 'off' ? 'no alarm' : formatTime(wake, hour12);
 
 /** A time field that is empty or half typed holds NaN. */
 export const isTimeOfDay = (minutes: number) => Number.isInteger(minutes) && minutes >= 0 && minutes < 1440;

@@ -4,6 +4,7 @@ import { type CalendarPorts, createCalendars } from '../calendars';
 import { createEngine } from '../engine/engine';
 import type { EngineDevice } from '../engine/ports';
 import { createGlance } from '../glance';
+import { speak } from '../language/languages';
 import type { Feature, FeatureHost, Waking } from '../outputs/feature';
 import { createReadyNotice, type Notifier } from '../outputs/readyNotice';
 import { createSubscription, type StorePort } from '../subscription';
@@ -21,6 +22,7 @@ export interface Device extends Omit<EngineDevice, 'hasStore'> {
 
 /** Joins the engine to the store that it feeds, and to the features that work around it. */
 export function createApp(device: Device) {
+  speak(device.languageTags());
   const store = createStore();
   let outputsDone: Promise<unknown> = Promise.resolve();
   const engine = createEngine(

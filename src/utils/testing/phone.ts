@@ -32,6 +32,7 @@ export class Phone {
   readonly cloud: FakeCloud;
   readonly watch = new FakeWatch();
   hour12 = false;
+  languageTags = ['en-GB'];
   /** False while the app runs only in the background. */
   isInUse = true;
   /** The notice about Home's morning that is on screen. */
@@ -90,6 +91,7 @@ export class Phone {
       store: this.options.hasStore ? this.store.port(step) : null,
       backup: this.cloud.port(step),
       watch: this.watch,
+      languageTags: () => this.languageTags,
       isInUse: () => this.isInUse,
       openDatabase: () => step(() => disk.connect(step)),
       deleteDatabase: () => step(() => disk.erase()),

@@ -1,0 +1,41 @@
+// Which language the app speaks. A catalog is evaluated only when its language is chosen.
+import { i18n, type Messages } from '@lingui/core';
+import moment from 'moment';
+
+import { stretched } from './stretched';
+
+interface Catalog {
+  messages: Messages;
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports */
+const LOADERS = {
+  en: () => require('./catalogs/en.json') as Catalog,
+  de: () => (require('moment/locale/de'), require('./catalogs/de.json') as Catalog),
+  fr: () => (require('moment/locale/fr'), require('./catalogs/fr.json') as Catalog),
+  es: () => (require('moment/locale/es'), require('./catalogs/es.json') as Catalog),
+  nl: () => (require('moment/locale/nl'), require('./catalogs/nl.json') as Catalog),
+  sv: () => (require('moment/locale/sv'), require('./catalogs/sv.json') as Catalog),
+};
+
+export type Language = keyof typeof LOADERS;
+
+/** Android's tag for its pseudo-language: English, half as long again, for trying layouts. */
+const STRETCHED = 'en-XA';
+
+const isLanguage = (code: string): code is Language => Object.hasOwn(LOADERS, code);
+
+/** The first of the user's languages that the app has, whatever its region: "de-CH" is German. */
+export const languageFor = (tags: string[]): Language =>
+  tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0] ?? '').find(isLanguage) ?? 'en';
+
+/** Makes messages and dates follow these language tags, most wanted first. */
+export function speak(tags: string[]): Language {
+  const language = languageFor(tags);
+  const locale = tags[0] === STRETCHED ? STRETCHED : language;
+  if (i18n.locale === locale) return language;
+  const { messages } = LOADERS[language]();
+  i18n.loadAndActivate({ locale, messages: locale === STRETCHED ? stretched(messages) : messages });
+  moment.locale(language);
+  return language;
+}
