@@ -2,7 +2,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { NOTHING_TRIED, queryOf, type Trial } from '../utils/calendars';
 import type { FieldErrors } from '../utils/format/faults';
-import type { CalendarInputs, RuleDraft } from '../utils/planning/types';
+import { givesPlace } from '../utils/planning/kindRules';
+import type { CalendarInputs, DayKind, RuleDraft } from '../utils/planning/types';
 import { firstAllDayStay, sameLinkAs } from '../utils/planning/votes';
 import { useApp } from './useApp';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
@@ -17,12 +18,12 @@ function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs 
   return found.length > 0 ? { ...calendars, links: [...kept, ...found] } : calendars;
 }
 
-/** Tries an editor's link on the real calendars as it is typed, without storing anything. */
-export function useCalendarLink(draft: RuleDraft) {
+/** Tries an editor's link on the real calendars as it is typed, without storing anything. `dayKinds` has the kind that it gives. */
+export function useCalendarLink(draft: RuleDraft, dayKinds?: DayKind[]) {
   const [tryOut] = useState(useApp().calendars.createTryOut);
   const from = useFirstMorning();
   const stored = useSnapshot((snapshot) => snapshot.calendars);
-  const { id, calendarSourceId, keyword } = draft;
+  const { id, calendarSourceId, keyword, dayKindIds } = draft;
   const query = queryOf(draft);
   const rules = useSnapshot((snapshot) => snapshot.rules);
   const isEdited = query !== null && !rules.some((rule) => queryOf(rule) === query);
@@ -42,9 +43,11 @@ export function useCalendarLink(draft: RuleDraft) {
   useEffect(() => {
     if (!isEdited) return undefined;
     let isLatest = true;
-    void tryOut({ id, calendarSourceId, keyword }).then((trial) => isLatest && setTried({ ...trial, query }));
+    void tryOut({ id, calendarSourceId, keyword, dayKindIds }, dayKinds).then(
+      (trial) => isLatest && setTried({ ...trial, query }),
+    );
     return () => void (isLatest = false);
-  }, [tryOut, isEdited, id, calendarSourceId, keyword, query, readable]);
+  }, [tryOut, isEdited, id, calendarSourceId, keyword, dayKindIds, dayKinds, query, readable]);
 
   const trial = isEdited ? tried : null;
   const calendars = useMemo(() => (trial ? withFound(stored, trial) : stored), [stored, trial]);
@@ -53,7 +56,9 @@ export function useCalendarLink(draft: RuleDraft) {
     if (duplicate) return { keyword: ALREADY_LINKED };
     if (last.refusal) return { keyword: last.refusal };
     const needsMeaning =
-      !draft.allDay && firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
+      givesPlace(draft) &&
+      !draft.allDay &&
+      firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
     return needsMeaning ? { allDay: 'Choose what an all-day event means.' } : null;
   }
 
@@ -65,7 +70,7 @@ export function useCalendarLink(draft: RuleDraft) {
     error: trial?.error ?? null,
     /** What to save with the rule, once the calendars have answered. Null if the editor has moved on meanwhile. */
     async settled() {
-      const last = isEdited ? await tryOut(draft) : NOTHING_TRIED;
+      const last = isEdited ? await tryOut(draft, dayKinds) : NOTHING_TRIED;
       return onScreen.current === draft ? { found: last.found, errors: errorsOf(last) } : null;
     },
   };

@@ -11,6 +11,7 @@ import {
   troubleOf,
 } from '../utils/calendars';
 import { calendarName } from '../utils/format/calendars';
+import { givesPlace } from '../utils/planning/kindRules';
 import { DAY } from '../utils/planning/units';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
@@ -81,6 +82,6 @@ export const useUnreadCalendar = () =>
       cause: source.cause,
       name: calendarName(source),
       days: Math.floor((snapshot.now.epochMs - (source.lastSyncAt ?? 0)) / DAY),
-      hasUsual: snapshot.rules.some(({ enabled, type }) => enabled && type === 'otherwise'),
+      hasUsual: snapshot.rules.some((rule) => rule.enabled && rule.type === 'otherwise' && givesPlace(rule)),
     };
   });

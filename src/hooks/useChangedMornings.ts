@@ -9,7 +9,7 @@ import { useFirstMorning, useSnapshot } from './useSnapshot';
 
 /** Which mornings the edit would change, in words. */
 export function useChangedMornings(
-  { contexts, dayKinds, publicHolidays, rules, calendars }: Omit<Edit, 'decisions'>,
+  { contexts, dayKinds, publicHolidays, rules, calendars, changes }: Omit<Edit, 'decisions'>,
   inBrief = false,
 ): string {
   const [from, preview] = [useFirstMorning(), usePreview()];
@@ -17,12 +17,12 @@ export function useChangedMornings(
   const places = useSnapshot((snapshot) => contexts ?? snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
   const { planned, firstChange } = useMemo(() => {
-    const edit = { contexts, dayKinds, publicHolidays, rules, calendars };
+    const edit = { contexts, dayKinds, publicHolidays, rules, calendars, changes };
     return {
       planned: preview.plans(from, before.length, edit),
       firstChange: preview.firstChange(from, edit),
     };
-  }, [preview, from, before, contexts, dayKinds, publicHolidays, rules, calendars]);
+  }, [preview, from, before, contexts, dayKinds, publicHolidays, rules, calendars, changes]);
   const kept = useKeptPlan(from, planned[0]);
   return useMemo(() => {
     if (firstChange && daysBetween(from, firstChange) >= MORNINGS_AHEAD) return laterChange(firstChange);

@@ -4,7 +4,7 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import type { ScreenSnapshot } from '../utils/engine/snapshot';
 import type { AppState } from '../utils/store/store';
 
-export type { Failure } from '../utils/engine/snapshot';
+export type { Failure, ScreenSnapshot } from '../utils/engine/snapshot';
 
 export type HomeMorning = NonNullable<ScreenSnapshot['morning']>;
 

@@ -21,6 +21,11 @@ import { TestRingScreen } from './help/TestRingScreen';
 import { HistoryScreen } from './history/HistoryScreen';
 import { HolidaysScreen } from './holidays/HolidaysScreen';
 import { HomeScreen } from './home/HomeScreen';
+import { BetweenShiftsScreen } from './kinds/BetweenShiftsScreen';
+import { DayKindScreen } from './kinds/DayKindScreen';
+import { HolidayDatesScreen } from './kinds/HolidayDatesScreen';
+import { RotaScreen } from './kinds/RotaScreen';
+import { TapShiftsScreen } from './kinds/TapShiftsScreen';
 import { MonthScreen } from './month/MonthScreen';
 import { SetUpEndScreen } from './onboarding/SetUpEndScreen';
 import { NewPatternScreen } from './patterns/NewPatternScreen';
@@ -67,6 +72,11 @@ export function Navigator({ startAtContexts }: { startAtContexts: boolean }) {
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="RuleType" component={RuleTypeScreen} />
         <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+        <Stack.Screen name="BetweenShifts" component={BetweenShiftsScreen} />
+        <Stack.Screen name="DayKind" component={DayKindScreen} />
+        <Stack.Screen name="HolidayDates" component={HolidayDatesScreen} />
+        <Stack.Screen name="Rota" component={RotaScreen} />
+        <Stack.Screen name="TapShifts" component={TapShiftsScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

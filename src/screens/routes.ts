@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Context, RuleType } from '../utils/planning/types';
+import type { DayKindSort, Context, RuleType } from '../utils/planning/types';
 
 export type Routes = {
   Home: undefined;
   /** The change sheet, for one morning. */
   Change: { date: string };
-  /** With `adds`, it opens for choosing that thing's mornings. */
-  Month: { adds: 'break' } | undefined;
+  /** With `adds`, it opens for choosing that thing's mornings: a break's, or with `dayKindId` a holiday's. */
+  Month: { adds: 'break'; dayKindId?: string } | undefined;
   Contexts: undefined;
   ContextEditor: { id?: string };
   Schedule: undefined;
@@ -30,6 +30,13 @@ export type Routes = {
     endDate?: string;
     calendarSourceId?: string;
   };
+  /** With a calendar, it starts linked to that one. */
+  DayKind: { sort: DayKindSort; id?: string; calendarSourceId?: string };
+  /** The saved dates with this `id`, or a new `span`. */
+  HolidayDates: { dayKindId: string; id?: string; span?: { startDate: string; endDate: string } };
+  Rota: undefined;
+  TapShifts: undefined;
+  BetweenShifts: undefined;
   History: undefined;
   Settings: undefined;
   Privacy: undefined;

@@ -13,6 +13,7 @@ import {
   type Week,
   weeksOf,
 } from '../../utils/format/cells';
+import { shiftBandsOf, shiftOutlineOf } from '../../utils/format/shiftBands';
 import { staysOf } from '../../utils/format/stays';
 import { shortWeekdayName } from '../../utils/format/dates';
 import { addDays, dayNumber, isoWeekOf, modulo } from '../../utils/planning/days';
@@ -32,6 +33,8 @@ const styles = StyleSheet.create({
 
 export interface GridLook extends CellStyle {
   onPress?: (date: string) => void;
+  /** The bands are shifts, which `contexts` then lists. */
+  showsShifts?: boolean;
   /** Each cell's id is this and its date. */
   testID?: string;
 }
@@ -48,7 +51,7 @@ interface RowProps<Morning = GridMorning> {
 const DrawnWeek = memo(function DrawnWeek({ week, look, selected, chosen }: RowProps<Outline>) {
   const { colours } = useTheme();
   const number = isoWeekOf(dayNumber(week.start) + 3);
-  const stays = staysOf(week, look.contexts);
+  const stays = (look.showsShifts ? shiftBandsOf : staysOf)(week, look.contexts);
   return (
     <View style={styles.row}>
       {!look.isStrip && (
@@ -92,13 +95,14 @@ const DrawnWeek = memo(function DrawnWeek({ week, look, selected, chosen }: RowP
 /** Hands on only what shows in this week, so that a tap draws no other week again. */
 export function WeekRow({ week: { start, mornings, after }, look, selected, chosen }: RowProps) {
   const end = addDays(start, 6);
+  const outline = look.showsShifts ? shiftOutlineOf : outlineOf;
   const isInWeek = (date: string) => date >= start && date <= end;
   return (
     <DrawnWeek
       week={{
         start,
-        mornings: mornings.map((plan) => plan && outlineOf(plan)),
-        after: after && outlineOf(after),
+        mornings: mornings.map((plan) => plan && outline(plan)),
+        after: after && outline(after),
       }}
       look={look}
       selected={selected && isInWeek(selected) ? selected : undefined}

@@ -1,7 +1,9 @@
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 
-import { Button, Choice, Remark } from '../../components';
+import { Button, Chip, Chips, Choice, Remark } from '../../components';
+import { useOwnHolidays } from '../../hooks/useDayKinds';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import { comingDaysLinkedTo } from '../../utils/planning/kindsByDay';
 import { readsSource } from '../../utils/planning/links';
 import type { Rule } from '../../utils/planning/types';
 import { markedBy } from '../../utils/planning/votes';
@@ -9,7 +11,7 @@ import { target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
 /** The screens that can be making a link, and take a calendar back. */
-const EDITORS = ['RuleEditor', 'NewPattern', 'SavedPattern'];
+const EDITORS = ['RuleEditor', 'NewPattern', 'SavedPattern', 'DayKind'];
 
 function marksInWords(rule: Rule, count: number | null) {
   if (!rule.enabled) return 'Switched off';
@@ -25,6 +27,8 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
     EDITORS.find((each) => routes.some(({ name }) => name === each)),
   );
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
+  const dayKinds = useSnapshot((snapshot) => snapshot.dayKinds);
+  const [holiday] = useOwnHolidays();
   const rules = useSnapshot((snapshot) => snapshot.rules);
   const [links, from] = [useSnapshot(({ calendars }) => calendars.links), useFirstMorning()];
   const linked = rules.filter((rule) => readsSource(rule, calendarSourceId));
@@ -41,9 +45,21 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
     return (
       <>
         <Remark icon="info" tone="soft">
-          It changes no morning until it is linked to a place.
+          It changes no morning until it is linked.
         </Remark>
         <Button label="Link to a place" height={target.least} onPress={add} testID="calendar-link" />
+        <Chips label="Other links" role="group" centred>
+          <Chip
+            label="It has my shifts"
+            onPress={() => navigation.push('DayKind', { sort: 'shift', calendarSourceId })}
+            testID="calendar-link-shift"
+          />
+          <Chip
+            label="It has school holidays"
+            onPress={() => navigation.push('DayKind', { sort: 'holiday', id: holiday?.id, calendarSourceId })}
+            testID="calendar-link-holiday"
+          />
+        </Chips>
       </>
     );
   }
@@ -51,16 +67,22 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
     <>
       {linked.map((rule) => {
         const context = contexts.find(({ id }) => id === rule.contextIds[0]);
+        const dayKind = dayKinds.find(({ id }) => id === rule.dayKindIds?.[0]);
+        const days = dayKind ? comingDaysLinkedTo(dayKind, rule, read, from) : markedBy(rule, read, from);
         const isRead = read.some(({ ruleId }) => ruleId === rule.id);
         return (
           <Choice
             key={rule.id}
-            label={context?.name ?? 'A deleted place'}
+            label={(dayKind ?? context)?.name ?? 'A deleted place'}
             colour={context?.colour}
-            hint={marksInWords(rule, isRead ? markedBy(rule, read, from).length : null)}
+            hint={marksInWords(rule, isRead ? days.length : null)}
             icon="next"
             accessibilityHint="Opens the link"
-            onPress={() => navigation.push('RuleEditor', { id: rule.id })}
+            onPress={() =>
+              dayKind
+                ? navigation.push('DayKind', { id: dayKind.id, sort: dayKind.sort })
+                : navigation.push('RuleEditor', { id: rule.id })
+            }
             testID="calendar-link"
           />
         );

@@ -51,11 +51,12 @@ function Link({
   );
 }
 
-/** A month's name, its public holidays, its breaks, each of which opens, and the weekdays. */
+/** A month's name, its public holidays, its own holidays and breaks, each of which opens, and the weekdays. */
 export const MonthHeading = memo(function MonthHeading({
   title,
   holidays,
   breaks,
+  ownHolidays,
   firstWeekday,
 }: MonthTitle & { firstWeekday: number }) {
   const navigation = useNavigation<Navigation>();
@@ -78,6 +79,19 @@ export const MonthHeading = memo(function MonthHeading({
             ))}
           </View>
         )}
+        {ownHolidays.map(({ label, dayKindId, ruleId }) => (
+          <Link
+            key={`${ruleId} ${label}`}
+            label={label}
+            icon="next"
+            onPress={() =>
+              ruleId
+                ? navigation.navigate('HolidayDates', { dayKindId, id: ruleId })
+                : navigation.navigate('DayKind', { sort: 'holiday', id: dayKindId })
+            }
+            testID="month-open-holiday"
+          />
+        ))}
         {breaks.length > MOST_LISTED && !isUnfolded ? (
           <Link
             label={counted(breaks.length, 'break')}

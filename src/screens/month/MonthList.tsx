@@ -5,7 +5,9 @@ import { GridKey, pageContent, Stack, Text, WeekRow } from '../../components';
 import { useFirstWeekday } from '../../hooks/useFirstWeekday';
 import { useGridLook } from '../../hooks/useGridLook';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
+import type { Place } from '../../utils/format/cells';
 import { type MonthRow, monthRows } from '../../utils/format/monthRows';
+import type { Plan } from '../../utils/planning/types';
 import { MonthHeading } from './MonthHeading';
 
 /** A title and the first weeks are drawn at once, and the rest of the year in the frames after. */
@@ -15,19 +17,22 @@ interface Props {
   onPress: (date: string) => void;
   /** While dates are being chosen: those that are. */
   chosen?: string[];
+  /** While shifts are being tapped: the year with them, whose bands are these shifts. */
+  withShifts?: { plans: Plan[]; shifts: Place[] };
   /** Notes above the first month. */
   children?: ReactNode;
   ref?: Ref<FlatList<MonthRow>>;
 }
 
 /** The coming year, month by month, for opening a morning or for choosing dates. */
-export function MonthList({ onPress, chosen, children, ref }: Props) {
+export function MonthList({ onPress, chosen, withShifts, children, ref }: Props) {
   const from = useFirstMorning();
-  const plans = useSnapshot((snapshot) => snapshot.plans);
+  const plans = useSnapshot((snapshot) => withShifts?.plans ?? snapshot.plans);
   const rules = useSnapshot((snapshot) => snapshot.rules);
   const sorts = useSnapshot(({ dayKinds }) => [...new Set(dayKinds.map(({ sort }) => sort))]);
   const firstWeekday = useFirstWeekday();
-  const look = useGridLook('day', onPress);
+  const usual = useGridLook('day', onPress);
+  const look = withShifts ? { ...usual, contexts: withShifts.shifts, showsShifts: true } : usual;
   const rows = useMemo(
     () => monthRows(from, plans, rules, firstWeekday, look.holidays),
     [from, plans, rules, firstWeekday, look.holidays],
@@ -44,6 +49,7 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
             title={item.title}
             holidays={item.holidays}
             breaks={item.breaks}
+            ownHolidays={item.ownHolidays}
             firstWeekday={firstWeekday}
           />
         )
@@ -54,9 +60,14 @@ export function MonthList({ onPress, chosen, children, ref }: Props) {
       ListHeaderComponent={
         <Stack $gap="xs">
           <Text preset="caption" tone="soft">
-            A band is where you sleep, from evening to morning.
+            {withShifts
+              ? 'Pick a shift below, then tap its mornings. A second tap takes one back.'
+              : 'A band is where you sleep, from evening to morning.'}
           </Text>
-          <GridKey contexts={look.contexts} sorts={sorts} />
+          <GridKey
+            contexts={look.contexts}
+            sorts={withShifts ? sorts.filter((sort) => sort !== 'shift') : sorts}
+          />
           {children}
         </Stack>
       }

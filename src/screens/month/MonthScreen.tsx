@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
-import { Button, ConfirmDiscard, Fill, Page, Remark, Row } from '../../components';
+import { Button, Chip, Chips, ConfirmDiscard, Fill, Page, Remark, Row } from '../../components';
+import { useOwnHolidays } from '../../hooks/useDayKinds';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import type { MonthRow } from '../../utils/format/monthRows';
@@ -19,30 +20,58 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
   const list = useRef<FlatList<MonthRow>>(null);
   const isOnlyForAdding = params?.adds === 'break';
   const [isAdding, setIsAdding] = useState(isOnlyForAdding);
-  const { chosen, choose, clear } = useDateChoice(editBreak);
+  const holidays = useOwnHolidays();
+  const [dayKindId, setDayKindId] = useState(params?.dayKindId);
+  const holiday = holidays.find(({ id }) => id === dayKindId);
+  const { chosen, choose, clear } = useDateChoice(edit);
   const { discarding, leave } = useLeaveGuard(chosen.length > 0);
   const open = (date: string) => navigation.navigate('Change', { date });
 
-  function editBreak(span: Span) {
-    const newBreak = { isBreak: true, ...span };
-    if (isOnlyForAdding) return leave(() => navigation.replace('RuleEditor', newBreak));
+  function edit(span: Span) {
+    const go = isOnlyForAdding ? navigation.replace : navigation.push;
+    const openEditor = () =>
+      holiday
+        ? go('HolidayDates', { dayKindId: holiday.id, span })
+        : go('RuleEditor', { isBreak: true, ...span });
+    if (isOnlyForAdding) return leave(openEditor);
     setIsAdding(false);
-    navigation.navigate('RuleEditor', newBreak);
+    openEditor();
   }
 
   const cancel = isOnlyForAdding ? navigation.goBack : () => setIsAdding(false);
   return (
     <Page
-      title={isAdding ? 'Add a break' : 'Your mornings'}
+      title={isAdding ? (holiday?.name ?? 'Add a break') : 'Your mornings'}
       onBack={isAdding && chosen.length === 0 ? cancel : navigation.goBack}
       footer={
         isAdding ? (
-          <SpanPrompt first={chosen[0]} onUndo={clear} onCancel={cancel} />
+          <>
+            {holidays.length > 0 && (
+              <Chips label="What these dates are" scrolls>
+                <Chip
+                  label="A break"
+                  selected={!holiday}
+                  onPress={() => setDayKindId(undefined)}
+                  testID="month-adds-break"
+                />
+                {holidays.map(({ id, name }) => (
+                  <Chip
+                    key={id}
+                    label={name}
+                    selected={id === dayKindId}
+                    onPress={() => setDayKindId(id)}
+                    testID={`month-adds-${name}`}
+                  />
+                ))}
+              </Chips>
+            )}
+            <SpanPrompt first={chosen[0]} onUndo={clear} onCancel={cancel} />
+          </>
         ) : (
           <Row>
             <Fill>
               <Button
-                label="Add a break"
+                label={holidays.length > 0 ? 'Add dates' : 'Add a break'}
                 kind="quiet"
                 onPress={() => setIsAdding(true)}
                 testID="month-break"

@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 
 import { Button, Chip, Chips, Choice, Field, Input, Stack } from '../../components';
 import type { TriedLink } from '../../hooks/useCalendarLink';
@@ -11,8 +11,9 @@ import { dateOf, dayNumber, modulo, weekdayOf } from '../../utils/planning/days'
 import { hasLink } from '../../utils/planning/links';
 import { ALL_DAY_MEANINGS } from '../../utils/planning/types';
 import { firstAllDayStay } from '../../utils/planning/votes';
+import { useCalendarHandedBack } from '../calendars/useCalendarHandedBack';
 import { useOpenCalendars } from '../calendars/useOpenCalendars';
-import type { Navigation, ScreenProps } from '../routes';
+import type { Navigation } from '../routes';
 import { UNANSWERED_TITLE, UnansweredField } from '../settings/UnansweredField';
 import type { FieldsProps } from './editorDraft';
 
@@ -60,16 +61,6 @@ function AllDayMeaning({ draft, errors, change, link }: Props) {
       </Stack>
     </Field>
   );
-}
-
-/** Takes the calendar with which the Calendars screen comes back. */
-function useCalendarHandedBack(choose: (calendarSourceId: string) => void) {
-  const { calendarSourceId } = useRoute<ScreenProps<'RuleEditor'>['route']>().params;
-  const atFirst = useRef(calendarSourceId);
-  const take = useEffectEvent(choose);
-  useEffect(() => {
-    if (calendarSourceId && calendarSourceId !== atFirst.current) take(calendarSourceId);
-  }, [calendarSourceId]);
 }
 
 function OpenLinkFields(props: Props) {

@@ -17,18 +17,23 @@ function marksInWords(days: number[], from: string, plans: Plan[]) {
   return asking > 0 ? `${marks} The app will ask about ${asking}.` : marks;
 }
 
+/** What keeps the link from marking its mornings, once its calendars have answered. */
+export function linkWarning(rule: Rule, link: TriedLink, from: string, isUnlocked: boolean) {
+  const mark = markLink(rule, link.calendars, from);
+  const markWords =
+    mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
+  const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
+  const duplicate = link.duplicateId && ALREADY_LINKED;
+  return link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
+}
+
 /** Which mornings the rule's link marks, or why it marks none. `rules` is the list with it saved. */
 export function LinkOutcome({ rule, rules, link }: { rule: Rule; rules: Rule[]; link: TriedLink }) {
   const [preview, from] = [usePreview(), useFirstMorning()];
   const isUnlocked = useSnapshot(({ unlocked }) => unlocked.calendars);
   if (!hasLink(rule)) return null;
   const { calendars } = link;
-  const mark = markLink(rule, calendars, from);
-  const markWords =
-    mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
-  const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
-  const duplicate = link.duplicateId && ALREADY_LINKED;
-  const warning = link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
+  const warning = linkWarning(rule, link, from, isUnlocked);
   const marks = () =>
     marksInWords(
       markedBy(rule, calendars.links, from),

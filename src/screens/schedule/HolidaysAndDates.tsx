@@ -2,38 +2,49 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { Rows, Section, SectionRow } from '../../components';
+import { useOwnHolidays } from '../../hooks/useDayKinds';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { dateSpan } from '../../utils/format/dates';
 import { rangeDetail } from '../../utils/format/rules';
 import { rangesByDate } from '../../utils/format/rangesByDate';
 import type { RuleOf } from '../../utils/planning/types';
 import { PublicHolidaysRow } from '../holidays/PublicHolidaysRow';
+import { KindRow } from '../kinds/KindRow';
 import type { Navigation } from '../routes';
 import { RulePlaces, RuleRemarks } from '../rules/RuleLines';
 import type { Listing } from './listing';
 import { useFirstRows } from './useFirstRows';
 
-export function HolidaysAndDates({ rules, from, markOf }: Listing) {
+export function HolidaysAndDates({ from, markOf }: Omit<Listing, 'rules'>) {
   const navigation = useNavigation<Navigation>();
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
+  const rules = useSnapshot((snapshot) => snapshot.rules);
+  const holidays = useOwnHolidays();
   const { coming, past } = useMemo(() => rangesByDate(rules, from), [rules, from]);
   const [showsPast, setShowsPast] = useState(false);
   const [firstComing, moreComing] = useFirstRows(coming, 'schedule-more-dates');
   const [firstPast, morePast] = useFirstRows(showsPast ? past : [], 'schedule-more-past');
   const add = () => navigation.navigate('Month', { adds: 'break' });
 
-  const rowOf = (range: RuleOf<'dateRange'>) => (
-    <SectionRow
-      key={range.id}
-      title={dateSpan(range.startDate, range.endDate)}
-      detail={rangeDetail(range, hour12)}
-      onPress={() => navigation.navigate('RuleEditor', { id: range.id })}
-      testID="schedule-dates"
-    >
-      <RulePlaces rule={range} />
-      <RuleRemarks rule={range} mark={markOf(range.id) === 'ended' ? null : markOf(range.id)} />
-    </SectionRow>
-  );
+  function rowOf(range: RuleOf<'dateRange'>) {
+    const holiday = holidays.find(({ id }) => id === range.dayKindIds?.[0]);
+    return (
+      <SectionRow
+        key={range.id}
+        title={dateSpan(range.startDate, range.endDate)}
+        detail={holiday?.name ?? rangeDetail(range, hour12)}
+        onPress={() =>
+          holiday
+            ? navigation.navigate('HolidayDates', { dayKindId: holiday.id, id: range.id })
+            : navigation.navigate('RuleEditor', { id: range.id })
+        }
+        testID="schedule-dates"
+      >
+        <RulePlaces rule={range} />
+        <RuleRemarks rule={range} mark={markOf(range.id) === 'ended' ? null : markOf(range.id)} />
+      </SectionRow>
+    );
+  }
 
   return (
     <Section
@@ -42,7 +53,7 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
         coming.length > 0
           ? {
               label: 'Add',
-              'aria-label': 'Add a break',
+              'aria-label': 'Add dates',
               icon: 'plus',
               onPress: add,
               testID: 'schedule-add-dates',
@@ -52,6 +63,9 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
     >
       <Rows>
         <PublicHolidaysRow testID="schedule-holidays" />
+        {holidays.map((holiday) => (
+          <KindRow key={holiday.id} dayKind={holiday} />
+        ))}
         {coming.length === 0 && (
           <SectionRow
             title="Add a break"
@@ -63,6 +77,13 @@ export function HolidaysAndDates({ rules, from, markOf }: Listing) {
         )}
         {firstComing.map(rowOf)}
         {moreComing}
+        <SectionRow
+          title={holidays.length > 0 ? 'Add another kind of holiday' : 'Add school holidays'}
+          tone={holidays.length > 0 ? 'soft' : undefined}
+          icon="plus"
+          onPress={() => navigation.navigate('DayKind', { sort: 'holiday' })}
+          testID="schedule-add-holidays"
+        />
         {past.length > 0 && (
           <SectionRow
             title="Past"

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../routes';
 import { AddAndDone } from '../rules/AddAndDone';
 import { MorningsPreview } from '../rules/MorningsPreview';
 import { HolidaysAndDates } from './HolidaysAndDates';
+import { Shifts } from './Shifts';
 import { WhereYouSleep } from './WhereYouSleep';
 
 /** The rules as people think of them. Their types and their order are one row away. */
@@ -41,6 +42,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
         </Stack>
         <WhereYouSleep {...listing} />
         <HolidaysAndDates {...listing} />
+        <Shifts />
         <Rows>
           <SectionRow
             title="All rules, in order"

@@ -167,3 +167,14 @@ describe('with shifts from a calendar', () => {
     expect(home(await publishedAtNight({ wakeMinutes: 400 }))).toBe(`${TUESDAY} 06:40 B armed`);
   });
 });
+
+test('a kind and its rule are saved together, or neither is', async () => {
+  const phone = await setUpPhone(`${MONDAY} 22:00`, { rules: [everyDay('B')] });
+  const rule = { ...kindOn('Early', TUESDAY), id: 'early' };
+  await phone.submit({ type: 'saveDayKind', dayKind: EARLY, rule: { ...rule, endDate: MONDAY } });
+  expect(phone.state.snapshot.dayKinds).toEqual([]);
+  await phone.submit({ type: 'saveDayKind', dayKind: EARLY, rule });
+  expect(home(phone)).toBe(`${TUESDAY} 04:40 B armed`);
+  await phone.submit({ type: 'saveDayKind', dayKind: EARLY, dropsRuleId: rule.id });
+  expect([phone.state.snapshot.dayKinds, phone.state.snapshot.rules.length]).toEqual([[EARLY], 1]);
+});

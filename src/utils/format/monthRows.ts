@@ -1,6 +1,7 @@
 import { type Week, weeksOf } from './cells';
 import { dateSpan, monthName } from './dates';
 import { holidaysAmong } from './holidays';
+import { ownHolidaysIn } from './kindOutcomes';
 import { ruleTitle } from './rules';
 import type { NamesByDate } from '../holidays';
 import { addDays, dateOf, dayIn, dayNumber, daysBetween } from '../planning/days';
@@ -12,6 +13,7 @@ export interface MonthTitle {
   /** Its ticked public holidays, each with its dates. */
   holidays: string[];
   breaks: { id: string; label: string }[];
+  ownHolidays: ReturnType<typeof ownHolidaysIn>;
 }
 
 export type MonthRow = { key: string } & ({ week: Week } | MonthTitle);
@@ -54,7 +56,13 @@ export function monthRows(
     const ownWinners = winners.map((layer) => layer.slice(done, done + own.length));
     const title = start.startsWith(from.slice(0, 4)) ? monthName(start) : `${monthName(start)} ${year}`;
     const holidays = names ? holidaysAmong(dayNumber(start), own.length, names) : [];
-    rows.push({ key: `${year} ${month}`, title, holidays, breaks: breaksIn(start, ownWinners, rules) });
+    rows.push({
+      key: `${year} ${month}`,
+      title,
+      holidays,
+      breaks: breaksIn(start, ownWinners, rules),
+      ownHolidays: ownHolidaysIn(start, own, rules),
+    });
     rows.push(
       ...weeksOf(start, own, firstWeekday, plans[done + own.length]).map((week) => ({
         key: `${month} ${week.start}`,

@@ -1,5 +1,5 @@
 // The rules that give kinds of day. They are a layer of their own, on the same rule types as places.
-import type { Rule, RuleDraft } from './types';
+import type { DayKind, Rule, RuleDraft } from './types';
 
 export const givesKind = ({ dayKindIds }: Pick<RuleDraft, 'dayKindIds'>) => Boolean(dayKindIds);
 
@@ -8,6 +8,12 @@ export const givesPlace = (rule: Pick<RuleDraft, 'dayKindIds'>) => !givesKind(ru
 /** The rule as its type reads it: with its kinds where its places would be. */
 export const asItsTypeReads = <Each extends RuleDraft>(rule: Each): Each =>
   rule.dayKindIds ? { ...rule, contextIds: rule.dayKindIds } : rule;
+
+/** The kinds with this one saved. An edited one keeps its position. */
+export const withDayKind = (dayKinds: DayKind[], dayKind: DayKind) =>
+  dayKinds.some(({ id }) => id === dayKind.id)
+    ? dayKinds.map((old) => (old.id === dayKind.id ? dayKind : old))
+    : [...dayKinds, dayKind];
 
 /** The rules once a kind is deleted. One that gave nothing else goes. */
 export const withoutKind = (rules: Rule[], id: string): Rule[] =>

@@ -6,7 +6,14 @@ import { hasLink } from './links';
 import { paint } from './paint';
 import { isLast, logicOf } from './ruleTypes';
 import type { Span } from './ruleTypes/ruleType';
-import type { DayKind, LinkMarks, PlanInputs, Rule, RuleType } from './types';
+import {
+  type DayKind,
+  type LinkMarks,
+  MORNINGS_AHEAD,
+  type PlanInputs,
+  type Rule,
+  type RuleType,
+} from './types';
 import { daysOf, isIn, spanOf } from './votes';
 
 /** A longer gap between two shifts may be a rota that is not yet published. */
@@ -21,6 +28,14 @@ export function daysLinkedTo({ sort }: DayKind, rule: Rule, links: LinkMarks[]):
   return daysOf(rule, links).flatMap(({ day, kinds }) =>
     kinds & EVENT_MARKS[sort] && isIn(day, span) ? day : [],
   );
+}
+
+/** Those of the coming year, in order. */
+export function comingDaysLinkedTo(dayKind: DayKind, rule: Rule, links: LinkMarks[], from: string) {
+  const year: Span = [dayNumber(from), dayNumber(from) + MORNINGS_AHEAD - 1];
+  return daysLinkedTo(dayKind, rule, links)
+    .filter((day) => isIn(day, year))
+    .sort((a, b) => a - b);
 }
 
 export const kindsOf = (bits: number, dayKinds: DayKind[]) =>

@@ -1,6 +1,6 @@
 import type { EarlyEvent } from '../../planning/earlyEvents';
 import { renumbered, withRuleMoved, withRuleSwitched } from '../../planning/ruleOrder';
-import type { Context, DayKind, RuleDraft } from '../../planning/types';
+import type { Context, RuleDraft } from '../../planning/types';
 import type { FoundLink } from '../../storage/calendars';
 import type { Entitlement, Settings } from '../../storage/schema';
 import { savePhoneState, type Stored } from '../../storage/stored';
@@ -13,7 +13,7 @@ import {
   judgeReadings,
 } from './calendars';
 import { type ChangeRequest, judgeChange, judgeKinds, judgeWayBack, type WayBack } from './changes';
-import { judgeDayKind, judgeDeleteDayKind } from './dayKinds';
+import { type DayKindRequest, judgeDayKindAndRule, judgeDeleteDayKind } from './dayKinds';
 import { judgeKeep, judgeWatch } from './earlyEvents';
 import { judgePattern, judgePatternEdit } from './patterns';
 import { type HolidaysRequest, judgePublicHolidays } from './publicHolidays';
@@ -24,7 +24,7 @@ import type { Verdict } from './verdict';
 export type Command =
   | { type: 'saveContext'; context: Context }
   | { type: 'deleteContext'; id: string }
-  | { type: 'saveDayKind'; dayKind: DayKind }
+  | ({ type: 'saveDayKind' } & DayKindRequest)
   | { type: 'deleteDayKind'; id: string }
   | ({ type: 'savePublicHolidays' } & HolidaysRequest)
   /** With what its link has `found`, a new link never passes through being unread. */
@@ -60,7 +60,7 @@ export function judge(command: Command, stored: Stored, phone: PhoneStatus): Ver
     case 'deleteContext':
       return judgeDeleteContext(command.id, stored);
     case 'saveDayKind':
-      return judgeDayKind(command.dayKind, stored);
+      return judgeDayKindAndRule(command, stored, phone);
     case 'deleteDayKind':
       return judgeDeleteDayKind(command.id, stored);
     case 'savePublicHolidays':

@@ -1,0 +1,65 @@
+import { Chip, Chips, Choice, Field, Input } from '../../components';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { calendarName } from '../../utils/format/calendars';
+import { useCalendarHandedBack } from '../calendars/useCalendarHandedBack';
+import { useOpenCalendars } from '../calendars/useOpenCalendars';
+import { KindLinkOutcome } from './KindLinkOutcome';
+import type { KindEditor } from './useKindEditor';
+
+const KEYWORD = {
+  shift: { label: 'The title begins with', hint: 'An event counts for the day on which it starts.' },
+  holiday: {
+    label: 'Keyword in the title (optional)',
+    hint: 'An all-day event counts for each of its dates.',
+  },
+};
+
+/** The one calendar that gives a kind its mornings, and which of its events do. */
+export function KindLinkFields({ editor }: { editor: KindEditor }) {
+  const { draft, errors, change, edit } = editor;
+  const sources = useSnapshot(({ calendarSources }) => calendarSources);
+  const { isUnlocked, open } = useOpenCalendars();
+  const choose = (calendarSourceId: string) => change({ calendarSourceId }, 'keyword');
+  useCalendarHandedBack(choose);
+  return (
+    <>
+      <Field label="Calendar" error={errors.calendarSourceId}>
+        {sources.length === 0 ? (
+          <Choice
+            label="Connect a calendar"
+            leadingIcon="calendar"
+            icon={isUnlocked ? 'next' : 'lock'}
+            onPress={open}
+            testID="kind-connect"
+          />
+        ) : (
+          <Chips label="Calendar">
+            {sources.map((source) => (
+              <Chip
+                key={source.id}
+                label={calendarName(source)}
+                selected={source.id === draft.calendarSourceId}
+                onPress={() => choose(source.id)}
+                testID={`kind-calendar-${source.title}`}
+              />
+            ))}
+            <Chip label="Another calendar…" onPress={open} testID="kind-connect" />
+          </Chips>
+        )}
+      </Field>
+      <Field {...KEYWORD[draft.sort]} error={errors.keyword}>
+        <Input
+          aria-label={KEYWORD[draft.sort].label}
+          placeholder="Every event"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={draft.keyword}
+          invalid={Boolean(errors.keyword)}
+          onChangeText={(keyword) => change({ keyword })}
+          testID="kind-keyword"
+        />
+      </Field>
+      {edit && <KindLinkOutcome {...editor} edit={edit} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+// What kinds of day do to the coming mornings, in words.
+import { addDays } from '../planning/days';
+import { ringMinutes } from '../planning/plans';
+import { formatTime } from '../planning/time';
+import type { Plan, Rule } from '../planning/types';
+import { dateSpan, shortDate } from './dates';
+
+/** A line for each morning whose alarm comes later than it did, or not at all. */
+export function laterOrSilent(from: string, [before, after]: [Plan[], Plan[]], hour12: boolean): string[] {
+  return after.flatMap((plan, day) => {
+    const [was, is] = [before[day] ? ringMinutes(before[day]) : null, ringMinutes(plan)];
+    if (was === null || (is !== null && is <= was)) return [];
+    const [date, usual] = [shortDate(addDays(from, day)), formatTime(was, hour12)];
+    return is === null
+      ? `${date}: no alarm instead of ${usual}`
+      : `${date}: ${formatTime(is, hour12)} instead of ${usual}`;
+  });
+}
+
+interface Stretch {
+  dayKindId: string;
+  name: string;
+  /** Absent where a calendar gives the days. */
+  ruleId?: string;
+  first: string;
+  last: string;
+}
+
+/** The stretches of the user's own holidays among these mornings. No rule gives the public ones. */
+export function ownHolidaysIn(from: string, plans: Plan[], rules: Rule[]) {
+  const stretches: Stretch[] = [];
+  plans.forEach(({ dayKinds = [] }, day) => {
+    for (const { id: dayKindId, name, sort } of dayKinds) {
+      const own = sort === 'holiday' ? rules.filter((rule) => rule.dayKindIds?.includes(dayKindId)) : [];
+      if (own.length === 0) continue;
+      const date = addDays(from, day);
+      const ruleId = own.find(
+        (rule) => rule.type === 'dateRange' && rule.startDate <= date && date <= rule.endDate,
+      )?.id;
+      const open = stretches.findLast((each) => each.dayKindId === dayKindId && each.ruleId === ruleId);
+      if (open && (ruleId || open.last === addDays(date, -1))) open.last = date;
+      else stretches.push({ dayKindId, name, ruleId, first: date, last: date });
+    }
+  });
+  return stretches.map(({ name, first, last, ...ids }) => ({
+    ...ids,
+    label: `${name}, ${dateSpan(first, last).replace(/ \d{4}$/, '')}`,
+  }));
+}
