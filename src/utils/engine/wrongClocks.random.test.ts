@@ -27,6 +27,18 @@ const AHEAD_AND_BACK = {
   after: [],
 };
 
+test('an iPhone whose zone is put right at the wake time rings a minute late, and not the next day', async () => {
+  const { faults } = await play({
+    ...AHEAD_AND_BACK,
+    make: 'iphone',
+    mode: 'limited',
+    before: [{ ...untilWakeTime, minutes: -2 }],
+    mistake: { type: 'chooseZone', zone: 'America/Los_Angeles' },
+    after: [open],
+  });
+  expect(faults).toEqual([]);
+});
+
 describe('the oracle notices', () => {
   /** Meddles with the phone each time, just before its clock is set. */
   const atEachSetting = (meddle) => (phone) => {
