@@ -86,6 +86,8 @@ const NOT_MESSAGES = {
     '*.replace',
     '*.push',
     '*.popTo',
+    'navigation.reset',
+    'go',
   ],
 };
 

@@ -4,7 +4,7 @@ import { useHolidayChoice, useRegion } from '../../hooks/usePublicHolidays';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
 import { shortDate } from '../../utils/format/dates';
-import { REGION_UNKNOWN } from '../../utils/format/holidays';
+import { regionUnknownWords } from '../../utils/format/holidays';
 import { formatTime } from '../../utils/planning/time';
 
 /** The alarm module's word, as everywhere. */
@@ -45,7 +45,7 @@ export function Restored({ offer, showsAlarm }: { offer: Offer; showsAlarm?: boo
       )}
       {holidays && !region && (
         <Remark icon="warning" tone="answer">
-          {REGION_UNKNOWN}
+          {regionUnknownWords()}
         </Remark>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -75,13 +76,15 @@ export function HolidayTicks({ holidays, from, keys, onChange }: Props) {
   const toggle = (key: string) =>
     onChange(keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key].sort());
   const all = {
-    label: hasAll ? 'None' : 'All',
-    'aria-label': hasAll ? 'Tick none' : 'Tick all',
+    label: hasAll
+      ? t({ message: 'None', context: 'tick no holidays' })
+      : t({ message: 'All', comment: 'Button: tick all holidays' }),
+    'aria-label': hasAll ? t`Tick none` : t`Tick all`,
     onPress: () => onChange(hasAll ? [] : holidays.map(({ key }) => key).sort()),
     testID: 'holidays-all',
   };
   return (
-    <Section title="Which do you have off?" action={all}>
+    <Section title={t`Which do you have off?`} action={all}>
       <Rows>
         {holidays.map((holiday) => (
           <HolidayRow

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -6,7 +7,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useHolidayChoice, useHolidayKind, useRegion } from '../../hooks/usePublicHolidays';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { faultWords } from '../../utils/format/faults';
-import { outlastsTable, REGION_UNKNOWN, TABLE_ENDS } from '../../utils/format/holidays';
+import { outlastsTable, regionUnknownWords, tableEndsWords } from '../../utils/format/holidays';
 import { countryOf, tickedIn } from '../../utils/holidays';
 import { dayNumber } from '../../utils/planning/days';
 import type { Context, DayKind } from '../../utils/planning/types';
@@ -18,13 +19,9 @@ import { HolidayTicks } from './HolidayTicks';
 import { RegionAndWake } from './RegionAndWake';
 import { RegionList } from './RegionList';
 
-const TITLE = 'Public holidays';
-const CREDIT =
-  'Dates adapted from date-holidays and Wikipedia, under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0). Check them against your own: some move at short notice.';
-
 const newKind = (contexts: Context[]): DayKind => ({
   id: randomUUID(),
-  name: 'Public holiday',
+  name: t`Public holiday`,
   sort: 'holiday',
   wakes: Object.fromEntries(contexts.map(({ id }) => [id, 'sunday'])),
 });
@@ -60,7 +57,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
 
   const removal = saved && (
     <Button
-      label="Remove public holidays"
+      label={t`Remove public holidays`}
       kind="plain"
       tone="failed"
       onPress={() => setIsRemoving(true)}
@@ -71,9 +68,9 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
     <>
       {isRemoving && (
         <ConfirmEdit
-          title="Remove public holidays?"
+          title={t`Remove public holidays?`}
           edit={{ dayKinds: otherKinds, publicHolidays: null }}
-          confirmLabel="Remove"
+          confirmLabel={t`Remove`}
           onConfirm={() => finish({ type: 'deleteDayKind', id: dayKind.id })}
           onCancel={() => setIsRemoving(false)}
         />
@@ -84,10 +81,10 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
 
   if (!region || isChoosing) {
     const isFull = otherKinds.length >= MAX_DAY_KINDS;
-    const caution = isFull ? faultWords('tooManyKinds') : saved && !region && REGION_UNKNOWN;
+    const caution = isFull ? faultWords('tooManyKinds') : saved && !region && regionUnknownWords();
     return (
       <Page
-        title={TITLE}
+        title={t`Public holidays`}
         onBack={region ? () => setIsChoosing(false) : navigation.goBack}
         footer={!region && removal}
       >
@@ -101,14 +98,14 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
   const isWhole = keys.length > 0 && !Object.values(dayKind.wakes).some(Number.isNaN);
   return (
     <Page
-      title={TITLE}
+      title={t`Public holidays`}
       onBack={navigation.goBack}
       footer={
         <>
           {isWhole && !error && <HolidayChanges region={region.code} keys={keys} dayKind={dayKind} />}
           <ErrorText message={error} />
           <Button
-            label="Save"
+            label={t`Save`}
             onPress={() => finish({ type: 'savePublicHolidays', region: region.code, keys, dayKind })}
             testID="holidays-save"
           />
@@ -123,7 +120,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
           onRegion={() => setIsChoosing(true)}
           onWakes={(wakes, contextId) => change({ dayKind: { ...dayKind, wakes } }, contextId)}
         />
-        {outlastsTable(from) && <Note>{TABLE_ENDS}</Note>}
+        {outlastsTable(from) && <Note>{tableEndsWords()}</Note>}
         {region.holidays.length > 0 && (
           <HolidayTicks
             holidays={region.holidays}
@@ -133,7 +130,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
           />
         )}
         <Text preset="caption" tone="soft">
-          {CREDIT}
+          {t`Dates adapted from date-holidays and Wikipedia, under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0). Check them: some move at short notice.`}
         </Text>
         {removal}
       </Form>

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Remark, SectionRow } from '../../components';
 import { useHolidayChoice, useHolidayKind, useRegion } from '../../hooks/usePublicHolidays';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { outlastsTable, REGION_UNKNOWN, TABLE_ENDS } from '../../utils/format/holidays';
+import { outlastsTable, regionUnknownWords, tableEndsWords } from '../../utils/format/holidays';
 import { kindWakesInBrief } from '../../utils/format/kindWakes';
 import { dayNumber } from '../../utils/planning/days';
 import type { Navigation } from '../routes';
@@ -16,13 +17,14 @@ export function PublicHolidaysRow({ testID }: { testID: string }) {
   const from = dayNumber(useFirstMorning());
   const wake = useSnapshot(({ contexts, hour12 }) => dayKind && kindWakesInBrief(dayKind, contexts, hour12));
   const ticked = region?.holidays.filter(({ key }) => choice?.keys.includes(key));
-  const chosen =
-    region && [`${region.name}, ${ticked?.length} of ${region.holidays.length}`, wake].join(' · ');
-  const caution = choice && (region ? outlastsTable(from) && TABLE_ENDS : REGION_UNKNOWN);
+  const [count, total] = [ticked?.length ?? 0, region?.holidays.length ?? 0];
+  const share = t({ message: `${count} of ${total}`, comment: 'How many are chosen' });
+  const chosen = region && `${region.name}, ${share} · ${wake ?? ''}`;
+  const caution = choice && (region ? outlastsTable(from) && tableEndsWords() : regionUnknownWords());
   return (
     <SectionRow
-      title="Public holidays"
-      detail={choice ? (chosen ?? undefined) : 'Sleep in on the ones you have off'}
+      title={t`Public holidays`}
+      detail={choice ? (chosen ?? undefined) : t`Sleep in on the ones you have off`}
       onPress={() => navigation.navigate('Holidays')}
       testID={testID}
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Remark, Rows, SectionRow, Stack } from '../../components';
@@ -28,9 +29,9 @@ export function RegionAndWake({ regionName, dayKind, errors, onRegion, onWakes }
   return (
     <Stack $gap="s">
       <Rows>
-        <SectionRow title="Region" value={regionName} onPress={onRegion} testID="holidays-change-region" />
+        <SectionRow title={t`Region`} value={regionName} onPress={onRegion} testID="holidays-change-region" />
         <SectionRow
-          title="Wake"
+          title={t({ message: 'Wake', comment: 'Row title: when to wake on these days' })}
           value={isOpen ? undefined : kindWakesInBrief(dayKind, contexts, hour12)}
           icon={isOpen ? 'up' : 'down'}
           aria-expanded={isOpen}
@@ -40,9 +41,10 @@ export function RegionAndWake({ regionName, dayKind, errors, onRegion, onWakes }
       </Rows>
       {isOpen && <KindWakes dayKind={dayKind} errors={errors} onChange={onWakes} />}
       {changesNothing && (
-        <Remark icon="info" tone="answer">
-          That is no later than usual. For a lie-in, choose a later time or no alarm.
-        </Remark>
+        <Remark
+          icon="info"
+          tone="answer"
+        >{t`That is no later than usual. For a lie-in, choose a later time or no alarm.`}</Remark>
       )}
     </Stack>
   );

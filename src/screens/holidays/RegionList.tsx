@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { regionDetail } from '../../utils/format/holidays';
 import { space } from '../../utils/theme/theme';
 
 const LIST = { ...pageContent, gap: 6 };
-const SEARCH_LABEL = 'Search countries and regions';
 
 interface Props {
   onChoose: (code: string) => void;
@@ -23,8 +23,8 @@ export function RegionList({ onChoose, children }: Props) {
     <>
       <View style={[column, { paddingBottom: space.s }]}>
         <Input
-          aria-label={SEARCH_LABEL}
-          placeholder={SEARCH_LABEL}
+          aria-label={t`Search countries and regions`}
+          placeholder={t`Search countries and regions`}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
@@ -54,9 +54,11 @@ export function RegionList({ onChoose, children }: Props) {
         contentContainerStyle={LIST}
         ListHeaderComponent={children}
         ListEmptyComponent={
-          <Remark role="alert" icon="info" tone="soft">
-            No country or region has that name. Try the country, or add your days off as breaks.
-          </Remark>
+          <Remark
+            role="alert"
+            icon="info"
+            tone="soft"
+          >{t`No country or region has that name. Try the country, or add your days off as breaks.`}</Remark>
         }
       />
     </>

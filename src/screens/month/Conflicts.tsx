@@ -1,7 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { counted } from '../../utils/format/dates';
 import { addDays } from '../../utils/planning/days';
 import { MorningChips } from './MorningChips';
 
@@ -12,10 +12,14 @@ export function Conflicts({ from, onPress }: { from: string; onPress: (date: str
     () => plans.flatMap(({ candidates }, day) => (candidates ? addDays(from, day) : [])),
     [plans, from],
   );
+  const count = dates.length;
   return (
     <MorningChips
-      remark={`Your calendar raises a question on ${counted(dates.length, 'morning')}. You can answer ahead.`}
-      label="Mornings in question"
+      remark={plural(count, {
+        one: 'Your calendar raises a question on # morning. You can answer ahead.',
+        other: 'Your calendar raises a question on # mornings. You can answer ahead.',
+      })}
+      label={t`Mornings in question`}
       {...{ dates, onPress }}
       testID="month-conflicts"
       chipID="conflict"

@@ -1,8 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Dialog } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { counted, fullDate } from '../../utils/format/dates';
+import { capitalise, fullDate } from '../../utils/format/dates';
 import { EarlyEventCard } from '../early/EarlyEventCard';
 import { MorningChips } from './MorningChips';
 
@@ -12,18 +13,22 @@ export function EarlyEvents() {
   const [openDate, setOpenDate] = useState<string | null>(null);
   const event = events.find(({ date }) => date === openDate);
   if (openDate && !event) setOpenDate(null);
+  const count = events.length;
   return (
     <>
       <MorningChips
-        remark={`An event comes too early for your alarm on ${counted(events.length, 'morning')}.`}
-        label="Mornings with an early event"
+        remark={plural(count, {
+          one: 'An event comes too early for your alarm on # morning.',
+          other: 'An event comes too early for your alarm on # mornings.',
+        })}
+        label={t`Mornings with an early event`}
         dates={events.map(({ date }) => date)}
         onPress={setOpenDate}
         testID="month-early"
         chipID="early"
       />
       {event && (
-        <Dialog title={fullDate(event.date)} onClose={() => setOpenDate(null)} actions={null}>
+        <Dialog title={capitalise(fullDate(event.date))} onClose={() => setOpenDate(null)} actions={null}>
           <EarlyEventCard event={event} />
         </Dialog>
       )}

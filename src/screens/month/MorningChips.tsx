@@ -1,5 +1,5 @@
 import { Chip, Chips, Remark, Stack } from '../../components';
-import { shortDate } from '../../utils/format/dates';
+import { capitalise, shortDate } from '../../utils/format/dates';
 
 const OFFERED = 8;
 
@@ -26,7 +26,7 @@ export function MorningChips({ remark, label, dates, onPress, testID, chipID }: 
         {dates.slice(0, OFFERED).map((date) => (
           <Chip
             key={date}
-            label={shortDate(date)}
+            label={capitalise(shortDate(date))}
             onPress={() => onPress(date)}
             testID={`${chipID}-${date}`}
           />

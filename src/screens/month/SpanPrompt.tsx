@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Fill, IconButton, Row, Spoken, Text } from '../../components';
 import { nightAndMorning } from '../../utils/format/dates';
 import { target } from '../../utils/theme/theme';
@@ -11,14 +13,19 @@ interface Props {
 
 /** Says which end of a span of mornings to tap next. */
 export function SpanPrompt({ first, onUndo, onCancel }: Props) {
-  const step = first ? 'Tap the last morning' : 'Tap the first morning';
-  const detail = first ? nightAndMorning(first) : 'For a single day, tap it twice';
+  const step = first ? t`Tap the last morning` : t`Tap the first morning`;
+  const detail = first ? nightAndMorning(first) : t`For a single day, tap it twice`;
   return (
     <Row $gap="xs" testID="month-prompt">
       {first ? (
-        <IconButton icon="undo" label="Choose another first morning" onPress={onUndo} testID="month-undo" />
+        <IconButton
+          icon="undo"
+          label={t`Choose another first morning`}
+          onPress={onUndo}
+          testID="month-undo"
+        />
       ) : (
-        <IconButton icon="close" label="Cancel" onPress={onCancel} testID="month-cancel" />
+        <IconButton icon="close" label={t`Cancel`} onPress={onCancel} testID="month-cancel" />
       )}
       <Fill style={{ marginRight: target.least }}>
         <Spoken label={`${step}. ${detail}`}>

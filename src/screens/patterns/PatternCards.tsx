@@ -48,7 +48,7 @@ export const PatternCards = ({
         onPress={() => onChoose(pattern)}
         testID={`pattern-${pattern.id}`}
       >
-        <Text preset="label">{pattern.name}</Text>
+        <Text preset="label">{pattern.name()}</Text>
         <Fortnight sample={pattern.sample} contexts={contexts} />
       </Card>
     ))}

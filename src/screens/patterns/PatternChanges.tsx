@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Card, Remark, Text } from '../../components';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import { ruleTitle } from '../../utils/format/rules';
@@ -5,8 +7,21 @@ import type { CalendarInputs, Rule } from '../../utils/planning/types';
 
 const NAMED = 3;
 
-const someOf = (names: string[]) =>
-  names.slice(0, NAMED).join(', ') + (names.length > NAMED ? ` and ${names.length - NAMED} more` : '');
+function replacesWords(rules: Rule[]) {
+  const titles = rules.slice(0, NAMED).map(quotedTitle).join(', ');
+  const count = rules.length - NAMED;
+  return count > 0
+    ? plural(count, {
+        one: `This replaces ${titles} and # more.`,
+        other: `This replaces ${titles} and # more.`,
+      })
+    : t`This replaces ${titles}.`;
+}
+
+function quotedTitle(rule: Rule) {
+  const title = ruleTitle(rule);
+  return t({ message: `“${title}”`, comment: 'Use the language’s own quotation marks' });
+}
 
 interface Edit {
   /** All the rules, once the pattern is saved. */
@@ -27,12 +42,14 @@ export function ChangesInBrief(edit: Edit) {
 /** Which mornings saving the pattern changes, and the repeating rules that it takes the place of. */
 export function PatternChanges({ replaced, ...edit }: Edit & { replaced: Rule[] }) {
   const changes = useChangedMornings(edit);
-  const titles = someOf(replaced.map((rule) => `“${ruleTitle(rule)}”`));
   return (
     <Card $gap="s">
       {replaced.length > 0 && (
         <Remark icon="warning" tone="answer">
-          {`This replaces ${titles}. Breaks, dates, calendar links and your changes to single mornings stay.`}
+          {[
+            replacesWords(replaced),
+            t`Breaks, dates, calendar links and your changes to single mornings stay.`,
+          ].join(' ')}
         </Remark>
       )}
       <Text preset="caption">{changes}</Text>

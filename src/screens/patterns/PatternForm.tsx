@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -31,6 +32,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
   const { height, fontScale } = useWindowDimensions();
   const pinsChanges = !useIsTyping() && height / fontScale >= PINS_CHANGES_FROM;
   const linkPlace = subject.contexts.find(({ id }) => id === editor.linkDraft.contextIds[0]);
+  const place = linkPlace?.name ?? '';
   const linkRule = rules?.find(({ type }) => type === 'calendar');
   const edit = outcome &&
     (saved ? editor.isEdited : replaced.length > 0) && { rules: outcome, calendars: link.calendars };
@@ -42,14 +44,14 @@ export function PatternForm({ editor, onBack, children }: Props) {
 
   return (
     <Page
-      title={pattern.name}
+      title={pattern.name()}
       onBack={onBack}
       footer={
         <>
           {edit && pinsChanges && <ChangesInBrief {...edit} />}
           <ErrorText message={errors.form} />
           <Button
-            label={saved ? 'Save' : pattern === NO_PATTERN ? 'Ask me each evening' : 'Use this pattern'}
+            label={saved ? t`Save` : pattern === NO_PATTERN ? t`Ask me each evening` : t`Use this pattern`}
             onPress={editor.save}
             testID="pattern-save"
           />
@@ -59,7 +61,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
       <Form compact>
         {editor.asksWhen && (
           <DateField
-            label="From the morning of"
+            label={t({ message: 'From the morning of', comment: 'A date field follows' })}
             date={draft.from}
             error={errors.from}
             onChange={(date) => change(withStart(draft, subject, date))}
@@ -76,7 +78,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
           />
         ))}
         {pattern === inMyCalendar && linkPlace && (
-          <Remark icon="calendar" tone={linkPlace.colour}>{`Matching events mean: ${linkPlace.name}`}</Remark>
+          <Remark icon="calendar" tone={linkPlace.colour}>{t`Matching events mean: ${place}`}</Remark>
         )}
         {pattern === inMyCalendar && (
           <LinkFields

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Form, Page, Text } from '../../components';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { NO_PATTERN, type Pattern } from '../../utils/patterns';
@@ -13,11 +15,11 @@ export function PatternsScreen({ navigation, route: { params } }: ScreenProps<'P
   const open = ({ id }: Pattern) => navigation.navigate('NewPattern', { ...params, patternId: id });
   return (
     <Page
-      title="Your pattern"
+      title={t`Your pattern`}
       onBack={navigation.goBack}
       footer={
         <Button
-          label="No pattern: ask me each evening"
+          label={t`No pattern: ask me each evening`}
           kind="quiet"
           onPress={() => (hasPattern ? open(NO_PATTERN) : afterPattern(navigation, params?.isSettingUp))}
           testID="pattern-skip"
@@ -25,9 +27,7 @@ export function PatternsScreen({ navigation, route: { params } }: ScreenProps<'P
       }
     >
       <Form compact>
-        <Text tone="soft">
-          How do your nights go? Choose the closest. You can change any night, and add holidays, afterwards.
-        </Text>
+        <Text tone="soft">{t`How do your nights go? Choose the closest. You can change nights and add holidays later.`}</Text>
         <PatternCards contexts={contexts} onChoose={open} />
       </Form>
     </Page>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ComponentProps } from 'react';
 
 import { CyclePainter } from '../../components';
@@ -6,15 +7,15 @@ import { useGridLook } from '../../hooks/useGridLook';
 import { usePreview } from '../../hooks/usePreview';
 import type { Rule } from '../../utils/planning/types';
 
-const WORDS = {
-  length: 'How many nights until it repeats?',
-  fill: 'Fill the empty nights with',
-  paint: 'Paint with',
-  hint: 'Tap a morning to change the night before it.',
-  move: 'Move every handover',
-  earlier: 'A night earlier',
-  later: 'A night later',
-};
+const words = () => ({
+  length: t`How many nights until it repeats?`,
+  fill: t({ message: 'Fill the empty nights with', comment: 'Heading over the places' }),
+  paint: t({ message: 'Paint with', comment: 'Heading over the places or shifts to tap onto days' }),
+  hint: t`Tap a morning to change the night before it.`,
+  move: t`Move every handover`,
+  earlier: t`A night earlier`,
+  later: t`A night later`,
+});
 
 type Props = Pick<
   ComponentProps<typeof CyclePainter>,
@@ -37,7 +38,7 @@ export function PlacePainter(props: Props) {
     <CyclePainter
       {...props}
       choices={look.contexts}
-      words={WORDS}
+      words={words()}
       firstWeekday={firstWeekday}
       look={look}
       plansOf={(count) => preview.plans(from, count, { rules: [rule], decisions: [] })}

@@ -51,7 +51,7 @@ export function QuestionField({
             aria-label={isNights ? nightAndMorning(addDays(value, 1)) : undefined}
             colour={context?.colour}
             selected={value === answer}
-            style={isNights ? inColumns : label.includes('\n') && IN_HALVES}
+            style={isNights ? inColumns : key === 'weekends' && IN_HALVES}
             onPress={() => onAnswer(value)}
             testID={`pattern-${key}-${context?.name ?? value}`}
           />

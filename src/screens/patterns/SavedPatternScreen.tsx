@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Page, Rows, SectionRow } from '../../components';
@@ -26,13 +27,13 @@ function ConfirmDeletion({
     (rule) => rule.enabled && replacementOf(rule, stored) !== replacementOf(rule, rules),
   );
   const notes = [
-    revives && 'The pattern before it will go on.',
-    saved.pattern === inMyCalendar && 'Its link goes too. The calendar stays connected.',
+    revives && t`The pattern before it will go on.`,
+    saved.pattern === inMyCalendar && t`Its link goes too. The calendar stays connected.`,
   ];
   return (
     <ConfirmEdit
-      title="Delete this pattern?"
-      confirmLabel="Delete"
+      title={t`Delete this pattern?`}
+      confirmLabel={t`Delete`}
       edit={{ rules }}
       note={notes.filter(Boolean).join('\n')}
       {...answers}
@@ -47,14 +48,14 @@ function SavedForm({ saved, navigation }: { saved: SavedPattern } & Pick<Props, 
     <PatternForm editor={editor} onBack={navigation.goBack}>
       <Rows>
         <SectionRow
-          title="Choose another pattern"
-          detail="From a date that you choose"
+          title={t`Choose another pattern`}
+          detail={t`From a date that you choose`}
           onPress={() => editor.leaveFor(() => navigation.replace('Patterns', { from: saved.from }))}
           testID="pattern-another"
         />
       </Rows>
       <Button
-        label="Delete this pattern"
+        label={t`Delete this pattern`}
         kind="plain"
         tone="failed"
         onPress={() => setIsDeleting(true)}
@@ -72,7 +73,7 @@ export function SavedPatternScreen({ navigation, route: { params } }: Props) {
   const [saved] = useState(useSavedPatterns().find(({ rules }) => rules.some(({ id }) => id === params.id)));
   if (saved) return <SavedForm saved={saved} navigation={navigation} />;
   return (
-    <Page title="This pattern has ended" onBack={navigation.goBack}>
+    <Page title={t`This pattern has ended`} onBack={navigation.goBack}>
       {null}
     </Page>
   );

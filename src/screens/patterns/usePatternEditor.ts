@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import equal from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
@@ -60,17 +61,22 @@ export function usePatternEditor({ pattern, saved, from: openedFrom, onSaved }: 
   );
 
   function whatIsMissing(): FieldErrors | null {
-    if (draft.from !== from) return { from: `Choose ${shortDate(first)} or a later morning.` };
-    if (saved?.until && from > saved.until)
-      return { from: `This pattern ends on ${shortDate(saved.until)}. Choose an earlier morning.` };
-    if (unanswered) return { [unanswered.key]: 'Choose one.' };
-    if (!rules) return { painting: 'Give every night a place.' };
+    if (draft.from !== from) {
+      const date = shortDate(first);
+      return { from: t`Choose ${date} or a later morning.` };
+    }
+    if (saved?.until && from > saved.until) {
+      const date = shortDate(saved.until);
+      return { from: t`This pattern ends on ${date}. Choose an earlier morning.` };
+    }
+    if (unanswered) return { [unanswered.key]: t`Choose one.` };
+    if (!rules) return { painting: t`Give every night a place.` };
     if (pattern !== inMyCalendar) return null;
     // With no calendar, every morning would ring as at the usual place.
-    if (!hasCalendar) return { calendarSourceId: 'Connect the calendar that has your nights.' };
+    if (!hasCalendar) return { calendarSourceId: t`Connect the calendar that has your nights.` };
     return hasLink(linkDraft)
       ? null
-      : { keyword: 'Enter a word from the events’ titles, or choose one calendar.' };
+      : { keyword: t`Enter a word from the events’ titles, or choose one calendar.` };
   }
 
   async function finish(command: Command) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -20,10 +21,10 @@ export function AddAndDone({ addID, doneID }: { addID: string; doneID: string })
       {wasRefused && isFull && <ErrorText message={faultWords('tooManyRules')} />}
       <Row style={{ alignItems: 'stretch' }}>
         <Fill>
-          <Button label="Add rule" icon="plus" kind="quiet" onPress={add} style={GROWS} testID={addID} />
+          <Button label={t`Add rule`} icon="plus" kind="quiet" onPress={add} style={GROWS} testID={addID} />
         </Fill>
         <Fill>
-          <Button label="Done" onPress={() => navigation.popTo('Home')} style={GROWS} testID={doneID} />
+          <Button label={t`Done`} onPress={() => navigation.popTo('Home')} style={GROWS} testID={doneID} />
         </Fill>
       </Row>
     </>

@@ -1,18 +1,20 @@
+import { t } from '@lingui/core/macro';
+
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { ruleTitle } from '../../utils/format/rules';
 import { replacementOf } from '../../utils/planning/replacement';
 import { withRuleSwitched } from '../../utils/planning/ruleOrder';
 import { ConfirmEdit } from './ConfirmEdit';
 
-const QUESTIONS = {
-  delete: { title: 'Delete this rule?', confirmLabel: 'Delete' },
-  deleteBreak: { title: 'Delete this break?', confirmLabel: 'Delete' },
-  switchOff: { title: 'Switch this rule off?', confirmLabel: 'Switch off' },
-};
+const questions = () => ({
+  delete: { title: t`Delete this rule?`, confirmLabel: t`Delete` },
+  deleteBreak: { title: t`Delete this break?`, confirmLabel: t`Delete` },
+  switchOff: { title: t`Switch this rule off?`, confirmLabel: t`Switch off` },
+});
 
 interface Props {
   id: string;
-  action: keyof typeof QUESTIONS;
+  action: keyof ReturnType<typeof questions>;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -24,6 +26,7 @@ export function ConfirmRemoval({ id, action, ...answers }: Props) {
   const earlier = saved.find(
     (rule) => rule.enabled && replacementOf(rule, saved) && !replacementOf(rule, rules),
   );
-  const note = earlier && `“${ruleTitle(earlier)}”, which it replaced, will go on.`;
-  return <ConfirmEdit {...QUESTIONS[action]} {...answers} edit={{ rules }} note={note} />;
+  const title = earlier && ruleTitle(earlier);
+  const note = title && t`“${title}”, which it replaced, will go on.`;
+  return <ConfirmEdit {...questions()[action]} {...answers} edit={{ rules }} note={note} />;
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { useFirstMorning } from '../../hooks/useSnapshot';
 import { isRealDate } from '../../utils/planning/days';
 import { PlacePainter } from '../patterns/PlacePainter';
@@ -16,7 +18,7 @@ export function CycleNights({ draft: { anchorDate, contextIds, startDate }, erro
         change({ anchorDate: painting.anchorDate, contextIds: painting.ids, startsNow: true })
       }
       from={from}
-      error={errors.contextIds && 'Give every night a place.'}
+      error={errors.contextIds && t`Give every night a place.`}
       testID="rule"
       choiceID="rule-context"
     />

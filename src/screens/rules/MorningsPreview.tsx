@@ -4,7 +4,7 @@ import { useGridLook } from '../../hooks/useGridLook';
 import { useKeptPlan } from '../../hooks/useKeptPlan';
 import { type Edit, usePreview } from '../../hooks/usePreview';
 import { daysIntoWeek } from '../../utils/format/cells';
-import { dateSpan, monthName } from '../../utils/format/dates';
+import { capitalise, dateSpan, monthName } from '../../utils/format/dates';
 import { ALARM_KEPT } from '../../utils/format/reasons';
 import { addDays } from '../../utils/planning/days';
 
@@ -29,7 +29,7 @@ export function MorningsPreview({ from, weeks, untitled, onPress, ...edit }: Pro
     <>
       {weeks ? (
         <MorningGrid
-          title={untitled ? undefined : `${monthName(from)} ${from.slice(0, 4)}`}
+          title={untitled ? undefined : `${capitalise(monthName(from))} ${from.slice(0, 4)}`}
           from={from}
           plans={plans}
           after={after}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, Choice, Field, Input, Stack, TimePicker } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { REPEAT_NAMES } from '../../utils/format/rules';
@@ -44,22 +46,22 @@ export function RangeFields(props: FieldsProps) {
   return (
     <>
       <StartAndEnd {...props} required />
-      <Field label="Alarm" error={errors.wake}>
-        <Chips label="Alarm">
+      <Field label={t`Alarm`} error={errors.wake}>
+        <Chips label={t`Alarm`}>
           <Chip
-            label="As usual"
+            label={t`As usual`}
             selected={wake === null && !needsAlarm}
             onPress={() => choose(null)}
             testID="rule-wake-usual"
           />
           <Chip
-            label="No alarm"
+            label={t`No alarm`}
             selected={wake === 'off'}
             onPress={() => choose('off')}
             testID="rule-wake-off"
           />
           <Chip
-            label="Wake at"
+            label={t({ message: 'Wake at', comment: 'A time field follows' })}
             selected={hasTime}
             onPress={() => choose(hasTime ? wake : LIE_IN)}
             testID="rule-wake-one"
@@ -67,7 +69,7 @@ export function RangeFields(props: FieldsProps) {
         </Chips>
         {hasTime && (
           <TimePicker
-            label="Wake time"
+            label={t`Wake time`}
             minutes={wake}
             hour12={hour12}
             invalid={Boolean(errors.wake)}
@@ -80,10 +82,10 @@ export function RangeFields(props: FieldsProps) {
         <YesOrNo
           {...props}
           field="keepsLater"
-          label={`Some of these mornings are usually later than ${time}`}
+          label={t`Some of these mornings are usually later than ${time}`}
           answers={[
-            { value: true, label: 'Keep their later times', testID: 'rule-later-keep' },
-            { value: false, label: `Wake at ${time} on those too`, testID: 'rule-later-wake' },
+            { value: true, label: t`Keep their later times`, testID: 'rule-later-keep' },
+            { value: false, label: t`Wake at ${time} on those too`, testID: 'rule-later-wake' },
           ]}
         />
       )}
@@ -91,17 +93,21 @@ export function RangeFields(props: FieldsProps) {
         <YesOrNo
           {...props}
           field="overShifts"
-          label="You have shifts in this break"
+          label={t`You have shifts in this break`}
           answers={[
-            { value: false, label: 'They still ring', testID: 'rule-shifts-ring' },
-            { value: true, label: 'No shifts in this break', testID: 'rule-shifts-off' },
+            {
+              value: false,
+              label: t({ message: 'They still ring', comment: 'The shifts’ alarms' }),
+              testID: 'rule-shifts-ring',
+            },
+            { value: true, label: t`No shifts in this break`, testID: 'rule-shifts-off' },
           ]}
         />
       )}
-      <Field label="Name (optional)" error={errors.name}>
+      <Field label={t`Name (optional)`} error={errors.name}>
         <Input
-          aria-label="Name"
-          placeholder="Winter break"
+          aria-label={t`Name`}
+          placeholder={t`Winter break`}
           value={draft.name ?? ''}
           invalid={Boolean(errors.name)}
           onChangeText={(name) => change({ name })}
@@ -109,9 +115,13 @@ export function RangeFields(props: FieldsProps) {
         />
       </Field>
       <OneContext {...props} optional={wake !== null || needsAlarm} />
-      <Field label="Repeats">
-        <Chips label="Repeats">
-          <Chip label="Once" selected={repeat === null} onPress={() => change({ repeat: null }, 'endDate')} />
+      <Field label={t({ message: 'Repeats', comment: 'Field: how often these dates come again' })}>
+        <Chips label={t({ message: 'Repeats', comment: 'Field: how often these dates come again' })}>
+          <Chip
+            label={t({ message: 'Once', comment: 'Does not repeat' })}
+            selected={repeat === null}
+            onPress={() => change({ repeat: null }, 'endDate')}
+          />
           {RANGE_REPEATS.map((each) => (
             <Chip
               key={each}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -66,13 +67,19 @@ export function RuleCard({ rule, mark, showsArrows, onOpen, onSwitch, onUp, onDo
         <RuleRemarks rule={rule} mark={mark} />
       </Touchable>
       {!showsArrows && (
-        <Toggle label={`Use: ${name}`} hideLabel on={rule.enabled} onChange={onSwitch} testID="rule-switch" />
+        <Toggle
+          label={t`Use: ${name}`}
+          hideLabel
+          on={rule.enabled}
+          onChange={onSwitch}
+          testID="rule-switch"
+        />
       )}
       {isMovable && !showsArrows && <Grip />}
       {isMovable && showsArrows && (
         <>
-          <IconButton icon="up" label={`Move up: ${name}`} disabled={!onUp} onPress={onUp} />
-          <IconButton icon="down" label={`Move down: ${name}`} disabled={!onDown} onPress={onDown} />
+          <IconButton icon="up" label={t`Move up: ${name}`} disabled={!onUp} onPress={onUp} />
+          <IconButton icon="down" label={t`Move down: ${name}`} disabled={!onDown} onPress={onDown} />
         </>
       )}
     </Frame>

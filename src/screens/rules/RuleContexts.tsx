@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, Field, Rows, SectionRow } from '../../components';
 import { haptics } from '../../hooks/haptics';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -7,8 +9,8 @@ import type { FieldsProps } from './editorDraft';
 export function OneContext({ draft, errors, change, optional }: FieldsProps & { optional?: boolean }) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   return (
-    <Field label={optional ? 'Place, if not as usual' : 'Place'} error={errors.contextIds}>
-      <Chips label="Place">
+    <Field label={optional ? t`Place, if not as usual` : t`Place`} error={errors.contextIds}>
+      <Chips label={t`Place`}>
         {contexts.map(({ id, name, colour }) => {
           const selected = draft.contextIds[0] === id;
           function choose() {
@@ -43,6 +45,7 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
   // A step whose place was deleted is filled first, so that the cycle keeps its rhythm.
   const next = contextIds.includes(null) ? contextIds.indexOf(null) : contextIds.length;
   const isFull = next >= most;
+  const step = stepName(next);
 
   function put(index: number, id: string | null) {
     haptics.choose();
@@ -50,9 +53,16 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
   }
 
   return (
-    <Field label={isFull ? 'Places in turn' : `${stepName(next)}: tap its place`} error={errors.contextIds}>
+    <Field
+      label={
+        isFull
+          ? t`Places in turn`
+          : t({ message: `${step}: tap its place`, comment: 'step is as “Week 2” or “Odd weeks”' })
+      }
+      error={errors.contextIds}
+    >
       {!isFull && (
-        <Chips label="Add a place" role="group">
+        <Chips label={t`Add a place`} role="group">
           {contexts.map(({ id, name, colour }) => (
             <Chip
               key={id}
@@ -71,11 +81,11 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
           return (
             <SectionRow
               key={index}
-              title={context?.name ?? 'No place'}
+              title={context?.name ?? t`No place`}
               tone={context?.colour}
               value={stepName(index)}
               icon="repeat"
-              accessibilityHint="Changes its place"
+              accessibilityHint={t`Changes its place`}
               onPress={() => put(index, contexts[(position + 1) % contexts.length]?.id ?? null)}
               testID="rule-step"
             />
@@ -83,7 +93,7 @@ export function ContextSequence({ draft: { contextIds }, errors, change, most, s
         })}
         {contextIds.length > 0 && (
           <SectionRow
-            title="Remove the last"
+            title={t`Remove the last`}
             tone="soft"
             icon="minus"
             onPress={() => change({ contextIds: contextIds.slice(0, -1) })}

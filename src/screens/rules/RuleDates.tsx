@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, DateField, Field, Fill, Row } from '../../components';
 import { useFirstMorning } from '../../hooks/useSnapshot';
 import { shortDate } from '../../utils/format/dates';
@@ -19,11 +21,13 @@ export function StartAndEnd({ draft, errors, change, required }: FieldsProps & {
   );
   return (
     <Row $wrap style={{ alignItems: 'flex-start' }}>
-      {field('startDate', required ? 'First morning' : 'From (optional)', 'rule-start')}
-      {field('endDate', required ? 'Last morning' : 'Until (optional)', 'rule-end')}
+      {field('startDate', required ? t`First morning` : t`From (optional)`, 'rule-start')}
+      {field('endDate', required ? t`Last morning` : t`Until (optional)`, 'rule-end')}
     </Row>
   );
 }
+
+const thenWords = (date: string) => t`Then, on ${date}`;
 
 export function Anchor({ draft, errors, change, label }: FieldsProps & { label: string }) {
   const first = useFirstMorning();
@@ -42,16 +46,16 @@ export function Anchor({ draft, errors, change, label }: FieldsProps & { label: 
         testID="rule-anchor"
       />
       {isAhead && (!startDate || startsThen) && (
-        <Field label="When does the rule start?" error={errors.start}>
-          <Chips label="When does the rule start?">
+        <Field label={t`When does the rule start?`} error={errors.start}>
+          <Chips label={t`When does the rule start?`}>
             <Chip
-              label={`Then, on ${shortDate(anchorDate)}`}
+              label={thenWords(shortDate(anchorDate))}
               selected={startsThen}
               onPress={() => change({ startDate: anchorDate, startsNow: false }, 'start')}
               testID="rule-starts-then"
             />
             <Chip
-              label="Now"
+              label={t`Now`}
               selected={Boolean(startsNow)}
               onPress={() => change({ startDate: null, startsNow: true }, 'start')}
               testID="rule-starts-now"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -55,15 +56,15 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
   const close = () => navigation.pop(navigation.getState().routes.at(-2)?.name === 'RuleType' ? 2 : 1);
 
   async function save() {
-    if (draft.needsAlarm) return refuse({ wake: 'Choose what the alarm does on these mornings.' });
+    if (draft.needsAlarm) return refuse({ wake: t`Choose what the alarm does on these mornings.` });
     // A past rule folds away, so a break with the wrong year would seem to be saved.
     if (!stored && saved?.mark === 'ended' && isBreak(saved.rule))
-      return refuse({ endDate: 'These dates are past, so the break would do nothing.' });
+      return refuse({ endDate: t`These dates are past, so the break would do nothing.` });
     if (asks.asksAboutLater && typeof draft.keepsLater !== 'boolean')
-      return refuse({ keepsLater: 'Choose whether the later mornings keep their times.' });
+      return refuse({ keepsLater: t`Choose whether the later mornings keep their times.` });
     if (asks.asksAboutShifts && typeof draft.overShifts !== 'boolean')
-      return refuse({ overShifts: 'Choose whether your shifts still ring.' });
-    if (mustSayWhenItStarts(draft, first)) return refuse({ start: 'Choose whether it starts then or now.' });
+      return refuse({ overShifts: t`Choose whether your shifts still ring.` });
+    if (mustSayWhenItStarts(draft, first)) return refuse({ start: t`Choose whether it starts then or now.` });
     const tried = await link.settled();
     if (!tried) return;
     if (tried.errors) return refuse(tried.errors);
@@ -72,19 +73,19 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
 
   return (
     <Page
-      title={isDates ? (params.id ? 'Edit break' : 'Add a break') : RULE_TYPE_WORDS[draft.type].name}
+      title={isDates ? (params.id ? t`Edit break` : t`Add a break`) : RULE_TYPE_WORDS[draft.type].name}
       onBack={navigation.goBack}
       footer={
         <>
           {isPinned && preview}
           <ErrorText message={errors.form} />
-          <Button label="Save" onPress={save} testID="rule-save" />
+          <Button label={t`Save`} onPress={save} testID="rule-save" />
         </>
       }
     >
       <Form compact>
         {replacement && (
-          <Note action={{ label: 'Keep this rule going', onPress: () => change({ replacedBy: null }) }}>
+          <Note action={{ label: t`Keep this rule going`, onPress: () => change({ replacedBy: null }) }}>
             {replacementInWords(replacement)}
           </Note>
         )}
@@ -98,7 +99,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
         {!isPinned && preview}
         {stored && (
           <Button
-            label={isDates ? 'Delete this break' : 'Delete this rule'}
+            label={isDates ? t`Delete this break` : t`Delete this rule`}
             kind="plain"
             tone="failed"
             onPress={() => setIsDeleting(true)}

@@ -1,4 +1,5 @@
 // The editor's fields for each type of rule.
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
 import { Chip, Chips, Field, WeekdayPicker } from '../../components';
@@ -37,8 +38,8 @@ function Mornings({
 
 function Ordinals({ draft: { ordinals }, errors, change }: FieldsProps) {
   return (
-    <Field label="Weekends, counted by their Friday" error={errors.ordinals}>
-      <Chips label="Weekends" role="group">
+    <Field label={t`Weekends, counted by their Friday`} error={errors.ordinals}>
+      <Chips label={t`Weekends`} role="group">
         {ORDINALS.map((ordinal) => (
           <Chip
             key={ordinal}
@@ -55,7 +56,7 @@ function Ordinals({ draft: { ordinals }, errors, change }: FieldsProps) {
 }
 
 function Handover({ draft: { handoverWeekday }, errors, change }: FieldsProps) {
-  const label = 'First night of each stay';
+  const label = t`First night of each stay`;
   return (
     <Field label={label} error={errors.handoverWeekday}>
       <WeekdayPicker
@@ -69,13 +70,13 @@ function Handover({ draft: { handoverWeekday }, errors, change }: FieldsProps) {
   );
 }
 
-const MORNINGS = 'Mornings (Saturday follows Friday night)';
+const weekName = (week: number) => t`Week ${week}`;
 
 export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = {
   weekdays: (props) => (
     <>
       <OneContext {...props} />
-      <Mornings {...props} label={MORNINGS} />
+      <Mornings {...props} label={t`Mornings (Saturday follows Friday night)`} />
       <StartAndEnd {...props} />
     </>
   ),
@@ -83,9 +84,9 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
   calendar: OneContext,
   alternatingWeeks: (props) => (
     <>
-      <ContextSequence {...props} most={MAX_ALTERNATING_WEEKS} stepName={(index) => `Week ${index + 1}`} />
-      <Anchor {...props} label="Handover: first morning of week 1" />
-      <Mornings {...props} label="Only on some mornings (optional)" />
+      <ContextSequence {...props} most={MAX_ALTERNATING_WEEKS} stepName={(index) => weekName(index + 1)} />
+      <Anchor {...props} label={t`Handover: first morning of week 1`} />
+      <Mornings {...props} label={t`Only on some mornings (optional)`} />
       <StartAndEnd {...props} />
     </>
   ),
@@ -99,13 +100,17 @@ export const RULE_FIELDS: Record<RuleType, (props: FieldsProps) => ReactNode> = 
     <>
       <OneContext {...props} />
       <Ordinals {...props} />
-      <Mornings {...props} label={MORNINGS} among={WEEKEND_MORNINGS} />
+      <Mornings {...props} label={t`Mornings (Saturday follows Friday night)`} among={WEEKEND_MORNINGS} />
       <StartAndEnd {...props} />
     </>
   ),
   weekParity: (props) => (
     <>
-      <ContextSequence {...props} most={2} stepName={(index) => (index === 0 ? 'Odd weeks' : 'Even weeks')} />
+      <ContextSequence
+        {...props}
+        most={2}
+        stepName={(index) => (index === 0 ? t`Odd weeks` : t`Even weeks`)}
+      />
       <Handover {...props} />
       <StartAndEnd {...props} />
     </>

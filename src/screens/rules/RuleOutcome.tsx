@@ -1,4 +1,5 @@
 // What saving the editor's draft would do.
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import { Card, Dialog, Icon, Remark, Row, Stack, Text, Touchable } from '../../components';
@@ -86,7 +87,7 @@ function ChangesLine(props: Props & { from: string }) {
     <>
       <Touchable
         style={LINE}
-        accessibilityHint="Shows more"
+        accessibilityHint={t`Shows more`}
         onPress={() => setIsOpen(true)}
         testID="rule-changes"
       >
@@ -98,8 +99,8 @@ function ChangesLine(props: Props & { from: string }) {
       </Touchable>
       {isOpen && (
         <Dialog
-          title="If you save this"
-          cancelLabel="Back to the rule"
+          title={t`If you save this`}
+          cancelLabel={t`Back to the rule`}
           actions={null}
           onClose={() => setIsOpen(false)}
         >
@@ -131,9 +132,7 @@ export function RulePreview({
       ) : (
         // As tall as the line that follows it, which would otherwise rise over the field that was just tapped.
         <Row style={LINE}>
-          <Text preset="caption" tone="soft">
-            Your coming mornings, as they are now
-          </Text>
+          <Text preset="caption" tone="soft">{t`Your coming mornings, as they are now`}</Text>
         </Row>
       )}
       <MorningsPreview

@@ -1,19 +1,25 @@
+import { t } from '@lingui/core/macro';
+
 import { Form, Page, Rows, Section, SectionRow } from '../../components';
 import { RULE_TYPE_WORDS } from '../../utils/format/rules';
 import { logicOf } from '../../utils/planning/ruleTypes';
 import type { RuleType } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
 
-const HEADINGS = { range: 'On certain dates', repeating: 'Again and again', last: 'When nothing else says' };
+const headings = () => ({
+  range: t`On certain dates`,
+  repeating: t`Again and again`,
+  last: t`When nothing else says`,
+});
 const TYPES = Object.keys(RULE_TYPE_WORDS) as RuleType[];
 
 /** The first step of a new rule. A form never changes its type, so no tap can empty one. */
 export function RuleTypeScreen({ navigation }: ScreenProps<'RuleType'>) {
   return (
-    <Page title="Rule type" onBack={navigation.goBack}>
+    <Page title={t`Rule type`} onBack={navigation.goBack}>
       <Form compact>
-        {Object.entries(HEADINGS).map(([tier, title]) => (
-          <Section key={title} title={title}>
+        {Object.entries(headings()).map(([tier, title]) => (
+          <Section key={tier} title={title}>
             <Rows>
               {TYPES.filter((type) => logicOf({ type }).tier === tier).map((type) => (
                 <SectionRow

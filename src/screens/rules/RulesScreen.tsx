@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 
@@ -5,7 +6,6 @@ import { Button, ErrorText, Page, pageContent, Section, Stack, Text } from '../.
 import { useDragGesture } from '../../hooks/useDragGesture';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
-import { counted } from '../../utils/format/dates';
 import { givesPlace } from '../../utils/planning/kindRules';
 import { isLast } from '../../utils/planning/ruleTypes';
 import { hasEnded, markRules, withRuleMoved } from '../../utils/planning/ruleOrder';
@@ -51,14 +51,14 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
     isMovable(current[position]) && isMovable(current[to]) ? () => move(position, to) : undefined;
 
   const arrows = {
-    label: showsArrows ? 'Hide arrows' : 'Move with arrows',
+    label: showsArrows ? t`Hide arrows` : t`Move with arrows`,
     onPress: () => setShowsArrows(!showsArrows),
     testID: 'rules-arrows',
   };
 
   return (
     <Page
-      title="All rules"
+      title={t`All rules`}
       onBack={navigation.goBack}
       footer={
         <>
@@ -75,19 +75,21 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
         ListHeaderComponent={
           <Stack style={{ marginBottom: space.m }}>
             <Section
-              title="First match wins"
+              title={t`First match wins`}
               action={current.filter(isMovable).length > 1 ? arrows : undefined}
             >
-              <Text preset="caption" tone="soft">
-                If no rule matches a morning, the app asks.
-              </Text>
+              <Text preset="caption" tone="soft">{t`If no rule matches a morning, the app asks.`}</Text>
             </Section>
           </Stack>
         }
         ListFooterComponent={
           past > 0 ? (
             <Button
-              label={`${showsPast ? 'Hide' : 'Show'} ${counted(past, 'past rule')}`}
+              label={
+                showsPast
+                  ? plural(past, { one: 'Hide # past rule', other: 'Hide # past rules' })
+                  : plural(past, { one: 'Show # past rule', other: 'Show # past rules' })
+              }
               icon={showsPast ? 'up' : 'down'}
               kind="plain"
               onPress={() => setShowsPast(!showsPast)}

@@ -38,7 +38,8 @@ test.each([
     [onWeekdays('B', [3])],
     [
       ...['106 mornings will change:', 'Tue 9 Feb: will ask', 'Wed 10 Feb: B, 06:15', 'Tue 16 Feb: will ask'],
-      'and 103 more in the coming year, of which 51 will ask',
+      'and 103 more in the coming year',
+      'Of the rest, 51 will ask',
     ],
   ],
 ])('changed mornings are named, the next one first: %s', (_what, before, after, lines) => {

@@ -1,12 +1,17 @@
+import { t } from '@lingui/core/macro';
+
 import { type ComingHoliday, LAST_DAY, LAST_YEAR, type NamesByDate, type Region } from '../holidays';
 import { dateOf } from '../planning/days';
 import { MORNINGS_AHEAD } from '../planning/types';
-import { dayOfMonth, fullDate, shortDate } from './dates';
+import { capitalise, dayOfMonth, fullDate, shortDate } from './dates';
 
-export const TABLE_ENDS = `Public holidays are known until the end of ${LAST_YEAR}. After that your alarm rings as usual, until you update the app.`;
+const year = String(LAST_YEAR);
 
-export const REGION_UNKNOWN =
-  'This version of the app does not know the region of your public holidays, so your alarm rings on them as usual. Choose it again in Schedule.';
+export const tableEndsWords = () =>
+  t`Public holidays are known until the end of ${year}. After that your alarm rings as usual, until you update the app.`;
+
+export const regionUnknownWords = () =>
+  t`This version does not know the region of your public holidays, so your alarm rings as usual. Choose it again in Schedule.`;
 
 /** Whether some of the planned mornings lie past the table. */
 export const outlastsTable = (from: number) => from + MORNINGS_AHEAD - 1 > LAST_DAY;
@@ -22,15 +27,16 @@ function spansOf(days: number[], write: (date: string) => string, dash: string) 
 
 /** Its next date, with the year if that is far off, and any further dates of that occasion. */
 export function holidayDates({ days: [next, ...more] }: ComingHoliday, from: number) {
+  const dates = spansOf(more, shortDate, ' – ');
   return {
-    next: (next - from < MORNINGS_AHEAD ? shortDate : fullDate)(dateOf(next)),
-    more: more.length > 0 ? `Also ${spansOf(more, shortDate, ' – ')}` : null,
+    next: capitalise((next - from < MORNINGS_AHEAD ? shortDate : fullDate)(dateOf(next))),
+    more: more.length > 0 ? t`Also ${dates}` : null,
   };
 }
 
 /** The holidays among some days of one month, as "Christmas Day, 25, 27". */
 export function holidaysAmong(first: number, count: number, names: NamesByDate): string[] {
-  if (first > LAST_DAY) return [`Public holidays are not known after ${LAST_YEAR}`];
+  if (first > LAST_DAY) return [t`Public holidays are not known after ${year}`];
   const daysByName = new Map<string, number[]>();
   for (let day = first; day < first + count; day++)
     for (const name of names[dateOf(day)] ?? []) daysByName.set(name, [...(daysByName.get(name) ?? []), day]);
@@ -38,4 +44,4 @@ export function holidaysAmong(first: number, count: number, names: NamesByDate):
 }
 
 export const regionDetail = ({ otherName, within, hasParts }: Region) =>
-  [otherName, within.join(', '), hasParts && 'Nationwide holidays'].filter(Boolean).join(' · ');
+  [otherName, within.join(', '), hasParts && t`Nationwide holidays`].filter(Boolean).join(' · ');

@@ -1,8 +1,10 @@
 // Rules store mornings, and people count nights.
+import { plural, t } from '@lingui/core/macro';
+
 import { dateOf, dayNumber, weekdayAfter, weekdayBefore } from '../planning/days';
 import { paint } from '../planning/paint';
 import { MORNINGS_AHEAD, type Rule } from '../planning/types';
-import { counted, fullDate, shortDate, shortWeekdayName, weekdayName } from './dates';
+import { capitalise, fullDate, shortDate, shortWeekdayName, weekdayName } from './dates';
 
 /** As "Wed, Fri–Sun". A run may go round the end of the week. */
 function weekdayRuns(weekdays: number[]) {
@@ -20,8 +22,11 @@ function weekdayRuns(weekdays: number[]) {
 /** The nights before these mornings, as "Thursday nights" or "Sun–Thu nights". */
 export function nightsBefore(mornings: number[]): string {
   const nights = mornings.map(weekdayBefore);
-  if (nights.length === 7) return 'Every night';
-  return `${nights.length === 1 ? weekdayName(nights[0] ?? 1) : weekdayRuns(nights)} nights`;
+  if (nights.length === 7) return t`Every night`;
+  const weekdays = nights.length === 1 ? weekdayName(nights[0] ?? 1) : weekdayRuns(nights);
+  return capitalise(
+    t({ message: `${weekdays} nights`, comment: 'weekdays is “Thursday” or “Wed, Fri–Sun”' }),
+  );
 }
 
 /** The place's next stay that has not begun, if this rule were the only one. */
@@ -37,17 +42,21 @@ function nextStay(rule: Rule, contextId: string | null, from: string) {
   if (first === -1 || after === -1) return null;
   const night = dateOf(eve + first - 1);
   const date = night.startsWith(from.slice(0, 4)) ? shortDate(night) : fullDate(night);
-  return `${counted(after - first, 'night')} from ${date}`;
+  const count = after - first;
+  return plural(count, { one: `# night from ${date}`, other: `# nights from ${date}` });
 }
+
+const morningsOn = (weekdays: string) =>
+  capitalise(t({ message: `${weekdays} mornings`, comment: 'weekdays is “Fri” or “Thu, Sat–Mon”' }));
 
 function nightsOf(rule: Rule, contextId: string | null, from: string): string | null {
   switch (rule.type) {
     case 'weekdays':
-      return rule.weekdays.length === 7 ? null : `${weekdayRuns(rule.weekdays)} mornings`;
+      return rule.weekdays.length === 7 ? null : morningsOn(weekdayRuns(rule.weekdays));
     case 'monthlyWeekends':
       return nightsBefore(rule.weekdays);
     case 'weekParity':
-      return rule.contextIds[0] === contextId ? 'Odd weeks' : 'Even weeks';
+      return rule.contextIds[0] === contextId ? t`Odd weeks` : t`Even weeks`;
     case 'alternatingWeeks':
     case 'cycle':
     case 'dateRange':

@@ -1,4 +1,6 @@
 // Every pattern on offer, and how its questions are put.
+import { t } from '@lingui/core/macro';
+
 import {
   type Answers,
   contextQuestion,
@@ -16,37 +18,37 @@ const usualPlace = (_setting: Setting, { first = '' }: Answers): PatternRule[] =
 
 export const mostlyOnePlace: Pattern = {
   id: 'mostlyOnePlace',
-  name: 'Mostly one place',
+  name: () => t`Mostly one place`,
   sample: 'AAAAAAAAABAAAA',
-  questions: ({ contexts }) => [contextQuestion('first', 'Where do you usually sleep?', contexts)],
+  questions: ({ contexts }) => [contextQuestion('first', t`Where do you usually sleep?`, contexts)],
   rules: usualPlace,
 };
 
 /** Its form adds the link. */
 export const inMyCalendar: Pattern = {
   id: 'inMyCalendar',
-  name: 'It’s in my calendar',
+  name: () => t`It’s in my calendar`,
   sample: 'ABBAAAABBBAABA',
   questions: (setting, answers) =>
     twoContextQuestions(
       setting,
       answers,
-      'Where do you usually sleep?',
-      'And where, when the calendar has an event?',
+      t`Where do you usually sleep?`,
+      t`And where, when the calendar has an event?`,
     ),
   rules: usualPlace,
 };
 
 export const NO_PATTERN: Pattern = {
   id: 'none',
-  name: 'No pattern',
+  name: () => t`No pattern`,
   sample: '',
   questions: () => [],
   rules: () => [],
 };
 
 /** Its form adds the cycle. */
-export const paintMyOwn: Pattern = { ...NO_PATTERN, id: 'paintMyOwn', name: 'Paint my own' };
+export const paintMyOwn: Pattern = { ...NO_PATTERN, id: 'paintMyOwn', name: () => t`Paint my own` };
 
 export const PATTERNS: Pattern[] = [
   weekOnWeekOff,

@@ -35,7 +35,7 @@ export interface Pattern {
   id: string;
   /** What the planner calls the cycle that it makes. */
   cycleName?: CycleName;
-  name: string;
+  name(): string;
   /** A fortnight of nights from a Monday, for its card. */
   sample: string;
   /** What it cannot know. A question may depend on the answers before it. */

@@ -44,7 +44,7 @@ test.each(['2', '3'])('every other weekend of %s nights keeps its name with any 
   }
 });
 
-describe.each(PATTERNS.filter((pattern) => pattern !== paintMyOwn))('$name', (pattern) => {
+describe.each(PATTERNS.filter((pattern) => pattern !== paintMyOwn))('$id', (pattern) => {
   test.each([[[A, B]], [[A, B, context('C', 480)]]])(
     'has no default, and needs at most three answers (%#)',
     (contexts) => {

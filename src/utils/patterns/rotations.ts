@@ -1,4 +1,6 @@
 // The patterns in which two homes take turns.
+import { t } from '@lingui/core/macro';
+
 import { shortDate, weekdayName } from '../format/dates';
 import { addDays, dayNumber, isoWeekOf, weekdayOfDate } from '../planning/days';
 import { WEEKDAYS } from '../planning/types';
@@ -17,31 +19,29 @@ import {
   weekdaysQuestion,
 } from './pattern';
 
-const OTHER_NIGHTS = 'And where are the other nights?';
+const otherNights = () => t`And where are the other nights?`;
+
+function whereFrom(night: string) {
+  const date = shortDate(night);
+  return t`Where do you sleep from ${date}?`;
+}
 
 /** Asks for a night, and then where the stay that begins on it is. */
 const fromANight =
-  (prompt: string, count: number, aside: (night: string) => string = () => '') =>
+  (prompt: () => string, count: number, where = whereFrom) =>
   (setting: Setting, answers: Answers) => [
-    nightsQuestion('night', prompt, setting.firstNight, count),
-    ...(answers.night
-      ? twoContextQuestions(
-          setting,
-          answers,
-          `Where do you sleep from ${shortDate(answers.night)}${aside(answers.night)}?`,
-          OTHER_NIGHTS,
-        )
-      : []),
+    nightsQuestion('night', prompt(), setting.firstNight, count),
+    ...(answers.night ? twoContextQuestions(setting, answers, where(answers.night), otherNights()) : []),
   ];
 
-const NEXT_HANDOVER = 'Which night is your next handover?';
+const whichHandover = () => t`Which night is your next handover?`;
 
 export const weekOnWeekOff: Pattern = {
   id: 'weekOnWeekOff',
   cycleName: 'weekOnWeekOff',
-  name: 'Week on, week off',
+  name: () => t`Week on, week off`,
   sample: 'BBBBAAAAAAABBB',
-  questions: fromANight(NEXT_HANDOVER, 7),
+  questions: fromANight(whichHandover, 7),
   rules: (setting, answers) => [
     cycleOf('AAAAAAABBBBBBB', answers.night ?? '', twoContexts(setting, answers)),
   ],
@@ -50,36 +50,38 @@ export const weekOnWeekOff: Pattern = {
 export const threeFourFourThree: Pattern = {
   id: 'threeFourFourThree',
   cycleName: '3-4-4-3',
-  name: '3-4-4-3',
+  name: () => '3-4-4-3',
   sample: 'AAABBBBAAAABBB',
-  questions: fromANight('Which night starts the next round: 3 nights, then 4, 4 and 3?', 14),
+  questions: fromANight(() => t`Which night starts the next round: 3 nights, then 4, 4 and 3?`, 14),
   rules: (setting, answers) => [
     cycleOf('AAABBBBAAAABBB', answers.night ?? '', twoContexts(setting, answers)),
   ],
 };
 
-const WEEKEND_NIGHT: Question = {
-  ...weekdaysQuestion('weekendNight', 'Which night does the weekend start?', WEEKDAYS),
+const weekendNightQuestion = (): Question => ({
+  ...weekdaysQuestion('weekendNight', t`Which night does the weekend start?`, WEEKDAYS),
   usual: String(FRIDAY),
-};
+});
 
 /** Within three nights of the coming Friday, so that moving it never hands the weekend to the other home. */
 const weekendStart = ({ firstNight }: Setting, { weekendNight = String(FRIDAY) }: Answers) =>
   nextNight(addDays(nextNight(firstNight, FRIDAY), -3), Number(weekendNight));
 
-const weekendQuestion = (setting: Setting, answers: Answers) =>
-  `Where is the weekend from ${shortDate(weekendStart(setting, answers))}?`;
+function weekendQuestion(setting: Setting, answers: Answers) {
+  const date = shortDate(weekendStart(setting, answers));
+  return t`Where is the weekend from ${date}?`;
+}
 
 const weekStart = (setting: Setting, answers: Answers) => addDays(weekendStart(setting, answers), -4);
 
 export const twoTwoThree: Pattern = {
   id: 'twoTwoThree',
   cycleName: '2-2-3',
-  name: '2-2-3',
+  name: () => '2-2-3',
   sample: 'AABBAAABBAABBB',
   questions: (setting, answers) => [
-    ...twoContextQuestions(setting, answers, weekendQuestion(setting, answers), OTHER_NIGHTS),
-    WEEKEND_NIGHT,
+    ...twoContextQuestions(setting, answers, weekendQuestion(setting, answers), otherNights()),
+    weekendNightQuestion(),
   ],
   rules: (setting, answers) => [
     cycleOf('AABBAAABBAABBB', weekStart(setting, answers), twoContexts(setting, answers)),
@@ -89,23 +91,24 @@ export const twoTwoThree: Pattern = {
 export const twoTwoFiveFive: Pattern = {
   id: 'twoTwoFiveFive',
   cycleName: '2-2-5-5',
-  name: '2-2-5-5',
+  name: () => '2-2-5-5',
   sample: 'AABBAAAAABBBBB',
   questions(setting, answers) {
     const pair = twoContexts(setting, answers);
     const night = (index: number) => weekdayName(weekdayOfDate(addDays(weekStart(setting, answers), index)));
+    const [weekday1, weekday2, weekday3, weekday4] = [night(0), night(1), night(2), night(3)];
     const sharing = setting.contexts.filter(({ id }) => pair.includes(id));
     return [
       ...twoContextQuestions(
         setting,
         answers,
-        `Where are ${night(0)} and ${night(1)} nights?`,
-        `And ${night(2)} and ${night(3)} nights?`,
+        t`Where are ${weekday1} and ${weekday2} nights?`,
+        t`And ${weekday3} and ${weekday4} nights?`,
       ),
       ...(answers.first && sharing.length === 2
         ? [contextQuestion('weekend', weekendQuestion(setting, answers), sharing)]
         : []),
-      WEEKEND_NIGHT,
+      weekendNightQuestion(),
     ];
   },
   rules: (setting, answers) => [
@@ -119,15 +122,18 @@ export const twoTwoFiveFive: Pattern = {
 
 const weekOf = (night: string) => isoWeekOf(dayNumber(night));
 
+function whereFromWeek(night: string) {
+  const [date, week] = [shortDate(night), weekOf(night)];
+  return week % 2
+    ? t`Where do you sleep from ${date}, in week ${week} (odd)?`
+    : t`Where do you sleep from ${date}, in week ${week} (even)?`;
+}
+
 export const oddAndEvenWeeks: Pattern = {
   id: 'oddAndEvenWeeks',
-  name: 'Odd and even weeks',
+  name: () => t`Odd and even weeks`,
   sample: 'AAAAAAABBBBBBB',
-  questions: fromANight(
-    NEXT_HANDOVER,
-    7,
-    (night) => `, in week ${weekOf(night)} (${weekOf(night) % 2 ? 'odd' : 'even'})`,
-  ),
+  questions: fromANight(whichHandover, 7, whereFromWeek),
   rules(setting, { night = '', ...answers }) {
     const pair = twoContexts(setting, answers);
     const contextIds = weekOf(night) % 2 === 1 ? pair : pair.reverse();

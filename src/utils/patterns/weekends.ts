@@ -1,4 +1,6 @@
 // The patterns with one main home, and some weekends at another.
+import { t } from '@lingui/core/macro';
+
 import { shortDate } from '../format/dates';
 import { addDays, weekdayAfter } from '../planning/days';
 import {
@@ -16,12 +18,16 @@ import {
 } from './pattern';
 
 /** The nights of a weekend that ends on Sunday evening, and of one that ends on Monday morning. */
-const ENDINGS = [
-  [2, 'Sunday evening'],
-  [3, 'Monday morning'],
-] as const;
-
-const MIDWEEK = weekdaysQuestion('midweek', 'Also a midweek night there, every week?', [1, 2, 3, 4]);
+const endings = (weekend: string) => [
+  {
+    nights: 2,
+    label: t({
+      message: `${weekend}\nto Sunday evening`,
+      comment: 'Two lines; weekend is its first date, or “2nd, 4th”',
+    }),
+  },
+  { nights: 3, label: t`${weekend}\nto Monday morning` },
+];
 
 /** `choices` are the weekends, each of which is offered with either ending. */
 const weekendQuestions = (
@@ -30,16 +36,16 @@ const weekendQuestions = (
   prompt: string,
   choices: Option[],
 ): Question[] => [
-  ...twoContextQuestions(setting, answers, 'Where are those weekends?', 'And where are the other nights?'),
+  ...twoContextQuestions(setting, answers, t`Where are those weekends?`, t`And where are the other nights?`),
   {
     key: 'weekends',
     prompt,
     form: 'chips',
-    options: choices.flatMap(({ value, label }) =>
-      ENDINGS.map(([nights, ending]) => ({ value: `${value} ${nights}`, label: `${label}\nto ${ending}` })),
+    options: choices.flatMap(({ value, label: weekend = '' }) =>
+      endings(weekend).map(({ nights, label }) => ({ value: `${value} ${nights}`, label })),
     ),
   },
-  MIDWEEK,
+  weekdaysQuestion('midweek', t`Also a midweek night there, every week?`, [1, 2, 3, 4]),
 ];
 
 function chosenWeekends({ weekends = '' }: Answers) {
@@ -50,12 +56,12 @@ function chosenWeekends({ weekends = '' }: Answers) {
 export const everyOtherWeekend: Pattern = {
   id: 'everyOtherWeekend',
   cycleName: 'everyOtherWeekend',
-  name: 'Every other weekend',
+  name: () => t`Every other weekend`,
   sample: 'AAAABBAAAAAAAA',
   questions(setting, answers) {
     const fridays = [0, 7].map((days) => addDays(nextNight(setting.firstNight, FRIDAY), days));
     const choices = fridays.map((value) => ({ value, label: shortDate(value) }));
-    return weekendQuestions(setting, answers, 'Which is the next one?', choices);
+    return weekendQuestions(setting, answers, t`Which is the next one?`, choices);
   },
   rules(setting, answers) {
     const { choice: friday, nights } = chosenWeekends(answers);
@@ -68,12 +74,12 @@ export const everyOtherWeekend: Pattern = {
 
 export const weekendsOfTheMonth: Pattern = {
   id: 'weekendsOfTheMonth',
-  name: '1st, 3rd, 5th or 2nd, 4th weekends',
+  name: () => t`1st, 3rd, 5th or 2nd, 4th weekends`,
   sample: 'AAAABBBAAAAAAA',
   questions: (setting, answers) =>
-    weekendQuestions(setting, answers, 'Which weekends, counted by their Friday?', [
-      { value: '135', label: '1st, 3rd, 5th' },
-      { value: '24', label: '2nd, 4th' },
+    weekendQuestions(setting, answers, t`Which weekends, counted by their Friday?`, [
+      { value: '135', label: t`1st, 3rd, 5th` },
+      { value: '24', label: t`2nd, 4th` },
     ]),
   rules(setting, answers) {
     const [there, home] = twoContexts(setting, answers);

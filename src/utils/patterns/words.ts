@@ -1,6 +1,8 @@
 // A saved pattern in words, for its row in the schedule.
-import { counted, shortDate, weekdayName } from '../format/dates';
-import { addDays, daysBetween, weekdayOfDate } from '../planning/days';
+import { plural, t } from '@lingui/core/macro';
+
+import { longWeekday, shortDate } from '../format/dates';
+import { addDays, daysBetween } from '../planning/days';
 import { planMornings } from '../planning/planMorning';
 import { MAX_CYCLE_DAYS } from '../planning/ruleTypes/cycle';
 import type { Context } from '../planning/types';
@@ -31,31 +33,35 @@ export function nextHandover(
 }
 
 export function patternTitle({ pattern, rules: [rule], answers }: SavedPattern): string {
-  if (pattern === paintMyOwn) return `My own ${counted(rule?.contextIds.length ?? 0, 'night')}`;
-  if (pattern !== weekendsOfTheMonth) return pattern.name;
-  return answers.weekends?.startsWith('135') ? '1st, 3rd and 5th weekends' : '2nd and 4th weekends';
+  const count = rule?.contextIds.length ?? 0;
+  if (pattern === paintMyOwn) return plural(count, { one: 'My own # night', other: 'My own # nights' });
+  if (pattern !== weekendsOfTheMonth) return pattern.name();
+  return answers.weekends?.startsWith('135') ? t`1st, 3rd and 5th weekends` : t`2nd and 4th weekends`;
 }
 
 function whatComesNext(saved: SavedPattern, contexts: Context[], today: string) {
   if (saved.rules.some(({ contextIds }) => contextIds.includes(null)))
-    return 'One of its places was deleted, so the app will ask';
-  const usual = contexts.find(({ id }) => id === saved.answers.first);
-  if (saved.pattern === mostlyOnePlace || saved.pattern === inMyCalendar)
-    return `Usual place: ${usual?.name}`;
+    return t`One of its places was deleted, so the app will ask`;
+  const place = contexts.find(({ id }) => id === saved.answers.first)?.name ?? '';
+  if (saved.pattern === mostlyOnePlace || saved.pattern === inMyCalendar) return t`Usual place: ${place}`;
   const night = !saved.isScheduled && nextHandover(saved, contexts, today)?.night;
   if (!night) return null;
-  if (night === today) return 'Next handover this evening';
+  if (night === today) return t`Next handover this evening`;
+  const [weekday, date] = [longWeekday(night), shortDate(night)];
   return daysBetween(today, night) < 7
-    ? `Next handover on ${weekdayName(weekdayOfDate(night))} evening`
-    : `Next handover on the evening of ${shortDate(night)}`;
+    ? t`Next handover on ${weekday} evening`
+    : t`Next handover on the evening of ${date}`;
 }
+
+const startWords = (date: string) => t`From the morning of ${date}`;
+const endWords = (date: string) => t`Until ${date}`;
 
 /** Its start if it is scheduled, its next handover or usual place, and its end. */
 export const patternDetail = (saved: SavedPattern, contexts: Context[], today: string) =>
   [
-    saved.isScheduled && `From the morning of ${shortDate(saved.from)}`,
+    saved.isScheduled && startWords(shortDate(saved.from)),
     whatComesNext(saved, contexts, today),
-    saved.until && `Until ${shortDate(saved.until)}`,
+    saved.until && endWords(shortDate(saved.until)),
   ]
     .filter(Boolean)
     .join(' · ');
