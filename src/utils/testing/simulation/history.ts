@@ -7,7 +7,10 @@ import { after, instant, local } from './dates';
 import { add, type Result } from './result';
 import type { Wish, Wishes } from './wishes';
 
-export type Row = Pick<HistoryRow, 'wakeMinutes' | 'contextName' | 'source' | 'outcome' | 'snoozes'>;
+export type Row = Pick<
+  HistoryRow,
+  'wakeMinutes' | 'contextName' | 'dayKindName' | 'source' | 'outcome' | 'snoozes'
+>;
 
 /** The rows that would be true of one morning. Null stands for none at all. */
 export type TrueRows = (Row | null)[];
@@ -19,6 +22,7 @@ export function silentRow(date: string, wish: Wish, wishes: Wishes, zone: string
   return {
     wakeMinutes: minutes === null ? null : local(instant(date, minutes, zone), zone).minutes,
     contextName: wishes.nameOf(wish),
+    dayKindName: wishes.kinds.get(date)?.[0]?.name ?? null,
     source: wish.source,
     outcome: wish.source === 'skip' ? 'skipped' : isOff ? 'noAlarm' : 'notArmed',
     snoozes: 0,
@@ -34,8 +38,9 @@ export async function readHistory(phone: Phone): Promise<Map<string, Row[]>> {
     page.length > 0;
     page = await phone.engine.history(page.at(-1))
   ) {
-    for (const { date, wakeMinutes, contextName, source, outcome, snoozes } of page) {
-      byDate.set(date, [{ wakeMinutes, contextName, source, outcome, snoozes }, ...(byDate.get(date) ?? [])]);
+    for (const { date, wakeMinutes, contextName, dayKindName, source, outcome, snoozes } of page) {
+      const row = { wakeMinutes, contextName, dayKindName, source, outcome, snoozes };
+      byDate.set(date, [row, ...(byDate.get(date) ?? [])]);
     }
   }
   return byDate;

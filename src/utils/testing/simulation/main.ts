@@ -1,13 +1,19 @@
 // npm run simulate -- [lives for each person and kind of phone] [first seed] [only this person]
-import { EVERYONE } from './everyone';
+import { EVERYONE, WITH_KINDS } from './everyone';
 import { MAKES, printFigures } from './figures';
 import { NON_SUBSCRIBER } from './nonSubscriber';
+import type { Person } from './person';
 import { simulate } from './simulate';
 import { inWorkers } from './workers';
 
 const YEARS = 2;
 /** One life in five has an absence that outlasts the list. */
 const LONG_ABSENCE_EVERY = 5;
+
+function groupOf(person: Person) {
+  if (person === NON_SUBSCRIBER) return 'Never subscribing';
+  return WITH_KINDS.includes(person) ? 'With kinds of day and early events' : 'With background arming';
+}
 
 async function main(livesEach: number, firstSeed: number, onlyName?: string) {
   const lives = Array.from({ length: livesEach }, (_, round) => round).flatMap((round) =>
@@ -25,16 +31,14 @@ async function main(livesEach: number, firstSeed: number, onlyName?: string) {
     const result = await simulate(person, options);
     for (const fault of result.faults)
       console.error(`${person.name}, ${options.make}, seed ${options.seed}: ${fault}`);
-    return { ...result, make: options.make, isLimited: person === NON_SUBSCRIBER };
+    return { ...result, make: options.make, group: groupOf(person) };
   });
-  printFigures(
-    'With background arming',
-    results.filter(({ isLimited }) => !isLimited),
-  );
-  printFigures(
-    'Never subscribing',
-    results.filter(({ isLimited }) => isLimited),
-  );
+  for (const title of new Set(EVERYONE.map(groupOf))) {
+    printFigures(
+      title,
+      results.filter(({ group }) => group === title),
+    );
+  }
   const faults = results.flatMap((result) => result.faults).length;
   console.log(`${results.length * YEARS} years, ${faults} faults`);
   process.exitCode = faults === 0 && results.length > 0 ? 0 : 1;

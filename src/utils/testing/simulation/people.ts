@@ -21,17 +21,17 @@ import type { Calendar, Mornings } from './profile';
 const { MO, TU, WE, TH, FR, SA, SU } = RRule;
 const WHOLE_WEEK = [SA, SU, MO, TU, WE, TH, FR];
 
-const recurring = (start: string, options: Partial<Options>) =>
+export const recurring = (start: string, options: Partial<Options>) =>
   new RRule({ dtstart: new Date(start), ...options }, true);
 
-const fortnightly = (start: string, byweekday: Weekday[], wkst = SA) =>
+export const fortnightly = (start: string, byweekday: Weekday[], wkst = SA) =>
   recurring(start, { freq: RRule.WEEKLY, interval: 2, wkst, byweekday });
 
 export const daily = (first: string, last?: string) =>
   recurring(first, { freq: RRule.DAILY, until: last ? new Date(last) : null });
 
 /** The mornings after a stay of so many nights from each of these days. */
-const stays = (firstNights: RRule, nights: number): Mornings => ({
+export const stays = (firstNights: RRule, nights: number): Mornings => ({
   between: (first, last) =>
     firstNights
       .between(new Date(first.getTime() - nights * DAY), last, true)

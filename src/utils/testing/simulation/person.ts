@@ -14,7 +14,7 @@ export interface Habits {
   /** Runs each noon that the phone is on. It may use the app, and change `life.wishes`. */
   daily?(life: Life): void | Promise<void>;
   /** Runs as the light goes out. */
-  atBedtime?(life: Life, tomorrow: string): void;
+  atBedtime?(life: Life, tomorrow: string): void | Promise<void>;
   /** Runs after the last morning, before History is checked. */
   atEnd?(life: Life): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { Context, Rule, Wake } from '../../planning/types';
+import type { Context, DayKind, Rule, Wake } from '../../planning/types';
 import type { Settings } from '../../storage/schema';
 
 /** Dates, as rrule gives them. */
@@ -15,6 +15,8 @@ export interface Wants {
   calendar: Calendar;
   /** The mornings that their date ranges cover, with the wake time if it is a break. */
   holidays?: [mornings: Mornings, wake?: Wake][];
+  /** Their kinds of day, with the mornings that are known from the start. Of two, the first names a morning. */
+  kinds?: [kind: DayKind, mornings: Mornings[]][];
   settings?: Partial<Pick<Settings, 'eveningMinutes' | 'unanswered'>>;
 }
 

@@ -1,9 +1,12 @@
 import { planMornings } from '../../planning/planMorning';
 import { setUpPhone } from '../setUpPhone';
 import { after } from './dates';
+import { BAVARIAN } from './bavarian';
 import { EVERYONE } from './everyone';
+import { FLYER } from './flyer';
 import { NON_SUBSCRIBER } from './nonSubscriber';
 import { PEOPLE } from './people';
+import { SHIFT_WORKER } from './shiftWorker';
 import { simulate } from './simulate';
 import { Wishes } from './wishes';
 
@@ -112,6 +115,37 @@ describe('the simulation notices', () => {
     const { phone } = withAlarm((alarm) => ({ schedule: (list) => alarm.schedule({ ...list, armThrough }) }));
     const habits = { ...NON_SUBSCRIBER.habits(), phone: { ...phone, hasStore: true } };
     expect(await faultsOf('android', habits, { days: 10 })).toContain(fault);
+  });
+
+  /** A month of someone's own habits, with one more after each noon's. */
+  async function faultsWith(person, meddle) {
+    const own = person.habits();
+    const daily = async (life) => (await own.daily?.(life), meddle(life));
+    const meddled = { ...person, habits: () => ({ ...own, daily }) };
+    return (await simulate(meddled, { make: 'android', seed: 1, days: 30 })).faults.join();
+  }
+
+  test.each([
+    ['an Easter that is lost', { ...BAVARIAN, from: '2027-03-01' }, 'DELETE FROM day_kinds', 'wrong alarm'],
+    ['a shift that is lost', SHIFT_WORKER, 'DELETE FROM calendar_marks', 'wrong alarm'],
+    [
+      'a History with the wrong kind',
+      SHIFT_WORKER,
+      "UPDATE history SET day_kind_name = 'Off'",
+      'false History',
+    ],
+  ])('%s', async (_, person, sql, fault) => {
+    const meddle = async ({ phone }) => {
+      phone.disk.raw.exec(sql);
+      await phone.open();
+      phone.kill();
+    };
+    expect(await faultsWith(person, meddle)).toContain(fault);
+  });
+
+  test('an early event with no warning', async () => {
+    const meddle = ({ phone }) => phone.calendars.earlyNotices.byId.clear();
+    expect(await faultsWith(FLYER, meddle)).toContain('no warning of the event');
   });
 
   test('a lost snooze', async () => {

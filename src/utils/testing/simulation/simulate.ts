@@ -31,10 +31,11 @@ async function beginLife(person: Person, habits: Habits, { make, seed, days }: L
     const fail = () => Promise.reject(new Error('disk I/O error'));
     return { ...device, openDatabase: () => (storage.isUnreadable ? fail() : device.openDatabase()) };
   }
-  const { contexts, rules, zones, settings } = person;
+  const { contexts, kinds, rules, zones, settings } = person;
   const phone = await setUpPhone(`${start} 12:00`, {
     ...habits.phone,
     contexts,
+    dayKinds: kinds?.map(([kind]) => kind),
     rules,
     zone: zones[0],
     make,
@@ -56,7 +57,7 @@ async function spendDay(life: Life, habits: Habits, rangThisMorning: boolean) {
   }
   const tomorrow = after(life.today, 1);
   await spendEvening(life, tomorrow);
-  habits.atBedtime?.(life, tomorrow);
+  await habits.atBedtime?.(life, tomorrow);
   return spendNight(life, tomorrow);
 }
 

@@ -1,8 +1,9 @@
 import equal from 'fast-deep-equal';
 
-import type { Context, DecisionSource, Wake } from '../../planning/types';
+import type { Context, DayKind, DecisionSource, Wake } from '../../planning/types';
 import { after, weekdayOf } from './dates';
 import { contextsByDate, type Wants } from './profile';
+import { wantedAt } from './wantedAt';
 
 export interface Wish {
   /** Null for no alarm. */
@@ -50,6 +51,9 @@ export class Wishes {
   readonly contexts: Map<string, Context>;
   /** The context of each date, before any range or decision. */
   readonly calendar: Map<string, string>;
+  readonly kinds = new Map<string, DayKind[]>();
+  /** The alarms that they went to sleep with, on mornings that a calendar changed in the night. */
+  readonly sleptOn = new Map<string, Wish>();
   ranges: Range[] = [];
   private readonly holidays = new Map<string, Wake | undefined>();
   private readonly decided = new Map<string, Said>();
@@ -63,6 +67,14 @@ export class Wishes {
     this.calendar = contextsByDate(wants.calendar, first, last);
     for (const [mornings, wake] of wants.holidays ?? []) {
       for (const date of contextsByDate([['', mornings]], first, last).keys()) this.holidays.set(date, wake);
+    }
+    for (const [kind, mornings] of wants.kinds ?? []) {
+      const dates = contextsByDate(
+        mornings.map((each) => ['', each]),
+        first,
+        last,
+      ).keys();
+      for (const date of dates) this.kinds.set(date, [...(this.kinds.get(date) ?? []), kind]);
     }
   }
 
@@ -89,6 +101,8 @@ export class Wishes {
   answer = (date: string, contextId: string) => this.override(date, { contextId, minutes: null });
 
   override = (date: string, choice: Choice) => this.say(date, { ...choice, isOff: false });
+
+  wakeAt = (date: string, minutes: number) => this.say(date, { minutes, isOff: false });
 
   skip = (date: string) => this.say(date, { isOff: true });
 
@@ -122,6 +136,8 @@ export class Wishes {
   forget = (date: string) => this.decided.delete(date);
 
   on(date: string): Wish {
+    const sleptOn = this.sleptOn.get(date);
+    if (sleptOn) return sleptOn;
     const said = this.saidOf(date);
     const hasChoice = (said.contextId ?? said.minutes) !== null;
     const wish = this.unskipped(date, said, hasChoice ? said.source : 'auto');
@@ -138,7 +154,7 @@ export class Wishes {
     const usualAt = (context: Context) => context.weekdayWake[weekday] ?? context.defaultWake;
     const context = this.contexts.get(choice.contextId ?? range?.contextId ?? this.calendar.get(date) ?? '');
     if (context) {
-      const wake = usualAt(context) === 'off' ? 'off' : (breakWake ?? usualAt(context));
+      const wake = wantedAt(context, weekday, this.kinds.get(date) ?? [], breakWake);
       return { minutes: choice.minutes ?? minutesOf(wake), contextId: context.id, source };
     }
     if (breakWake !== undefined) return { minutes: minutesOf(breakWake), contextId: null, source };
