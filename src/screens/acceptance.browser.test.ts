@@ -39,7 +39,7 @@ describe.each([
     ]);
     expect(await user.systemAlarm()).toBe('2027-02-09T06:15Z');
     expect(user.notifications.splice(0).filter(({ title }) => title === 'Tomorrow is ready')).toEqual([
-      { title: 'Tomorrow is ready', body: '06:15 · B', silent: true },
+      { title: 'Tomorrow is ready', body: '06:15 · B · Tue 9 Feb', silent: true },
     ]);
     expect(await user.find('home-manual-arming').count()).toBe(Number(limited));
   });

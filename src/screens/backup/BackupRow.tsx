@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Choice } from '../../components';
@@ -11,8 +12,8 @@ export function BackupRow() {
   const { title, icon } = statusWords(status);
   return (
     <Choice
-      label="Backup"
-      hint={status.isOn ? title : 'Off. Save or restore your set-up.'}
+      label={t`Backup`}
+      hint={status.isOn ? title : t`Off. Save or restore your set-up.`}
       leadingIcon={icon === 'warning' ? icon : 'cloud'}
       icon="next"
       onPress={() => navigation.navigate('Backup')}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Choice, Field, Form, Page } from '../../components';
@@ -16,19 +17,19 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const [restores, setRestores] = useState(0);
   const [restored, setRestored] = useState<Offer | null>(null);
   return (
-    <Page title="Backup" onBack={navigation.goBack}>
+    <Page title={t`Backup`} onBack={navigation.goBack}>
       {/* A new form starts at its top, where the outcome of a restore is. */}
       <Form key={restores}>
         {restored && <Restored offer={restored} showsAlarm />}
         <BackupSwitch />
         <Field
-          label="Keep a copy yourself"
-          hint="Anyone who has the file can read your places and wake times."
+          label={t`Keep a copy yourself`}
+          hint={t`Anyone who has the file can read your places and wake times.`}
           error={saving.problem}
         >
           <Choice
-            label="Save a backup file"
-            hint="It restores on any phone"
+            label={t`Save a backup file`}
+            hint={t`It restores on any phone`}
             leadingIcon="plus"
             disabled={saving.isBusy}
             onPress={() => saving.run(saveFile)}
@@ -36,7 +37,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
           />
         </Field>
         <RestoreChoices
-          label="Restore from backup"
+          label={t`Restore from backup`}
           asksBeforeLooking={cloudKind === 'icloud' && !isOn}
           offersRemoval={!isOn}
           onChoose={() => setRestored(null)}

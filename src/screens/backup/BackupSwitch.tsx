@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Card, Field, Stack, StatusLine, Text, Toggle } from '../../components';
@@ -20,7 +21,7 @@ export function BackupSwitch() {
   return (
     <Field error={problem}>
       <Card $gap="s">
-        <Toggle label="Back up automatically" on={status.isOn} onChange={change} testID="backup-switch" />
+        <Toggle label={t`Back up automatically`} on={status.isOn} onChange={change} testID="backup-switch" />
         <Stack $gap="xs" aria-live="polite" testID="backup-status">
           <StatusLine icon={icon} tone={tone}>
             {title}
@@ -32,10 +33,10 @@ export function BackupSwitch() {
       </Card>
       {isAsking && (
         <RemovalQuestion
-          title="Switch backup off?"
-          detail="Your data and your alarm stay as they are."
-          keepLabel="Switch off, keep backups"
-          removeLabel="Switch off, remove backups"
+          title={t`Switch backup off?`}
+          detail={t`Your data and your alarm stay as they are.`}
+          keepLabel={t`Switch off, keep backups`}
+          removeLabel={t`Switch off, remove backups`}
           onAnswer={(removesCopies) => run(() => switchOff(removesCopies))}
           onCancel={() => setIsAsking(false)}
         />

@@ -1,12 +1,11 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Dialog, ErrorText, Remark, Text } from '../../components';
 import { useBackup, useBackupCall, useBackupStatus } from '../../hooks/useBackup';
 
-const ON_IPHONE =
-  'This iPhone’s backups can stay in iCloud, or be removed. Those of other phones stay either way.';
-const ON_ANDROID =
-  'Every backup on this phone is removed, also one that came from an earlier phone. Your Google account loses them at Android’s next backup.';
+const ON_IPHONE = msg`This iPhone’s backups can stay in iCloud, or be removed. Those of other phones stay either way.`;
+const ON_ANDROID = msg`Every backup on this phone is removed, also an earlier phone’s. Your Google account loses them at Android’s next backup.`;
 
 interface Props {
   title: string;
@@ -54,7 +53,7 @@ export function RemovalQuestion({
         <>
           <ErrorText message={problem} />
           {savedAs && (
-            <Remark role="alert" icon="tick" tone="armed">{`Saved and checked: ${savedAs}`}</Remark>
+            <Remark role="alert" icon="tick" tone="armed">{t`Saved and checked: ${savedAs}`}</Remark>
           )}
           {canKeep ? (
             <Button
@@ -66,7 +65,7 @@ export function RemovalQuestion({
             />
           ) : (
             <Button
-              label="Save a file first"
+              label={t`Save a file first`}
               disabled={isBusy}
               onPress={() => run(save)}
               testID="backup-save-first"
@@ -83,7 +82,7 @@ export function RemovalQuestion({
       }
     >
       <Text tone="soft">{detail}</Text>
-      {hasCopies && <Text tone="soft">{canKeep ? ON_IPHONE : ON_ANDROID}</Text>}
+      {hasCopies && <Text tone="soft">{t(canKeep ? ON_IPHONE : ON_ANDROID)}</Text>}
     </Dialog>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, ErrorText } from '../../components';
 import { useBackup, useReplaced } from '../../hooks/useBackup';
 import { type Offer, useBackupRestore, useBackupSearch } from '../../hooks/useBackupRestore';
@@ -17,7 +19,8 @@ export function RestoreButton({ kind, onOpenPage, onRestored }: Props) {
   const restoring = useBackupRestore(onRestored);
   // Android has put any backup on the phone already, so it can be offered without contacting anyone.
   const [newest] = useBackupSearch(cloudKind === 'android').found;
-  const label = newest ? `Restore backup of ${shortDate(newest.made.date)}` : 'Restore from backup';
+  const date = newest && shortDate(newest.made.date);
+  const label = date ? t`Restore backup of ${date}` : t`Restore from backup`;
   if (cloudKind || replaced.length > 0) {
     return (
       <Button label={label} kind={newest ? 'outlined' : kind} onPress={onOpenPage} testID="backup-restore" />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Choice, Field, Remark } from '../../components';
@@ -16,6 +17,8 @@ interface Props {
   onRestored?: (offer: Offer) => void;
 }
 
+const replacedHint = (dateAndTime: string) => t`As it was before the restore of ${dateAndTime}`;
+
 /** Every place that a backup can come from. */
 export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoose, onRestored }: Props) {
   const { cloudKind } = useBackup();
@@ -25,12 +28,12 @@ export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoo
   const hour12 = useHour12();
   const { activity, problem, openFile, openReplaced } = restoring;
   return (
-    <Field label={label} hint="You see what a backup holds before anything changes.">
+    <Field label={label} hint={t`You see what a backup holds before anything changes.`}>
       {replaced.map((copy, index) => (
         <Choice
           key={copy.name}
-          label={index === 0 ? 'Bring back replaced data' : 'Bring back earlier data'}
-          hint={`As it was before the restore of ${whenMade(copy.made, hour12)}`}
+          label={index === 0 ? t`Bring back replaced data` : t`Bring back earlier data`}
+          hint={replacedHint(whenMade(copy.made, hour12))}
           leadingIcon="clock"
           icon="next"
           disabled={activity !== null}
@@ -40,7 +43,7 @@ export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoo
       ))}
       {asksBeforeLooking && !wasAsked ? (
         <Choice
-          label="Look in iCloud"
+          label={t`Look in iCloud`}
           leadingIcon="cloud"
           onPress={() => setWasAsked(true)}
           testID="backup-look"
@@ -55,7 +58,7 @@ export function RestoreChoices({ label, asksBeforeLooking, offersRemoval, onChoo
           </Remark>
         )}
         <Choice
-          label="Restore from a file"
+          label={t`Restore from a file`}
           leadingIcon="undo"
           disabled={activity !== null}
           onPress={openFile}

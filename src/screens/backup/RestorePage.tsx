@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -18,7 +19,7 @@ export function RestorePage({
     return () => subscription.remove();
   }, [onBack]);
   return (
-    <Page title="Restore" onBack={onBack}>
+    <Page title={t({ message: 'Restore', context: 'a backup' })} onBack={onBack}>
       <Form>
         <RestoreChoices onRestored={onRestored} />
       </Form>

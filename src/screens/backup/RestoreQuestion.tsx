@@ -1,9 +1,11 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Button, Card, ContextName, Dialog, Fill, Remark, Row, Text } from '../../components';
 import { useHour12 } from '../../hooks/useBackup';
 import type { Offer, Restoring } from '../../hooks/useBackupRestore';
 import { phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
-import { counted, fullDate } from '../../utils/format/dates';
+import { fullDate } from '../../utils/format/dates';
 import { hasParts } from '../../utils/planning/changes';
 import { formatTime } from '../../utils/planning/time';
 import { WhatGoes } from './WhatGoes';
@@ -18,9 +20,12 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
       .map(({ date }) => date)
       .filter((date) => date > today),
   ).size;
+  const [ruleCount, count] = [rules.length, mornings.count];
+  const date = mornings.last && fullDate(mornings.last);
+  const [calendarCount, names] = [calendarSources.length, calendarSources.map(calendarName).join(', ')];
   return (
     <Card $gap="s" testID="backup-contents">
-      <Text preset="strong">You get</Text>
+      <Text preset="strong">{t`You get`}</Text>
       {contexts.map(({ id, name, colour, defaultWake }) => (
         <Row key={id}>
           <Fill>
@@ -30,21 +35,28 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
         </Row>
       ))}
       <Remark icon="repeat" tone="soft">
-        {counted(rules.length, 'rule')}
+        {plural(ruleCount, { one: '# rule', other: '# rules' })}
       </Remark>
       {changed > 0 && (
-        <Remark icon="calendar" tone="soft">{`${counted(changed, 'changed morning')} ahead`}</Remark>
+        <Remark icon="calendar" tone="soft">
+          {plural(changed, { one: '# changed morning ahead', other: '# changed mornings ahead' })}
+        </Remark>
       )}
       <Remark icon="clock" tone="soft">
-        {mornings.last
-          ? `${counted(mornings.count, 'morning')} of history, up to ${fullDate(mornings.last)}`
-          : 'No history yet'}
+        {date
+          ? plural(count, {
+              one: `# morning of history, up to ${date}`,
+              other: `# mornings of history, up to ${date}`,
+            })
+          : t`No history yet`}
       </Remark>
       {calendarSources.length > 0 && (
-        <Remark
-          icon="warning"
-          tone="answer"
-        >{`${counted(calendarSources.length, 'calendar')} to connect again: ${calendarSources.map(calendarName).join(', ')}`}</Remark>
+        <Remark icon="warning" tone="answer">
+          {plural(calendarCount, {
+            one: `# calendar to connect again: ${names}`,
+            other: `# calendars to connect again: ${names}`,
+          })}
+        </Remark>
       )}
     </Card>
   );
@@ -56,13 +68,13 @@ export function RestoreQuestion({ offer, restore, decline }: Restoring) {
   const wasOn = useAppState(({ snapshot }) => snapshot?.settings.backupOn);
   if (!offer) return null;
   const { made, replacing, bringsBack } = offer;
-  const when = made && whenMade(made, hour12);
+  const dateAndTime = made ? whenMade(made, hour12) : '';
   const words = bringsBack
-    ? { title: 'Bring this data back?', subtitle: `Replaced ${when}`, confirm: 'Bring it back' }
+    ? { title: t`Bring this data back?`, subtitle: t`Replaced ${dateAndTime}`, confirm: t`Bring it back` }
     : {
-        title: 'Restore this backup?',
-        subtitle: when ? `Made ${when}` : 'It does not say when it was made',
-        confirm: replacing ? 'Replace and restore' : 'Restore',
+        title: t`Restore this backup?`,
+        subtitle: made ? t`Made ${dateAndTime}` : t`It does not say when it was made`,
+        confirm: replacing ? t`Replace and restore` : t({ message: 'Restore', context: 'a backup' }),
       };
   return (
     <Dialog
@@ -84,12 +96,12 @@ export function RestoreQuestion({ offer, restore, decline }: Restoring) {
       {replacing ? (
         <WhatGoes {...replacing} />
       ) : (
-        <Text tone="soft">
-          You carry on with its places, rules and history, and your alarm is set from them.
-        </Text>
+        <Text tone="soft">{t`You carry on with its places, rules and history, and your alarm is set from them.`}</Text>
       )}
       <Contents contents={offer.contents} hour12={hour12} />
-      {offer.backupOn && !wasOn && <Text tone="soft">Automatic backup will be on, as it was before.</Text>}
+      {offer.backupOn && !wasOn && (
+        <Text tone="soft">{t`Automatic backup will be on, as it was before.`}</Text>
+      )}
     </Dialog>
   );
 }

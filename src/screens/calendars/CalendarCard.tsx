@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -12,18 +13,18 @@ import { ConfirmEdit } from '../rules/ConfirmEdit';
 import { CalendarLinks } from './CalendarLinks';
 
 const REMEDIES = {
-  connect: 'Connect',
-  signIn: 'Sign in again',
-  find: 'Find it again',
-  settings: 'Open settings',
+  connect: msg`Connect`,
+  signIn: msg`Sign in again`,
+  find: msg`Find it again`,
+  settings: msg`Open settings`,
 };
 
 const ACCESS = {
-  google: 'With the last calendar, the app’s access to your Google account goes too.',
+  google: msg`With the last calendar, the app’s access to your Google account goes too.`,
   device:
     Platform.OS === 'web'
-      ? 'So is the app’s copy of the file.'
-      : 'Calendar access can be switched off in the phone’s settings.',
+      ? msg`So is the app’s copy of the file.`
+      : msg`Calendar access can be switched off in the phone’s settings.`,
 };
 
 function ConfirmDisconnect({
@@ -41,10 +42,10 @@ function ConfirmDisconnect({
   };
   return (
     <ConfirmEdit
-      title="Disconnect this calendar?"
+      title={t`Disconnect this calendar?`}
       edit={{ calendars }}
-      note={`What was read from it is deleted. ${ACCESS[source.kind]}`}
-      confirmLabel="Disconnect"
+      note={`${t`What was read from it is deleted.`} ${t(ACCESS[source.kind])}`}
+      confirmLabel={t`Disconnect`}
       {...answers}
     />
   );
@@ -59,18 +60,16 @@ export function CalendarCard({
 }) {
   const { id, lastSyncAt } = source;
   const name = calendarName(source);
-  const lastSync = useSnapshot(
-    ({ now }) => lastSyncAt !== null && `Last synced ${ago(lastSyncAt, now.epochMs)}`,
-  );
+  const timeAgo = useSnapshot(({ now }) => lastSyncAt !== null && ago(lastSyncAt, now.epochMs));
   const [isDisconnecting, setIsDisconnecting] = useState(false);
   const trouble = troubleOf(source);
   const remedy = trouble?.remedy;
   return (
     <Card $gap="s" style={{ paddingBottom: space.xs }} testID="calendar-source">
       <Text preset="strong">{name}</Text>
-      {lastSync && (
+      {timeAgo && (
         <Remark icon={trouble ? 'clock' : 'tick'} tone={trouble ? 'soft' : 'armed'}>
-          {lastSync}
+          {t`Last synced ${timeAgo}`}
         </Remark>
       )}
       {trouble && (
@@ -80,7 +79,7 @@ export function CalendarCard({
       )}
       {remedy && (
         <Button
-          label={REMEDIES[remedy]}
+          label={t(REMEDIES[remedy])}
           kind="outlined"
           tone="answer"
           onPress={remedy === 'settings' ? connection.openSettings : connection.connect}
@@ -90,8 +89,8 @@ export function CalendarCard({
       <CalendarLinks sourceId={id} />
       <WatchFields sourceId={id} />
       <Button
-        label="Disconnect"
-        aria-label={`Disconnect ${name}`}
+        label={t`Disconnect`}
+        aria-label={t`Disconnect ${name}`}
         kind="plain"
         tone="failed"
         height={target.least}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import { Choice, Field, Remark } from '../../components';
@@ -7,28 +8,28 @@ import { CalendarCard } from './CalendarCard';
 import { CalendarOffer } from './CalendarOffer';
 import { useOpenCalendars } from './useOpenCalendars';
 
-const WORDS = {
+const words = () => ({
   device: Platform.select({
     web: {
-      heading: 'On this device',
+      heading: t`On this device`,
       first: {
-        label: 'Choose a calendar file',
-        hint: 'In a browser, an .ics file stands in for the phone’s calendar',
+        label: t`Choose a calendar file`,
+        hint: t`In a browser, an .ics file stands in for the phone’s calendar`,
       },
-      next: { label: 'Choose a newer file', hint: 'It takes the place of this one' },
+      next: { label: t`Choose a newer file`, hint: t`It takes the place of this one` },
     },
     default: {
-      heading: 'On this phone',
-      first: { label: 'Connect', hint: 'Any calendar that your calendar app shows' },
-      next: { label: 'Add another calendar' },
+      heading: t`On this phone`,
+      first: { label: t`Connect`, hint: t`Any calendar that your calendar app shows` },
+      next: { label: t`Add another calendar` },
     },
   }),
   google: {
-    heading: 'Google Calendar',
-    first: { label: 'Sign in with Google', hint: 'For calendars that are not on this phone' },
-    next: { label: 'Add another calendar' },
+    heading: t`Google Calendar`,
+    first: { label: t`Sign in with Google`, hint: t`For calendars that are not on this phone` },
+    next: { label: t`Add another calendar` },
   },
-};
+});
 
 /** The chosen calendars of one kind, and the way to choose more. */
 export function CalendarGroup({ kind, isAvailable }: { kind: CalendarKind; isAvailable: boolean }) {
@@ -37,7 +38,7 @@ export function CalendarGroup({ kind, isAvailable }: { kind: CalendarKind; isAva
   );
   const connection = useCalendarConnection(kind);
   const { isUnlocked, openPaywall } = useOpenCalendars();
-  const { heading, first, next } = WORDS[kind];
+  const { heading, first, next } = words()[kind];
   const { offer, error, isBusy } = connection;
   const connect = isUnlocked ? connection.connect : openPaywall;
   return (
@@ -46,15 +47,16 @@ export function CalendarGroup({ kind, isAvailable }: { kind: CalendarKind; isAva
         <CalendarCard key={source.id} source={source} connection={{ ...connection, connect }} />
       ))}
       {!isAvailable ? (
-        <Remark icon="info" tone="soft">
-          Google is not set up in this build. A Google calendar that is on your phone can be read from there.
-        </Remark>
+        <Remark
+          icon="info"
+          tone="soft"
+        >{t`Google is not set up in this build. A Google calendar that is on your phone can be read from there.`}</Remark>
       ) : offer ? (
         <CalendarOffer offer={offer} connection={connection} />
       ) : (
         <Choice
           {...(sources.some((source) => source.connection) ? next : first)}
-          {...(isBusy && { hint: 'One moment…' })}
+          {...(isBusy && { hint: t`One moment…` })}
           leadingIcon="plus"
           icon={isUnlocked ? undefined : 'lock'}
           aria-busy={isBusy}

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Fill, Icon, Remark, Touchable } from '../../components';
 import { useUnreadCalendar } from '../../hooks/useCalendars';
 import { space } from '../../utils/theme/theme';
@@ -13,21 +15,24 @@ const LINE = {
 function wordsOf({ cause, name, days, hasUsual }: NonNullable<ReturnType<typeof useUnreadCalendar>>) {
   switch (cause) {
     case 'notSubscribed':
-      return 'Calendars are not read without the subscription.';
+      return t`Calendars are not read without the subscription.`;
     case 'storeSilent':
-      return 'Calendars are not read until the store can be reached.';
+      return t`Calendars are not read until the store can be reached.`;
     case 'cannotSave':
-      return 'Calendars are not read while nothing can be saved.';
+      return t`Calendars are not read while nothing can be saved.`;
     case 'needsUser':
-      return `“${name}” is not being read, and needs your attention.`;
+      return t`“${name}” is not being read, and needs your attention.`;
     case 'neverRead':
       return hasUsual
-        ? `“${name}” has not been read on this phone, so the app asks instead of taking your usual place.`
-        : `“${name}” has not been read on this phone.`;
+        ? t`“${name}” has not been read on this phone, so the app asks instead of taking your usual place.`
+        : t`“${name}” has not been read on this phone.`;
     case 'stale':
       return days > 0
-        ? `“${name}” has not been read for ${days} days.`
-        : `“${name}” has not been read since the date changed.`;
+        ? plural(days, {
+            one: `“${name}” has not been read for # day.`,
+            other: `“${name}” has not been read for # days.`,
+          })
+        : t`“${name}” has not been read since the date changed.`;
   }
 }
 

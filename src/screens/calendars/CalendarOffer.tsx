@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Choice, Stack, Text } from '../../components';
 import type { CalendarConnection, CalendarSource, Offer } from '../../hooks/useCalendars';
+import { calendarName } from '../../utils/format/calendars';
 
 function promptFor(lost: CalendarSource | undefined) {
-  if (!lost) return 'Tap each calendar that says where you sleep.';
+  if (!lost) return t`Tap each calendar that says where you sleep.`;
+  const name = calendarName(lost);
   return lost.title
-    ? `Which of these is “${lost.title}”?`
-    : 'Your backup has a calendar that was named after an email address. Which of these is it?';
+    ? t`Which of these is “${name}”?`
+    : t`Your backup has a calendar that was named after an email address. Which of these is it?`;
 }
 
 /** The calendars to choose from. One that was lost is asked for first, so that its rules keep their link. */
@@ -17,12 +20,12 @@ export function CalendarOffer({ offer, connection }: { offer: Offer; connection:
   return (
     <Stack $gap="s" testID="calendar-offer">
       <Text tone="soft" aria-live="polite">
-        {connection.isBusy ? 'Reading the calendar…' : promptFor(lost)}
+        {connection.isBusy ? t`Reading the calendar…` : promptFor(lost)}
       </Text>
       {offer.calendars.map((calendar) => (
         <Choice
           key={calendar.id}
-          label={calendar.title}
+          label={calendarName(calendar)}
           hint={calendar.account || undefined}
           leadingIcon="calendar"
           icon="plus"
@@ -31,7 +34,7 @@ export function CalendarOffer({ offer, connection }: { offer: Offer; connection:
         />
       ))}
       <Button
-        label={lost ? 'None of these' : 'Done'}
+        label={lost ? t`None of these` : t`Done`}
         kind="plain"
         onPress={() => (lost ? setPassedOver([...passedOver, lost.id]) : connection.closeOffer())}
         testID="calendar-offer-done"

@@ -1,22 +1,23 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Choice } from '../../components';
 import { troubleOf } from '../../hooks/useCalendars';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { counted } from '../../utils/format/dates';
 import { useOpenCalendars } from './useOpenCalendars';
 
 export function CalendarsRow() {
   const { isUnlocked, open } = useOpenCalendars();
   const status = useSnapshot(({ calendarSources: sources }) => {
-    if (sources.length === 0) return 'Let events decide a morning';
-    const failing = sources.filter(troubleOf).length;
+    if (sources.length === 0) return t`Let events decide a morning`;
+    const [count, failing] = [sources.length, sources.filter(troubleOf).length];
     return failing > 0
-      ? `${counted(failing, 'calendar')} ${failing === 1 ? 'needs' : 'need'} attention`
-      : `${counted(sources.length, 'calendar')} connected`;
+      ? plural(failing, { one: '# calendar needs attention', other: '# calendars need attention' })
+      : plural(count, { one: '# calendar connected', other: '# calendars connected' });
   });
   return (
     <Choice
-      label="Calendars"
-      hint={isUnlocked ? status : 'With the subscription'}
+      label={t`Calendars`}
+      hint={isUnlocked ? status : t`With the subscription`}
       leadingIcon="calendar"
       icon={isUnlocked ? 'next' : 'lock'}
       onPress={open}

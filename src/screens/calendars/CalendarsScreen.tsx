@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, ErrorText, Form, Note, Page, Remark, Text } from '../../components';
 import { useCalendarSync } from '../../hooks/useCalendars';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -14,14 +16,14 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>) {
   const canSync = useSnapshot(({ calendarSources }) => calendarSources.some(({ connection }) => connection));
   return (
     <Page
-      title="Calendars"
+      title={t`Calendars`}
       onBack={navigation.goBack}
       footer={
         canSync && (
           <>
             <ErrorText message={refusal ?? undefined} />
             <Button
-              label={isSyncing ? 'Syncing…' : 'Sync now'}
+              label={isSyncing ? t`Syncing…` : t`Sync now`}
               icon={isUnlocked ? 'repeat' : 'lock'}
               kind="quiet"
               aria-busy={isSyncing}
@@ -34,23 +36,19 @@ export function CalendarsScreen({ navigation }: ScreenProps<'Calendars'>) {
     >
       <Form>
         {!isUnlocked && (
-          <Note action={{ label: 'See the subscription', onPress: openPaywall }}>
-            {isStoreSilent
-              ? 'Calendars are not read until the store can be reached. What was read before still counts.'
-              : 'Calendars are read only with the subscription. What was read before still counts.'}
+          <Note action={{ label: t`See the subscription`, onPress: openPaywall }}>
+            {`${isStoreSilent ? t`Calendars are not read until the store can be reached.` : t`Calendars are read only with the subscription.`} ${t`What was read before still counts.`}`}
           </Note>
         )}
         {!hasSources && (
-          <Text tone="soft">
-            If your nights are in a calendar, its events can say where a morning starts. When an event and a
-            rule disagree, the app asks.
-          </Text>
+          <Text tone="soft">{t`If your nights are in a calendar, its events can say where a morning starts. When an event and a rule disagree, the app asks.`}</Text>
         )}
         <CalendarGroup kind="device" isAvailable />
         <CalendarGroup kind="google" isAvailable={hasGoogle} />
-        <Remark icon="lock" tone="soft">
-          Calendars are only read, never changed. The app keeps times of events, and no title or location.
-        </Remark>
+        <Remark
+          icon="lock"
+          tone="soft"
+        >{t`Calendars are only read, never changed. The app keeps times of events, and no title or location.`}</Remark>
       </Form>
     </Page>
   );

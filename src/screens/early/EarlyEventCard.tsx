@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Card, ErrorText, Remark, Row } from '../../components';
 import { useEarlyEvent } from '../../hooks/useEarlyEvent';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -7,16 +9,16 @@ import { target } from '../../utils/theme/theme';
 const BUTTON = { height: target.least, style: { flexGrow: 1 } };
 
 export function EarlyEventCard({ event }: { event: EarlyEvent }) {
-  const { start, wakeTime, refusal, wake, keep } = useEarlyEvent(event);
+  const { start: time, wakeTime, refusal, wake, keep } = useEarlyEvent(event);
   return (
     <Card $gap="s" testID="early-event">
-      <Remark icon="calendar" tone="answer">{`Your first event starts at ${start}.`}</Remark>
+      <Remark icon="calendar" tone="answer">{t`Your first event starts at ${time}.`}</Remark>
       <ErrorText message={refusal} />
       <Row $wrap>
         {wakeTime && (
           <Button
             {...BUTTON}
-            label={`Wake at ${wakeTime}`}
+            label={t`Wake at ${wakeTime}`}
             kind="outlined"
             tone="answer"
             onPress={wake}
@@ -25,8 +27,8 @@ export function EarlyEventCard({ event }: { event: EarlyEvent }) {
         )}
         <Button
           {...BUTTON}
-          label="Keep"
-          aria-label="Keep the alarm as it is"
+          label={t({ message: 'Keep', comment: 'A short button: keep it as it is' })}
+          aria-label={t`Keep the alarm as it is`}
           kind="quiet"
           onPress={keep}
           testID="early-keep"

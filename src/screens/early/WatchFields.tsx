@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+
 import { Chip, ErrorText, Fill, Row, Stack, Text, Toggle } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -21,7 +23,7 @@ export function WatchFields({ sourceId }: { sourceId: string }) {
   return (
     <Stack $gap="xs">
       <Toggle
-        label="Warn me of early events"
+        label={t`Warn me of early events`}
         on={isWatched}
         onChange={(on) =>
           on && !isUnlocked ? openPaywall() : submit({ type: 'watchCalendar', id: sourceId, isWatched: on })
@@ -31,21 +33,22 @@ export function WatchFields({ sourceId }: { sourceId: string }) {
       {isWatched && (
         <Row $gap="xs">
           <Fill>
-            <Text
-              preset="caption"
-              aria-live="polite"
-              testID="early-needed"
-            >{`I need ${needed} minutes from the alarm to an event`}</Text>
+            <Text preset="caption" aria-live="polite" testID="early-needed">
+              {plural(needed, {
+                one: 'I need # minute from the alarm to an event',
+                other: 'I need # minutes from the alarm to an event',
+              })}
+            </Text>
           </Fill>
           <Chip
             label={`−${STEP_MINUTES}`}
-            aria-label={`${STEP_MINUTES} minutes less`}
+            aria-label={t`${STEP_MINUTES} minutes less`}
             onPress={() => step(-STEP_MINUTES)}
             testID="early-less"
           />
           <Chip
             label={`+${STEP_MINUTES}`}
-            aria-label={`${STEP_MINUTES} minutes more`}
+            aria-label={t`${STEP_MINUTES} minutes more`}
             onPress={() => step(STEP_MINUTES)}
             testID="early-more"
           />

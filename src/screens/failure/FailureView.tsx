@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Intro, Scene, Text } from '../../components';
@@ -11,32 +13,34 @@ import { RestorePage } from '../backup/RestorePage';
 import { RingView } from '../ring/RingView';
 import { DeleteAllData } from '../settings/DeleteAllData';
 
-const PROBLEMS: Record<Failure['problem'], { title: string; text: string }> = {
+const PROBLEMS: Record<Failure['problem'], { title: MessageDescriptor; text: MessageDescriptor }> = {
   unreadable: {
-    title: 'Your data cannot be opened',
-    text: 'The file may be damaged. Nothing has been deleted.',
+    title: msg`Your data cannot be opened`,
+    text: msg`The file may be damaged. Nothing has been deleted.`,
   },
   unwritable: {
-    title: 'Your data cannot be prepared',
-    text: 'The phone may be out of space. Free some, then retry. Nothing has been deleted.',
+    title: msg`Your data cannot be prepared`,
+    text: msg`The phone may be out of space. Free some, then retry. Nothing has been deleted.`,
   },
   deleted: {
-    title: 'Your data is deleted',
-    text: 'Your places, rules, history and alarm are gone. To start afresh, free some space on the phone and retry.',
+    title: msg`Your data is deleted`,
+    text: msg`Your places, rules, history and alarm are gone. To start afresh, free some space on the phone and retry.`,
   },
   unexpected: {
-    title: 'The app has a fault',
-    text: 'This is a bug in the app, not a problem with your data, which is as it was.',
+    title: msg`The app has a fault`,
+    text: msg`This is a bug in the app, not a problem with your data, which is as it was.`,
   },
   newerVersion: {
-    title: 'This data needs a newer app',
-    text: 'It was saved by a later version. Update the app to open it. Nothing has been deleted.',
+    title: msg`This data needs a newer app`,
+    text: msg`It was saved by a later version. Update the app to open it. Nothing has been deleted.`,
   },
   openElsewhere: {
-    title: 'Already open in another tab',
-    text: 'The preview runs in one tab at a time. Use that tab, or close it and retry here.',
+    title: msg`Already open in another tab`,
+    text: msg`The preview runs in one tab at a time. Use that tab, or close it and retry here.`,
   },
 };
+
+const staysSet = (date: string, time: string) => t`Your alarm stays set for ${date}, ${time}.`;
 
 export function FailureView({ problem, onRetry }: { problem: Failure['problem']; onRetry?: () => void }) {
   const { refresh } = useEngine();
@@ -48,17 +52,17 @@ export function FailureView({ problem, onRetry }: { problem: Failure['problem'];
     <Scene
       actions={
         <>
-          <Button label="Retry" onPress={() => refresh().then(onRetry)} testID="failure-retry" />
+          <Button label={t`Retry`} onPress={() => refresh().then(onRetry)} testID="failure-retry" />
           {problem === 'unreadable' && <RestoreButton kind="quiet" onOpenPage={() => setIsRestoring(true)} />}
           {problem === 'unreadable' && <DeleteAllData />}
         </>
       }
     >
-      <Intro title={PROBLEMS[problem].title}>{PROBLEMS[problem].text}</Intro>
+      <Intro title={t(PROBLEMS[problem].title)}>{t(PROBLEMS[problem].text)}</Intro>
       <Text preset="strong" tone={alarm ? 'armed' : 'failed'} centred>
         {alarm
-          ? `Your alarm stays set for ${shortDate(alarm.date)}, ${formatTime(alarm.shownMinutes, hour12)}.`
-          : 'No alarm is known to be set.'}
+          ? staysSet(shortDate(alarm.date), formatTime(alarm.shownMinutes, hour12))
+          : t`No alarm is known to be set.`}
       </Text>
     </Scene>
   );

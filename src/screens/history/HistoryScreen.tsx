@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { SectionList } from 'react-native';
 
@@ -22,8 +23,8 @@ function byWeek(rows: HistoryRow[]) {
 }
 
 function weekTitle(monday: string, thisMonday: string): string {
-  if (monday === thisMonday) return 'This week';
-  return addDays(monday, 7) === thisMonday ? 'Last week' : dateSpan(monday, addDays(monday, 6));
+  if (monday === thisMonday) return t`This week`;
+  return addDays(monday, 7) === thisMonday ? t`Last week` : dateSpan(monday, addDays(monday, 6));
 }
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
@@ -35,7 +36,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const failure = useFailure();
   if (failure) return <FailureView problem={failure.problem} />;
   return (
-    <Page title="History" onBack={navigation.goBack}>
+    <Page title={t`History`} onBack={navigation.goBack}>
       <SectionList
         tabIndex={0}
         sections={weeks}
@@ -61,19 +62,19 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         ListEmptyComponent={
           status === 'complete' && !hidesMornings ? (
             <Stack style={{ marginTop: 2 * space.xl, marginBottom: space.xl }}>
-              <Intro title="No mornings yet">
-                Each morning appears here once it is over, whether it rang or not.
-              </Intro>
+              <Intro
+                title={t`No mornings yet`}
+              >{t`Each morning appears here once it is over, whether it rang or not.`}</Intro>
             </Stack>
           ) : null
         }
         ListFooterComponent={
           status === 'failed' ? (
-            <Note action={{ label: 'Retry', onPress: loadMore }}>History could not be read.</Note>
+            <Note action={{ label: t`Retry`, onPress: loadMore }}>{t`History could not be read.`}</Note>
           ) : isLocked && status === 'complete' ? (
             <Choice
-              label={`Older than ${FREE_HISTORY_DAYS} days`}
-              hint="Every morning is kept. The subscription shows them all."
+              label={t`Older than ${FREE_HISTORY_DAYS} days`}
+              hint={t`Every morning is kept. The subscription shows them all.`}
               leadingIcon="clock"
               icon="lock"
               onPress={() => navigation.navigate('Paywall', { wanted: 'wholeHistory' })}

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -8,20 +10,20 @@ import { dayOfMonth, fullDate, shortWeekday } from '../../utils/format/dates';
 import { formatTime } from '../../utils/planning/time';
 import { radius, space, type Tone } from '../../utils/theme/theme';
 
-const OUTCOMES: Record<HistoryRow['outcome'], [words: string, icon: IconName, tone: Tone]> = {
-  rang: ['rang', 'tick', 'armed'],
-  upEarly: ['up early', 'sun', 'armed'],
-  missed: ['missed', 'warning', 'failed'],
-  notArmed: ['not armed', 'warning', 'failed'],
-  unknown: ['unknown', 'question', 'answer'],
-  skipped: ['skipped', 'bellOff', 'soft'],
-  noAlarm: ['no alarm', 'bellOff', 'soft'],
+const OUTCOMES: Record<HistoryRow['outcome'], [words: MessageDescriptor, icon: IconName, tone: Tone]> = {
+  rang: [msg({ message: 'rang', context: 'how a past morning’s alarm ended' }), 'tick', 'armed'],
+  upEarly: [msg({ message: 'up early', context: 'how a past morning’s alarm ended' }), 'sun', 'armed'],
+  missed: [msg({ message: 'missed', context: 'how a past morning’s alarm ended' }), 'warning', 'failed'],
+  notArmed: [msg({ message: 'not armed', context: 'how a past morning’s alarm ended' }), 'warning', 'failed'],
+  unknown: [msg({ message: 'unknown', context: 'how a past morning’s alarm ended' }), 'question', 'answer'],
+  skipped: [msg({ message: 'skipped', context: 'how a past morning’s alarm ended' }), 'bellOff', 'soft'],
+  noAlarm: [msg({ message: 'no alarm', context: 'how a past morning’s alarm ended' }), 'bellOff', 'soft'],
 };
-const SOURCES: Record<NonNullable<HistoryRow['source']>, string> = {
-  auto: 'auto',
-  prompt: 'prompt',
-  override: 'override',
-  skip: 'your choice',
+const SOURCES: Record<NonNullable<HistoryRow['source']>, MessageDescriptor> = {
+  auto: msg({ message: 'auto', context: 'what decided a past morning' }),
+  prompt: msg({ message: 'prompt', context: 'what decided a past morning' }),
+  override: msg({ message: 'override', context: 'what decided a past morning' }),
+  skip: msg({ message: 'your choice', context: 'what decided a past morning' }),
 };
 
 const Frame = styled(Row)<{ $first: boolean; $last: boolean }>`
@@ -40,12 +42,11 @@ const Badge = styled.View`
   background-color: ${({ theme }) => theme.colours.line};
 `;
 
-function outcomeOf({ outcome, snoozes }: HistoryRow): (typeof OUTCOMES)['rang'] {
+function outcomeOf({ outcome, snoozes }: HistoryRow): [string, IconName, Tone] {
   const [words, icon, tone] = OUTCOMES[outcome];
-  if (snoozes === 0) return [words, icon, tone];
-  return outcome === 'rang'
-    ? [`snoozed ×${snoozes}`, 'moon', tone]
-    : [`${words}, snoozed ×${snoozes}`, icon, tone];
+  if (snoozes === 0) return [t(words), icon, tone];
+  const snoozed = t`snoozed ×${snoozes}`;
+  return outcome === 'rang' ? [snoozed, 'moon', tone] : [`${t(words)}, ${snoozed}`, icon, tone];
 }
 
 interface Props {
@@ -58,8 +59,8 @@ interface Props {
 export const PastMorning = memo(function PastMorning({ row, hour12, first, last }: Props) {
   const [words, icon, tone] = outcomeOf(row);
   const time = row.wakeMinutes === null ? null : formatTime(row.wakeMinutes, hour12);
-  const where = row.contextName ?? (row.source === null ? 'Not answered' : 'No place');
-  const source = row.source ? SOURCES[row.source] : row.contextName && 'not answered';
+  const where = row.contextName ?? (row.source === null ? t`Not answered` : t`No place`);
+  const source = row.source ? t(SOURCES[row.source]) : row.contextName && t`not answered`;
   const spoken = [fullDate(row.date), time, where, row.dayKindName, source, words].filter(Boolean).join(', ');
   return (
     <Frame

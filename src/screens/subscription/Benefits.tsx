@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Card, Fill, Icon, type IconName, Row, Text } from '../../components';
 import { FREE_HISTORY_DAYS } from '../../hooks/useHistory';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -6,20 +8,30 @@ import type { Routes } from '../routes';
 
 type Feature = NonNullable<Routes['Paywall']['wanted']>;
 
-const BENEFITS: { feature: Feature; icon: IconName; title: string; detail: string }[] = [
+const benefits = (): { feature: Feature; icon: IconName; title: string; detail: string }[] => [
   {
     feature: 'backgroundArming',
     icon: 'bell',
-    title: 'Arms itself',
-    detail: 'No need to open it daily',
+    title: t`Arms itself`,
+    detail: t`No need to open it daily`,
   },
-  { feature: 'calendars', icon: 'calendar', title: 'Calendar sync', detail: 'Events say where you wake up' },
-  { feature: 'watch', icon: 'watch', title: 'Watch', detail: 'Tomorrow on your wrist' },
+  {
+    feature: 'calendars',
+    icon: 'calendar',
+    title: t`Calendar sync`,
+    detail: t`Events say where you wake up`,
+  },
+  {
+    feature: 'watch',
+    icon: 'watch',
+    title: t({ message: 'Watch', comment: 'A smartwatch' }),
+    detail: t`Tomorrow on your wrist`,
+  },
   {
     feature: 'wholeHistory',
     icon: 'clock',
-    title: 'Whole History',
-    detail: `Beyond the last ${FREE_HISTORY_DAYS} days`,
+    title: t`Whole History`,
+    detail: t`Beyond the last ${FREE_HISTORY_DAYS} days`,
   },
 ];
 
@@ -28,7 +40,7 @@ export function Benefits({ wanted }: { wanted?: Feature }) {
   const unlocked = useSnapshot((snapshot) => snapshot.unlocked);
   const isEarlyUser = useSnapshot(({ settings }) => settings.earlyUser);
   const hasWatches = useHasWatches();
-  const sold = BENEFITS.filter(({ feature }) =>
+  const sold = benefits().filter(({ feature }) =>
     feature === 'watch' ? hasWatches : !isEarlyUser || feature === 'calendars',
   );
   sold.sort((a, b) => Number(b.feature === wanted) - Number(a.feature === wanted));
@@ -40,7 +52,7 @@ export function Benefits({ wanted }: { wanted?: Feature }) {
           $gap="m"
           accessible
           role="group"
-          aria-label={`${title}, ${unlocked[feature] ? 'unlocked' : 'locked'}. ${detail}`}
+          aria-label={`${title}, ${unlocked[feature] ? t`unlocked` : t`locked`}. ${detail}`}
         >
           <Icon name={icon} tone="amber" size={26} />
           <Fill>

@@ -1,16 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Button, Remark, Row, Stack, Text } from '../../components';
 import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
 import { target } from '../../utils/theme/theme';
 import { OUTCOMES, priceLine, renewalTerms } from './wording';
 
-const STORE_NAME = Platform.select({ ios: 'the App Store', android: 'Google Play', default: 'the store' });
 const HALF = { flexGrow: 1, flexBasis: 120 };
 
 function News({ outcome }: { outcome: Outcome }) {
-  const words = OUTCOMES[outcome];
+  const message = OUTCOMES[outcome];
+  const words = message && t(message);
   useEffect(() => {
     if (words) AccessibilityInfo.announceForAccessibility(words);
   }, [words]);
@@ -43,14 +44,14 @@ interface Props {
 
 function MainButton({ paywall: { offers, busy, subscribe, reload }, offer, isUnlocked, onContinue }: Props) {
   if (isUnlocked)
-    return onContinue && <Button label="Continue" onPress={onContinue} testID="paywall-continue" />;
+    return onContinue && <Button label={t`Continue`} onPress={onContinue} testID="paywall-continue" />;
   if (!offer && offers !== 'loading')
-    return <Button label="Try again" onPress={reload} testID="paywall-retry" />;
-  const action = offer?.trial ? 'Start free trial' : 'Subscribe';
+    return <Button label={t`Try again`} onPress={reload} testID="paywall-retry" />;
+  const action = offer?.trial ? t`Start free trial` : t`Subscribe`;
   return (
     <Button
       tone="amber"
-      label={!offer ? 'Asking the store…' : busy === 'buying' ? 'Waiting for the store…' : action}
+      label={!offer ? t`Asking the store…` : busy === 'buying' ? t`Waiting for the store…` : action}
       disabled={!offer || busy !== null}
       onPress={() => offer && subscribe(offer.id)}
       testID="paywall-subscribe"
@@ -71,7 +72,7 @@ export function Checkout(props: Props) {
             {priceLine(offer)}
           </Text>
           <Text preset="caption" tone="soft" centred testID="paywall-terms">
-            {renewalTerms(offer, STORE_NAME)}
+            {renewalTerms(offer)}
           </Text>
         </Stack>
       )}
@@ -79,8 +80,10 @@ export function Checkout(props: Props) {
       <Row $wrap>
         <Button
           kind="quiet"
-          label={paywall.busy === 'restoring' ? 'Restoring…' : 'Restore'}
-          aria-label="Restore purchases"
+          label={
+            paywall.busy === 'restoring' ? t`Restoring…` : t({ message: 'Restore', context: 'purchases' })
+          }
+          aria-label={t`Restore purchases`}
           height={target.least}
           disabled={paywall.busy !== null}
           onPress={paywall.restore}
@@ -89,7 +92,7 @@ export function Checkout(props: Props) {
         />
         <Button
           kind="quiet"
-          label="Close"
+          label={t`Close`}
           height={target.least}
           onPress={onClose}
           style={HALF}

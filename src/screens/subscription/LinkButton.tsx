@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
@@ -23,7 +24,7 @@ export function LinkButton({ url, kind = 'plain', ...rest }: Props) {
         onPress={() => Linking.openURL(url).catch(() => setHasFailed(true))}
         {...rest}
       />
-      <ErrorText message={hasFailed ? `That could not be opened. It is at ${url}` : undefined} />
+      <ErrorText message={hasFailed ? t`That could not be opened. It is at ${url}` : undefined} />
     </Stack>
   );
 }

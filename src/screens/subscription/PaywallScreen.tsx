@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -16,11 +17,9 @@ import { statusLine } from './wording';
 /** On a screen shorter than this, for text of the usual size, a pinned checkout would leave no room for the rest. */
 const PINNED_FROM_HEIGHT = 560;
 
-const FREE = 'Always free: places, rules, changes, widgets and backup. Opening the app arms your next alarm.';
-const FREE_WITHOUT_WIDGETS =
-  'Always free: places, rules, changes and backup. Opening the app arms your next alarm.';
-const FREE_FOR_EARLY_USERS =
-  'You were here before the subscription, so your alarms arm themselves and your whole History stays free.';
+const FREE = msg`Always free: places, rules, changes, widgets and backup.`;
+const FREE_WITHOUT_WIDGETS = msg`Always free: places, rules, changes and backup.`;
+const FREE_FOR_EARLY_USERS = msg`You were here before the subscription, so your alarms arm themselves and your whole History stays free.`;
 
 /** Where a purchase leads. A feature without a screen of its own is on the one that opened the Paywall. */
 const SCREEN_OF = {
@@ -69,7 +68,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         <>
           <Terms offers={offers} chosen={chosen} onChoose={setChosenId} links={paywall.links} />
           {status.isActive && status.managementUrl ? (
-            <LinkButton kind="quiet" label="Manage subscription" url={status.managementUrl} />
+            <LinkButton kind="quiet" label={t`Manage subscription`} url={status.managementUrl} />
           ) : null}
           {!isPinned && checkout}
           <PracticeControls />
@@ -79,19 +78,21 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     >
       <Stack $gap="xs">
         <Text preset="title" role="heading" centred>
-          {status.isActive ? 'Your subscription' : 'Set it and sleep'}
+          {status.isActive ? t`Your subscription` : t`Set it and sleep`}
         </Text>
         <Text tone="soft" centred testID="paywall-status">
-          {status.kind === 'never' ? 'With the Wake Time Planner subscription' : statusLine(status)}
+          {status.kind === 'never' ? t`With the Wake Time Planner subscription` : statusLine(status)}
         </Text>
       </Stack>
       {!canSave && (
-        <Note>Nothing can be saved, so a purchase cannot unlock yet. Free some space, then tap Restore.</Note>
+        <Note>{t`Nothing can be saved, so a purchase cannot unlock yet. Free some space, then tap Restore.`}</Note>
       )}
       <Benefits wanted={wanted} />
       {!status.isActive && (
         <Text preset="caption" tone="soft" centred>
-          {status.isEarlyUser ? FREE_FOR_EARLY_USERS : free}
+          {status.isEarlyUser
+            ? t(FREE_FOR_EARLY_USERS)
+            : `${t(free)} ${t`Opening the app arms your next alarm.`}`}
         </Text>
       )}
     </Scene>

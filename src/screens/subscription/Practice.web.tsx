@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Card, Text, Toggle } from '../../components';
 import { usePracticeStore, useSubscriptionStatus } from '../../hooks/useSubscription';
 import { space } from '../../utils/theme/theme';
@@ -5,9 +7,12 @@ import { space } from '../../utils/theme/theme';
 export function PracticeCaption() {
   if (!usePracticeStore()) return null;
   return (
-    <Text preset="caption" tone="answer" centred style={{ marginTop: space.s }}>
-      Practice store. Nothing is charged.
-    </Text>
+    <Text
+      preset="caption"
+      tone="answer"
+      centred
+      style={{ marginTop: space.s }}
+    >{t`Practice store. Nothing is charged.`}</Text>
   );
 }
 
@@ -17,17 +22,18 @@ export function PracticeControls() {
   if (!practice) return null;
   return (
     <Card $gap="xs" style={{ marginTop: space.s }}>
-      <Text preset="caption" tone="soft">
-        A preview has no app store, so nothing is charged. Make this one misbehave:
-      </Text>
+      <Text
+        preset="caption"
+        tone="soft"
+      >{t`A preview has no app store, so nothing is charged. Make this one misbehave:`}</Text>
       <Toggle
-        label="Store is unreachable"
+        label={t`Store is unreachable`}
         on={practice.isUnreachable}
         onChange={(isUnreachable) => practice.set({ isUnreachable })}
         testID="practice-unreachable"
       />
       <Toggle
-        label="Cancel each purchase"
+        label={t`Cancel each purchase`}
         on={practice.cancelsPurchases}
         onChange={(cancelsPurchases) => practice.set({ cancelsPurchases })}
         testID="practice-cancel"
@@ -35,7 +41,7 @@ export function PracticeControls() {
       {isActive && (
         <Button
           kind="outlined"
-          label={kind === 'trial' ? 'End the trial' : 'End the subscription'}
+          label={kind === 'trial' ? t`End the trial` : t`End the subscription`}
           onPress={practice.endSubscription}
           testID="practice-end"
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Remark, Touchable } from '../../components';
@@ -17,12 +18,12 @@ export function SubscriptionLine() {
   if (useIsLockedBySilence()) {
     return (
       <Touchable
-        accessibilityHint="Opens the subscription, and asks the store again"
+        accessibilityHint={t`Opens the subscription, and asks the store again`}
         onPress={() => navigation.navigate('Paywall', {})}
         testID="home-store-silent"
       >
         <Remark icon="lock" tone="soft">
-          {LOCKED_BY_SILENCE}
+          {t(LOCKED_BY_SILENCE)}
         </Remark>
       </Touchable>
     );
@@ -30,14 +31,12 @@ export function SubscriptionLine() {
   if (armsItself) return null;
   return (
     <Touchable
-      accessibilityHint="Opens the subscription, which arms every morning by itself"
+      accessibilityHint={t`Opens the subscription, which arms every morning by itself`}
       onPress={() => navigation.navigate('Paywall', { wanted: 'backgroundArming' })}
       style={LINE}
       testID="home-manual-arming"
     >
-      <Remark icon="lock" tone="soft">
-        Open the app each day to stay armed
-      </Remark>
+      <Remark icon="lock" tone="soft">{t`Open the app each day to stay armed`}</Remark>
     </Touchable>
   );
 }

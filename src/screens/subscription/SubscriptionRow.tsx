@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, Choice, Remark } from '../../components';
@@ -12,9 +13,7 @@ export function SubscriptionRow() {
   if (!useHasStore()) {
     return (
       <Card testID="settings-subscription">
-        <Remark icon="star" tone="soft">
-          This build has no subscription. Everything is unlocked.
-        </Remark>
+        <Remark icon="star" tone="soft">{t`This build has no subscription. Everything is unlocked.`}</Remark>
       </Card>
     );
   }
@@ -22,8 +21,8 @@ export function SubscriptionRow() {
   return (
     <>
       <Choice
-        label="Subscription"
-        hint={statusLine(status) + (status.isActive ? '' : '\nSubscribe, or restore purchases')}
+        label={t`Subscription`}
+        hint={statusLine(status) + (status.isActive ? '' : `\n${t`Subscribe, or restore purchases`}`)}
         leadingIcon="star"
         icon={needsAttention ? 'warning' : 'next'}
         onPress={() => navigation.navigate('Paywall', {})}
@@ -32,7 +31,7 @@ export function SubscriptionRow() {
       {status.isActive && status.managementUrl ? (
         <LinkButton
           kind="quiet"
-          label="Manage subscription"
+          label={t`Manage subscription`}
           url={status.managementUrl}
           testID="settings-manage"
         />

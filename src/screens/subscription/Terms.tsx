@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Choice, Row, Stack } from '../../components';
 import type { Offer, Paywall } from '../../hooks/useSubscription';
 import { LinkButton } from './LinkButton';
@@ -15,7 +17,7 @@ export function Terms({ offers, chosen, onChoose, links }: Props) {
   return (
     <>
       {offers.length > 1 && (
-        <Stack $gap="s" role="radiogroup" aria-label="How often to pay">
+        <Stack $gap="s" role="radiogroup" aria-label={t`How often to pay`}>
           {offers.map((offer) => (
             <Choice
               key={offer.id}
@@ -30,8 +32,8 @@ export function Terms({ offers, chosen, onChoose, links }: Props) {
       )}
       {Boolean(links.terms || links.privacy) && (
         <Row $wrap style={{ justifyContent: 'center', gap: 0 }}>
-          {links.terms ? <LinkButton label="Terms of use" url={links.terms} /> : null}
-          {links.privacy ? <LinkButton label="Privacy policy" url={links.privacy} /> : null}
+          {links.terms ? <LinkButton label={t`Terms of use`} url={links.terms} /> : null}
+          {links.privacy ? <LinkButton label={t`Privacy policy`} url={links.privacy} /> : null}
         </Row>
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { styled } from 'styled-components/native';
 
 import { Stack, Text } from '../../components';
@@ -31,7 +32,7 @@ export function WatchDrawing({ face: { kind, day, headline, name } }: { face: Wa
       $centred
       accessible
       role="img"
-      aria-label={`The watch shows: ${words}`}
+      aria-label={t`The watch shows: ${words}`}
       style={{ gap: 0 }}
       testID="watch-face"
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Choice } from '../../components';
@@ -9,8 +10,8 @@ export function WatchRow() {
   const isUnlocked = useSnapshot(({ unlocked }) => unlocked.watch);
   return (
     <Choice
-      label="Watch"
-      hint={isUnlocked ? 'Tomorrow on your wrist' : 'With the subscription. Widgets are free.'}
+      label={t`Watch`}
+      hint={isUnlocked ? t`Tomorrow on your wrist` : t`With the subscription. Widgets are free.`}
       leadingIcon="watch"
       icon={isUnlocked ? 'next' : 'lock'}
       onPress={() =>

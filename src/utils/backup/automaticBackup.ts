@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
 
 import type { FeatureHost } from '../outputs/feature';
@@ -97,7 +98,7 @@ export function createAutomaticBackup(host: FeatureHost, port: BackupPort, cloud
     const backups = backupsAmong(files);
     const newest = backups.find(({ name, size }) => name === last?.name && (size ?? last.size) === last.size);
     const { upload } = newest ?? {};
-    const problem = upload === 'full' || upload === 'unreachable' ? UPLOAD_PROBLEMS[upload] : null;
+    const problem = upload === 'full' || upload === 'unreachable' ? t(UPLOAD_PROBLEMS[upload]) : null;
     // A listing can be overtaken by the next backup.
     if (last === (await notebook.read()).last)
       report({ isUploaded: upload === 'done', cloudProblem: problem });
@@ -169,7 +170,7 @@ export function createAutomaticBackup(host: FeatureHost, port: BackupPort, cloud
         removeCopies(all)
           .then(
             () => null,
-            (error: unknown) => cloudProblem(error, 'Try again in a moment.'),
+            (error: unknown) => cloudProblem(error, t`Try again in a moment.`),
           )
           .then(then),
       ),

@@ -1,3 +1,5 @@
+import { msg, t } from '@lingui/core/macro';
+
 import type { Result } from '../engine/engine';
 import type { Feature, FeatureHost } from '../outputs/feature';
 import { BackupError } from '../storage/backupError';
@@ -14,16 +16,15 @@ import { withTimeLimits } from './timeLimits';
 
 export type Saving = { savedAs: string } | { problem: string };
 
-const NOT_DOWNLOADED = 'That backup could not be downloaded. Check the connection and try again.';
-const NOT_READ = 'That file could not be read.';
-const NO_FOLDER = 'No folder was chosen, so no file was saved.';
-const NOT_SAVED_THERE = 'The file could not be saved there. Choose another folder, or free some space.';
-const REPLACED_NOT_REMOVED =
-  'The data that a restore replaced could not be removed, so your data was not deleted. Try again.';
+const NOT_DOWNLOADED = msg`That backup could not be downloaded. Check the connection and try again.`;
+const NOT_READ = msg`That file could not be read.`;
+const NO_FOLDER = msg`No folder was chosen, so no file was saved.`;
+const NOT_SAVED_THERE = msg`The file could not be saved there. Choose another folder, or free some space.`;
+const REPLACED_NOT_REMOVED = msg`The data that a restore replaced could not be removed, so your data was not deleted. Try again.`;
 
 const fileName = ({ date }: { date: string }) => `wake-time-planner-${date}.backup`;
 
-const notRemoved = (problem: string) => `The backups could not be removed. ${problem}`;
+const notRemoved = (problem: string) => `${t`The backups could not be removed.`} ${problem}`;
 
 /** Makes, finds and restores backups. Each call that can fail gives the reason in the user's words. */
 export function createBackup(host: FeatureHost, port: BackupPort) {
@@ -65,9 +66,9 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     try {
       const { file, made } = await freshBackup().catch(newestInFolder);
       const savedAs = fileName(made);
-      return (await port.files.saveToFolder(savedAs, file)) ? { savedAs } : { problem: NO_FOLDER };
+      return (await port.files.saveToFolder(savedAs, file)) ? { savedAs } : { problem: t(NO_FOLDER) };
     } catch (error) {
-      return { problem: whyNotMade(error, NOT_SAVED_THERE) };
+      return { problem: whyNotMade(error, t(NOT_SAVED_THERE)) };
     }
   }
 
@@ -107,7 +108,7 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     removeCopiesAnd: (deleteAllData: () => Promise<Result>) =>
       automatic?.removeCopies(false, async (problem): Promise<Result> =>
         problem
-          ? { ok: false, errors: { form: `${notRemoved(problem)} Your data was not deleted.` } }
+          ? { ok: false, errors: { form: `${notRemoved(problem)} ${t`Your data was not deleted.`}` } }
           : deleteAllData(),
       ) ?? deleteAllData(),
 
@@ -115,7 +116,7 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     removeReplacedAnd: (deleteAllData: () => Promise<Result>) =>
       replaced
         .removeAll()
-        .then(deleteAllData, (): Result => ({ ok: false, errors: { form: REPLACED_NOT_REMOVED } })),
+        .then(deleteAllData, (): Result => ({ ok: false, errors: { form: t(REPLACED_NOT_REMOVED) } })),
 
     /** Those of other phones too. */
     removeAllCopies: async () =>
@@ -127,16 +128,16 @@ export function createBackup(host: FeatureHost, port: BackupPort) {
     search: (onResult: (search: Search) => void) =>
       automatic ? search(automatic, port, onResult) : () => {},
 
-    openFile: () => open(port.files.pick, NOT_READ),
+    openFile: () => open(port.files.pick, t(NOT_READ)),
 
     openFound: ({ name, size, isOnPhone }: FoundBackup) =>
       open(
         async () => cloud && { size, read: () => cloud.read(name) },
-        isOnPhone ? NOT_READ : NOT_DOWNLOADED,
+        t(isOnPhone ? NOT_READ : NOT_DOWNLOADED),
       ),
 
     openReplaced: ({ name }: ReplacedCopy) =>
-      open(async () => ({ size: null, read: () => replaced.read(name) }), NOT_READ, name),
+      open(async () => ({ size: null, read: () => replaced.read(name) }), t(NOT_READ), name),
 
     restore,
   };

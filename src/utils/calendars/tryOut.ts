@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { calendarName } from '../format/calendars';
 import type { Snapshot } from '../engine/snapshot';
 import type { FeatureHost } from '../outputs/feature';
@@ -49,7 +51,8 @@ export function createTryOut(host: FeatureHost, ports: CalendarPorts) {
       };
     } catch (cause) {
       const problem = source.connection ? await explained(cause, source.kind, ports) : 'unconnected';
-      const error = `“${calendarName(source)}”: ${problemWords(problem, source.kind)}`;
+      const [calendar, reason] = [calendarName(source), problemWords(problem, source.kind)];
+      const error = t`“${calendar}”: ${reason}`;
       return { found: [], error, refusal: problem === 'busyOnly' ? error : null };
     }
   }

@@ -1,5 +1,7 @@
 // The notification that a calendar is not being read. It is always waiting, and each good read moves it on,
 // so it comes even if the app never runs again.
+import { t } from '@lingui/core/macro';
+
 import { instantOf, localTime } from '../../../plugins/system-alarm';
 import type { Snapshot } from '../engine/snapshot';
 import { latestWins } from '../outputs/latestWins';
@@ -7,10 +9,10 @@ import { addDays, daysBetween, modulo, weekdayOfDate } from '../planning/days';
 import type { CalendarPorts } from './ports';
 import { linkedCalendars, STALE_AFTER } from './unread';
 
-const WORDS = {
-  title: 'A calendar is not being read',
-  body: 'Your alarms may be wrong, since they do not follow changes to it. Open the app to put it right.',
-};
+const words = () => ({
+  title: t`A calendar is not being read`,
+  body: t`Your alarms may be wrong, since they do not follow changes to it. Open the app to put it right.`,
+});
 
 /** For each linked calendar's id, the instant at which it is, or was, first notified. */
 type Evenings = Partial<Record<string, number>>;
@@ -40,7 +42,7 @@ function noticeFor(snapshot: Snapshot, old: Evenings, ports: CalendarPorts) {
   const daysToWait = Math.min(...evenings.map(([, at]) => modulo(daysBetween(next, dateAt(at)), 7)));
   const weekday = weekdayOfDate(addDays(next, daysToWait));
   return {
-    notice: { ...WORDS, weekday, minutes, memo: JSON.stringify(Object.fromEntries(evenings)) },
+    notice: { ...words(), weekday, minutes, memo: JSON.stringify(Object.fromEntries(evenings)) },
     isAllRead: calendars.every(({ cause }) => !cause),
     // Android sets an instant, which does not follow travel by itself.
     zone,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -24,7 +25,7 @@ export const files: Files = {
     const file = new File(folder, name);
     file.write(bytes);
     if (file.size < bytes.length) throw new Error('The file was cut short.');
-    await shareAsync(file.uri, { mimeType: MIME_TYPE, dialogTitle: 'Save your backup' });
+    await shareAsync(file.uri, { mimeType: MIME_TYPE, dialogTitle: t`Save your backup` });
   },
   async saveToFolder(name, bytes) {
     const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {

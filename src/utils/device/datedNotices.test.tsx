@@ -1,3 +1,4 @@
+import { speak } from '../language/languages';
 import { earlyNotices, storeNotices } from './datedNotices';
 
 // The phone's notification centre: it keeps what is waiting and what is shown.
@@ -8,6 +9,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { DEFAULT: 5, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationChannelAsync: async (id, channel) => channels.set(id, channel),
+    getNotificationChannelsAsync: async () => [...channels.keys()].map((id) => ({ id })),
     scheduleNotificationAsync: async (request) =>
       (request.trigger.date ? waiting : shown).set(request.identifier, request),
     cancelScheduledNotificationAsync: async (id) => waiting.delete(id),
@@ -40,4 +42,15 @@ test('an early event is notified with sound', async () => {
     true,
     { name: 'Early events', importance: 6 },
   ]);
+});
+
+test('a new language renames the app’s channels that exist, and touches no other', async () => {
+  channels.clear();
+  channels.set('alarms', { name: 'Alarms' });
+  await earlyNotices.show('early', { title: 'Soon', body: '' });
+  speak(['en-XA']);
+  await new Promise((resolve) => setTimeout(resolve));
+  const names = [...channels.values()].map(({ name }) => name);
+  speak(['en']);
+  expect(names).toEqual(['Alarms', expect.stringMatching(/^Earlyö+ eventsö+$/)]);
 });

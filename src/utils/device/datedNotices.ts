@@ -1,15 +1,11 @@
 import * as Notifications from 'expo-notifications';
 
 import type { DatedNotices } from '../outputs/datedNotices';
+import { type ChannelId, setChannel } from './channels';
 
-/** On Android a notification's sound belongs to its channel. */
-const datedNotices = (channelId: string, name: string, sound: boolean): DatedNotices => ({
+const datedNotices = (channelId: ChannelId, sound: boolean): DatedNotices => ({
   async show(identifier, { title, body, at }) {
-    const { DEFAULT, HIGH } = Notifications.AndroidImportance;
-    await Notifications.setNotificationChannelAsync(
-      channelId,
-      sound ? { name, importance: HIGH } : { name, importance: DEFAULT, sound: null },
-    );
+    await setChannel(channelId);
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound },
@@ -25,6 +21,6 @@ const datedNotices = (channelId: string, name: string, sound: boolean): DatedNot
   },
 });
 
-export const storeNotices = datedNotices('subscription', 'Subscription', false);
+export const storeNotices = datedNotices('subscription', false);
 
-export const earlyNotices = datedNotices('early-events', 'Early events', true);
+export const earlyNotices = datedNotices('early-events', true);

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import { ANSWER_ID_PREFIX, ARM_ANSWER_ID, EVENING_ID_PREFIX } from '../../../plugins/system-alarm';
 import type { Notifier } from '../outputs/readyNotice';
+import { setChannel } from './channels';
 
 const MORNING_ID = 'morning';
 const CHANNEL_ID = 'quiet';
@@ -24,20 +25,13 @@ async function removeOldQuestions() {
 }
 removeOldQuestions().catch(console.warn);
 
-/** On Android a notification's sound belongs to its channel. */
-const createChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Plan updates',
-    importance: Notifications.AndroidImportance.LOW,
-  });
-
 export const notifier: Notifier = {
   async requestPermission() {
-    await createChannel();
+    await setChannel(CHANNEL_ID);
     await Notifications.requestPermissionsAsync();
   },
   async show(notice) {
-    await createChannel();
+    await setChannel(CHANNEL_ID);
     await Notifications.scheduleNotificationAsync({
       identifier: MORNING_ID,
       content: { ...notice, sound: false },

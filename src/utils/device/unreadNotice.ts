@@ -1,17 +1,14 @@
 import * as Notifications from 'expo-notifications';
 
 import type { UnreadNoticePort } from '../calendars';
+import { setChannel } from './channels';
 
 const identifier = 'calendar-unread';
 const channelId = 'calendars';
 
 export const unreadNotice: UnreadNoticePort = {
   async schedule({ title, body, weekday, minutes, memo }) {
-    // On Android the sound is the channel's, which has the phone's own unless it names another.
-    await Notifications.setNotificationChannelAsync(channelId, {
-      name: 'Calendars that are not being read',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await setChannel(channelId);
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound: true, data: { memo } },

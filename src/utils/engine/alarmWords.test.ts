@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ALARM_WORDS } from './alarmWords';
+import { alarmWords } from './alarmWords';
 
 test('the list brings every sentence that the iPhone’s module asks for by name', () => {
   const swift = readFileSync(
@@ -9,5 +9,5 @@ test('the list brings every sentence that the iPhone’s module asks for by name
     'utf8',
   );
   const [, cases] = swift.match(/enum WordName: String \{([^}]+)\}/);
-  expect(Object.keys(ALARM_WORDS)).toEqual(expect.arrayContaining(cases.match(/\b(?!case\b)\w+/g)));
+  expect(Object.keys(alarmWords())).toEqual(expect.arrayContaining(cases.match(/\b(?!case\b)\w+/g)));
 });

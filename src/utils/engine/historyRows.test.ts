@@ -135,7 +135,7 @@ describe('the rows', () => {
     const phone = await setUpPhone('2027-03-13 22:00', { zone: 'America/New_York', contexts });
     expect([home(phone), phone.shown.body, phone.state.snapshot.plans[0].movedTo]).toEqual([
       '2027-03-14 03:30 B armed',
-      '03:30 · B',
+      '03:30 · B · Sun 14 Mar',
       210,
     ]);
     await phone.waitUntil('2027-03-14 03:30');

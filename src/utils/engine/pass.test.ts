@@ -140,7 +140,10 @@ describe('places', () => {
   test('a name stays text in SQL, the label and the notification', async () => {
     const name = `'); DROP-- "%s" <b>🏠\\`;
     const phone = await setUpPhone(MONDAY_NIGHT, { contexts: [A, { ...B, name: `  ${name} ` }] });
-    expect([phone.system.pending[0].entry.label, phone.shown.body]).toEqual([name, `06:15 · ${name}`]);
+    expect([phone.system.pending[0].entry.label, phone.shown.body]).toEqual([
+      name,
+      `06:15 · ${name} · Tue 9 Feb`,
+    ]);
     await phone.waitUntil('2027-02-09 12:00');
     expect(await history(phone)).toEqual([`2027-02-09 06:15 ${name} auto missed`]);
   });

@@ -1,4 +1,7 @@
 // The coming year: as plans for the screens, and as the list for the alarm module.
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+
 import type { AlarmList, ListedMorning, WantedAlarm } from '../../../plugins/system-alarm';
 import { decisionsOf, hasParts } from '../planning/changes';
 import { addDays, dateOf, dayNumber, weekdayOf } from '../planning/days';
@@ -9,7 +12,7 @@ import { type Context, MORNINGS_AHEAD, type Plan, type PlanInputs, WEEKDAYS } fr
 import { type Day, wakeAt } from '../planning/wakes';
 import type { Morning, Progress } from '../storage/schema';
 import type { Records, Stored } from '../storage/stored';
-import { ALARM_WORDS } from './alarmWords';
+import { alarmWords } from './alarmWords';
 import { shownChanges } from './changes';
 import { clockGaps } from './clockGaps';
 import { fingerprintOf } from './fingerprint';
@@ -17,8 +20,6 @@ import { plannedTurn, planOn } from './mornings';
 import type { PhoneStatus } from './phoneStatus';
 import { planInputs } from './planInputs';
 import { ringStyleOf } from './ringStyle';
-
-const LABEL_WITHOUT_CONTEXT = 'Wake up';
 
 export interface Year {
   /** What the planner was given, so that a preview can plan with a change to it. */
@@ -35,7 +36,7 @@ function wantedAlarmOf(
   { kind, wakeMinutes, contextId, isProtected }: Plan,
   contexts: Context[],
 ): WantedAlarm {
-  const label = contexts.find(({ id }) => id === contextId)?.name ?? LABEL_WITHOUT_CONTEXT;
+  const label = contexts.find(({ id }) => id === contextId)?.name ?? t`Wake up`;
   return kind === 'ask'
     ? { minutes: wakeMinutes, label, asks: isProtected ? 'quietly' : 'aloud' }
     : { minutes: wakeMinutes, label };
@@ -112,7 +113,7 @@ function planYear(records: Stored, { open, openDates }: Progress, phone: PhoneSt
     homeDate: open.date,
     eveningMinutes: settings.eveningMinutes,
     answers,
-    words: ALARM_WORDS,
+    words: alarmWords(),
     ringStyles: contexts.map((context) => ({ label: context.name, ...ringStyleOf(context) })),
   };
   const shown = decided.filter(
@@ -143,7 +144,7 @@ export function createYearPlanner() {
       ...calendars,
       position,
       clockGaps(phone),
-      phone.language,
+      i18n.locale,
     ];
     if (!last || last.sources.some((source, index) => source !== sources[index])) {
       last = { sources, year: planYear(records, progress, phone) };

@@ -1,4 +1,4 @@
-import { ALARM_WORDS } from '../engine/alarmWords';
+import { alarmWords } from '../engine/alarmWords';
 import { A, alarmToday, B, decide, onWeekdays } from '../testing/examples';
 import { allDay } from '../testing/fakes/FakeCalendars';
 import { setUpCalendar } from '../testing/fakes/setUpCalendar';
@@ -19,14 +19,14 @@ describe('"Tomorrow is ready"', () => {
   test('is sent once for each change of date, time or place, a change back included', async () => {
     const phone = await setUpPhone('2027-02-08 22:00');
     await phone.submit(decide('override', TUESDAY, 'A', 480));
-    expect([news(phone), phone.shown.body]).toEqual([[READY], '08:00 · A']);
+    expect([news(phone), phone.shown.body]).toEqual([[READY], '08:00 · A · Tue 9 Feb']);
     await phone.submit(decide('override', TUESDAY, 'B', 480));
     expect(news(phone)).toEqual([READY]);
     phone.kill();
     await phone.open();
     expect(news(phone)).toEqual([]);
     await phone.submit({ type: 'undo', date: TUESDAY });
-    expect([news(phone), phone.shown.body]).toEqual([[READY], '08:00 · A']);
+    expect([news(phone), phone.shown.body]).toEqual([[READY], '08:00 · A · Tue 9 Feb']);
   });
 
   test('is sent for a change that was made once before, while it was switched off', async () => {
@@ -54,14 +54,14 @@ describe('"Tomorrow is ready"', () => {
     const phone = await setUpPhone('2027-02-08 22:00');
     phone.hour12 = true;
     await phone.submit(decide('override', TUESDAY, 'A'));
-    expect(phone.shown.body).toBe('7:00 AM · A');
+    expect(phone.shown.body).toBe('7:00 AM · A · Tue 9 Feb');
     await phone.submit(decide('skip', TUESDAY));
     expect(phone.shown).toBeNull();
   });
 
   test('is withdrawn when its place gets another name', async () => {
     const phone = await setUpPhone('2027-02-08 22:00');
-    expect(phone.shown.body).toBe('06:15 · B');
+    expect(phone.shown.body).toBe('06:15 · B · Tue 9 Feb');
     await phone.submit({ type: 'saveContext', context: { ...B, name: 'Kids' } });
     expect([phone.shown, news(phone)]).toEqual([null, []]);
   });
@@ -77,7 +77,10 @@ describe('"Tomorrow is ready"', () => {
     expect([home(phone), news(phone)]).toEqual(['2027-02-13 A off', ['No alarm tomorrow (soundless)']]);
     phone.kill();
     await phone.open();
-    expect([phone.shown.body, news(phone)]).toEqual(['Your calendar changed: A has no alarm that day.', []]);
+    expect([phone.shown.body, news(phone)]).toEqual([
+      'Your calendar changed: A has no alarm on Sat 13 Feb.',
+      [],
+    ]);
     await phone.submit(decide('override', '2027-02-13', 'B'));
     expect(phone.shown.title).toBe('Tomorrow is ready');
   });
@@ -211,7 +214,7 @@ describe.each(['android', 'iphone'])('in the evening on %s', (make) => {
       homeDate: TUESDAY,
       eveningMinutes: 1200,
       answers: [],
-      words: ALARM_WORDS,
+      words: alarmWords(),
     };
     await phone.system.module.schedule({ ...list, armThrough: '2027-02-08' });
     news(phone);
@@ -281,6 +284,6 @@ test('a notification call that hangs delays no save, and the latest notice follo
   expect([pending(phone), news(phone)]).toEqual([['2027-02-09T05:20Z'], []]);
   hangs = false;
   await jest.advanceTimersByTimeAsync(10_000);
-  expect([news(phone), phone.shown.body]).toEqual([[READY], '05:20 · A']);
+  expect([news(phone), phone.shown.body]).toEqual([[READY], '05:20 · A · Tue 9 Feb']);
   jest.useRealTimers();
 });

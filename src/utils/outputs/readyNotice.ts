@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
 
 import type { Engine } from '../engine/engine';
 import type { Snapshot } from '../engine/snapshot';
-import { capitalise, morningName } from '../format/dates';
+import { capitalise, longWeekday, shortDate, whenOf } from '../format/dates';
 import { formatTime } from '../planning/time';
 import { latestWins } from './latestWins';
 
@@ -25,22 +26,33 @@ const isTakenBySync = (before: Snapshot, { morning, rules, calendars }: Snapshot
   equal(before.rules, rules) &&
   !equal(before.calendars.links, calendars.links);
 
+function titlesOf(morning: NonNullable<Snapshot['morning']>, today: string) {
+  const weekday = longWeekday(morning.date);
+  switch (whenOf(morning, today)) {
+    case 'thisMorning':
+      return { ready: t`This morning is ready`, off: t`No alarm this morning` };
+    case 'today':
+      return { ready: t`Today is ready`, off: t`No alarm today` };
+    case 'tomorrow':
+      return { ready: t`Tomorrow is ready`, off: t`No alarm tomorrow` };
+    case 'later':
+      return { ready: capitalise(t`${weekday} is ready`), off: t`No alarm ${weekday}` };
+  }
+}
+
 /** What there is to say of Home's morning. The key changes when that is news, and the name when it is only stale. */
 function noticeOf({ morning, alarm, now, hour12 }: Snapshot, isTaken: (key: string) => boolean) {
   if (!morning) return null;
-  const [day, name] = [morningName(morning, now.date), morning.context?.name ?? ''];
+  const [titles, name] = [titlesOf(morning, now.date), morning.context?.name ?? ''];
+  // With the app closed, the notice can outlive its morning.
+  const date = shortDate(morning.date);
   const key = `${morning.date} ${morning.wakeMinutes} ${morning.contextId}`;
   if (morning.status === 'off' && isTaken(key)) {
-    return {
-      key,
-      name,
-      title: `No alarm ${day}`,
-      body: `Your calendar changed: ${name} has no alarm that day.`,
-    };
+    return { key, name, title: titles.off, body: t`Your calendar changed: ${name} has no alarm on ${date}.` };
   }
   if (morning.status !== 'armed' || !alarm) return null;
-  const body = [formatTime(alarm.shownMinutes, hour12), name].filter(Boolean).join(' · ');
-  return { key, name, title: `${capitalise(day)} is ready`, body };
+  const body = [formatTime(alarm.shownMinutes, hour12), name, date].filter(Boolean).join(' · ');
+  return { key, name, title: titles.ready, body };
 }
 
 /** "Tomorrow is ready", once for each change of the armed date, time or context, and when a sync takes it away. */

@@ -497,8 +497,8 @@ describe('the notifications', () => {
     for (const day of ['02-20', '03-09', '03-11', '03-12'])
       await reopenOn(phone, `2027-${day} 12:00`, 'background');
     expect(written(phone.store.notified)).toEqual([
-      '03-07T22:00 Your subscription ends on Wed 10 Mar. After that, open the app each day to arm your next alarm. Calendars will no longer be read, and the watch and History beyond 7 days will be locked.',
-      '03-11T12:00 Your subscription has ended. Your next alarm is not affected. After it, open the app each day to arm the next. Calendars are no longer read, and the watch and History beyond 7 days are locked.',
+      '03-07T22:00 Your subscription ends on Wed 10 Mar. After that, open the app each day to arm your next alarm. Calendars, the watch and History beyond 7 days will be locked.',
+      '03-11T12:00 Your subscription has ended. Your next alarm is not affected. After it, open the app each day to arm the next. Calendars, the watch and History beyond 7 days are locked.',
     ]);
     expect(phone.store.notices).toHaveLength(1);
     await buy(phone);

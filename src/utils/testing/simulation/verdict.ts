@@ -1,6 +1,6 @@
 // What became of a morning, and whether the app was at fault.
 import { type AlarmAt, type Delivered, FakeIphone } from '../../../../plugins/system-alarm/testing';
-import { ALARM_WORDS } from '../../engine/alarmWords';
+import { alarmWords } from '../../engine/alarmWords';
 import { HOUR } from '../../planning/units';
 import { after, local } from './dates';
 import { type Row, silentRow, type TrueRows } from './history';
@@ -36,7 +36,7 @@ export function awaitMorning(life: Life, date: string, wish: Wish): Morning {
   const isPastLastWarning =
     system instanceof FakeIphone &&
     system.waiting.length === 0 &&
-    Boolean(system.delivered.findLast(({ date }) => date !== '')?.body.includes(ALARM_WORDS.lastEvening));
+    Boolean(system.delivered.findLast(({ date }) => date !== '')?.body.includes(alarmWords().lastEvening));
   const dueAt = wish.minutes === null ? null : life.at(date, wish.minutes);
   return { date, wish, dueAt, heard: [], notice: noticeAbout(life, date), isPastLastWarning };
 }
