@@ -66,6 +66,7 @@ const restrictedImports = ({ inPlugins = '', patterns = [], paths = [] } = {}) =
 const NOT_MESSAGES = {
   ignore: [
     '^[^A-Za-z]*$',
+    '^\\{(time|place)\\}$',
     '^[a-z][a-zA-Z0-9]*$',
     '^[a-zA-Z0-9]*([-_.:/#@%=][a-zA-Z0-9]*)+$',
     '^[A-Z0-9_]+$',
@@ -82,6 +83,8 @@ const NOT_MESSAGES = {
     'Error',
     '*Error',
     'super',
+    '*.execAsync',
+    'TurboModuleRegistry.get',
     '*.navigate',
     '*.replace',
     '*.push',
@@ -110,6 +113,7 @@ module.exports = defineConfig([
     ignores: [
       '**/*.test.*',
       'src/utils/{testing,storage,theme}/**',
+      'src/utils/calendars/{ics,google}/**',
       'src/utils/holidays/{generate,nameFixes}.ts',
     ],
     plugins: { lingui },

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { Button, Chip, Chips, Choice, Remark } from '../../components';
@@ -11,13 +12,14 @@ import { target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
 /** The screens that can be making a link, and take a calendar back. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- routes
 const EDITORS = ['RuleEditor', 'NewPattern', 'SavedPattern', 'DayKind'];
 
 function marksInWords(rule: Rule, count: number | null) {
-  if (!rule.enabled) return 'Switched off';
-  if (count === null) return 'Not read yet';
-  if (count === 0) return 'No event matches';
-  return count === 1 ? 'Marks 1 morning' : `Marks ${count} mornings`;
+  if (!rule.enabled) return t`Switched off`;
+  if (count === null) return t`Not read yet`;
+  if (count === 0) return t`No event matches`;
+  return plural(count, { one: 'Marks # morning', other: 'Marks # mornings' });
 }
 
 /** The links that read a calendar, each opening its rule, and the way to a new one. */
@@ -39,23 +41,23 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
   if (editor) {
     const goBack = () =>
       navigation.dispatch(StackActions.popTo(editor, { calendarSourceId }, { merge: true }));
-    return <Button label="Use this calendar" height={target.least} onPress={goBack} testID="calendar-link" />;
+    return (
+      <Button label={t`Use this calendar`} height={target.least} onPress={goBack} testID="calendar-link" />
+    );
   }
   if (linked.length === 0) {
     return (
       <>
-        <Remark icon="info" tone="soft">
-          It changes no morning until it is linked.
-        </Remark>
-        <Button label="Link to a place" height={target.least} onPress={add} testID="calendar-link" />
-        <Chips label="Other links" role="group" centred>
+        <Remark icon="info" tone="soft">{t`It changes no morning until it is linked.`}</Remark>
+        <Button label={t`Link to a place`} height={target.least} onPress={add} testID="calendar-link" />
+        <Chips label={t`Other links`} role="group" centred>
           <Chip
-            label="It has my shifts"
+            label={t`It has my shifts`}
             onPress={() => navigation.push('DayKind', { sort: 'shift', calendarSourceId })}
             testID="calendar-link-shift"
           />
           <Chip
-            label="It has school holidays"
+            label={t`It has school holidays`}
             onPress={() => navigation.push('DayKind', { sort: 'holiday', id: holiday?.id, calendarSourceId })}
             testID="calendar-link-holiday"
           />
@@ -73,11 +75,11 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
         return (
           <Choice
             key={rule.id}
-            label={(dayKind ?? context)?.name ?? 'A deleted place'}
+            label={(dayKind ?? context)?.name ?? t`A deleted place`}
             colour={context?.colour}
             hint={marksInWords(rule, isRead ? days.length : null)}
             icon="next"
-            accessibilityHint="Opens the link"
+            accessibilityHint={t`Opens the link`}
             onPress={() =>
               dayKind
                 ? navigation.push('DayKind', { id: dayKind.id, sort: dayKind.sort })
@@ -88,7 +90,7 @@ export function CalendarLinks({ sourceId: calendarSourceId }: { sourceId: string
         );
       })}
       <Button
-        label="Add another link"
+        label={t`Add another link`}
         icon="plus"
         kind="quiet"
         height={target.least}

@@ -22,12 +22,14 @@ const FREE_WITHOUT_WIDGETS = msg`Always free: places, rules, changes and backup.
 const FREE_FOR_EARLY_USERS = msg`You were here before the subscription, so your alarms arm themselves and your whole History stays free.`;
 
 /** Where a purchase leads. A feature without a screen of its own is on the one that opened the Paywall. */
+/* eslint-disable lingui/no-unlocalized-strings -- routes */
 const SCREEN_OF = {
   calendars: 'Calendars',
   watch: 'Watch',
   wholeHistory: null,
   backgroundArming: null,
 } as const;
+/* eslint-enable lingui/no-unlocalized-strings */
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const wanted = route.params?.wanted;

@@ -11,6 +11,7 @@ import type { BackupPort } from './port';
 
 export const MAX_FILE_MB = 50;
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- part of the file format
 const HEADING = 'Wake Time Planner backup\n';
 const CHECKSUM_LENGTH = 64;
 const CHECKED_FROM = HEADING.length + CHECKSUM_LENGTH + 1;

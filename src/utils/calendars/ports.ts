@@ -81,6 +81,7 @@ export interface CalendarPorts extends Pick<DeviceClock, 'offsetsAround'> {
 /** It has no cause, because a library's error can hold an event's title or the access token. */
 export class CalendarError extends Error {
   constructor(readonly problem: CalendarProblem) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- for developers
     super(`The calendar could not be read: ${problem}`);
   }
 }

@@ -9,6 +9,7 @@ import type { Files } from '../backup';
 const MIME_TYPE = 'application/octet-stream';
 const SHARED = 'backup-shared';
 /** Where the picker puts its copies. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- a folder
 const PICKED = 'DocumentPicker';
 
 function empty(name: string) {

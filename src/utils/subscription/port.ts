@@ -37,6 +37,7 @@ export type StoreProblem =
 
 export class StoreError extends Error {
   constructor(readonly problem: StoreProblem) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- for developers
     super(`The store gave no result: ${problem}`);
   }
 }
