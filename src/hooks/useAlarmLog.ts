@@ -11,7 +11,7 @@ export const APP_VERSION = expo.version;
 
 function systemName() {
   if (Platform.OS === 'ios') return `iOS ${Platform.Version}`;
-  if (Platform.OS !== 'android') return 'browser preview';
+  if (Platform.OS !== 'android') return 'browser';
   const { Release, Manufacturer, Model } = Platform.constants;
   return `Android ${Release}, ${Manufacturer} ${Model}`;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
 import {
@@ -33,7 +34,7 @@ export function useBackupRestore(onRestored?: (offer: Offer) => void, onChoose?:
 
   const restore = (chosen: Offer) =>
     void run(async () => {
-      setActivity('Restoring…');
+      setActivity(t`Restoring…`);
       const result = await app.backup.restore(chosen);
       if (!result.ok) return result.errors.form ?? null;
       if (result.snapshot.onboardingDone) haptics.arming(result.snapshot);
@@ -48,12 +49,12 @@ export function useBackupRestore(onRestored?: (offer: Offer) => void, onChoose?:
     problem,
     /** What is being waited for, if anything. */
     activity: isBusy ? activity : null,
-    openFile: () => open('Opening the file…', app.backup.openFile),
+    openFile: () => open(t`Opening the file…`, app.backup.openFile),
     openFound: (found: FoundBackup) =>
-      open(found.isOnPhone ? 'Checking the backup…' : 'Downloading from iCloud…', () =>
+      open(found.isOnPhone ? t`Checking the backup…` : t`Downloading from iCloud…`, () =>
         app.backup.openFound(found),
       ),
-    openReplaced: (copy: ReplacedCopy) => open('Checking the copy…', () => app.backup.openReplaced(copy)),
+    openReplaced: (copy: ReplacedCopy) => open(t`Checking the copy…`, () => app.backup.openReplaced(copy)),
     restore,
     decline: () => setOffer(null),
   };

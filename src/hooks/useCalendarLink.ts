@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { NOTHING_TRIED, queryOf, type Trial } from '../utils/calendars';
@@ -8,7 +9,7 @@ import { firstAllDayStay, sameLinkAs } from '../utils/planning/votes';
 import { useApp } from './useApp';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
-export const ALREADY_LINKED = 'Another rule already links these events. Correct that link instead.';
+export const alreadyLinked = () => t`Another rule already links these events. Correct that link instead.`;
 
 /** A calendar that could not be read keeps the matches that are stored. */
 function withFound(calendars: CalendarInputs, { found }: Trial): CalendarInputs {
@@ -53,13 +54,13 @@ export function useCalendarLink(draft: RuleDraft, dayKinds?: DayKind[]) {
   const calendars = useMemo(() => (trial ? withFound(stored, trial) : stored), [stored, trial]);
 
   function errorsOf(last: Trial): FieldErrors | null {
-    if (duplicate) return { keyword: ALREADY_LINKED };
+    if (duplicate) return { keyword: alreadyLinked() };
     if (last.refusal) return { keyword: last.refusal };
     const needsMeaning =
       givesPlace(draft) &&
       !draft.allDay &&
       firstAllDayStay(draft, withFound(stored, last).links, from) !== null;
-    return needsMeaning ? { allDay: 'Choose what an all-day event means.' } : null;
+    return needsMeaning ? { allDay: t`Choose what an all-day event means.` } : null;
   }
 
   return {

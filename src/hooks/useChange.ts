@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -79,7 +80,7 @@ export function useChange(openedOn: string) {
   function isDayClear() {
     const isClear =
       !offersToday || chosenDate !== null || touched.isOff || !((touched.wakeMinutes ?? NaN) > now.minutes);
-    if (!isClear) refuse({ day: 'Choose Today or Tomorrow.' });
+    if (!isClear) refuse({ day: t`Choose Today or Tomorrow.` });
     return isClear;
   }
 

@@ -2,17 +2,11 @@ import { useLocales } from 'expo-localization';
 import equal from 'fast-deep-equal';
 import { useMemo } from 'react';
 
-import {
-  comingHolidays,
-  createRegionSearch,
-  type Language,
-  namesByDate,
-  regionName,
-} from '../utils/holidays';
+import { comingHolidays, createRegionSearch, namesByDate, regionName } from '../utils/holidays';
 import { dayNumber } from '../utils/planning/days';
 import { useFirstMorning, useSnapshot } from './useSnapshot';
 
-const LANGUAGE: Language = 'en';
+const useLanguage = () => useSnapshot(({ language }) => language);
 
 /** It stays the same object while other settings change. */
 export const useHolidayChoice = () => useSnapshot(({ settings }) => settings.publicHolidays, equal);
@@ -25,20 +19,23 @@ export const useHolidayKind = () =>
 /** The ticked holidays, for a grid. */
 export function useHolidayNames() {
   const choice = useHolidayChoice();
-  return useMemo(() => (choice ? namesByDate(choice, LANGUAGE) : undefined), [choice]);
+  const language = useLanguage();
+  return useMemo(() => (choice ? namesByDate(choice, language) : undefined), [choice, language]);
 }
 
 /** A region's name and its coming holidays. Null for none, and for one that the table lacks. */
 export function useRegion(code: string | null) {
   const from = dayNumber(useFirstMorning());
+  const language = useLanguage();
   return useMemo(() => {
-    const holidays = code === null ? null : comingHolidays(code, from, LANGUAGE);
-    return code !== null && holidays ? { code, name: regionName(code, LANGUAGE), holidays } : null;
-  }, [code, from]);
+    const holidays = code === null ? null : comingHolidays(code, from, language);
+    return code !== null && holidays ? { code, name: regionName(code, language), holidays } : null;
+  }, [code, from, language]);
 }
 
 export function useRegionSearch(query: string) {
   const [{ regionCode }] = useLocales();
-  const search = useMemo(() => createRegionSearch(LANGUAGE, regionCode), [regionCode]);
+  const language = useLanguage();
+  const search = useMemo(() => createRegionSearch(language, regionCode), [language, regionCode]);
   return useMemo(() => search(query), [search, query]);
 }

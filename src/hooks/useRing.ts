@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { type AlarmErrorCode, SNOOZE_MINUTES } from '../../plugins/system-alarm';
@@ -12,8 +13,8 @@ export const useHasRing = () =>
 
 const whyNoSnooze = (code: AlarmErrorCode) =>
   code === 'ERR_ALARM_PERMISSION'
-    ? 'It cannot snooze, because alarms are turned off for this app.'
-    : 'The phone refused the snooze, so it goes on ringing.';
+    ? t`It cannot snooze, because alarms are turned off for this app.`
+    : t`The phone refused the snooze, so it goes on ringing.`;
 
 /** The alarm that is ringing or snoozed, if any.  */
 export function useRing() {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
 import { type AlarmErrorCode, TEST_RING_DELAY_SECONDS, type TestRing } from '../../plugins/system-alarm';
@@ -7,9 +8,6 @@ import { haptics } from './haptics';
 import { useEngine } from './useApp';
 import { useHasRing } from './useRing';
 import { phoneReport, useAppState, useSnapshot } from './useSnapshot';
-
-/** The lock screen shows it beside the time. */
-const LABEL = 'Test ring';
 
 export type PlaceStyle = Pick<Context, 'sound' | 'vibratesFirst'>;
 export type TestRingEnding = Exclude<TestRing['status'], 'waiting' | 'ringing'>;
@@ -46,7 +44,11 @@ export function useStartTestRing(style?: PlaceStyle) {
     async start() {
       setRefused(null);
       if (permission === 'undetermined') await engine.requestAlarmPermission();
-      const code = await engine.startTestRing({ label: LABEL, ...ringStyleOf(style ?? nextPlace) });
+      // The lock screen shows the label beside the time.
+      const code = await engine.startTestRing({
+        label: t({ message: 'Test ring', comment: 'A noun: a trial of the alarm' }),
+        ...ringStyleOf(style ?? nextPlace),
+      });
       setRefused(code && { cause: code === 'ERR_ALARM_BUSY' && hasRing ? 'snoozed' : code, alarmAt });
       return code === null;
     },

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button } from '../controls/Button';
 import { Text } from '../layout/Text';
 import { Dialog } from './Dialog';
@@ -31,10 +33,10 @@ export function Confirm({ title, detail, confirmLabel, cancelLabel, onConfirm, o
 
 export const ConfirmDiscard = (props: Pick<Props, 'onConfirm' | 'onCancel'>) => (
   <Confirm
-    title="Discard your changes?"
-    detail="They have not been saved."
-    confirmLabel="Discard"
-    cancelLabel="Keep editing"
+    title={t`Discard your changes?`}
+    detail={t`They have not been saved.`}
+    confirmLabel={t`Discard`}
+    cancelLabel={t`Keep editing`}
     {...props}
   />
 );

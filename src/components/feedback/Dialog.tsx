@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ComponentProps, createContext, use, useEffect } from 'react';
 import { Modal } from 'react-native';
 
@@ -13,7 +14,7 @@ interface Props extends ComponentProps<typeof Sheet> {
 }
 
 /** A question over the screen. `Alert.alert` would do nothing in a browser. */
-export function Dialog({ actions, children, cancelLabel = 'Cancel', ...sheet }: Props) {
+export function Dialog({ actions, children, cancelLabel = t`Cancel`, ...sheet }: Props) {
   const { title, onClose } = sheet;
   const isInterrupted = use(Interrupted);
   useEffect(() => void (isInterrupted && onClose()), [isInterrupted, onClose]);

@@ -1,10 +1,20 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { styled } from 'styled-components/native';
 
-import { capitalise } from '../../utils/format/dates';
 import { CONTEXT_COLOURS, type ContextColour } from '../../utils/planning/types';
 import { Icon } from '../layout/Icon';
 import { Dot, Row } from '../layout/boxes';
 import { Touchable } from '../controls/Touchable';
+
+const NAMES: Record<ContextColour, MessageDescriptor> = {
+  amber: msg({ message: 'Amber', context: 'colour' }),
+  sky: msg({ message: 'Sky', context: 'colour' }),
+  iris: msg({ message: 'Iris', context: 'colour' }),
+  teal: msg({ message: 'Teal', context: 'colour' }),
+  rose: msg({ message: 'Rose', context: 'colour' }),
+  lemon: msg({ message: 'Lemon', context: 'colour' }),
+};
 
 const Swatch = styled(Dot)`
   align-self: center;
@@ -19,13 +29,13 @@ interface Props {
 
 export function ColourPicker({ chosen, onChange }: Props) {
   return (
-    <Row role="radiogroup" aria-label="Colour" style={{ gap: 0, justifyContent: 'space-between' }}>
+    <Row role="radiogroup" aria-label={t`Colour`} style={{ gap: 0, justifyContent: 'space-between' }}>
       {CONTEXT_COLOURS.map((colour) => (
         <Touchable
           key={colour}
           role="radio"
           aria-checked={colour === chosen}
-          aria-label={capitalise(colour)}
+          aria-label={t(NAMES[colour])}
           onPress={() => onChange(colour)}
         >
           <Swatch $tone={colour} $size={colour === chosen ? 44 : 34}>

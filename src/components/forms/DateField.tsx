@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { nightAndMorning } from '../../utils/format/dates';
 import { isRealDate } from '../../utils/planning/days';
 import { IconButton } from '../controls/Button';
@@ -34,7 +36,7 @@ export function DateField({ label, date, onChange, error, optional, testID }: Pr
         {optional && date ? (
           <IconButton
             icon="close"
-            label={`Clear: ${label}`}
+            label={t({ message: `Clear: ${label}`, comment: 'Empties the field with this label' })}
             onPress={() => onChange(null)}
             testID={`${testID}-clear`}
           />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState } from 'react';
@@ -47,7 +48,13 @@ export function Picker({ mode, value, onChange, label, hour12, invalid, large, t
       <Dialog
         title={label}
         onClose={() => close('')}
-        actions={<Button label={`Use ${written}`} onPress={() => close(startingPoint)} testID="picker-use" />}
+        actions={
+          <Button
+            label={t({ message: `Use ${written}`, comment: 'Accepts this time or date' })}
+            onPress={() => close(startingPoint)}
+            testID="picker-use"
+          />
+        }
       >
         <DateTimePicker
           {...onIphone}
@@ -63,7 +70,7 @@ export function Picker({ mode, value, onChange, label, hour12, invalid, large, t
     return <DateTimePicker {...onIphone} display={large ? 'spinner' : 'compact'} style={style} />;
   }
 
-  const text = value ? written : `Choose a ${mode}`;
+  const text = value ? written : mode === 'time' ? t`Choose a time` : t`Choose a date`;
   const open = () =>
     Platform.OS === 'ios'
       ? setIsChoosing(true)

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import { modulo } from '../../utils/planning/days';
@@ -15,7 +16,11 @@ export function WakeDial(props: TimePickerProps) {
     <Chip
       key={step}
       label={`${step < 0 ? '−' : '+'}${STEP_MINUTES}`}
-      aria-label={`${STEP_MINUTES} minutes ${step < 0 ? 'earlier' : 'later'}`}
+      aria-label={
+        step < 0
+          ? t`${{ minutes: STEP_MINUTES }} minutes earlier`
+          : t`${{ minutes: STEP_MINUTES }} minutes later`
+      }
       onPress={() => onChange(Number.isNaN(minutes) ? WHEN_EMPTY : modulo(minutes + step, 1440))}
     />
   ));

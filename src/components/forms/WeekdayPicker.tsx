@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { shortWeekdayName, weekdayName } from '../../utils/format/dates';
+import { capitalise, shortWeekdayName, weekdayName } from '../../utils/format/dates';
 import { WEEKDAYS } from '../../utils/planning/types';
 import { space, target } from '../../utils/theme/theme';
 import { Touchable } from '../controls/Touchable';
@@ -50,7 +50,7 @@ export function WeekdayPicker({ label, weekdays = WEEKDAYS, chosen, single, onPr
           >
             <Face $on={on}>
               <Text preset="label" tone={on ? 'onFill' : 'soft'} centred>
-                {shortWeekdayName(weekday)}
+                {capitalise(shortWeekdayName(weekday))}
               </Text>
             </Face>
           </Touchable>

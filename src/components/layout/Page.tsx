@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +43,7 @@ export function Page({ title, onBack, children, footer }: Props) {
       >
         <View style={column}>
           <Header $gap="xs">
-            <IconButton icon="back" label="Back" onPress={onBack} />
+            <IconButton icon="back" label={t`Back`} onPress={onBack} />
             <Text preset="title" role="heading">
               {title}
             </Text>

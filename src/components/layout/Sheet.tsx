@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,7 +57,7 @@ export function Sheet({ title, subtitle, onClose, children, actions }: Props) {
               </Text>
             )}
           </Fill>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} onPress={onClose} />
         </Row>
         <ScrollView bounces={false} style={{ flexGrow: 0, marginHorizontal: -space.m }}>
           <Stack style={{ paddingHorizontal: space.m }}>{children}</Stack>

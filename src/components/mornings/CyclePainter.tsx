@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { daysIntoWeek } from '../../utils/format/cells';
@@ -17,7 +18,7 @@ import { type GridLook, MorningGrid } from './MorningGrid';
 /** A short cycle is drawn several times over, so that its rhythm shows. */
 const LEAST_DAYS = 14;
 
-const WRONG_LENGTH = `Enter a number from ${MIN_CYCLE_DAYS} to ${MAX_CYCLE_DAYS}.`;
+const wrongLength = () => t`Enter a number from ${MIN_CYCLE_DAYS} to ${MAX_CYCLE_DAYS}.`;
 
 interface Props {
   /** One with the id null makes "nothing" a choice. */
@@ -101,9 +102,17 @@ export function CyclePainter({
   const slim = { kind: 'quiet', height: target.least, style: { flexGrow: 1 } } as const;
   return (
     <>
-      <Field label={words.length} error={ids.length === 0 && (error || !isTyping) ? WRONG_LENGTH : undefined}>
+      <Field
+        label={words.length}
+        error={ids.length === 0 && (error || !isTyping) ? wrongLength() : undefined}
+      >
         <Row>
-          <IconButton icon="minus" label="Shorter" onPress={() => step(-1)} testID={`${testID}-shorter`} />
+          <IconButton
+            icon="minus"
+            label={t({ message: 'Shorter', comment: 'Takes a day off the cycle' })}
+            onPress={() => step(-1)}
+            testID={`${testID}-shorter`}
+          />
           <Input
             aria-label={words.length}
             inputMode="numeric"
@@ -117,7 +126,12 @@ export function CyclePainter({
             style={{ width: 88, textAlign: 'center' }}
             testID={`${testID}-length`}
           />
-          <IconButton icon="plus" label="Longer" onPress={() => step(1)} testID={`${testID}-longer`} />
+          <IconButton
+            icon="plus"
+            label={t({ message: 'Longer', comment: 'Adds a day to the cycle' })}
+            onPress={() => step(1)}
+            testID={`${testID}-longer`}
+          />
         </Row>
       </Field>
       {ids.length > 0 && (

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { Place } from '../../utils/format/cells';
 import { shapeOf } from '../../utils/format/stays';
 import type { DayKindSort } from '../../utils/planning/types';
@@ -21,7 +23,11 @@ export function GridKey({ contexts, sorts = [] }: { contexts: Place[]; sorts?: D
       {sorts.map((sort) => (
         <Row key={sort} $gap="xs">
           <DateMark mark={sort} />
-          <Text preset="caption">{sort === 'shift' ? 'Shift' : 'Holiday'}</Text>
+          <Text preset="caption">
+            {sort === 'shift'
+              ? t({ message: 'Shift', comment: 'A work shift' })
+              : t({ message: 'Holiday', comment: 'A day off: a public or school holiday' })}
+          </Text>
         </Row>
       ))}
     </Row>

@@ -1,4 +1,5 @@
 // The one grid of mornings: Home's strip, the month and every preview.
+import { t } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
 import { Fragment, memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -56,7 +57,7 @@ const DrawnWeek = memo(function DrawnWeek({ week, look, selected, chosen }: RowP
     <View style={styles.row}>
       {!look.isStrip && (
         <Text
-          aria-label={`Week ${number}`}
+          aria-label={t`Week ${number}`}
           role="heading"
           aria-level={3}
           allowFontScaling={false}

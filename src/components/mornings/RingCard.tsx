@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, type View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -52,7 +53,7 @@ export function RingCard({ snoozeMinutes, snoozedText, onStop, onSnooze }: Props
     <Card $gap="xl">
       {!snoozedText && <BreathingBorder />}
       <Button
-        label="Stop"
+        label={t({ message: 'Stop', comment: 'The button that ends a ringing alarm' })}
         kind="outlined"
         large
         height={target.answer}
@@ -69,7 +70,7 @@ export function RingCard({ snoozeMinutes, snoozedText, onStop, onSnooze }: Props
         ) : (
           <Button
             ref={snooze}
-            label={`Snooze ${snoozeMinutes} min`}
+            label={t`Snooze ${{ minutes: snoozeMinutes }} min`}
             large
             height={target.snooze}
             onPress={onSnooze}
@@ -88,7 +89,14 @@ export function StopCard({ onStop }: Pick<Props, 'onStop'>) {
   return (
     <Card>
       <BreathingBorder />
-      <Button ref={stop} label="Stop" large height={target.snooze} onPress={onStop} testID="ringing-stop" />
+      <Button
+        ref={stop}
+        label={t`Stop`}
+        large
+        height={target.snooze}
+        onPress={onStop}
+        testID="ringing-stop"
+      />
     </Card>
   );
 }

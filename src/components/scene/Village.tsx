@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import equal from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -171,7 +172,7 @@ export function Village({ houses, asks, onPress }: Props) {
       <Hills />
       <View
         style={isList ? styles.list : styles.street}
-        {...(onPress && { role: asks ? 'group' : 'radiogroup', 'aria-label': 'Where you wake up' })}
+        {...(onPress && { role: asks ? 'group' : 'radiogroup', 'aria-label': t`Where you wake up` })}
       >
         {houses.map((house, index) => (
           <Place

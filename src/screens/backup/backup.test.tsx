@@ -164,7 +164,7 @@ test('Delete all data names what a restore replaced, and deletes nothing unless 
   await restore(phone, await saveBackup(phone));
   await show(phone.app);
   await tap('home-settings', 'delete-all');
-  shows(/also those that a restore replaced/);
+  shows(/also removes those that a restore replaced/);
   await tap('confirm');
   shows(/could not be removed, so your data was not deleted/);
   expect(pending(phone)).toEqual(['2027-02-09T06:15Z']);

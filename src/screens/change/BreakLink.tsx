@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -15,8 +16,8 @@ export function BreakLink({ date }: { date: string }) {
   if (!rule) return null;
   return (
     <Button
-      label={`Part of “${ruleTitle(rule)}”`}
-      accessibilityHint="Opens the break"
+      label={t`Part of “${{ name: ruleTitle(rule) }}”`}
+      accessibilityHint={t`Opens the break`}
       kind="quiet"
       icon="calendar"
       height={target.least}

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Chip, Chips, Row, Sheet, Stack, WakeDial } from '../../components';
 import type { Change } from '../../hooks/useChange';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { longDate, shortDate } from '../../utils/format/dates';
+import { capitalise, longDate, shortDate } from '../../utils/format/dates';
 import { BreakLink } from './BreakLink';
 import { SheetMessage } from './SheetMessage';
 import { WaysBack } from './WaysBack';
@@ -34,10 +35,14 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
 
   return (
     <Sheet
-      title={width / fontScale < ROOM_FOR_LONG_DATE ? shortDate(date) : longDate(date)}
+      title={capitalise(width / fontScale < ROOM_FOR_LONG_DATE ? shortDate(date) : longDate(date))}
       onClose={onCancel}
       actions={
-        <Button label="Save" onPress={async () => (await change.save()) && close()} testID="override-save" />
+        <Button
+          label={t`Save`}
+          onPress={async () => (await change.save()) && close()}
+          testID="override-save"
+        />
       }
     >
       <Stack
@@ -46,17 +51,17 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
         onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
       >
         {change.offersToday && (
-          <Chips label="Which day" centred>
+          <Chips label={t`Which day`} centred>
             <Chip
-              label="Today"
-              aria-label={`Today, ${shortDate(today)}`}
+              label={t`Today`}
+              aria-label={`${t`Today`}, ${shortDate(today)}`}
               selected={change.chosenDate === today}
               onPress={() => change.pickDate(today)}
               testID="override-today"
             />
             <Chip
-              label="Tomorrow"
-              aria-label={`Tomorrow, ${shortDate(first)}`}
+              label={t`Tomorrow`}
+              aria-label={`${t`Tomorrow`}, ${shortDate(first)}`}
               selected={change.chosenDate === first}
               onPress={() => change.pickDate(first)}
               testID="override-tomorrow"
@@ -66,7 +71,7 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
         <SheetMessage change={change} />
         <View style={{ opacity: isOff ? 0.6 : 1 }}>
           <WakeDial
-            label="Wake time"
+            label={t`Wake time`}
             minutes={change.minutes}
             hour12={hour12}
             invalid={Boolean(errors.time)}
@@ -74,7 +79,7 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
             testID="override-time"
           />
         </View>
-        <Chips label="Place" centred>
+        <Chips label={t`Place`} centred>
           {contexts.map(({ id, name, colour }) => (
             <Chip
               key={id}
@@ -87,7 +92,7 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
           ))}
         </Chips>
         {dayKinds.length > 0 && (
-          <Chips label="Kind of day" role="group" centred>
+          <Chips label={t`Kind of day`} role="group" centred>
             {dayKinds.map(({ id, name }) => (
               <Chip
                 key={id}
@@ -102,13 +107,18 @@ export function ChangeForm({ change, onSwap, onCancel, close }: Props) {
         )}
         <Row $wrap style={{ justifyContent: 'center' }}>
           <Chip
-            label="No alarm"
+            label={t`No alarm`}
             role="checkbox"
             selected={isOff}
             onPress={() => change.setOff(!isSwitchedOff)}
             testID="override-off"
           />
-          <Chip label="Swap" aria-label="Swap with another morning" onPress={onSwap} testID="override-swap" />
+          <Chip
+            label={t({ message: 'Swap', comment: 'A verb: exchange two mornings’ places' })}
+            aria-label={t`Swap with another morning`}
+            onPress={onSwap}
+            testID="override-swap"
+          />
         </Row>
         <BreakLink date={date} />
         <WaysBack change={change} close={close} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, DateField, ErrorText, MorningGrid, Sheet } from '../../components';
@@ -38,21 +39,21 @@ export function SwapForm({
   }
 
   async function save() {
-    if (!other) return refuse({ swap: 'Choose the morning to swap with.' });
+    if (!other) return refuse({ swap: t`Choose the morning to swap with.` });
     if (await change.swapWith(other)) close();
   }
 
   const look = useGridLook('swap', choose);
   return (
     <Sheet
-      title={`Swap ${shortDate(date)}`}
-      subtitle="The two mornings exchange places"
+      title={t`Swap ${{ date: shortDate(date) }}`}
+      subtitle={t`The two mornings exchange places`}
       onClose={onBack}
       actions={
         <>
           <ErrorText message={errors.form ?? errors.time ?? errors.swap} />
           <Button
-            label={other && !errors.swap ? `Swap with ${shortDate(other)}` : 'Swap'}
+            label={other && !errors.swap ? t`Swap with ${{ date: shortDate(other) }}` : t`Swap`}
             onPress={save}
             testID="override-save"
           />
@@ -67,7 +68,7 @@ export function SwapForm({
         look={look}
         selected={other ?? date}
       />
-      <DateField label="With the morning of" date={other} onChange={choose} testID="swap-date" />
+      <DateField label={t`With the morning of`} date={other} onChange={choose} testID="swap-date" />
     </Sheet>
   );
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Row } from '../../components';
 import type { Change } from '../../hooks/useChange';
 import { undoLabel } from '../../utils/format/changes';
@@ -23,12 +25,17 @@ export function WaysBack({ change: { stored, takeBack }, close }: { change: Chan
         />
       )}
       {canPutBack && (
-        <Button {...LINK} label="Put back" onPress={pressing('putBack')} testID="override-put-back" />
+        <Button
+          {...LINK}
+          label={t({ message: 'Put back', comment: 'Returns a changed morning to its usual plan' })}
+          onPress={pressing('putBack')}
+          testID="override-put-back"
+        />
       )}
       {swappedWith && (
         <Button
           {...LINK}
-          label={`Put both back, with ${shortDate(swappedWith)}`}
+          label={t`Put both back, with ${{ date: shortDate(swappedWith) }}`}
           onPress={pressing('putBothBack')}
           testID="override-put-both-back"
         />

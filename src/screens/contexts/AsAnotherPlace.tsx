@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Chip, Chips, Field } from '../../components';
@@ -6,11 +7,11 @@ import { haveSameTimes, shifted } from '../../utils/planning/weekTimes';
 import type { TimesProps } from './timesProps';
 
 const SHIFTS = [
-  { minutes: -30, label: '30 minutes earlier' },
-  { minutes: -60, label: '1 hour earlier' },
-  { minutes: 30, label: '30 minutes later' },
-  { minutes: 60, label: '1 hour later' },
-  { minutes: 0, label: 'The same times' },
+  { minutes: -30, label: msg`${{ minutes: 30 }} minutes earlier` },
+  { minutes: -60, label: msg`1 hour earlier` },
+  { minutes: 30, label: msg`${{ minutes: 30 }} minutes later` },
+  { minutes: 60, label: msg`1 hour later` },
+  { minutes: 0, label: msg`The same times` },
 ];
 
 const SHARING = { flexGrow: 1 };
@@ -31,12 +32,15 @@ export function AsAnotherPlace({
   }
 
   return (
-    <Field label="Copy the times of another place">
-      <Chips label="Copy the times of">
+    <Field label={t`Copy the times of another place`}>
+      <Chips label={t`Copy the times of`}>
         {others.map((place) => (
           <Chip
             key={place.id}
-            label={`As ${place.name}`}
+            label={t({
+              message: `As ${{ place: place.name }}`,
+              comment: 'Takes the same times as this place',
+            })}
             colour={place.colour}
             selected={place === source}
             onPress={() => copy(place, 0)}
@@ -45,13 +49,13 @@ export function AsAnotherPlace({
         ))}
       </Chips>
       {source && (
-        <Chips label="Earlier or later">
+        <Chips label={t`Earlier or later`}>
           {SHIFTS.map(({ minutes, label }) => {
             const copied = shifted(source, minutes);
             return (
               <Chip
                 key={minutes}
-                label={label}
+                label={t(label)}
                 selected={copied !== null && haveSameTimes(copied, times)}
                 disabled={!copied}
                 onPress={() => copy(source, minutes)}

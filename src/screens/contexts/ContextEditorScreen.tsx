@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -26,7 +27,14 @@ import { SoundField } from './SoundField';
 import type { TimesProps } from './timesProps';
 import { WeekendField } from './WeekendField';
 
-const SUGGESTED_NAMES = ['With the kids', 'On my own', 'Partner’s'];
+const suggestedNames = () => [
+  t({ message: 'With the kids', comment: 'A suggested name for a place. At most 24 letters' }),
+  t({ message: 'On my own', comment: 'A suggested name for a place. At most 24 letters' }),
+  t({
+    message: 'Partner’s',
+    comment: 'A suggested name for a place: the partner’s home. At most 24 letters',
+  }),
+];
 
 /** Spelled out in a draft, so that choosing a sound and then the standard one again is no edit. */
 const USUAL_RING = { sound: undefined, vibratesFirst: false };
@@ -40,8 +48,7 @@ const newContext = (others: Context[]): Context => ({
   createdAt: new Date().toISOString(),
 });
 
-const AFTER_DELETING =
-  'Where a rule points to it, the app will ask. A break, or a time that you set for a morning, still applies. History keeps its name.';
+const AFTER_DELETING = msg`Where a rule points to it, the app will ask. A break, or a time that you set for a morning, still applies. History keeps its name.`;
 
 export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextEditor'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
@@ -66,13 +73,13 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
 
   return (
     <Page
-      title={route.params.id ? 'Edit place' : 'New place'}
+      title={route.params.id ? t`Edit place` : t`New place`}
       onBack={navigation.goBack}
       footer={
         <>
           <ErrorText message={errors.form} />
           <Button
-            label="Save"
+            label={t`Save`}
             onPress={() => finish({ type: 'saveContext', context: draft })}
             testID="context-save"
           />
@@ -80,10 +87,10 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
       }
     >
       <Form>
-        <Field label="Name" error={errors.name}>
+        <Field label={t`Name`} error={errors.name}>
           <Input
-            aria-label="Name"
-            placeholder="Home, Kids, Studio…"
+            aria-label={t`Name`}
+            placeholder={t`Home, Kids, Studio…`}
             value={draft.name}
             invalid={Boolean(errors.name)}
             autoCorrect={false}
@@ -92,20 +99,20 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
             testID="context-name"
           />
           {draft.name === '' && (
-            <Chips label="Suggested names" role="group" scrolls>
-              {SUGGESTED_NAMES.filter((name) => contexts.every((other) => other.name !== name)).map(
-                (name) => (
-                  <Chip key={name} label={name} onPress={() => change({ name })} />
-                ),
-              )}
+            <Chips label={t`Suggested names`} role="group" scrolls>
+              {suggestedNames()
+                .filter((name) => contexts.every((other) => other.name !== name))
+                .map((name, index) => (
+                  <Chip key={index} label={name} onPress={() => change({ name })} />
+                ))}
             </Chips>
           )}
         </Field>
         {/* A new place is quickest made from another. A saved one shows its own times first. */}
         {!route.params.id && copying}
-        <Field label="Usual wake time" error={errors.defaultWake}>
+        <Field label={t`Usual wake time`} error={errors.defaultWake}>
           <WakeDial
-            label="Usual wake time"
+            label={t`Usual wake time`}
             minutes={draft.defaultWake}
             hour12={hour12}
             invalid={Boolean(errors.defaultWake)}
@@ -117,12 +124,12 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
         <SingleDays {...week} />
         {route.params.id !== undefined && copying}
         <SoundField style={draft} onChange={change} />
-        <Field label="Colour">
+        <Field label={t`Colour`}>
           <ColourPicker chosen={draft.colour} onChange={(colour) => change({ colour })} />
         </Field>
         {saved && (
           <Button
-            label="Delete this place"
+            label={t`Delete this place`}
             kind="plain"
             tone="failed"
             // With too few places there is nothing to confirm: the engine's refusal is the message.
@@ -133,10 +140,10 @@ export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextE
       </Form>
       {saved && isDeleting && (
         <ConfirmEdit
-          title={`Delete ${saved.name}?`}
+          title={t`Delete ${{ name: saved.name }}?`}
           edit={{ contexts: others }}
-          note={AFTER_DELETING}
-          confirmLabel="Delete"
+          note={t(AFTER_DELETING)}
+          confirmLabel={t`Delete`}
           onConfirm={remove}
           onCancel={() => setIsDeleting(false)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Choice, Form, Page, Remark, Stack, Text } from '../../components';
@@ -7,11 +8,11 @@ import { formatTime } from '../../utils/planning/time';
 import { MAX_CONTEXTS, MIN_CONTEXTS } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
 
-const GUIDANCE = [
-  'Add two or three places where you sleep: your own home, a partner’s, the week with the kids.',
-  'Good. Add at least one more.',
-  'Tap a place to change it. There is room for one more.',
-  'Tap a place to change it. Three is the most.',
+const guidance = () => [
+  t`Add two or three places where you sleep: your own home, a partner’s, the week with the kids.`,
+  t`Good. Add at least one more.`,
+  t`Tap a place to change it. There is room for one more.`,
+  t`Tap a place to change it. Three is the most.`,
 ];
 
 export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
@@ -21,11 +22,11 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
   const [isSettingUp] = useState(!enough);
   return (
     <Page
-      title="Your places"
+      title={t`Your places`}
       onBack={navigation.goBack}
       footer={
         <Button
-          label={isSettingUp ? 'Next: your pattern' : 'Done'}
+          label={isSettingUp ? t`Next: your pattern` : t`Done`}
           disabled={!enough}
           onPress={() =>
             isSettingUp ? navigation.navigate('Patterns', { isSettingUp }) : navigation.popTo('Home')
@@ -35,7 +36,7 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
       }
     >
       <Form>
-        <Text tone="soft">{GUIDANCE[contexts.length]}</Text>
+        <Text tone="soft">{guidance()[contexts.length]}</Text>
         <Stack>
           {contexts.map((context) => (
             <Choice
@@ -51,7 +52,7 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
             />
           ))}
           <Button
-            label="Add a place"
+            label={t`Add a place`}
             icon="plus"
             kind={enough ? 'outlined' : 'filled'}
             disabled={contexts.length >= MAX_CONTEXTS}
@@ -60,9 +61,10 @@ export function ContextsScreen({ navigation }: ScreenProps<'Contexts'>) {
           />
         </Stack>
         {isSettingUp && (
-          <Remark icon="calendar" tone="soft">
-            Next you choose how your nights take turns, and the alarm is armed.
-          </Remark>
+          <Remark
+            icon="calendar"
+            tone="soft"
+          >{t`Next you choose how your nights take turns, and the alarm is armed.`}</Remark>
         )}
       </Form>
     </Page>

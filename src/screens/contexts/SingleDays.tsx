@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, Choice, Field, IconButton, Row, Text, TimePicker } from '../../components';
 import { exceptionsInWords } from '../../utils/format/contexts';
-import { shortWeekdayName, weekdayName } from '../../utils/format/dates';
+import { capitalise, shortWeekdayName, weekdayName } from '../../utils/format/dates';
 import { type Wake, WEEKDAYS } from '../../utils/planning/types';
 import { withWake } from '../../utils/planning/weekTimes';
 import { target } from '../../utils/theme/theme';
@@ -18,8 +19,8 @@ function Day({ weekday, times, errors, hour12, onChange }: TimesProps & { weekda
     <Field error={error}>
       <Row $wrap>
         <Chip
-          label={shortWeekdayName(weekday)}
-          aria-label={`Alarm on ${weekdayName(weekday)}`}
+          label={capitalise(shortWeekdayName(weekday))}
+          aria-label={t`Alarm on ${{ weekday: weekdayName(weekday) }}`}
           role="checkbox"
           selected={wake !== 'off'}
           onPress={() => set(wake === 'off' ? (times.wakeBeforeOff?.[weekday] ?? null) : 'off')}
@@ -29,12 +30,10 @@ function Day({ weekday, times, errors, hour12, onChange }: TimesProps & { weekda
         <Row $gap="xs" style={{ flexGrow: 1, flexBasis: 100 * fontScale + target.least }}>
           <View style={{ flex: 1 }}>
             {wake === 'off' ? (
-              <Text tone="soft" style={{ paddingHorizontal: 12 }}>
-                No alarm
-              </Text>
+              <Text tone="soft" style={{ paddingHorizontal: 12 }}>{t`No alarm`}</Text>
             ) : (
               <TimePicker
-                label={`Wake time on ${weekdayName(weekday)}`}
+                label={t`Wake time on ${{ weekday: weekdayName(weekday) }}`}
                 minutes={wake ?? times.defaultWake}
                 hour12={hour12}
                 invalid={Boolean(error)}
@@ -47,7 +46,7 @@ function Day({ weekday, times, errors, hour12, onChange }: TimesProps & { weekda
             {typeof wake === 'number' && (
               <IconButton
                 icon="undo"
-                label={`Usual time on ${weekdayName(weekday)}`}
+                label={t`Usual time on ${{ weekday: weekdayName(weekday) }}`}
                 onPress={() => set(null)}
               />
             )}
@@ -64,8 +63,8 @@ export function SingleDays(props: TimesProps) {
   if (!isOpen) {
     return (
       <Choice
-        label="Single days"
-        hint={exceptionsInWords(props.times, props.hour12) || 'Another time, or no alarm, on one day'}
+        label={t`Single days`}
+        hint={exceptionsInWords(props.times, props.hour12) || t`Another time, or no alarm, on one day`}
         icon="down"
         aria-expanded={false}
         onPress={() => setIsOpen(true)}
@@ -74,7 +73,7 @@ export function SingleDays(props: TimesProps) {
     );
   }
   return (
-    <Field label="Single days" hint="Tap a day to switch its alarm off or on.">
+    <Field label={t`Single days`} hint={t`Tap a day to switch its alarm off or on.`}>
       {WEEKDAYS.map((weekday) => (
         <Day key={weekday} weekday={weekday} {...props} />
       ))}

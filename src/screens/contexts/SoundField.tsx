@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -10,16 +11,28 @@ import { TestRingButton } from '../help/TestRingButton';
 
 const SOUNDS = {
   standard: {
-    name: 'Standard',
+    name: msg({ message: 'Standard', context: 'alarm sound' }),
     about: Platform.select({
-      ios: 'The iPhone’s own alarm sound. Only a test ring can play it.',
-      default: 'A bright, quick tune.',
+      ios: msg`The iPhone’s own alarm sound. Only a test ring can play it.`,
+      default: msg`A bright, quick tune.`,
     }),
   },
-  dawn: { name: 'Dawn', about: 'Soft and slow, for when others are asleep.' },
-  chimes: { name: 'Chimes', about: 'Clear bells, as from a clock tower.' },
-  pulse: { name: 'Pulse', about: 'A bedside clock’s insistent beeps.' },
-  siren: { name: 'Siren', about: 'Harsh, for the heaviest sleeper.' },
+  dawn: {
+    name: msg({ message: 'Dawn', context: 'alarm sound' }),
+    about: msg`Soft and slow, for when others are asleep.`,
+  },
+  chimes: {
+    name: msg({ message: 'Chimes', context: 'alarm sound' }),
+    about: msg`Clear bells, as from a clock tower.`,
+  },
+  pulse: {
+    name: msg({ message: 'Pulse', context: 'alarm sound' }),
+    about: msg`A bedside clock’s insistent beeps.`,
+  },
+  siren: {
+    name: msg({ message: 'Siren', context: 'alarm sound' }),
+    about: msg`Harsh, for the heaviest sleeper.`,
+  },
 };
 
 /** iOS 26.0 plays an error tone for an app's own sound, so the alarm module keeps to the standard one there. */
@@ -41,12 +54,12 @@ export function SoundField({
     onChange(change);
   }
   return (
-    <Field label="Sound">
-      <Chips label="Sound">
+    <Field label={t`Sound`}>
+      <Chips label={t`Sound`}>
         {[undefined, ...PLACE_SOUNDS].map((each) => (
           <Chip
             key={each ?? 'standard'}
-            label={SOUNDS[each ?? 'standard'].name}
+            label={t(SOUNDS[each ?? 'standard'].name)}
             selected={each === sound}
             onPress={() => (choose({ sound: each }), preview(each))}
             // The four stand in one row, from soft to harsh.
@@ -56,27 +69,28 @@ export function SoundField({
         ))}
       </Chips>
       <Text preset="caption" tone="soft">
-        {SOUNDS[sound ?? 'standard'].about}
+        {t(SOUNDS[sound ?? 'standard'].about)}
       </Text>
       {sound && playsOnlyStandard() && (
-        <Note>This iPhone rings with its standard sound until you update it to iOS 26.1 or later.</Note>
+        <Note>{t`This iPhone rings with its standard sound until you update it to iOS 26.1 or later.`}</Note>
       )}
       {Platform.OS === 'android' && (
         <Card $gap="xs">
           <Toggle
-            label="Vibrate first"
+            label={t`Vibrate first`}
             on={vibratesFirst}
             onChange={(on) => choose({ vibratesFirst: on })}
             testID="context-vibrate"
           />
-          <Text preset="caption" tone="soft">
-            It only vibrates for a minute, and then the sound starts. A test ring vibrates for ten seconds.
-          </Text>
+          <Text
+            preset="caption"
+            tone="soft"
+          >{t`It only vibrates for a minute, and then the sound starts. A test ring vibrates for ten seconds.`}</Text>
         </Card>
       )}
       {hasChosen && (
         <TestRingButton
-          label="Try it in a test ring"
+          label={t`Try it in a test ring`}
           kind="quiet"
           height={target.least}
           ringStyle={{ sound, vibratesFirst }}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, Field, TimePicker } from '../../components';
 import type { Wake } from '../../utils/planning/types';
 import { laterWeekend, WEEKEND, weekendWake, withWake } from '../../utils/planning/weekTimes';
@@ -11,24 +13,27 @@ export function WeekendField({ times, errors, hour12, onChange }: TimesProps) {
   const isWrong = hasTime && WEEKEND.some((weekday) => errors[`weekday${weekday}`]);
   const set = (to: Wake | null) => onChange(withWake(times, WEEKEND, to), WEEKEND);
   return (
-    <Field label="Saturday and Sunday" error={isWrong ? 'Enter a wake time for the weekend.' : undefined}>
-      <Chips label="Saturday and Sunday">
+    <Field label={t`Saturday and Sunday`} error={isWrong ? t`Enter a wake time for the weekend.` : undefined}>
+      <Chips label={t`Saturday and Sunday`}>
         <Chip
-          label="Same"
+          label={t({
+            message: 'Same',
+            comment: 'The weekend’s time is that of weekdays. A button in a row of three: keep it short',
+          })}
           selected={wake === null}
           onPress={() => set(null)}
           style={SHARING}
           testID="context-weekend-same"
         />
         <Chip
-          label={hasTime && wake < times.defaultWake ? 'Earlier' : 'Later'}
+          label={hasTime && wake < times.defaultWake ? t`Earlier` : t`Later`}
           selected={hasTime}
           onPress={() => hasTime || set(laterWeekend(times))}
           style={SHARING}
           testID="context-weekend-later"
         />
         <Chip
-          label="No alarm"
+          label={t`No alarm`}
           selected={wake === 'off'}
           onPress={() => set('off')}
           style={SHARING}
@@ -37,7 +42,7 @@ export function WeekendField({ times, errors, hour12, onChange }: TimesProps) {
       </Chips>
       {hasTime && (
         <TimePicker
-          label="Wake time at the weekend"
+          label={t`Wake time at the weekend`}
           minutes={wake}
           hour12={hour12}
           invalid={isWrong}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FlatList } from 'react-native';
 
 import {
@@ -16,7 +17,7 @@ import {
 import { useAlarmLog } from '../../hooks/useAlarmLog';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { happenedAt, happening, isTrouble, type LoggedMorning } from '../../utils/format/alarmLog';
-import { longDate } from '../../utils/format/dates';
+import { capitalise, longDate } from '../../utils/format/dates';
 import { space } from '../../utils/theme/theme';
 import type { ScreenProps } from '../routes';
 
@@ -26,7 +27,7 @@ function Morning({ date, events, hour12 }: LoggedMorning & { hour12: boolean }) 
   return (
     <Card $gap="s" testID="log-morning">
       <Text preset="strong" role="heading">
-        {longDate(date)}
+        {capitalise(longDate(date))}
       </Text>
       {events.map((event, index) => (
         <Row key={index} $wrap accessible style={LINE}>
@@ -52,20 +53,18 @@ export function AlarmLogScreen({ navigation }: ScreenProps<'AlarmLog'>) {
   const read = Array.isArray(mornings) ? mornings : null;
   return (
     <Page
-      title="Alarm log"
+      title={t`Alarm log`}
       onBack={navigation.goBack}
       footer={
         read && (
           <>
             <ErrorText
-              message={sharing === 'failed' ? 'The log could not be shared. Try again.' : undefined}
+              message={sharing === 'failed' ? t`The log could not be shared. Try again.` : undefined}
             />
             {sharing === 'copied' && (
-              <Remark icon="tick" tone="armed" role="alert">
-                Copied. Paste it into a message.
-              </Remark>
+              <Remark icon="tick" tone="armed" role="alert">{t`Copied. Paste it into a message.`}</Remark>
             )}
-            <Button label="Share as text" onPress={() => share(read)} testID="log-share" />
+            <Button label={t`Share as text`} onPress={() => share(read)} testID="log-share" />
           </>
         )
       }
@@ -77,18 +76,19 @@ export function AlarmLogScreen({ navigation }: ScreenProps<'AlarmLog'>) {
         contentContainerStyle={[pageContent, { gap: space.s }]}
         renderItem={({ item }) => <Morning {...item} hour12={hour12} />}
         ListHeaderComponent={
-          <Text preset="caption" tone="soft" style={{ marginBottom: space.s }}>
-            A shared log has these times, the app’s version and the kind of phone. It names no place, rule or
-            calendar.
-          </Text>
+          <Text
+            preset="caption"
+            tone="soft"
+            style={{ marginBottom: space.s }}
+          >{t`A shared log has these times, the app’s version and the kind of phone. It names no place, rule or calendar.`}</Text>
         }
         ListEmptyComponent={
           mornings === 'failed' ? (
-            <Note action={{ label: 'Retry', onPress: retry }}>The log could not be read.</Note>
+            <Note action={{ label: t`Retry`, onPress: retry }}>{t`The log could not be read.`}</Note>
           ) : (
             read && (
               <Stack style={{ marginTop: space.xl }}>
-                <Intro title="Nothing yet">Each alarm appears here as soon as it is armed.</Intro>
+                <Intro title={t`Nothing yet`}>{t`Each alarm appears here as soon as it is armed.`}</Intro>
               </Stack>
             )
           )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Choice } from '../../components';
@@ -7,8 +8,8 @@ export function HelpRow() {
   const navigation = useNavigation<Navigation>();
   return (
     <Choice
-      label="Help"
-      hint="Test ring, phone checks and alarm log"
+      label={t`Help`}
+      hint={t`Test ring, phone checks and alarm log`}
       leadingIcon="question"
       icon="next"
       onPress={() => navigation.navigate('Help')}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Card, Choice, Form, Page, Rows, SectionRow, Stack, Text } from '../../components';
 import { APP_VERSION } from '../../hooks/useAlarmLog';
 import { useTestRing } from '../../hooks/useTestRing';
@@ -5,31 +7,27 @@ import { ALARM_LOG_DAYS } from '../../utils/format/alarmLog';
 import type { ScreenProps } from '../routes';
 import { Silencers } from './Silencers';
 import { TestRingButton } from './TestRingButton';
-import { ENDINGS } from './testRingWords';
+import { endings } from './testRingWords';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const status = useTestRing()?.status;
   const isGoing = status === 'waiting' || status === 'ringing';
   return (
-    <Page title="Help" onBack={navigation.goBack}>
+    <Page title={t`Help`} onBack={navigation.goBack}>
       <Form>
         <Stack $gap="s">
           <Card>
             <Stack $gap="xs">
-              <Text preset="action" role="heading">
-                Will it wake you?
-              </Text>
-              <Text tone="soft">
-                Hear it ring in a few seconds, as on a real morning. Your alarm stays as it is.
-              </Text>
+              <Text preset="action" role="heading">{t`Will it wake you?`}</Text>
+              <Text tone="soft">{t`Hear it ring in a few seconds, as on a real morning. Your alarm stays as it is.`}</Text>
             </Stack>
-            <TestRingButton label="Test ring" testID="test-ring" />
+            <TestRingButton label={t`Test ring`} testID="test-ring" />
           </Card>
           {status && (
             <Rows>
               <SectionRow
-                title="Last test"
-                detail={isGoing ? 'It is about to ring' : ENDINGS[status].title}
+                title={t`Last test`}
+                detail={isGoing ? t`It is about to ring` : endings()[status].title}
                 onPress={() => navigation.navigate('TestRing')}
                 testID="test-ring-last"
               />
@@ -38,8 +36,8 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         </Stack>
         <Silencers />
         <Choice
-          label="Alarm log"
-          hint={`The last ${ALARM_LOG_DAYS} days, to read or share`}
+          label={t`Alarm log`}
+          hint={t`The last ${ALARM_LOG_DAYS} days, to read or share`}
           leadingIcon="clock"
           icon="next"
           onPress={() => navigation.navigate('AlarmLog')}

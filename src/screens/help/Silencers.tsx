@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { Linking, Platform } from 'react-native';
 
 import { Rows, Section, Text, Touchable } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { Finding, type FindingProps } from './Finding';
-import { CHECKS, type Risk, risks } from './whatSilences';
+import { checks, type Risk, risks } from './whatSilences';
 
 type Item = FindingProps & { open?: () => void };
 
@@ -23,13 +24,13 @@ const itemOf = ({ title, advice, page }: Risk): Item => ({
 function Items({ items, testID }: { items: Item[]; testID: string }) {
   return (
     <Rows testID={testID}>
-      {items.map(({ open, ...finding }) =>
+      {items.map(({ open, ...finding }, index) =>
         open ? (
-          <Touchable key={finding.title} onPress={open} accessibilityHint="Opens settings">
+          <Touchable key={index} onPress={open} accessibilityHint={t`Opens settings`}>
             <Finding {...finding} opens />
           </Touchable>
         ) : (
-          <Finding key={finding.title} {...finding} />
+          <Finding key={index} {...finding} />
         ),
       )}
     </Rows>
@@ -38,7 +39,7 @@ function Items({ items, testID }: { items: Item[]; testID: string }) {
 
 function useChecks(): Item[] {
   const { permission, hindrances, openSettings, allowAlarms } = useAlarmAccess();
-  return CHECKS.map(({ topic, title, fine, wrong }) => {
+  return checks().map(({ topic, title, fine, wrong }) => {
     const isWrong = topic === 'alarms' ? permission !== 'granted' : hindrances.includes(topic);
     const open =
       topic === 'alarms' && permission === 'undetermined' ? allowAlarms : () => openSettings(topic);
@@ -51,11 +52,13 @@ function useChecks(): Item[] {
 /** All that can silence this phone, with the way to each setting. */
 export function Silencers() {
   return (
-    <Section title="What can silence it">
+    <Section title={t`What can silence it`}>
       <Items items={useChecks()} testID="help-checks" />
-      <Text preset="caption" tone="soft" style={{ marginTop: 4 }}>
-        The app cannot check these for you.
-      </Text>
+      <Text
+        preset="caption"
+        tone="soft"
+        style={{ marginTop: 4 }}
+      >{t`The app cannot check these for you.`}</Text>
       <Items items={risks().map(itemOf)} testID="help-risks" />
     </Section>
   );
@@ -71,8 +74,8 @@ export function Hindrances() {
   if (isRefused)
     items.unshift({
       verdict: 'failed',
-      title: 'Alarm not armed',
-      detail: 'The phone did not accept your next alarm. Retry it on Home.',
+      title: t`Alarm not armed`,
+      detail: t`The phone did not accept your next alarm. Retry it on Home.`,
     });
   items.push(
     ...risks()
@@ -82,12 +85,12 @@ export function Hindrances() {
   if (isLimited)
     items.push({
       verdict: 'unseen',
-      title: 'Open the app each day',
-      detail: 'In limited mode, that arms your next alarm.',
+      title: t`Open the app each day`,
+      detail: t`In limited mode, that arms your next alarm.`,
     });
-  if (items.length === 0) items.push({ verdict: 'fine', title: 'The app sees nothing in the way' });
+  if (items.length === 0) items.push({ verdict: 'fine', title: t`The app sees nothing in the way` });
   return (
-    <Section title="On a real morning">
+    <Section title={t`On a real morning`}>
       <Items items={items} testID="test-ring-hindrances" />
     </Section>
   );

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
+
 import { Note } from '../../components';
 import { NEVER_SLEEPING, putsAppsToSleep } from './whatSilences';
 
-export const SleepingAppsNote = () => (putsAppsToSleep() ? <Note>{NEVER_SLEEPING}</Note> : null);
+export const SleepingAppsNote = () => (putsAppsToSleep() ? <Note>{t(NEVER_SLEEPING)}</Note> : null);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 
@@ -22,9 +23,14 @@ export function TestRingButton({ ringStyle, ...button }: Props) {
   }
   return (
     <Stack $gap="s">
-      <ErrorText message={refusal ? REFUSALS[refusal] : undefined} />
+      <ErrorText message={refusal ? t(REFUSALS[refusal]) : undefined} />
       {refusal === 'ERR_ALARM_PERMISSION' ? (
-        <Button label="Open settings" kind="outlined" tone="answer" onPress={() => openSettings('alarms')} />
+        <Button
+          label={t`Open settings`}
+          kind="outlined"
+          tone="answer"
+          onPress={() => openSettings('alarms')}
+        />
       ) : (
         <Button icon="bell" onPress={startAndShow} {...button} />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import { Button, IconButton, Intro, Row, Rows, Scene, Stack, Text, Village } from '../../components';
@@ -7,12 +8,16 @@ import type { ScreenProps } from '../routes';
 import { Finding } from './Finding';
 import { Hindrances } from './Silencers';
 import { TestRingButton } from './TestRingButton';
-import { ENDINGS } from './testRingWords';
+import { endings } from './testRingWords';
 
-const WAITING = Platform.select({
-  web: ['Get ready', 'On a phone you would lock it now. Here, keep this tab open.'] as const,
-  default: ['Lock your phone now', 'It rings as on a real morning. Stop it there, and come back.'] as const,
-});
+const waitingWords = () =>
+  Platform.select({
+    web: [t`Get ready`, t`On a phone you would lock it now. Here, keep this tab open.`] as const,
+    default: [
+      t`Lock your phone now`,
+      t`It rings as on a real morning. Stop it there, and come back.`,
+    ] as const,
+  });
 
 const house = (lit: boolean) => <Village houses={[{ id: 'here', colour: 'amber', lit }]} />;
 
@@ -20,9 +25,9 @@ function Countdown({ dueAt }: { dueAt: number }) {
   const seconds = useSecondsUntil(dueAt);
   return (
     <Stack $gap="xs" $centred accessible role="timer">
-      <Text tone="soft">{seconds > 0 ? 'The test rings in' : 'Any moment now'}</Text>
+      <Text tone="soft">{seconds > 0 ? t`The test rings in` : t`Any moment now`}</Text>
       <Text preset="time" style={{ fontVariant: ['tabular-nums'] }} testID="test-ring-countdown">
-        {`${seconds} s`}
+        {t({ message: `${seconds} s`, comment: 'Seconds, in very large type' })}
       </Text>
     </Stack>
   );
@@ -34,25 +39,26 @@ export function TestRingScreen({ navigation, route }: ScreenProps<'TestRing'>) {
   const end = useEndTestRing();
   const back = (
     <Row>
-      <IconButton icon="back" label="Back" onPress={navigation.goBack} />
+      <IconButton icon="back" label={t`Back`} onPress={navigation.goBack} />
     </Row>
   );
 
   if (ring?.status === 'waiting' || ring?.status === 'ringing') {
+    const [title, advice] = waitingWords();
     const cancel = () => (navigation.goBack(), void end());
     return (
       <Scene
         top={back}
         village={house(false)}
-        pinned={<Button label="Cancel the test" kind="quiet" onPress={cancel} testID="test-ring-cancel" />}
+        pinned={<Button label={t`Cancel the test`} kind="quiet" onPress={cancel} testID="test-ring-cancel" />}
       >
         <Countdown key={ring.dueAt} dueAt={ring.dueAt} />
-        <Intro title={WAITING[0]}>{WAITING[1]}</Intro>
+        <Intro title={title}>{advice}</Intro>
       </Scene>
     );
   }
 
-  const ending = ring && ENDINGS[ring.status];
+  const ending = ring && endings()[ring.status];
   return (
     <Scene
       top={back}
@@ -60,13 +66,13 @@ export function TestRingScreen({ navigation, route }: ScreenProps<'TestRing'>) {
       actions={
         <>
           <TestRingButton
-            label="Test again"
+            label={t`Test again`}
             kind="quiet"
             ringStyle={route.params?.ringStyle}
             testID="test-ring-again"
           />
           <Button
-            label="I heard nothing"
+            label={t`I heard nothing`}
             kind="plain"
             height={target.least}
             onPress={() => navigation.popTo('Help')}
@@ -74,14 +80,14 @@ export function TestRingScreen({ navigation, route }: ScreenProps<'TestRing'>) {
           />
         </>
       }
-      pinned={<Button label="Done" onPress={navigation.goBack} testID="test-ring-done" />}
+      pinned={<Button label={t`Done`} onPress={navigation.goBack} testID="test-ring-done" />}
     >
       <Text preset="title" role="heading" centred>
-        {ending?.title ?? 'Test ring'}
+        {ending?.title ?? t`Test ring`}
       </Text>
       <Rows testID="test-ring-result">
-        {ending?.findings.map((finding) => (
-          <Finding key={finding.title} {...finding} />
+        {ending?.findings.map((finding, index) => (
+          <Finding key={index} {...finding} />
         ))}
       </Rows>
       <Hindrances />

@@ -1,25 +1,26 @@
 // What can hide or mute an alarm on each kind of phone, and the page that puts it right.
+import { msg, t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import type { SettingsTopic } from '../../hooks/useAlarmAccess';
 
-export const HINDRANCES = {
+const HINDRANCES = {
   notificationsDenied: Platform.select({
-    android: 'Notifications are off, so the alarm rings without its buttons and no warning can reach you.',
-    default: 'Notifications are off, so questions and warnings cannot reach you.',
+    android: msg`Notifications are off, so the alarm rings without its buttons and no warning can reach you.`,
+    default: msg`Notifications are off, so questions and warnings cannot reach you.`,
   }),
-  fullScreenDenied: 'Full-screen alerts are off, so the alarm cannot fill the lock screen.',
-  doNotDisturb: 'Do Not Disturb is set to silence alarms.',
-  batteryRestricted:
-    'Battery use is restricted for this app, so the alarm cannot ring. Under Battery, choose Unrestricted.',
+  fullScreenDenied: msg`Full-screen alerts are off, so the alarm cannot fill the lock screen.`,
+  doNotDisturb: msg`Do Not Disturb is set to silence alarms.`,
+  batteryRestricted: msg`Battery use is restricted for this app, so the alarm cannot ring. Under Battery, choose Unrestricted.`,
 };
+
+export const hindranceWords = (hindrance: keyof typeof HINDRANCES) => t(HINDRANCES[hindrance]);
 
 /** Samsung puts apps that are seldom opened to sleep, and offers no way to ask whether it has. */
 export const putsAppsToSleep = () =>
   Platform.OS === 'android' && /samsung/i.test(Platform.constants.Manufacturer);
 
-export const NEVER_SLEEPING =
-  'Add this app to “Never sleeping apps”, under Battery in your phone’s settings. Otherwise your phone may silence it after a few days.';
+export const NEVER_SLEEPING = msg`Add this app to “Never sleeping apps”, under Battery in your phone’s settings. Otherwise your phone may silence it after a few days.`;
 
 /** A setting that the app can read. */
 interface Check {
@@ -33,22 +34,22 @@ const check = (topic: keyof typeof HINDRANCES, title: string, fine: string): Che
   topic,
   title,
   fine,
-  wrong: HINDRANCES[topic],
+  wrong: hindranceWords(topic),
 });
 
-export const CHECKS: Check[] = [
+export const checks = (): Check[] => [
   {
     topic: 'alarms',
-    title: 'Alarms',
-    fine: 'Allowed',
-    wrong: 'Alarms are turned off for this app, so nothing rings.',
+    title: t`Alarms`,
+    fine: t`Allowed`,
+    wrong: t`Alarms are turned off for this app, so nothing rings.`,
   },
-  check('notificationsDenied', 'Notifications', 'Allowed'),
+  check('notificationsDenied', t`Notifications`, t`Allowed`),
   ...(Platform.OS === 'android'
     ? [
-        check('fullScreenDenied', 'Full-screen alerts', 'Allowed'),
-        check('doNotDisturb', 'Do Not Disturb', 'Not blocking alarms now'),
-        check('batteryRestricted', 'Battery use', 'Not restricted'),
+        check('fullScreenDenied', t`Full-screen alerts`, t`Allowed`),
+        check('doNotDisturb', t`Do Not Disturb`, t`Not blocking alarms now`),
+        check('batteryRestricted', t`Battery use`, t`Not restricted`),
       ]
     : []),
 ];
@@ -66,41 +67,45 @@ export const risks = (): Risk[] =>
   Platform.select<Risk[]>({
     android: [
       {
-        title: 'Battery savers',
+        title: t`Battery savers`,
         advice: putsAppsToSleep()
-          ? NEVER_SLEEPING
-          : 'Some phones stop apps that are seldom opened. Let this one run in the background, and do not let the phone pause it when unused.',
+          ? t(NEVER_SLEEPING)
+          : t`Some phones stop apps that are seldom opened. Let this one run in the background, and do not let the phone pause it when unused.`,
         page: 'app',
         isLikely: putsAppsToSleep(),
       },
-      { title: 'Force stop', advice: 'It erases the alarm until you next open the app.', page: 'app' },
       {
-        title: 'Alarm volume',
-        advice: 'The alarm follows it, not the media volume. At its lowest, the app raises it for the ring.',
+        title: t({ message: 'Force stop', comment: 'As Android’s settings call it' }),
+        advice: t`It erases the alarm until you next open the app.`,
+        page: 'app',
+      },
+      {
+        title: t`Alarm volume`,
+        advice: t`The alarm follows it, not the media volume. At its lowest, the app raises it for the ring.`,
         page: 'sound',
       },
     ],
     ios: [
       {
-        title: 'Ringer volume',
-        advice: 'The alarm follows it. In Settings, go back to the top and open Sounds & Haptics.',
+        title: t`Ringer volume`,
+        advice: t`The alarm follows it. In Settings, go back to the top and open Sounds & Haptics.`,
         page: 'app',
       },
       {
-        title: 'Hiding or locking the app',
-        advice: 'An app that is hidden or requires Face ID may not ring. Hold its icon to change that.',
+        title: t`Hiding or locking the app`,
+        advice: t`An app that is hidden or requires Face ID may not ring. Hold its icon to change that.`,
         page: 'app',
       },
     ],
     default: [
       {
-        title: 'A closed tab',
-        advice: 'This preview rings only while its tab is open and the device is awake.',
+        title: t`A closed tab`,
+        advice: t`This preview rings only while its tab is open and the device is awake.`,
         isLikely: true,
       },
       {
-        title: 'A muted tab',
-        advice: 'It needs one tap after each load to allow sound, and follows the media volume.',
+        title: t`A muted tab`,
+        advice: t`It needs one tap after each load to allow sound, and follows the media volume.`,
       },
     ],
   });

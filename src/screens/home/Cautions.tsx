@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Note } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useAnswerRefusal } from '../../hooks/useAnswerRefusal';
@@ -7,7 +9,7 @@ import { formatTime } from '../../utils/planning/time';
 import { HOUR } from '../../utils/planning/units';
 import { CalendarNotes } from '../calendars/CalendarNotes';
 import { NextEarlyEvent } from '../early/EarlyEventCard';
-import { HINDRANCES } from '../help/whatSilences';
+import { hindranceWords } from '../help/whatSilences';
 import { SubscriptionLine } from '../subscription/SubscriptionLine';
 
 const MISSED_SHOWN_MS = 12 * HOUR;
@@ -17,7 +19,7 @@ export function Cautions() {
   const { hindrances, openSettings } = useAlarmAccess();
   const missed = useSnapshot(({ missed, now, hour12 }) =>
     missed && Math.abs(now.epochMs - missed.at) < MISSED_SHOWN_MS
-      ? `The ${formatTime(missed.minutes, hour12)} alarm on ${shortDate(missed.date)} was missed.`
+      ? t`The ${{ time: formatTime(missed.minutes, hour12) }} alarm on ${{ date: shortDate(missed.date) }} was missed.`
       : null,
   );
   const canSave = useSnapshot((snapshot) => snapshot.canSave);
@@ -26,11 +28,11 @@ export function Cautions() {
     <>
       {refusal && (
         <Note
-          action={{ label: 'OK', onPress: refusal.dismiss }}
-        >{`Your answer changed nothing. ${refusal.reason}`}</Note>
+          action={{ label: t`OK`, onPress: refusal.dismiss }}
+        >{`${t`Your answer changed nothing.`} ${refusal.reason}`}</Note>
       )}
       {!canSave && (
-        <Note>Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.</Note>
+        <Note>{t`Changes cannot be saved. The phone may be out of space. Your alarms go on as planned.`}</Note>
       )}
       <NextEarlyEvent />
       <SubscriptionLine />
@@ -39,8 +41,8 @@ export function Cautions() {
       {hindrances
         .filter((hindrance) => hindrance !== 'soundBlocked')
         .map((hindrance) => (
-          <Note key={hindrance} action={{ label: 'Open settings', onPress: () => openSettings(hindrance) }}>
-            {HINDRANCES[hindrance]}
+          <Note key={hindrance} action={{ label: t`Open settings`, onPress: () => openSettings(hindrance) }}>
+            {hindranceWords(hindrance)}
           </Note>
         ))}
     </>

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
@@ -7,11 +8,36 @@ import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
 
 const ITEMS = [
-  { route: 'Month', label: 'Month', icon: 'calendar', testID: 'home-month' },
-  { route: 'Schedule', label: 'Schedule', icon: 'repeat', testID: 'home-rules' },
-  { route: 'Contexts', label: 'Places', icon: 'house', testID: 'home-contexts' },
-  { route: 'History', label: 'History', icon: 'clock', testID: 'home-history' },
-  { route: 'Settings', label: 'Settings', icon: 'sliders', testID: 'home-settings' },
+  {
+    route: 'Month',
+    label: msg({ message: 'Month', comment: 'In Home’s menu of five: at most 13 letters' }),
+    icon: 'calendar',
+    testID: 'home-month',
+  },
+  {
+    route: 'Schedule',
+    label: msg({ message: 'Schedule', comment: 'In Home’s menu of five: at most 13 letters' }),
+    icon: 'repeat',
+    testID: 'home-rules',
+  },
+  {
+    route: 'Contexts',
+    label: msg({ message: 'Places', comment: 'In Home’s menu of five: at most 13 letters' }),
+    icon: 'house',
+    testID: 'home-contexts',
+  },
+  {
+    route: 'History',
+    label: msg({ message: 'History', comment: 'In Home’s menu of five: at most 13 letters' }),
+    icon: 'clock',
+    testID: 'home-history',
+  },
+  {
+    route: 'Settings',
+    label: msg({ message: 'Settings', comment: 'In Home’s menu of five: at most 13 letters' }),
+    icon: 'sliders',
+    testID: 'home-settings',
+  },
 ] as const;
 
 const Item = styled(Touchable)`
@@ -33,7 +59,7 @@ export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { setti
         <Item key={route} onPress={() => navigation.navigate(route)} testID={testID}>
           <Icon name={icon} tone="soft" />
           <Text preset="caption" tone="soft">
-            {label}
+            {t(label)}
           </Text>
         </Item>
       ))}

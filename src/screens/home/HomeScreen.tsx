@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -35,15 +36,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       pinned={<HomeMenu settingsOnly />}
       actions={
         <Button
-          label="Set up your places"
+          label={t`Set up your places`}
           onPress={() => navigation.navigate('Contexts')}
           testID="home-setup"
         />
       }
     >
-      <Intro title="Where do you wake up?">
-        Add the two or three places where you sleep, each with its own wake time.
-      </Intro>
+      <Intro
+        title={t`Where do you wake up?`}
+      >{t`Add the two or three places where you sleep, each with its own wake time.`}</Intro>
       {permission !== 'granted' && <NotArmedBanner titleTestID="home-status" />}
     </Scene>
   );

@@ -1,3 +1,4 @@
+import { select, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
@@ -13,7 +14,7 @@ import {
   Touchable,
 } from '../../components';
 import { type HomeMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { countdown, dayLabel, morningName, nearDate } from '../../utils/format/dates';
+import { countdown, dayLabel, longWeekday, nearDate, whenOf } from '../../utils/format/dates';
 import { offUntil } from '../../utils/format/outlook';
 import { reasonWords } from '../../utils/format/reasons';
 import { formatTime } from '../../utils/planning/time';
@@ -29,10 +30,35 @@ interface Status {
 }
 
 function statusOf({ status, source }: HomeMorning): Status {
-  if (status === 'armed') return { words: 'Armed', icon: 'tick', tone: 'armed' };
-  if (status === 'notArmed') return { words: 'Alarm not armed', icon: 'warning', tone: 'failed' };
-  if (status === 'needsAnswer') return { words: 'Needs your answer', icon: 'question', tone: 'answer' };
-  return { words: source === 'skip' ? 'Skipped' : 'No alarm', icon: 'bellOff', tone: 'soft' };
+  if (status === 'armed')
+    return {
+      words: t({ message: 'Armed', comment: 'The alarm is set on the phone and will ring' }),
+      icon: 'tick',
+      tone: 'armed',
+    };
+  if (status === 'notArmed') return { words: t`Alarm not armed`, icon: 'warning', tone: 'failed' };
+  if (status === 'needsAnswer') return { words: t`Needs your answer`, icon: 'question', tone: 'answer' };
+  return { words: source === 'skip' ? t`Skipped` : t`No alarm`, icon: 'bellOff', tone: 'soft' };
+}
+
+function question(morning: HomeMorning, today: string) {
+  const [when, weekday] = [whenOf(morning, today), longWeekday(morning.date)];
+  return select(when, {
+    thisMorning: 'Where does this morning start?',
+    today: 'Where does today start?',
+    tomorrow: 'Where does tomorrow start?',
+    other: `Where does ${weekday} start?`,
+  });
+}
+
+function noAlarm(morning: HomeMorning, today: string) {
+  const [when, weekday] = [whenOf(morning, today), longWeekday(morning.date)];
+  return select(when, {
+    thisMorning: 'No alarm this morning',
+    today: 'No alarm today',
+    tomorrow: 'No alarm tomorrow',
+    other: `No alarm ${weekday}`,
+  });
 }
 
 /** The one part of Home that each new minute draws again. */
@@ -42,7 +68,7 @@ function StatusWithCountdown({ words, ...look }: Status) {
   );
   return (
     <StatusLine {...look} testID="home-status">
-      {left === null ? words : `${words}, in ${left}`}
+      {left === null ? words : t`Armed, in ${{ countdown: left }}`}
     </StatusLine>
   );
 }
@@ -53,7 +79,7 @@ const Footing = memo(function Footing({
   ...status
 }: Status & { outlook: string | null; isInBanner: boolean }) {
   return (
-    <FadeIn key={status.words} style={{ maxWidth: '100%' }}>
+    <FadeIn key={status.icon} style={{ maxWidth: '100%' }}>
       <Row $wrap style={CENTRED_LINE}>
         {!isInBanner && <StatusWithCountdown {...status} />}
         {outlook && (
@@ -79,16 +105,15 @@ export function MorningSummary() {
   );
   const outlook = useSnapshot(({ alarm }) =>
     alarm && alarm.date !== morning?.date
-      ? `Next alarm: ${nearDate(alarm.date, today)} ${formatTime(alarm.shownMinutes, hour12)}`
+      ? t`Next alarm: ${{ day: nearDate(alarm.date, today) }} ${{ time: formatTime(alarm.shownMinutes, hour12) }}`
       : null,
   );
   if (!morning) return null;
   const { date, kind, shownMinutes } = morning;
   const status = statusOf(morning);
   const day = dayLabel(morning, today);
-  const name = morningName(morning, today);
   const time = kind === 'alarm' ? shownMinutes : null;
-  const silence = kind === 'ask' ? `Where does ${name} start?` : (breakLine ?? `No alarm ${name}`);
+  const silence = kind === 'ask' ? question(morning, today) : (breakLine ?? noAlarm(morning, today));
   const headline = time === null ? silence : formatTime(time, hour12);
   const context = kind === 'ask' ? null : morning.context;
   const summary = [day, headline, context?.name].filter(Boolean).join(', ');
@@ -105,7 +130,10 @@ export function MorningSummary() {
           </Text>
         </FadeIn>
       ) : (
-        <Touchable aria-label={`Change ${headline}`} onPress={() => navigation.navigate('Change', { date })}>
+        <Touchable
+          aria-label={t`Change ${{ time: headline }}`}
+          onPress={() => navigation.navigate('Change', { date })}
+        >
           <BigTime minutes={time} hour12={hour12} testID="home-time" />
         </Touchable>
       )}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Banner } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 
@@ -6,18 +8,23 @@ export function NotArmedBanner({ titleTestID }: { titleTestID?: string }) {
 
   function remedy(): [detail: string, label: string, onPress: () => void] {
     if (alarmError === 'ERR_ALARM_UNAVAILABLE') {
-      return ['This build has no system alarm. Install the full app to be woken.', 'Retry', retry];
+      return [t`This build has no system alarm. Install the full app to be woken.`, t`Retry`, retry];
     }
     if (permission === 'denied') {
-      return ['Alarms are turned off for this app.', 'Open settings', () => openSettings('alarms')];
+      return [t`Alarms are turned off for this app.`, t`Open settings`, () => openSettings('alarms')];
     }
     if (permission === 'undetermined')
-      return ['The app needs your permission to wake you.', 'Allow alarms', allowAlarms];
-    return ['The phone did not accept the alarm, so it will not ring.', 'Retry', retry];
+      return [t`The app needs your permission to wake you.`, t`Allow alarms`, allowAlarms];
+    return [t`The phone did not accept the alarm, so it will not ring.`, t`Retry`, retry];
   }
 
   const [detail, label, onPress] = remedy();
   return (
-    <Banner title="Alarm not armed" detail={detail} action={{ label, onPress }} titleTestID={titleTestID} />
+    <Banner
+      title={t`Alarm not armed`}
+      detail={detail}
+      action={{ label, onPress }}
+      titleTestID={titleTestID}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Row } from '../../components';
@@ -23,14 +24,14 @@ export function OtherAnswers({ date, submit }: { date: string; submit: Submit })
     <Row $wrap>
       <Button
         {...BUTTON}
-        label="Other time"
+        label={t({ message: 'Other time', comment: 'A button in a row of three: keep it short' })}
         onPress={() => navigation.navigate('Change', { date })}
         testID="home-override"
       />
-      <Button {...BUTTON} label="No alarm" onPress={wantNoAlarm} testID="home-no-alarm" />
+      <Button {...BUTTON} label={t`No alarm`} onPress={wantNoAlarm} testID="home-no-alarm" />
       <UndoButton date={date} submit={submit} {...BUTTON} />
       {!hasRules && (
-        <Button {...BUTTON} label="Add a pattern" onPress={() => navigation.navigate('Patterns')} />
+        <Button {...BUTTON} label={t`Add a pattern`} onPress={() => navigation.navigate('Patterns')} />
       )}
     </Row>
   );

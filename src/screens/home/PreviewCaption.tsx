@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import { Text } from '../../components';
@@ -10,9 +11,10 @@ export function PreviewCaption() {
   if (Platform.OS !== 'web') return null;
   return (
     <Text preset="caption" tone="soft" centred style={{ marginTop: space.xs, fontSize: 12, lineHeight: 16 }}>
-      {'This preview rings only while its tab is open.\n'}
+      {t`This preview rings only while its tab is open.`}
+      {'\n'}
       <Text preset="caption" tone={muted ? 'answer' : 'soft'} style={{ fontSize: 12, lineHeight: 16 }}>
-        {muted ? 'Tap anywhere to allow its sound.' : 'Its sound is on.'}
+        {muted ? t`Tap anywhere to allow its sound.` : t`Its sound is on.`}
       </Text>
     </Text>
   );

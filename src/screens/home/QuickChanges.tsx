@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Row } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { Submit } from '../../hooks/useSubmit';
@@ -24,7 +26,7 @@ export function QuickChanges({ date, submit }: { date: string; submit: Submit })
       isByKind && (
         <Button
           {...BUTTON}
-          label="Wake as usual"
+          label={t`Wake as usual`}
           onPress={change({ dayKindId: NO_KIND })}
           testID="home-as-usual"
         />
@@ -36,14 +38,14 @@ export function QuickChanges({ date, submit }: { date: string; submit: Submit })
     <Row $wrap>
       <Button
         {...BUTTON}
-        label={`Keep ${oldTime}`}
+        label={t`Keep ${{ time: oldTime }}`}
         onPress={change({ wakeMinutes })}
         testID="home-keep-time"
       />
-      {changedTo !== 'off' && (
+      {changedTo !== 'off' && newTime && (
         <Button
           {...BUTTON}
-          label={`Wake at ${newTime}`}
+          label={t`Wake at ${{ time: newTime }}`}
           onPress={change({ wakeMinutes: changedTo })}
           testID="home-new-time"
         />

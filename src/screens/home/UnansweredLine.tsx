@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Dialog, Icon, Text, Touchable } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { formatTime } from '../../utils/planning/time';
 import { space } from '../../utils/theme/theme';
-import { UNANSWERED_TITLE, UnansweredField } from '../settings/UnansweredField';
+import { unansweredTitle, UnansweredField } from '../settings/UnansweredField';
 
 /** The target reaches into the gaps around the line, so that Home grows by little more than its words. */
 const LINE = {
@@ -27,19 +28,19 @@ export function UnansweredLine({ date }: { date: string }) {
     <>
       <Touchable
         style={LINE}
-        accessibilityHint="Changes what happens with no answer"
+        accessibilityHint={t`Changes what happens with no answer`}
         onPress={() => setIsOpen(true)}
         testID="home-unanswered"
       >
         <Text preset="caption" tone="soft" centred>
-          {time ? `Rings at ${time} if you don’t answer` : 'No alarm until you answer'}
+          {time ? t`Rings at ${time} if you don’t answer` : t`No alarm until you answer`}
         </Text>
         <Icon name="next" tone="soft" size={16} />
       </Touchable>
       {isOpen && (
         <Dialog
-          title={UNANSWERED_TITLE}
-          subtitle="For every morning that asks"
+          title={unansweredTitle()}
+          subtitle={t`For every morning that asks`}
           onClose={close}
           actions={null}
         >

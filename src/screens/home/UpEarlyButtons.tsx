@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useUpEarly } from '../../hooks/useUpEarly';
@@ -8,10 +10,10 @@ export function UpEarlyButtons() {
   const hasOtherUndo = useSnapshot(({ morning, changes }) => Boolean(morning && changes[morning.date]?.undo));
   return (
     <>
-      {getUp && <Button label="I’m up" kind="outlined" icon="sun" onPress={getUp} testID="home-up" />}
+      {getUp && <Button label={t`I’m up`} kind="outlined" icon="sun" onPress={getUp} testID="home-up" />}
       {undo && (
         <Button
-          label="Undo “I’m up”"
+          label={t`Undo “I’m up”`}
           kind="quiet"
           icon="undo"
           onPress={undo}

@@ -6,7 +6,7 @@ import { useOwnHolidays } from '../../hooks/useDayKinds';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import type { MonthRow } from '../../utils/format/monthRows';
-import { ALARM_KEPT } from '../../utils/format/reasons';
+import { alarmKept } from '../../utils/format/reasons';
 import type { ScreenProps } from '../routes';
 import { Conflicts } from './Conflicts';
 import { EarlyEvents } from './EarlyEvents';
@@ -93,7 +93,7 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
         <EarlyEvents />
         {isKept && (
           <Remark icon="info" tone="answer">
-            {ALARM_KEPT}
+            {alarmKept()}
           </Remark>
         )}
       </MonthList>

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
+
 import { BigTime, ContextName, Intro, Stack, StatusLine, Text } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { dayLabel, longDate } from '../../utils/format/dates';
+import { capitalise, dayLabel, longDate } from '../../utils/format/dates';
 import type { Context } from '../../utils/planning/types';
 import { NotArmedBanner } from '../home/NotArmedBanner';
 
@@ -16,12 +18,13 @@ export function ArmedSummary({ place }: { place: Context | undefined }) {
     ({ permission, alarmError }) => permission !== 'granted' || alarmError !== null,
   );
   const asks = morning?.status === 'needsAnswer';
-  const first = morning && longDate(morning.date);
+  const date = morning ? longDate(morning.date) : '';
+  const hasNoAlarm = capitalise(t`${date} has no alarm.`);
 
   if (isRefused || morning?.status === 'notArmed') {
     return (
       <>
-        <Intro title="One thing is missing">Nothing will ring until this is put right.</Intro>
+        <Intro title={t`One thing is missing`}>{t`Nothing will ring until this is put right.`}</Intro>
         <NotArmedBanner titleTestID="setup-status" />
       </>
     );
@@ -29,30 +32,26 @@ export function ArmedSummary({ place }: { place: Context | undefined }) {
   if (!alarm) {
     return (
       <Stack testID="setup-status">
-        <Intro title="Nothing is armed yet">
+        <Intro title={t`Nothing is armed yet`}>
           {asks
-            ? `Next, say where you wake up on ${first}. That arms its alarm.`
-            : `${first} has no alarm. A notification tells you the evening before a morning that needs you.`}
+            ? t`Next, say where you wake up on ${date}. That arms its alarm.`
+            : `${hasNoAlarm} ${t`A notification tells you the evening before a morning that needs you.`}`}
         </Intro>
       </Stack>
     );
   }
   return (
     <Stack $gap="xs" style={{ alignItems: 'center' }}>
-      <Text preset="title" role="heading" centred>
-        Your first alarm
-      </Text>
+      <Text preset="title" role="heading" centred>{t`Your first alarm`}</Text>
       <Text tone="soft" centred testID="setup-day">
         {dayLabel({ date: alarm.date, wakeMinutes: alarm.shownMinutes }, today)}
       </Text>
       <BigTime minutes={alarm.shownMinutes} hour12={hour12} testID="setup-time" />
       {place && <ContextName large name={place.name} colour={place.colour} testID="setup-context" />}
-      <StatusLine icon="tick" tone="armed" testID="setup-status">
-        Armed
-      </StatusLine>
+      <StatusLine icon="tick" tone="armed" testID="setup-status">{t`Armed`}</StatusLine>
       {morning && morning.date !== alarm.date && (
         <Text preset="caption" tone={asks ? 'answer' : 'soft'} centred>
-          {asks ? `${first} still needs your answer.` : `${first} has no alarm.`}
+          {asks ? capitalise(t`${date} still needs your answer.`) : hasNoAlarm}
         </Text>
       )}
     </Stack>

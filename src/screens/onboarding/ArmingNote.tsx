@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, StatusLine, Text } from '../../components';
@@ -15,26 +16,23 @@ export function ArmingNote() {
   if (armsItself) {
     return (
       <Card $gap="s" testID="setup-arming">
-        <StatusLine icon="repeat" tone="text">
-          Mornings arm themselves
-        </StatusLine>
-        <Text preset="caption" tone="soft">
-          You can close the app. When it is unsure where a morning starts, it asks the evening before.
-        </Text>
+        <StatusLine icon="repeat" tone="text">{t`Mornings arm themselves`}</StatusLine>
+        <Text
+          preset="caption"
+          tone="soft"
+        >{t`You can close the app. When it is unsure where a morning starts, it asks the evening before.`}</Text>
       </Card>
     );
   }
   return (
     <Card $gap="s" testID="setup-arming">
-      <StatusLine icon="lock" tone="text">
-        Open the app each day
-      </StatusLine>
-      <Text preset="caption" tone="soft">
-        That arms your next alarm, Snooze included. If you forget, an evening notification has an Arm button.
-        With the subscription, every morning arms itself.
-      </Text>
+      <StatusLine icon="lock" tone="text">{t`Open the app each day`}</StatusLine>
+      <Text
+        preset="caption"
+        tone="soft"
+      >{t`That arms your next alarm, Snooze included. If you forget, an evening notification has an Arm button. With the subscription, every morning arms itself.`}</Text>
       <Button
-        label={hadSubscription ? 'See the subscription' : 'See the free trial'}
+        label={hadSubscription ? t`See the subscription` : t`See the free trial`}
         kind="outlined"
         height={target.least}
         onPress={() => navigation.navigate('Paywall', { wanted: 'backgroundArming' })}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -11,28 +12,27 @@ import { RestorePage } from '../backup/RestorePage';
 import { SleepingAppsNote } from '../help/SleepingAppsNote';
 import { NotArmedBanner } from '../home/NotArmedBanner';
 
-const STEPS = {
+const stepWords = () => ({
   idea: {
-    title: 'One alarm, wherever you wake up',
-    text: 'Tell it your homes and how they take turns. It works out where tomorrow starts and sets the one right alarm.',
-    button: 'Continue',
+    title: t`One alarm, wherever you wake up`,
+    text: t`Tell it your homes and how they take turns. It works out where tomorrow starts and sets the one right alarm.`,
+    button: t`Continue`,
   },
   alarms: {
-    title: 'A real alarm',
+    title: t`A real alarm`,
     text: Platform.select({
-      web: 'On a phone it sets a system alarm. This preview rings in the browser, while its tab is open.',
-      default:
-        'It sets a system alarm, which rings in silent mode and with the app closed. That needs your permission.',
+      web: t`On a phone it sets a system alarm. This preview rings in the browser, while its tab is open.`,
+      default: t`It sets a system alarm, which rings in silent mode and with the app closed. That needs your permission.`,
     }),
-    button: 'Allow alarms',
+    button: t`Allow alarms`,
   },
   notifications: {
-    title: 'When unsure, it asks',
-    text: 'If tomorrow is unclear or has no alarm, a notification tells you the evening before.',
-    button: 'Allow notifications',
+    title: t`When unsure, it asks`,
+    text: t`If tomorrow is unclear or has no alarm, a notification tells you the evening before.`,
+    button: t`Allow notifications`,
   },
-};
-type Step = keyof typeof STEPS;
+});
+type Step = keyof ReturnType<typeof stepWords>;
 
 export function OnboardingScreen() {
   const { permission, allowAlarms, allowNotifications } = useAlarmAccess();
@@ -43,6 +43,8 @@ export function OnboardingScreen() {
   // The blocking card lifts by itself once alarms are allowed in the system's settings.
   const blocked = reached === 'alarmsAsked' && permission !== 'granted';
   const step = reached === 'alarmsAsked' ? (blocked ? 'alarms' : 'notifications') : reached;
+
+  const steps = stepWords();
 
   async function proceed() {
     if (step === 'idea') return setReached('alarms');
@@ -66,13 +68,13 @@ export function OnboardingScreen() {
         <>
           <ErrorText message={errors.form} />
           <Row aria-hidden style={{ justifyContent: 'center', paddingBottom: 8 }}>
-            {Object.keys(STEPS).map((name) => (
+            {Object.keys(steps).map((name) => (
               <Dot key={name} $tone={name === step ? 'soft' : 'line'} $size={8} />
             ))}
           </Row>
           <Button
             key={`${step} ${blocked}`}
-            label={blocked ? 'Continue without an alarm' : STEPS[step].button}
+            label={blocked ? t`Continue without an alarm` : steps[step].button}
             kind={blocked ? 'plain' : 'filled'}
             onPress={proceed}
             testID="onboarding-continue"
@@ -84,15 +86,12 @@ export function OnboardingScreen() {
       }
     >
       <FadeIn key={step} rise={8}>
-        <Intro title={STEPS[step].title}>{STEPS[step].text}</Intro>
+        <Intro title={steps[step].title}>{steps[step].text}</Intro>
       </FadeIn>
       {restored && step === 'alarms' && !blocked && <Restored offer={restored} />}
       {blocked && <NotArmedBanner />}
       {step === 'alarms' && Platform.OS === 'ios' && (
-        <Note>
-          Do not hide this app or lock it with Face ID. Your iPhone would silence its alarms without telling
-          you.
-        </Note>
+        <Note>{t`Do not hide this app or lock it with Face ID. Your iPhone would silence its alarms without telling you.`}</Note>
       )}
       {step === 'alarms' && <SleepingAppsNote />}
     </Scene>

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, Rows, Scene, Village } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysBetween } from '../../utils/planning/days';
@@ -20,14 +22,14 @@ export function SetUpEndScreen({ navigation }: ScreenProps<'SetUpEnd'>) {
       village={<Village houses={contexts.map(({ id, colour }) => ({ id, colour, lit: id === place?.id }))} />}
       actions={
         <>
-          <TestRingButton label="Hear it now, in a test ring" kind="outlined" testID="setup-test-ring" />
+          <TestRingButton label={t`Hear it now, in a test ring`} kind="outlined" testID="setup-test-ring" />
           <ArmingNote />
           <Rows>
             <PublicHolidaysRow testID="setup-holidays" />
           </Rows>
         </>
       }
-      pinned={<Button label="Done" onPress={() => navigation.popTo('Home')} testID="setup-skip" />}
+      pinned={<Button label={t`Done`} onPress={() => navigation.popTo('Home')} testID="setup-skip" />}
     >
       <ArmedSummary place={place} />
     </Scene>

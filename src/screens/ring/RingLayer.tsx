@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -23,14 +24,14 @@ export function RingLayer({ children }: { children: ReactNode }) {
 
   const back = (
     <Row>
-      <IconButton icon="back" label="Back" onPress={cover.lift} />
+      <IconButton icon="back" label={t`Back`} onPress={cover.lift} />
     </Row>
   );
   return (
     <RingCover value={cover}>
       <Interrupted value={isUp || isTesting}>{children}</Interrupted>
       {(isUp || isTesting) && (
-        <Cover label="Alarm" onBack={cover.lift}>
+        <Cover label={t`Alarm`} onBack={cover.lift}>
           {isUp ? <RingScene top={back} /> : <TestRingScene />}
         </Cover>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 
 import {
@@ -19,7 +20,8 @@ export function RingScene({ top, menu }: { top?: ReactNode; menu?: ReactNode }) 
   const ring = useRing();
   if (!ring) return null;
   const { minutes, hour12, context, snoozedUntil } = ring;
-  const snoozedText = snoozedUntil === null ? null : `Snoozed until ${formatTime(snoozedUntil, hour12)}`;
+  const snoozedText =
+    snoozedUntil === null ? null : t`Snoozed until ${{ time: formatTime(snoozedUntil, hour12) }}`;
   return (
     <Scene
       top={snoozedText && top}
@@ -38,7 +40,7 @@ export function RingScene({ top, menu }: { top?: ReactNode; menu?: ReactNode }) 
       }
     >
       <Spoken
-        label={[snoozedText ?? 'Ringing', formatTime(minutes, hour12), context?.name]
+        label={[snoozedText ?? t`Ringing`, formatTime(minutes, hour12), context?.name]
           .filter(Boolean)
           .join('. ')}
       >
@@ -47,7 +49,7 @@ export function RingScene({ top, menu }: { top?: ReactNode; menu?: ReactNode }) 
           tone={snoozedText ? 'soft' : 'answer'}
           testID="home-status"
         >
-          {snoozedText ? 'Snoozed' : 'Ringing'}
+          {snoozedText ? t`Snoozed` : t`Ringing`}
         </StatusLine>
         <BigTime minutes={minutes} hour12={hour12} testID="home-time" />
         {context && <ContextName large {...context} testID="home-context" />}

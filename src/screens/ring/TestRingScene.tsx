@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Intro, Scene, StatusLine, StopCard, Stack, Village } from '../../components';
 import { useEndTestRing } from '../../hooks/useTestRing';
 
@@ -8,10 +10,8 @@ export function TestRingScene() {
       pinned={<StopCard onStop={useEndTestRing()} />}
     >
       <Stack $gap="s" $centred testID="test-ring-ringing">
-        <StatusLine icon="bell" tone="answer">
-          Ringing
-        </StatusLine>
-        <Intro title="This is a test">Your real alarm stays as it is.</Intro>
+        <StatusLine icon="bell" tone="answer">{t`Ringing`}</StatusLine>
+        <Intro title={t`This is a test`}>{t`Your real alarm stays as it is.`}</Intro>
       </Stack>
     </Scene>
   );

@@ -14,7 +14,7 @@ import { firstAllDayStay } from '../../utils/planning/votes';
 import { useCalendarHandedBack } from '../calendars/useCalendarHandedBack';
 import { useOpenCalendars } from '../calendars/useOpenCalendars';
 import type { Navigation } from '../routes';
-import { UNANSWERED_TITLE, UnansweredField } from '../settings/UnansweredField';
+import { unansweredTitle, UnansweredField } from '../settings/UnansweredField';
 import type { FieldsProps } from './editorDraft';
 
 const FRIDAY = 5;
@@ -138,7 +138,7 @@ function OpenLinkFields(props: Props) {
         <>
           <AllDayMeaning {...props} />
           <Field
-            label={UNANSWERED_TITLE}
+            label={unansweredTitle()}
             hint="The app asks when an event and a rule disagree. This choice is for every question, and is saved at once."
           >
             <UnansweredField isLabelled={false} />

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Remark } from '../../components';
-import { ALREADY_LINKED, type TriedLink } from '../../hooks/useCalendarLink';
+import { alreadyLinked, type TriedLink } from '../../hooks/useCalendarLink';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { counted, shortDate } from '../../utils/format/dates';
@@ -23,7 +23,7 @@ export function linkWarning(rule: Rule, link: TriedLink, from: string, isUnlocke
   const markWords =
     mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
   const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
-  const duplicate = link.duplicateId && ALREADY_LINKED;
+  const duplicate = link.duplicateId && alreadyLinked();
   return link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
 }
 

@@ -5,7 +5,7 @@ import { useKeptPlan } from '../../hooks/useKeptPlan';
 import { type Edit, usePreview } from '../../hooks/usePreview';
 import { daysIntoWeek } from '../../utils/format/cells';
 import { capitalise, dateSpan, monthName } from '../../utils/format/dates';
-import { ALARM_KEPT } from '../../utils/format/reasons';
+import { alarmKept } from '../../utils/format/reasons';
 import { addDays } from '../../utils/planning/days';
 
 interface Props extends Edit {
@@ -48,7 +48,7 @@ export function MorningsPreview({ from, weeks, untitled, onPress, ...edit }: Pro
       )}
       {kept && (
         <Remark icon="info" tone="answer">
-          {ALARM_KEPT}
+          {alarmKept()}
         </Remark>
       )}
     </>

@@ -1,13 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button, Confirm, ErrorText, Stack } from '../../components';
 import { useBackupCall, useBackupStatus, useDeleteAllData } from '../../hooks/useBackup';
 import { RemovalQuestion } from '../backup/RemovalQuestion';
 
-const DETAIL =
-  'This removes your places, rules and history, and cancels the alarm and every notification. It cannot be undone.';
-const DETAIL_WITH_REPLACED =
-  'This removes your places, rules and history, also those that a restore replaced, and cancels the alarm and every notification. It cannot be undone.';
+const detail = (hasReplaced: boolean) =>
+  [
+    t`This removes your places, rules and history, and cancels the alarm and every notification.`,
+    hasReplaced && t`It also removes those that a restore replaced.`,
+    t`It cannot be undone.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 export function DeleteAllData() {
   const deleteAllData = useDeleteAllData();
@@ -15,8 +20,8 @@ export function DeleteAllData() {
   const { isBusy, problem, run } = useBackupCall();
   const [isAsking, setIsAsking] = useState(false);
   const question = {
-    title: 'Delete all data?',
-    detail: replaced.length > 0 ? DETAIL_WITH_REPLACED : DETAIL,
+    title: t`Delete all data?`,
+    detail: detail(replaced.length > 0),
     onCancel: () => setIsAsking(false),
   };
   // On Android a file that was only shared may not have been read yet, so a sure one is always offered.
@@ -25,7 +30,7 @@ export function DeleteAllData() {
   return (
     <Stack $gap="s">
       <Button
-        label="Delete all data"
+        label={t`Delete all data`}
         kind="plain"
         tone="failed"
         disabled={isBusy}
@@ -35,14 +40,14 @@ export function DeleteAllData() {
       {isAsking && offersMore && (
         <RemovalQuestion
           {...question}
-          keepLabel="Delete all, keep backups"
-          removeLabel={hasCopies ? 'Delete all, remove backups' : 'Delete everything'}
+          keepLabel={t`Delete all, keep backups`}
+          removeLabel={hasCopies ? t`Delete all, remove backups` : t`Delete everything`}
           losesData
           onAnswer={answer}
         />
       )}
       {isAsking && !offersMore && (
-        <Confirm {...question} confirmLabel="Delete everything" onConfirm={() => answer(false)} />
+        <Confirm {...question} confirmLabel={t`Delete everything`} onConfirm={() => answer(false)} />
       )}
       <ErrorText message={problem} />
     </Stack>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
@@ -16,11 +17,14 @@ export function EveningSettings() {
   const errors = typed === null ? {} : refusal;
 
   return (
-    <Field label="The evening question" error={errors.form}>
+    <Field label={t`The evening question`} error={errors.form}>
       <Card>
-        <Field label="Ask and warn at" error={errors.eveningMinutes}>
+        <Field
+          label={t({ message: 'Ask and warn at', comment: 'A time of day follows' })}
+          error={errors.eveningMinutes}
+        >
           <TimePicker
-            label="Ask and warn at"
+            label={t`Ask and warn at`}
             minutes={typed ?? eveningMinutes}
             hour12={hour12}
             invalid={Boolean(errors.eveningMinutes)}

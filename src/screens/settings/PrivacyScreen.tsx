@@ -1,20 +1,28 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
 import { Card, Form, Icon, type IconName, Page, Row, Stack, Text } from '../../components';
 import { useHasWatches } from '../../hooks/useWatch';
 import type { ScreenProps } from '../routes';
 
-const KEPT_HERE = Platform.select({
-  web: 'The app has no account. It keeps your places, rules and history in this browser.',
-  default: 'The app has no account. It keeps your places, rules and history on this phone.',
-});
+const keptHere = () =>
+  Platform.select({
+    web: t`The app has no account. It keeps your places, rules and history in this browser.`,
+    default: t`The app has no account. It keeps your places, rules and history on this phone.`,
+  });
 
-const CLOUD = Platform.select({
-  ios: 'Once backup is on, your own iCloud gets a copy. The app does not encrypt the file. Your iPhone’s own device backup includes the app’s data either way.',
-  android: 'Once backup is on, your own Google account gets a copy. The app does not encrypt the file.',
-  default:
-    'On a phone with backup on, your own iCloud or Google account gets a copy. The app does not encrypt the file. An iPhone’s own device backup includes the app’s data either way.',
-});
+const cloud = () =>
+  [
+    Platform.select({
+      ios: t`Once backup is on, your own iCloud gets a copy.`,
+      android: t`Once backup is on, your own Google account gets a copy.`,
+      default: t`On a phone with backup on, your own iCloud or Google account gets a copy.`,
+    }),
+    t`The app does not encrypt the file.`,
+    Platform.OS !== 'android' && t`An iPhone’s own device backup includes the app’s data either way.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 function Party({ icon, name, children }: { icon: IconName; name: string; children: string }) {
   return (
@@ -34,29 +42,29 @@ function Party({ icon, name, children }: { icon: IconName; name: string; childre
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const hasWatches = useHasWatches();
   return (
-    <Page title="Privacy" onBack={navigation.goBack}>
+    <Page title={t`Privacy`} onBack={navigation.goBack}>
       <Form compact>
-        <Text>{KEPT_HERE}</Text>
+        <Text>{keptHere()}</Text>
         <Stack $gap="s" testID="privacy-parties">
-          <Party icon="star" name="The app store">
-            A phone checks with its app store through RevenueCat, also in limited mode. RevenueCat gets a
-            random identifier, your receipts, and details such as the phone’s model and IP address.
-          </Party>
-          <Party icon="calendar" name="Calendars">
-            Once you connect Google, it sees which calendars and dates the app reads, but not your keywords.
-            No event’s title or location is kept, from any calendar.
-          </Party>
-          <Party icon="cloud" name="Backup">
-            {CLOUD}
+          <Party
+            icon="star"
+            name={t`The app store`}
+          >{t`A phone checks with its app store through RevenueCat, also in limited mode. RevenueCat gets a random identifier, your receipts, and details such as the phone’s model and IP address.`}</Party>
+          <Party
+            icon="calendar"
+            name={t`Calendars`}
+          >{t`Once you connect Google, it sees which calendars and dates the app reads, but not your keywords. No event’s title or location is kept, from any calendar.`}</Party>
+          <Party icon="cloud" name={t`Backup`}>
+            {cloud()}
           </Party>
           {hasWatches && (
-            <Party icon="watch" name="Watch and widgets">
-              Your watch gets the dates, times and place names of the next 14 mornings. Widgets show them
-              without sending anything.
-            </Party>
+            <Party
+              icon="watch"
+              name={t`Watch and widgets`}
+            >{t`Your watch gets the dates, times and place names of the next 14 mornings. Widgets show them without sending anything.`}</Party>
           )}
         </Stack>
-        <Text>No place, rule or event goes to anyone else.</Text>
+        <Text>{t`No place, rule or event goes to anyone else.`}</Text>
       </Form>
     </Page>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Card, Choice, Field, Form, Note, Page, Stack, Text, Toggle } from '../../components';
 import { useAlarmAccess } from '../../hooks/useAlarmAccess';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -18,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { submit, errors } = useSubmit();
   const hasWatches = useHasWatches();
   return (
-    <Page title="Settings" onBack={navigation.goBack}>
+    <Page title={t`Settings`} onBack={navigation.goBack}>
       <Form>
         <HelpRow />
         <Stack $gap="s">
@@ -28,28 +30,28 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SubscriptionRow />
         </Stack>
         <EveningSettings />
-        <Field label="Notifications" error={errors.form}>
+        <Field label={t`Notifications`} error={errors.form}>
           <Card $gap="xs">
             <Toggle
-              label="Tomorrow is ready"
+              label={t({ message: 'Tomorrow is ready', comment: 'The name of a notification' })}
               on={notificationsOn}
               onChange={(on) => submit({ type: 'changeSettings', change: { notificationsOn: on } })}
               testID="settings-notifications"
             />
-            <Text preset="caption" tone="soft">
-              A soundless note when an alarm is set or changed. This switch leaves questions, warnings and the
-              alarm itself on.
-            </Text>
+            <Text
+              preset="caption"
+              tone="soft"
+            >{t`A soundless note when an alarm is set or changed. This switch leaves questions, warnings and the alarm itself on.`}</Text>
           </Card>
           {hindrances.includes('notificationsDenied') && (
-            <Note action={{ label: 'Open settings', onPress: () => openSettings('notificationsDenied') }}>
-              The system blocks this app’s notifications, so none arrives, whatever this switch says.
-            </Note>
+            <Note
+              action={{ label: t`Open settings`, onPress: () => openSettings('notificationsDenied') }}
+            >{t`The system blocks this app’s notifications, so none arrives, whatever this switch says.`}</Note>
           )}
         </Field>
         <Choice
-          label="Privacy"
-          hint="What is kept and shared"
+          label={t`Privacy`}
+          hint={t`What is kept and shared`}
           leadingIcon="lock"
           icon="next"
           onPress={() => navigation.navigate('Privacy')}

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, Field } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Unanswered } from '../../utils/planning/types';
 
-export const UNANSWERED_TITLE = 'If I don’t answer';
+export const unansweredTitle = () => t`If I don’t answer`;
 
 /** What rings on a morning whose question goes unanswered. A choice is saved at once. */
 export function UnansweredField({
@@ -20,10 +22,14 @@ export function UnansweredField({
     (await submit({ type: 'changeSettings', change: { unanswered: choice } })) && onSaved?.();
 
   return (
-    <Field label={isLabelled ? UNANSWERED_TITLE : undefined} error={errors.form}>
-      <Chips label={UNANSWERED_TITLE}>
-        <Chip label="No alarm" selected={unanswered === 'off'} onPress={() => choose('off')} />
-        <Chip label="Earliest time" selected={unanswered === 'earliest'} onPress={() => choose('earliest')} />
+    <Field label={isLabelled ? unansweredTitle() : undefined} error={errors.form}>
+      <Chips label={unansweredTitle()}>
+        <Chip label={t`No alarm`} selected={unanswered === 'off'} onPress={() => choose('off')} />
+        <Chip
+          label={t`Earliest time`}
+          selected={unanswered === 'earliest'}
+          onPress={() => choose('earliest')}
+        />
         {contexts.map(({ id, name, colour }) => (
           <Chip
             key={id}

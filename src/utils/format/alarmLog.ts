@@ -1,4 +1,7 @@
 // The alarm log in words. It holds dates, times and codes alone, so no name can get into a shared one.
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
 import { formatTime } from '../planning/time';
 import { fullDate, shortDate } from './dates';
 
@@ -19,19 +22,19 @@ export interface LoggedMorning {
   events: LoggedEvent[];
 }
 
-const HAPPENINGS: Record<string, string> = {
-  armed: 'Armed',
-  disarmed: 'Taken off',
-  armFailed: 'The phone refused the alarm',
-  answered: 'Answered from a notification',
-  rang: 'Rang',
-  snoozed: 'Snoozed',
-  stopped: 'Stopped',
-  upEarly: 'Ended with “I’m up”',
-  upEarlyUndone: '“I’m up” undone',
-  gaveUp: 'Rang out, and nobody stopped it',
-  missed: 'Missed: it could not ring',
-  unknown: 'The phone gave no word of it',
+const HAPPENINGS: Record<string, MessageDescriptor> = {
+  armed: msg`Armed`,
+  disarmed: msg({ message: 'Taken off', comment: 'The alarm was removed from the phone' }),
+  armFailed: msg`The phone refused the alarm`,
+  answered: msg`Answered from a notification`,
+  rang: msg`Rang`,
+  snoozed: msg`Snoozed`,
+  stopped: msg`Stopped`,
+  upEarly: msg`Ended with “I’m up”`,
+  upEarlyUndone: msg`“I’m up” undone`,
+  gaveUp: msg`Rang out, and nobody stopped it`,
+  missed: msg`Missed: it could not ring`,
+  unknown: msg`The phone gave no word of it`,
 };
 
 export const isTrouble = ({ kind }: LoggedEvent) =>
@@ -39,9 +42,10 @@ export const isTrouble = ({ kind }: LoggedEvent) =>
 
 export function happening({ kind, wakeMinutes }: LoggedEvent, hour12: boolean): string {
   const time = wakeMinutes !== null && formatTime(wakeMinutes, hour12);
-  if (time && kind === 'armed') return `Armed for ${time}`;
-  if (time && kind === 'armFailed') return `The phone refused the ${time} alarm`;
-  return HAPPENINGS[kind] ?? kind;
+  if (time && kind === 'armed') return t`Armed for ${time}`;
+  if (time && kind === 'armFailed') return t`The phone refused the ${time} alarm`;
+  const words = HAPPENINGS[kind];
+  return words ? t(words) : kind;
 }
 
 /** The date is left out on the morning itself. */
@@ -62,8 +66,10 @@ export interface LogHeading {
 export function alarmLogText({ version, system, hindrances }: LogHeading, mornings: LoggedMorning[]): string {
   const heading = [
     `Wake Time Planner ${version}, ${system}`,
-    `Alarm log of the last ${ALARM_LOG_DAYS} days, in the phone’s present time zone`,
-    hindrances.length > 0 ? `Hindered now by: ${hindrances.join(', ')}` : 'Nothing is seen to hinder it now',
+    t`Alarm log of the last ${ALARM_LOG_DAYS} days, in the phone’s present time zone`,
+    hindrances.length > 0
+      ? t`Hindered now by: ${{ codes: hindrances.join(', ') }}`
+      : t`Nothing is seen to hinder it now`,
   ];
   const days = mornings.map(({ date, events }) => [
     fullDate(date),

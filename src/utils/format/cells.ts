@@ -1,4 +1,6 @@
 // What the grid of mornings says of each date.
+import { t } from '@lingui/core/macro';
+
 import type { NamesByDate } from '../holidays';
 import { addDays, modulo, weekdayOfDate } from '../planning/days';
 import { contextIdOf, dayKindOf, ringMinutes } from '../planning/plans';
@@ -52,7 +54,8 @@ export function outlineOf(plan: GridMorning): Outline {
 export const placesOf = ({ placeIds }: Outline, contexts: Place[]) =>
   placeIds.flatMap((id) => contexts.find((context) => context.id === id) ?? []);
 
-export const eitherOf = (places: Place[]) => places.map(({ name }) => name).join(' or ');
+export const eitherOf = (places: Place[]) =>
+  places.reduce((first, { name: second }) => (first ? t`${first} or ${second}` : second), '');
 
 /** What the corner of a date can show. */
 export type Mark = 'unarmed' | 'early' | DayKindSort;
@@ -75,11 +78,16 @@ function shortTime(minutes: number, hour12: boolean) {
   return digits + (period?.charAt(0).toLowerCase() ?? '');
 }
 
+const silentWord = (asks: boolean) =>
+  asks
+    ? t({ message: 'ask', context: 'grid cell', comment: 'This morning will ask. At most 5 letters' })
+    : t({ message: 'off', context: 'grid cell', comment: 'No alarm. At most 5 letters' });
+
 function spokenOutcome({ asks, minutes }: Outline, hour12: boolean): string {
   if (minutes === undefined) return '';
   const time = minutes === null ? null : formatTime(minutes, hour12);
-  if (asks) return time ? `will ask, and rings at ${time} unless you answer` : 'will ask';
-  return time ?? 'no alarm';
+  if (asks) return time ? t`will ask, and rings at ${time} unless you answer` : t`will ask`;
+  return time ?? t`no alarm`;
 }
 
 /** As "06:15", "no alarm" or "will ask". */
@@ -90,19 +98,19 @@ export function cellWords(date: string, morning: Outline, style: CellStyle): Cel
   const isEarly = style.earlyDates?.includes(date);
   const places = placesOf(morning, style.contexts);
   const isUnarmed = minutes !== null && date > (style.armThrough ?? date);
-  const silent = asks ? 'ask' : 'off';
+
   return {
     day: style.isStrip ? shortWeekdayName(weekdayOfDate(date)) : String(Number(date.slice(8))),
-    time: minutes === undefined ? '' : minutes === null ? silent : shortTime(minutes, style.hour12),
+    time: minutes === undefined ? '' : minutes === null ? silentWord(asks) : shortTime(minutes, style.hour12),
     spoken: [
       longDate(date),
       eitherOf(places),
       spokenOutcome(morning, style.hour12),
       dayKind?.name,
-      isEarly && 'early event',
-      isChanged && 'changed',
+      isEarly && t`early event`,
+      isChanged && t`changed`,
       ...(style.holidays?.[date] ?? []),
-      isUnarmed && 'not armed yet',
+      isUnarmed && t`not armed yet`,
     ]
       .filter(Boolean)
       .join(', '),

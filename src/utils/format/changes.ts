@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { shortDate } from './dates';
 
 interface Undo {
@@ -7,6 +9,7 @@ interface Undo {
 
 /** It names the other morning, if it changes that too. */
 export function undoLabel({ otherDate, isSwap }: Undo): string {
-  if (!otherDate) return isSwap ? 'Undo swap here' : 'Undo';
-  return isSwap ? `Undo swap with ${shortDate(otherDate)}` : `Swap with ${shortDate(otherDate)} again`;
+  if (!otherDate) return isSwap ? t`Undo swap here` : t`Undo`;
+  const date = shortDate(otherDate);
+  return isSwap ? t`Undo swap with ${date}` : t`Swap with ${date} again`;
 }

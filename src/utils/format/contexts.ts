@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { formatTime } from '../planning/time';
 import { type Context, type Wake, WEEKDAYS } from '../planning/types';
 import { weekdaysInWords } from './weekdays';
@@ -10,9 +12,11 @@ export function exceptionsInWords({ weekdayWake }: Pick<Context, 'weekdayWake'>,
     if (wake !== null) days.set(wake, [...(days.get(wake) ?? []), weekday]);
   }
   return [...days]
-    .map(
-      ([wake, weekdays]) =>
-        `${weekdaysInWords(weekdays)} ${wake === 'off' ? wake : formatTime(wake, hour12)}`,
-    )
+    .map(([wake, each]) => {
+      const weekdays = weekdaysInWords(each);
+      return wake === 'off'
+        ? t({ message: `${weekdays} off`, comment: 'No alarm on “Weekends” or on “Mon, Tue”' })
+        : `${weekdays} ${formatTime(wake, hour12)}`;
+    })
     .join(' · ');
 }

@@ -1,22 +1,25 @@
 // Home's one line on why a morning does what it does. It is at most 80 characters, with the longest names.
-import { weekdayName } from './dates';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+
+import { capitalise, weekdayName } from './dates';
 import { dayKindOf, ringMinutes } from '../planning/plans';
 import type { CycleName, Reason } from '../planning/reasons';
 import { formatTime } from '../planning/time';
 import type { Context, Plan } from '../planning/types';
 
-export const ALARM_KEPT = 'Alarm kept: your change comes too late for this morning';
+export const alarmKept = () => t`Alarm kept: your change comes too late for this morning`;
 
-const CYCLES: Record<CycleName, string> = {
-  '2-2-3': 'Your 2-2-3 pattern',
-  '2-2-5-5': 'Your 2-2-5-5 pattern',
-  '3-4-4-3': 'Your 3-4-4-3 pattern',
-  weekOnWeekOff: 'Your week on, week off pattern',
-  everyOtherWeekend: 'Your every other weekend pattern',
+const CYCLES: Record<CycleName, MessageDescriptor> = {
+  '2-2-3': msg`Your 2-2-3 pattern`,
+  '2-2-5-5': msg`Your 2-2-5-5 pattern`,
+  '3-4-4-3': msg`Your 3-4-4-3 pattern`,
+  weekOnWeekOff: msg`Your week on, week off pattern`,
+  everyOtherWeekend: msg`Your every other weekend pattern`,
 };
 
 export const cycleWords = ({ name, nights }: Extract<Reason, { code: 'cycle' }>) =>
-  name ? CYCLES[name] : `Your ${nights}-night pattern`;
+  name ? t(CYCLES[name]) : t`Your ${nights}-night pattern`;
 
 interface Values {
   place: string | undefined;
@@ -27,67 +30,75 @@ interface Values {
 }
 
 function wordsOf(reason: Reason, values: Values): string {
-  const { place, time, candidates } = values;
-  const [first, second] = candidates;
+  const { place = '', time, candidates } = values;
+  const [firstPlace = '', secondPlace = ''] = candidates;
   switch (reason.code) {
     case 'weekdays':
-      return `Your usual ${weekdayName(reason.weekday)}`;
+      return t`Your usual ${{ weekday: weekdayName(reason.weekday) }}`;
     case 'alternatingWeeks':
-      return 'Your alternating weeks';
+      return t`Your alternating weeks`;
     case 'cycle':
       return cycleWords(reason);
     case 'monthlyWeekends':
-      return 'One of your weekends of the month';
+      return t`One of your weekends of the month`;
     case 'weekParity':
-      return 'Your odd and even weeks';
+      return t`Your odd and even weeks`;
     case 'dateRange':
-      return 'One of your date ranges';
+      return t`One of your date ranges`;
     case 'otherwise':
-      return 'Your usual place';
+      return t`Your usual place`;
     case 'calendar':
-      return 'From a calendar event';
+      return t`From a calendar event`;
     case 'ruleAndEvent':
-      return `${wordsOf(reason.rule, values)}, and a calendar event`;
+      return t({
+        message: `${{ reason: wordsOf(reason.rule, values) }}, and a calendar event`,
+        comment: 'The reason is a line of its own, such as “Your usual Monday”',
+      });
     case 'dayOff':
-      return `${weekdayName(reason.weekday)}s are off`;
+      return capitalise(
+        t({
+          message: `${{ weekday: weekdayName(reason.weekday) }}s are off`,
+          comment: 'This weekday never has an alarm. Its name is given in the singular',
+        }),
+      );
     case 'dayKind':
       return values.dayKind;
     case 'inBreak':
-      return 'You are on a break';
+      return t`You are on a break`;
     case 'laterInBreak':
-      return 'Your break leaves later mornings as they are';
+      return t`Your break leaves later mornings as they are`;
     case 'changed':
-      if (time === null) return `You changed this: ${place}, no alarm`;
-      return place === undefined ? `You changed this: ${time}` : `You changed this: ${place} at ${time}`;
+      if (time === null) return t`You changed this: ${place}, no alarm`;
+      return place ? t`You changed this: ${place} at ${time}` : t`You changed this: ${time}`;
     case 'answered':
       // Home names the place just above.
-      return place === undefined ? `You answered: ${time}` : 'You answered this';
+      return place || time === null ? t`You answered this` : t`You answered: ${time}`;
     case 'answeredNoAlarm':
-      return 'You answered: no alarm';
+      return t`You answered: no alarm`;
     case 'skipped':
-      return 'You skipped this alarm';
+      return t`You skipped this alarm`;
     case 'alarmKept':
-      return ALARM_KEPT;
+      return alarmKept();
     case 'noRule':
-      return 'No rule covers this date';
+      return t`No rule covers this date`;
     case 'placeDeleted':
-      return 'The place for this date was deleted';
+      return t`The place for this date was deleted`;
     case 'calendarUnread':
-      return 'A linked calendar has not been read yet';
+      return t`A linked calendar has not been read yet`;
     case 'ruleAgainstEvent':
-      return `Rule says ${first}, calendar event says ${second}`;
+      return t`Rule says ${firstPlace}, calendar event says ${secondPlace}`;
     case 'usualAgainstEvent':
-      return `Usually ${first}, calendar event says ${second}`;
+      return t`Usually ${firstPlace}, calendar event says ${secondPlace}`;
     case 'eventsDisagree':
       return candidates.length > 2
-        ? 'Calendar events point to all three places'
-        : `Calendar events say ${first} and ${second}`;
+        ? t`Calendar events point to all three places`
+        : t`Calendar events say ${firstPlace} and ${secondPlace}`;
     case 'unsureEvent':
-      return `A calendar event may mean ${first}`;
+      return t`A calendar event may mean ${firstPlace}`;
     case 'calendarMoved':
-      return `Calendar changed from ${first} to ${second}`;
+      return t`Calendar changed from ${firstPlace} to ${secondPlace}`;
     case 'calendarChanged':
-      return 'Your calendar changed';
+      return t`Your calendar changed`;
   }
 }
 

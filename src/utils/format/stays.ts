@@ -1,4 +1,6 @@
 // The bands of the grid: where each night is spent.
+import { t } from '@lingui/core/macro';
+
 import { addDays } from '../planning/days';
 import type { ContextColour } from '../planning/types';
 import { eitherOf, type Outline, type Place, placesOf, type Week } from './cells';
@@ -38,16 +40,19 @@ const isSameStay = (one: Outline, other: Outline) =>
 function labelOf(night: Outline, width: number, contexts: Place[]): string {
   const places = placesOf(night, contexts);
   const [name, shapes] = [eitherOf(places), places.map(({ id }) => shapeOf(id, contexts)).join('')];
-  if (night.asks) return width < ROOM_FOR_A_NAME ? '?' : name || 'Will ask';
+  if (night.asks)
+    return width < ROOM_FOR_A_NAME
+      ? '?'
+      : name || t({ message: 'Will ask', comment: 'The app will ask where this morning starts' });
   if (width >= ROOM_FOR_A_NAME) return `${shapes} ${name}`;
   return width > 0.9 && name.length <= VERY_SHORT_NAME ? name : shapes;
 }
 
 function handoverOf(evening: string, night: Outline, contexts: Place[]): string {
-  const name = eitherOf(placesOf(night, contexts));
+  const [place, date] = [eitherOf(placesOf(night, contexts)), longDate(evening)];
   return night.asks
-    ? `From the evening of ${longDate(evening)}, the place is not decided`
-    : `Handover to ${name} on the evening of ${longDate(evening)}`;
+    ? t`From the evening of ${date}, the place is not decided`
+    : t`Handover to ${place} on the evening of ${date}`;
 }
 
 /** A stay runs from the evening before its first morning to the evening of its last. */
