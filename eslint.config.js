@@ -72,8 +72,10 @@ const NOT_MESSAGES = {
     '^[A-Z0-9_]+$',
     '^(YYYY|rgba?\\()',
     '^M-?[0-9]',
+    '^(opacity, transform|min\\(.*vw\\))$',
+    '^(Wake Time Planner|Android)[ ,]*$',
   ],
-  ignoreNames: [{ regex: { pattern: '(testID|ID|Id|^d$|^key$|^viewBox$|^points$|^transform$)' } }],
+  ignoreNames: [{ regex: { pattern: '(testID|ID|Id|^d$|^key$|^route$|^viewBox$|^points$|^transform$)' } }],
   ignoreFunctions: [
     'styled.*',
     'styled',
@@ -112,6 +114,7 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: [
       '**/*.test.*',
+      'src/screens/Navigator.tsx',
       'src/utils/{testing,storage,theme}/**',
       'src/utils/calendars/{ics,google}/**',
       'src/utils/holidays/{generate,nameFixes}.ts',
