@@ -233,6 +233,8 @@ describe('rules', () => {
     'FREQ=MONTHLY;BYDAY=1FR,3FR,5FR',
     'FREQ=WEEKLY;INTERVAL=2;BYDAY=FR,SA,SU;WKST=SU',
   ])('%s gives the days that the rrule library gives', async (rule) => {
+    // The app differs from rrule in three corners: a weekly BYSETPOS counts from the start of the first week, a
+    // numbered week stays whole across New Year, and BYWEEKNO without BYDAY means the weekday of DTSTART.
     const days = rrulestr(`DTSTART:20260109T000000Z\nRRULE:${rule}`).between(
       new Date(PERIOD.start),
       new Date(PERIOD.end),

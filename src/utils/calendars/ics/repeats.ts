@@ -1,4 +1,5 @@
-// Expands a file's repeat rules, within one limit of work for them all.
+// Expands a file's repeat rules, within one limit of work for them all. ical.js only checks them, since it
+// gives wrong days for BYWEEKNO and weekly BYSETPOS. `rrule` takes no limit, and runs on if a rule never matches.
 import ICAL from 'ical.js';
 import { RRuleTemporal } from 'rrule-temporal';
 
