@@ -26,6 +26,7 @@ jest.mock('../calendars/google/client', () => ({
     jest.requireActual('../calendars/google/client').createGoogleCalendars(Object.assign(mockAuth, auth)),
 }));
 jest.mock('./unreadNotice', () => ({}));
+jest.mock('./datedNotices', () => ({}));
 jest.mock('expo/virtual/env', () => ({ env: process.env }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 

@@ -1,7 +1,7 @@
 // `npm run messages:check` finds a missing translation. This finds one whose blanks differ from the English.
 import config from '../../../lingui.config';
 
-const compiled = (language) => require(`./catalogs/${language}.json`).messages;
+const compiled = (language) => jest.requireActual(`./catalogs/${language}.json`).messages;
 
 /** The names of a message's placeholders, the cases of its selects, and the blanks that the alarm module fills in. */
 function blanksOf(parts) {
