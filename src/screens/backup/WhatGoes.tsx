@@ -13,7 +13,7 @@ const KEPT = msg`For ${REPLACED_DAYS} days you can bring back what is here now, 
 const NOT_KEPT: Record<NonNullable<Replacing['notKept']>, MessageDescriptor> = {
   unreadable: msg`This cannot be undone: the data here cannot be read, so no copy of it can be kept.`,
   notSetUp: msg`This cannot be undone: no copy is kept until you have two places.`,
-  unwritable: msg`This cannot be undone: no copy of the data here can be kept. The phone may be out of space. Save a backup file first.`,
+  unwritable: msg`This cannot be undone: no copy of the data here can be kept. The phone may be out of space. To keep it, cancel and save a backup file.`,
 };
 
 function changedMornings(changed: string[]) {

@@ -4,6 +4,7 @@ import pTimeout, { TimeoutError } from 'p-timeout';
 import { instantOf } from '../../../plugins/system-alarm';
 import { zoneOf } from '../engine/calendars';
 import type { Snapshot } from '../engine/snapshot';
+import { UNTITLED } from '../format/calendars';
 import { dayNumber } from '../planning/days';
 import type { Span } from '../planning/ruleTypes/ruleType';
 import { cleanName } from '../planning/names';
@@ -19,7 +20,7 @@ const MARGIN_DAYS = 2;
 const LONGEST_TITLE = 80;
 
 const tidyTitle = (title: string) =>
-  [...cleanName(title)].slice(0, LONGEST_TITLE).join('') || 'Untitled calendar';
+  [...cleanName(title)].slice(0, LONGEST_TITLE).join('') || UNTITLED.calendar;
 
 /** The days that a sync covers, in the zone where the phone is. */
 export function yearAhead({ now, morning }: Snapshot, ports: CalendarPorts) {

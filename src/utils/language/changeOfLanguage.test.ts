@@ -33,7 +33,7 @@ test.each(LANGUAGES)('%s leaves the alarm module the same blanks to fill in as E
 });
 
 describe.each(['android', 'iphone'])('on %s', (make) => {
-  test('the evening question comes in the phone’s language while the app is closed', async () => {
+  test('the evening question and its reminder come in the phone’s language while the app is closed', async () => {
     const phone = await setUpPhone('2027-02-08 12:00', { make, rules: [onWeekdays('B', [2])] });
     await changeTo(phone, 'en-XA');
     const title = alarmWords().questionTomorrow;
@@ -42,7 +42,7 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
     await phone.waitUntil('2027-02-09 06:15');
     phone.press('stop');
     await phone.waitUntil('2027-02-09 23:00');
-    expect(phone.system.delivered).toMatchObject([STRETCHED]);
+    expect(phone.system.delivered).toMatchObject([STRETCHED, STRETCHED]);
     expect(phone.system.delivered[0].title).toBe(title);
   });
 

@@ -1,12 +1,11 @@
 // Only the preview imports this folder, so its libraries are in no phone bundle.
+import { UNTITLED } from '../../format/calendars';
 import { CalendarError, type CalendarEvent, MAX_EVENTS, type Period } from '../ports';
 import { calendarText, componentsOf, propertiesOf, textOf } from './lines';
 import { createRepeats } from './repeats';
 import { createExpander, type Entry } from './series';
 import { createZones } from './zones';
 
-/** The file's own name is not used, since it may be that of its one event. */
-const UNTITLED = 'Calendar file';
 const SLICE_MS = 10;
 
 const isCancelled = (event: string) => /^cancell?ed$/i.test(textOf(event, 'STATUS'));
@@ -84,6 +83,7 @@ async function eventsIn(text: string, owner: string, period: Period, signal: Abo
 export function readCalendarFile(bytes: Uint8Array) {
   const text = calendarText(bytes);
   const head = text.split(/BEGIN:VEVENT/i, 1).join();
-  const title = textOf(text, 'X-WR-CALNAME') || textOf(head, 'NAME') || UNTITLED;
+  // The file's own name is not used, since it may be that of its one event.
+  const title = textOf(text, 'X-WR-CALNAME') || textOf(head, 'NAME') || UNTITLED.file;
   return { title, events: (period: Period, signal: AbortSignal) => eventsIn(text, title, period, signal) };
 }
