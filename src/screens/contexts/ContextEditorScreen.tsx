@@ -48,7 +48,7 @@ const newContext = (others: Context[]): Context => ({
   createdAt: new Date().toISOString(),
 });
 
-const AFTER_DELETING = msg`Where a rule points to it, the app will ask. A break, or a time that you set for a morning, still applies. History keeps its name.`;
+const AFTER_DELETING = msg`Where a rule points to it, the app will ask. Breaks and times that you set still apply. History keeps its name.`;
 
 export function ContextEditorScreen({ navigation, route }: ScreenProps<'ContextEditor'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);

@@ -85,7 +85,7 @@ export function SoundField({
           <Text
             preset="caption"
             tone="soft"
-          >{t`It only vibrates for a minute, and then the sound starts. A test ring vibrates for ten seconds.`}</Text>
+          >{t`It vibrates for a minute before it sounds, or ten seconds in a test ring.`}</Text>
         </Card>
       )}
       {hasChosen && (

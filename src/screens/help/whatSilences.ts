@@ -20,7 +20,7 @@ export const hindranceWords = (hindrance: keyof typeof HINDRANCES) => t(HINDRANC
 export const putsAppsToSleep = () =>
   Platform.OS === 'android' && /samsung/i.test(Platform.constants.Manufacturer);
 
-export const NEVER_SLEEPING = msg`Add this app to “Never sleeping apps”, under Battery in your phone’s settings. Otherwise your phone may silence it after a few days.`;
+export const NEVER_SLEEPING = msg`In the phone’s Battery settings, add this app to “Never sleeping apps”, or it may fall silent after a few days.`;
 
 /** A setting that the app can read. */
 interface Check {
@@ -70,7 +70,7 @@ export const risks = (): Risk[] =>
         title: t`Battery savers`,
         advice: putsAppsToSleep()
           ? t(NEVER_SLEEPING)
-          : t`Some phones stop apps that are seldom opened. Let this one run in the background, and do not let the phone pause it when unused.`,
+          : t`Some phones stop seldom opened apps. Let this one run in the background, and never pause when unused.`,
         page: 'app',
         isLikely: putsAppsToSleep(),
       },

@@ -30,7 +30,7 @@ export function ArmingNote() {
       <Text
         preset="caption"
         tone="soft"
-      >{t`That arms your next alarm, Snooze included. If you forget, an evening notification has an Arm button. With the subscription, every morning arms itself.`}</Text>
+      >{t`That arms your next alarm, with Snooze. If you forget, an evening notification has an Arm button. Subscribe, and mornings arm themselves.`}</Text>
       <Button
         label={hadSubscription ? t`See the subscription` : t`See the free trial`}
         kind="outlined"

@@ -49,7 +49,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
           <Party
             icon="star"
             name={t`The app store`}
-          >{t`A phone checks with its app store through RevenueCat, also in limited mode. RevenueCat gets a random identifier, your receipts, and details such as the phone’s model and IP address.`}</Party>
+          >{t`A phone asks its store through RevenueCat, also in limited mode. RevenueCat gets a random ID, your receipts, and details such as phone model and IP address.`}</Party>
           <Party
             icon="calendar"
             name={t`Calendars`}
@@ -61,7 +61,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
             <Party
               icon="watch"
               name={t`Watch and widgets`}
-            >{t`Your watch gets the dates, times and place names of the next 14 mornings. Widgets show them without sending anything.`}</Party>
+            >{t`Your watch gets the next 14 mornings’ dates, times and place names. Widgets show them, and send nothing.`}</Party>
           )}
         </Stack>
         <Text>{t`No place, rule or event goes to anyone else.`}</Text>

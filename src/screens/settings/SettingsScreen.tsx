@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <Text
               preset="caption"
               tone="soft"
-            >{t`A soundless note when an alarm is set or changed. This switch leaves questions, warnings and the alarm itself on.`}</Text>
+            >{t`A silent note when an alarm is set or changed. Questions, warnings and the alarm stay on either way.`}</Text>
           </Card>
           {hindrances.includes('notificationsDenied') && (
             <Note

@@ -64,7 +64,7 @@ const WORDS: Record<Extract<Fault, string>, MessageDescriptor | MessageDescripto
   swapSamePlace: msg`Both mornings are at the same place already.`,
 
   notSaved: [msg`That could not be saved.`, CHECK_SPACE],
-  dataUnreadable: msg`That was not saved, because your data cannot be opened. Go back to Home for what you can do.`,
+  dataUnreadable: msg`That was not saved, because your data cannot be opened. Home shows what to do.`,
   bug: [msg`That was not saved, because of a fault in the app.`, AS_THEY_WERE],
   notRestored: [msg`The backup could not be written.`, AS_THEY_WERE, CHECK_SPACE],
   replacedNotKept: [

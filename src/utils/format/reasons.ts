@@ -34,7 +34,10 @@ function wordsOf(reason: Reason, values: Values): string {
   const [firstPlace = '', secondPlace = ''] = candidates;
   switch (reason.code) {
     case 'weekdays':
-      return t`Your usual ${{ weekday: weekdayName(reason.weekday) }}`;
+      return t({
+        message: `Your usual ${{ weekday: weekdayName(reason.weekday) }}`,
+        comment: 'Home’s reason for a morning. Each in this file is at most 80 characters, names included',
+      });
     case 'alternatingWeeks':
       return t`Your alternating weeks`;
     case 'cycle':
