@@ -12,6 +12,7 @@ import {
 } from '../utils/calendars';
 import { calendarName } from '../utils/format/calendars';
 import { givesPlace } from '../utils/planning/kindRules';
+import { readsSource } from '../utils/planning/links';
 import { DAY } from '../utils/planning/units';
 import { useApp } from './useApp';
 import { useAppState, useSnapshot } from './useSnapshot';
@@ -78,10 +79,13 @@ export const useUnreadCalendar = () =>
   useSnapshot((snapshot) => {
     const source = linkedCalendars(snapshot).find(({ cause }) => cause);
     if (!source?.cause) return null;
+    const placeRules = snapshot.rules.filter((rule) => rule.enabled && givesPlace(rule));
     return {
       cause: source.cause,
       name: calendarName(source),
       days: Math.floor((snapshot.now.epochMs - (source.lastSyncAt ?? 0)) / DAY),
-      hasUsual: snapshot.rules.some((rule) => rule.enabled && rule.type === 'otherwise' && givesPlace(rule)),
+      hasUsual:
+        placeRules.some(({ type }) => type === 'otherwise') &&
+        placeRules.some((rule) => readsSource(rule, source.id)),
     };
   });

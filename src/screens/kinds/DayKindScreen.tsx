@@ -12,7 +12,6 @@ import {
   SectionRow,
   Text,
 } from '../../components';
-import { useIsTyping } from '../../hooks/useIsTyping';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { faultWords } from '../../utils/format/faults';
 import { withoutKind } from '../../utils/planning/kindRules';
@@ -93,7 +92,6 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
   const onlySource = useSnapshot(({ calendarSources: [first, second] }) =>
     second ? null : (first?.id ?? null),
   );
-  const isTyping = useIsTyping();
   const isFull = deletion.dayKinds.length >= MAX_DAY_KINDS;
   const datesFollow = isNew && sort === 'holiday' && !isLinked;
   const chooseDates = { adds: 'break', dayKindId: id } as const;
@@ -105,7 +103,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
       onBack={navigation.goBack}
       footer={
         <SaveFooter
-          edit={isTyping || isFull || (isNew && !isLinked) ? null : editor.edit}
+          edit={isFull || (isNew && !isLinked) ? null : editor.edit}
           error={isFull ? faultWords('tooManyKinds') : errors.form}
           label={datesFollow ? 'Save and choose dates' : undefined}
           onSave={() => editor.save(datesFollow ? () => navigation.replace('Month', chooseDates) : undefined)}

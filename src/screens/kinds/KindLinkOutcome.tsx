@@ -1,9 +1,10 @@
+import { plural } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import { Button, Card, Remark, Text } from '../../components';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { counted, shortDate } from '../../utils/format/dates';
+import { shortDate } from '../../utils/format/dates';
 import { laterOrSilent } from '../../utils/format/kindOutcomes';
 import { dateOf } from '../../utils/planning/days';
 import { comingDaysLinkedTo } from '../../utils/planning/kindsByDay';
@@ -35,10 +36,14 @@ export function KindLinkOutcome({ draft, link, ruleId, edit: { dayKinds, rules, 
   if (!rule) return null;
   const days = comingDaysLinkedTo(draft, rule, calendars.links, from);
   const warning = linkWarning(rule, link, from, isUnlocked);
+  const first = shortDate(dateOf(days[0] ?? 0));
   const found =
-    days[0] === undefined
+    days.length === 0
       ? 'Its events mark no morning.'
-      : `Events mark ${counted(days.length, 'morning')}, from ${shortDate(dateOf(days[0]))}.`;
+      : plural(days.length, {
+          one: `Events mark # morning, from ${first}.`,
+          other: `Events mark # mornings, from ${first}.`,
+        });
   return (
     <Card $gap="s" testID="kind-link-outcome">
       <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>

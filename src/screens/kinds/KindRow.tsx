@@ -19,7 +19,7 @@ export function KindRow({ dayKind: { id, name, sort, wakes } }: { dayKind: DayKi
   return (
     <SectionRow
       title={name}
-      value={isSameEverywhere ? words[0] : undefined}
+      detail={isSameEverywhere ? words[0] : undefined}
       onPress={() => navigation.push('DayKind', { id, sort })}
       testID={`kind-${name}`}
     >

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Rows, Section, SectionRow } from '../../components';
+import { Rows, Section, SectionRow, Stack } from '../../components';
 import { useKindRule, useShifts } from '../../hooks/useDayKinds';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { ruleDetail } from '../../utils/format/rules';
@@ -43,27 +43,29 @@ export function Shifts() {
   }
   return (
     <Section title="Shifts" action={{ label: 'Add', 'aria-label': 'Add a shift', icon: 'plus', ...add }}>
-      <Rows>
-        {shifts.map((shift) => (
-          <KindRow key={shift.id} dayKind={shift} />
-        ))}
-      </Rows>
-      <Rows>
-        <RotaRow />
-        <SectionRow
-          title="Tap shifts onto the month"
-          leadingIcon="calendar"
-          onPress={() => navigation.navigate('TapShifts')}
-          testID="schedule-tap-shifts"
-        />
-        <SectionRow
-          title="Days without a shift"
-          detail={shifts.find(({ id }) => id === between?.dayKindIds?.[0])?.name ?? 'As usual'}
-          leadingIcon="moon"
-          onPress={() => navigation.navigate('BetweenShifts')}
-          testID="schedule-between-shifts"
-        />
-      </Rows>
+      <Stack $gap="s">
+        <Rows>
+          {shifts.map((shift) => (
+            <KindRow key={shift.id} dayKind={shift} />
+          ))}
+        </Rows>
+        <Rows>
+          <RotaRow />
+          <SectionRow
+            title="Tap shifts onto the month"
+            leadingIcon="calendar"
+            onPress={() => navigation.navigate('TapShifts')}
+            testID="schedule-tap-shifts"
+          />
+          <SectionRow
+            title="Days without a shift"
+            detail={shifts.find(({ id }) => id === between?.dayKindIds?.[0])?.name ?? 'As usual'}
+            leadingIcon="moon"
+            onPress={() => navigation.navigate('BetweenShifts')}
+            testID="schedule-between-shifts"
+          />
+        </Rows>
+      </Stack>
     </Section>
   );
 }

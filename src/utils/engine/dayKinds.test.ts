@@ -16,6 +16,7 @@ import { linked, timed } from '../testing/fakes/FakeCalendars';
 import { Phone } from '../testing/phone';
 import { setUpPhone } from '../testing/setUpPhone';
 import { history, home, pending, reason, rings } from '../testing/views';
+import { createPreview } from './preview';
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-02-08', '2027-02-09', '2027-02-10'];
 const EARLY = dayKind('shift', 'Early', { A: 300, B: 280 });
@@ -166,6 +167,19 @@ describe('with shifts from a calendar', () => {
   test("it leaves the user's own time alone, without asking", async () => {
     expect(home(await publishedAtNight({ wakeMinutes: 400 }))).toBe(`${TUESDAY} 06:40 B armed`);
   });
+});
+
+test('the question before a place is deleted counts its kinds', async () => {
+  const phone = await setUpPhone(`${MONDAY} 22:00`, { dayKinds, rules: [kindOn('Late', TUESDAY)] });
+  await phone.submit({ type: 'saveContext', context: context('C', 400) });
+  await phone.submit({ type: 'saveDayKind', dayKind: { ...LATE, wakes: { ...LATE.wakes, C: 600 } } });
+  const { inputs, plans } = phone.state.snapshot;
+  const previewed = createPreview(inputs).plan(TUESDAY, {
+    contexts: inputs.contexts.filter(({ id }) => id !== 'C'),
+  });
+  await phone.submit({ type: 'deleteContext', id: 'C' });
+  expect([plans[0].kind, previewed.kind, previewed.wakeMinutes]).toEqual(['ask', 'alarm', 570]);
+  expect(wakes(phone, 1)).toEqual([570]);
 });
 
 test('a kind and its rule are saved together, or neither is', async () => {

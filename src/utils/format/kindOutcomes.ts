@@ -29,17 +29,26 @@ interface Stretch {
 /** The stretches of the user's own holidays among these mornings. No rule gives the public ones. */
 export function ownHolidaysIn(from: string, plans: Plan[], rules: Rule[]) {
   const stretches: Stretch[] = [];
+  const end = addDays(from, plans.length - 1);
   plans.forEach(({ dayKinds = [] }, day) => {
     for (const { id: dayKindId, name, sort } of dayKinds) {
       const own = sort === 'holiday' ? rules.filter((rule) => rule.dayKindIds?.includes(dayKindId)) : [];
       if (own.length === 0) continue;
       const date = addDays(from, day);
-      const ruleId = own.find(
-        (rule) => rule.type === 'dateRange' && rule.startDate <= date && date <= rule.endDate,
-      )?.id;
-      const open = stretches.findLast((each) => each.dayKindId === dayKindId && each.ruleId === ruleId);
-      if (open && (ruleId || open.last === addDays(date, -1))) open.last = date;
-      else stretches.push({ dayKindId, name, ruleId, first: date, last: date });
+      const range = own
+        .filter((rule) => rule.type === 'dateRange')
+        .find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+      const open = stretches.findLast((each) => each.dayKindId === dayKindId && each.ruleId === range?.id);
+      if (range && !open) {
+        const [first, last] = [
+          range.startDate < from ? from : range.startDate,
+          range.endDate > end ? end : range.endDate,
+        ];
+        stretches.push({ dayKindId, name, ruleId: range.id, first, last });
+      }
+      if (range) continue;
+      if (open?.last === addDays(date, -1)) open.last = date;
+      else stretches.push({ dayKindId, name, first: date, last: date });
     }
   });
   return stretches.map(({ name, first, last, ...ids }) => ({
