@@ -1,10 +1,10 @@
+import { plural } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import equal from 'fast-deep-equal';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable, WeekdayHeader } from '../../components';
-import { counted } from '../../utils/format/dates';
 import type { MonthTitle } from '../../utils/format/monthRows';
 import { space, target } from '../../utils/theme/theme';
 import type { Navigation } from '../routes';
@@ -61,6 +61,7 @@ export const MonthHeading = memo(function MonthHeading({
 }: MonthTitle & { firstWeekday: number }) {
   const navigation = useNavigation<Navigation>();
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const count = breaks.length;
   return (
     <>
       <View style={styles.line}>
@@ -92,9 +93,9 @@ export const MonthHeading = memo(function MonthHeading({
             testID="month-open-holiday"
           />
         ))}
-        {breaks.length > MOST_LISTED && !isUnfolded ? (
+        {count > MOST_LISTED && !isUnfolded ? (
           <Link
-            label={counted(breaks.length, 'break')}
+            label={plural(count, { one: '# break', other: '# breaks' })}
             icon="down"
             onPress={() => setIsUnfolded(true)}
             testID="month-more-breaks"

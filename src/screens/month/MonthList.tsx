@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactNode, type Ref, useMemo } from 'react';
 import { FlatList } from 'react-native';
 
@@ -61,8 +62,8 @@ export function MonthList({ onPress, chosen, withShifts, children, ref }: Props)
         <Stack $gap="xs">
           <Text preset="caption" tone="soft">
             {withShifts
-              ? 'Pick a shift below, then tap its mornings. A second tap takes one back.'
-              : 'A band is where you sleep, from evening to morning.'}
+              ? t`Pick a shift below, then tap its mornings. A second tap takes one back.`
+              : t`A band is where you sleep, from evening to morning.`}
           </Text>
           <GridKey
             contexts={look.contexts}

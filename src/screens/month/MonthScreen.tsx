@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
@@ -41,15 +42,15 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
   const cancel = isOnlyForAdding ? navigation.goBack : () => setIsAdding(false);
   return (
     <Page
-      title={isAdding ? (holiday?.name ?? 'Add a break') : 'Your mornings'}
+      title={isAdding ? (holiday?.name ?? t`Add a break`) : t`Your mornings`}
       onBack={isAdding && chosen.length === 0 ? cancel : navigation.goBack}
       footer={
         isAdding ? (
           <>
             {holidays.length > 0 && (
-              <Chips label="What these dates are" scrolls>
+              <Chips label={t`What these dates are`} scrolls>
                 <Chip
-                  label="A break"
+                  label={t`A break`}
                   selected={!holiday}
                   onPress={() => setDayKindId(undefined)}
                   testID="month-adds-break"
@@ -71,7 +72,7 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
           <Row>
             <Fill>
               <Button
-                label={holidays.length > 0 ? 'Add dates' : 'Add a break'}
+                label={holidays.length > 0 ? t`Add dates` : t`Add a break`}
                 kind="quiet"
                 onPress={() => setIsAdding(true)}
                 testID="month-break"
@@ -79,7 +80,7 @@ export function MonthScreen({ navigation, route: { params } }: ScreenProps<'Mont
             </Fill>
             <Fill>
               <Button
-                label="Today"
+                label={t`Today`}
                 kind="quiet"
                 onPress={() => list.current?.scrollToOffset({ offset: 0 })}
               />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
@@ -5,8 +6,8 @@ import { Button, Chip, Chips, Choice, Field, Input, Stack } from '../../componen
 import type { TriedLink } from '../../hooks/useCalendarLink';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
-import { shortDate } from '../../utils/format/dates';
-import { MEANING_NAMES } from '../../utils/format/rules';
+import { weekdaySpan } from '../../utils/format/dates';
+import { meaningName } from '../../utils/format/rules';
 import { dateOf, dayNumber, modulo, weekdayOf } from '../../utils/planning/days';
 import { hasLink } from '../../utils/planning/links';
 import { ALL_DAY_MEANINGS } from '../../utils/planning/types';
@@ -22,11 +23,8 @@ const FRIDAY = 5;
 /** The children say what the link finds, and stand under the keyword. */
 type Props = FieldsProps & { link: TriedLink; children?: ReactNode };
 
-/** As "Fri 12 – Sun 14 Feb". */
-function spanOf(first: number, last: number) {
-  const [from, to] = [shortDate(dateOf(first)), shortDate(dateOf(last))];
-  return first === last ? to : `${from.replace(to.slice(-4), '')} – ${to}`;
-}
+const spanOf = (first: number, last: number) => weekdaySpan(dateOf(first), dateOf(last));
+const wakeThere = (dates: string) => t`Wake there ${dates}`;
 
 /** The choice is shown on the link's next all-day event, or failing one, on the coming weekend. */
 function AllDayMeaning({ draft, errors, change, link }: Props) {
@@ -34,24 +32,24 @@ function AllDayMeaning({ draft, errors, change, link }: Props) {
   const friday = dayNumber(from) + modulo(FRIDAY - weekdayOf(dayNumber(from)), 7);
   const stay = firstAllDayStay(draft, link.calendars.links, from);
   const [first, last] = stay ?? [friday, friday + 2];
+  const dates = spanOf(first, last);
   const mornings = {
-    mornings: `Wake there ${spanOf(first, last)}`,
-    nights: `Wake there ${spanOf(first + 1, last + 1)}`,
-    handovers:
-      first < last ? `Wake there ${spanOf(first + 1, last)}` : 'One day has no night, so the app asks',
+    mornings: wakeThere(dates),
+    nights: wakeThere(spanOf(first + 1, last + 1)),
+    handovers: first < last ? wakeThere(spanOf(first + 1, last)) : t`One day has no night, so the app asks`,
   };
-  const label = 'What an all-day event means';
+  const label = t`What an all-day event means`;
   return (
     <Field
       label={label}
-      hint={`${stay ? 'Your next one is' : 'None matches yet. Suppose one were'} ${spanOf(first, last)}.`}
+      hint={stay ? t`Your next one is ${dates}.` : t`None matches yet. Suppose one were ${dates}.`}
       error={errors.allDay}
     >
       <Stack $gap="xs" role="radiogroup" aria-label={label}>
         {ALL_DAY_MEANINGS.map((meaning) => (
           <Choice
             key={meaning}
-            label={MEANING_NAMES[meaning]}
+            label={meaningName(meaning)}
             hint={mornings[meaning]}
             selected={draft.allDay === meaning}
             onPress={() => change({ allDay: meaning })}
@@ -77,11 +75,15 @@ function OpenLinkFields(props: Props) {
     isLinkAlone || sources.length > 0 || typeof draft.keyword === 'string' || chosen !== null;
   return (
     <>
-      <Field label="Calendar" error={errors.calendarSourceId}>
+      <Field label={t`Calendar`} error={errors.calendarSourceId}>
         {(sources.length > 0 || chosen !== null) && (
-          <Chips label="Calendar">
+          <Chips label={t`Calendar`}>
             <Chip
-              label={isLinkAlone || hasLink({ keyword: draft.keyword }) ? 'Any calendar' : 'None'}
+              label={
+                isLinkAlone || hasLink({ keyword: draft.keyword })
+                  ? t`Any calendar`
+                  : t({ message: 'None', context: 'no calendar' })
+              }
               selected={chosen === null}
               onPress={() => choose(null)}
               testID="rule-calendar-any"
@@ -99,7 +101,7 @@ function OpenLinkFields(props: Props) {
         )}
         {sources.length === 0 && (
           <Choice
-            label="Connect a calendar"
+            label={t`Connect a calendar`}
             leadingIcon="calendar"
             icon={isUnlocked ? 'next' : 'lock'}
             onPress={open}
@@ -109,12 +111,16 @@ function OpenLinkFields(props: Props) {
       </Field>
       {showsKeyword && (
         <Field
-          label={chosen || !isLinkAlone ? 'Keyword in the title (optional)' : 'Keyword in the title'}
+          label={chosen || !isLinkAlone ? t`Keyword in the title (optional)` : t`Keyword in the title`}
           error={errors.keyword}
         >
           <Input
-            aria-label="Keyword in the title"
-            placeholder={chosen ? 'Every event' : 'Such as: kids'}
+            aria-label={t`Keyword in the title`}
+            placeholder={
+              chosen
+                ? t`Every event`
+                : t({ message: 'Such as: kids', comment: 'Example of a word in calendar event titles' })
+            }
             autoCapitalize="none"
             autoCorrect={false}
             value={draft.keyword ?? ''}
@@ -127,7 +133,7 @@ function OpenLinkFields(props: Props) {
       {props.children}
       {duplicateId && (
         <Button
-          label="Open the existing link"
+          label={t`Open the existing link`}
           kind="outlined"
           tone="answer"
           onPress={() => navigation.replace('RuleEditor', { id: duplicateId })}
@@ -139,7 +145,7 @@ function OpenLinkFields(props: Props) {
           <AllDayMeaning {...props} />
           <Field
             label={unansweredTitle()}
-            hint="The app asks when an event and a rule disagree. This choice is for every question, and is saved at once."
+            hint={t`The app asks when an event and a rule disagree. This is for all questions, and saves at once.`}
           >
             <UnansweredField isLabelled={false} />
           </Field>
@@ -160,8 +166,8 @@ export function LinkFields(props: Props) {
   return (
     <>
       <Choice
-        label="Calendar link"
-        hint="Matching events mark this place too, on any day"
+        label={t`Calendar link`}
+        hint={t`Matching events mark this place too, on any day`}
         leadingIcon="calendar"
         icon={mustBeOpen ? undefined : isOpen ? 'up' : 'down'}
         aria-expanded={isOpen}

@@ -1,28 +1,37 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Remark } from '../../components';
 import { alreadyLinked, type TriedLink } from '../../hooks/useCalendarLink';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { counted, shortDate } from '../../utils/format/dates';
-import { LINK_MARKS } from '../../utils/format/rules';
+import { shortDate } from '../../utils/format/dates';
+import { linkMarkWords } from '../../utils/format/rules';
 import { dateOf, dayNumber } from '../../utils/planning/days';
 import { hasLink } from '../../utils/planning/links';
 import { MORNINGS_AHEAD, type Plan, type Rule } from '../../utils/planning/types';
 import { markedBy, markLink } from '../../utils/planning/votes';
 
+export function markedWords(days: number[]) {
+  const [count, date] = [days.length, shortDate(dateOf(days[0] ?? 0))];
+  return plural(count, {
+    one: `Events mark # morning, from ${date}.`,
+    other: `Events mark # mornings, from ${date}.`,
+  });
+}
+
 function marksInWords(days: number[], from: string, plans: Plan[]) {
-  const asking = days.filter((day) => plans[day - dayNumber(from)]?.candidates).length;
-  const marks = `Events mark ${counted(days.length, 'morning')}, from ${shortDate(dateOf(days[0] ?? 0))}.`;
-  return asking > 0 ? `${marks} The app will ask about ${asking}.` : marks;
+  const count = days.filter((day) => plans[day - dayNumber(from)]?.candidates).length;
+  const asking = t({ message: `The app will ask about ${count}.`, comment: 'A number of mornings' });
+  return count > 0 ? `${markedWords(days)} ${asking}` : markedWords(days);
 }
 
 /** What keeps the link from marking its mornings, once its calendars have answered. */
 export function linkWarning(rule: Rule, link: TriedLink, from: string, isUnlocked: boolean) {
   const mark = markLink(rule, link.calendars, from);
   const markWords =
-    mark === 'needsMeaning' ? 'All-day events match. Choose what they mean.' : mark && LINK_MARKS[mark];
-  const locked = isUnlocked ? null : 'Calendars are read only with the subscription.';
+    mark === 'needsMeaning' ? t`All-day events match. Choose what they mean.` : mark && linkMarkWords(mark);
+  const locked = isUnlocked ? null : t`Calendars are read only with the subscription.`;
   const duplicate = link.duplicateId && alreadyLinked();
   return link.isReading ? null : (duplicate ?? link.error ?? locked ?? markWords);
 }
@@ -43,7 +52,7 @@ export function LinkOutcome({ rule, rules, link }: { rule: Rule; rules: Rule[]; 
   return (
     <View aria-live="polite" testID="rule-link-outcome">
       <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>
-        {link.isReading ? 'Reading your calendar…' : (warning ?? marks())}
+        {link.isReading ? t`Reading your calendar…` : (warning ?? marks())}
       </Remark>
     </View>
   );

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { Chip, Chips, Choice, Field, Input, Stack, TimePicker } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { REPEAT_NAMES } from '../../utils/format/rules';
+import { repeatName } from '../../utils/format/rules';
 import { formatTime } from '../../utils/planning/time';
 import { RANGE_REPEATS, type Wake } from '../../utils/planning/types';
 import type { FieldsProps } from './editorDraft';
@@ -125,7 +125,7 @@ export function RangeFields(props: FieldsProps) {
           {RANGE_REPEATS.map((each) => (
             <Chip
               key={each}
-              label={REPEAT_NAMES[each]}
+              label={repeatName(each)}
               selected={repeat === each}
               onPress={() => change({ repeat: each })}
               testID={`rule-repeat-${each}`}

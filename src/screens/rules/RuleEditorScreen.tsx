@@ -9,7 +9,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useIsTyping } from '../../hooks/useIsTyping';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { replacementInWords, RULE_TYPE_WORDS } from '../../utils/format/rules';
+import { replacementInWords, ruleTypeWords } from '../../utils/format/rules';
 import { replacementOf } from '../../utils/planning/replacement';
 import { isBreak, isRange } from '../../utils/planning/ruleTypes';
 import type { ScreenProps } from '../routes';
@@ -73,7 +73,7 @@ export function RuleEditorScreen({ navigation, route: { params } }: ScreenProps<
 
   return (
     <Page
-      title={isDates ? (params.id ? t`Edit break` : t`Add a break`) : RULE_TYPE_WORDS[draft.type].name}
+      title={isDates ? (params.id ? t`Edit break` : t`Add a break`) : ruleTypeWords()[draft.type].name}
       onBack={navigation.goBack}
       footer={
         <>

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Remark, Row, Text } from '../../components';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
 import { nightsByPlace } from '../../utils/format/ruleNights';
-import { LINK_MARKS, linkInWords, replacementInWords, RULE_MARKS } from '../../utils/format/rules';
+import { linkInWords, linkMarkWords, replacementInWords, ruleMarkWords } from '../../utils/format/rules';
 import { shapeOf } from '../../utils/format/stays';
 import { replacementOf } from '../../utils/planning/replacement';
 import type { RuleMark } from '../../utils/planning/ruleOrder';
@@ -37,7 +37,7 @@ export function MarkRemark({ mark }: { mark: RuleMark }) {
   const isMeant = mark === 'off' || mark === 'ended';
   return (
     <Remark icon={isMeant ? 'info' : 'warning'} tone={isMeant ? 'soft' : 'answer'}>
-      {RULE_MARKS[mark]}
+      {ruleMarkWords(mark)}
     </Remark>
   );
 }
@@ -63,7 +63,7 @@ export function RuleRemarks({ rule, mark }: { rule: Rule; mark: RuleMark | null 
       {mark && <MarkRemark mark={mark} />}
       {linkMark && !mark && (
         <Remark icon="warning" tone="answer">
-          {LINK_MARKS[linkMark]}
+          {linkMarkWords(linkMark)}
         </Remark>
       )}
     </>

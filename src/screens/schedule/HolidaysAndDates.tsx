@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
@@ -48,12 +49,12 @@ export function HolidaysAndDates({ from, markOf }: Omit<Listing, 'rules'>) {
 
   return (
     <Section
-      title="Holidays and dates"
+      title={t`Holidays and dates`}
       action={
         coming.length > 0
           ? {
-              label: 'Add',
-              'aria-label': 'Add dates',
+              label: t`Add`,
+              'aria-label': t`Add dates`,
               icon: 'plus',
               onPress: add,
               testID: 'schedule-add-dates',
@@ -68,8 +69,8 @@ export function HolidaysAndDates({ from, markOf }: Omit<Listing, 'rules'>) {
         ))}
         {coming.length === 0 && (
           <SectionRow
-            title="Add a break"
-            detail="A week off, a trip, or Christmas at the other place"
+            title={t`Add a break`}
+            detail={t`A week off, a trip, or Christmas at the other place`}
             icon="plus"
             onPress={add}
             testID="schedule-add-dates"
@@ -78,7 +79,7 @@ export function HolidaysAndDates({ from, markOf }: Omit<Listing, 'rules'>) {
         {firstComing.map(rowOf)}
         {moreComing}
         <SectionRow
-          title={holidays.length > 0 ? 'Add another kind of holiday' : 'Add school holidays'}
+          title={holidays.length > 0 ? t`Add another kind of holiday` : t`Add school holidays`}
           tone={holidays.length > 0 ? 'soft' : undefined}
           icon="plus"
           onPress={() => navigation.navigate('DayKind', { sort: 'holiday' })}
@@ -86,7 +87,7 @@ export function HolidaysAndDates({ from, markOf }: Omit<Listing, 'rules'>) {
         />
         {past.length > 0 && (
           <SectionRow
-            title="Past"
+            title={t({ message: 'Past', comment: 'Row that unfolds past dates' })}
             tone="soft"
             value={String(past.length)}
             icon={showsPast ? 'up' : 'down'}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import { Form, GridKey, Page, Rows, SectionRow, Stack } from '../../components';
@@ -26,7 +27,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
   const listing = { rules, from, markOf: (id: string) => marks.get(id) };
   return (
     <Page
-      title="Schedule"
+      title={t`Schedule`}
       onBack={navigation.goBack}
       footer={<AddAndDone addID="rule-add" doneID="rules-done" />}
     >
@@ -45,7 +46,7 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
         <Shifts />
         <Rows>
           <SectionRow
-            title="All rules, in order"
+            title={t`All rules, in order`}
             value={String(rules.length)}
             onPress={() => navigation.navigate('Rules')}
             testID="schedule-rules"

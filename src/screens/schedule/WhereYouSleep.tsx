@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Rows, Section, SectionRow } from '../../components';
@@ -70,8 +71,8 @@ export function WhereYouSleep({ rules, from, markOf }: Listing) {
   const choose = { onPress: () => navigation.navigate('Patterns'), testID: 'rules-pattern' };
   return (
     <Section
-      title="Where you sleep"
-      action={patterns.length > 0 ? { label: 'New pattern', ...choose } : undefined}
+      title={t`Where you sleep`}
+      action={patterns.length > 0 ? { label: t`New pattern`, ...choose } : undefined}
     >
       <Rows>
         {patterns.map((saved) => (
@@ -82,7 +83,7 @@ export function WhereYouSleep({ rules, from, markOf }: Listing) {
         ))}
         {more}
         {patterns.length === 0 && (
-          <SectionRow title="Choose a pattern" detail="Week on, week off, 2-2-3 and more" {...choose} />
+          <SectionRow title={t`Choose a pattern`} detail={t`Week on, week off, 2-2-3 and more`} {...choose} />
         )}
       </Rows>
     </Section>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { SectionRow } from '../../components';
@@ -12,7 +13,7 @@ export function useFirstRows<Item>(items: Item[], testID: string) {
   if (items.length <= count + 1) return [items, null] as const;
   const more = (
     <SectionRow
-      title="Show more"
+      title={t`Show more`}
       tone="soft"
       value={String(items.length - count)}
       icon="down"

@@ -63,11 +63,23 @@ export function dayLabel(morning: Dated, today: string): string {
 export const nearDate = (date: string, today: string) =>
   dayNumber(date) - dayNumber(today) < 7 ? shortWeekday(date) : shortDate(date);
 
+const dayInSpan = (date: string) => write(date, t({ id: 'date.day', message: 'D' }));
+
 export function dateSpan(start: string, end: string): string {
   if (start === end) return withYear(end);
   const shared = (length: number) => start.slice(0, length) === end.slice(0, length);
-  const day = write(start, t({ id: 'date.day', message: 'D' }));
-  return `${shared(7) ? day : shared(4) ? dayAndMonth(start) : withYear(start)} – ${withYear(end)}`;
+  return `${shared(7) ? dayInSpan(start) : shared(4) ? dayAndMonth(start) : withYear(start)} – ${withYear(end)}`;
+}
+
+/** For dates of one month, as "12 – 14 Feb". */
+export const spanInMonth = (start: string, end: string) =>
+  start === end ? dayAndMonth(end) : `${dayInSpan(start)} – ${dayAndMonth(end)}`;
+
+/** As "Fri 12 – Sun 14 Feb". */
+export function weekdaySpan(start: string, end: string): string {
+  if (start === end) return shortDate(end);
+  const isOneMonth = start.slice(0, 7) === end.slice(0, 7);
+  return `${isOneMonth ? `${shortWeekday(start)} ${dayInSpan(start)}` : shortDate(start)} – ${shortDate(end)}`;
 }
 
 export const mondayOf = (date: string) => moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD');

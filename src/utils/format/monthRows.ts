@@ -1,5 +1,5 @@
 import { type Week, weeksOf } from './cells';
-import { dateSpan, monthName } from './dates';
+import { capitalise, monthName, spanInMonth } from './dates';
 import { holidaysAmong } from './holidays';
 import { ownHolidaysIn } from './kindOutcomes';
 import { ruleTitle } from './rules';
@@ -27,8 +27,8 @@ function breaksIn(from: string, [places = [], breaks = []]: Winners, rules: Rule
     const rule = id && rules.find((each) => each.id === id);
     if (!rule || rule.type !== 'dateRange') return [];
     const days = places.flatMap((place, day) => (place === id || breaks[day] === id ? day : []));
-    const span = dateSpan(addDays(from, Math.min(...days)), addDays(from, Math.max(...days)));
-    return { id: rule.id, label: `${ruleTitle(rule)}, ${span.replace(/ \d{4}$/, '')}` };
+    const span = spanInMonth(addDays(from, Math.min(...days)), addDays(from, Math.max(...days)));
+    return { id: rule.id, label: `${ruleTitle(rule)}, ${span}` };
   });
 }
 
@@ -58,7 +58,7 @@ export function monthRows(
     const holidays = names ? holidaysAmong(dayNumber(start), own.length, names) : [];
     rows.push({
       key: `${year} ${month}`,
-      title,
+      title: capitalise(title),
       holidays,
       breaks: breaksIn(start, ownWinners, rules),
       ownHolidays: ownHolidaysIn(start, own, rules),
