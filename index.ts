@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import App from './App';
 import { registerWidget } from './plugins/watch';
+import { widgetLanguage } from './src/utils/glance';
 
 registerRootComponent(App);
-registerWidget();
+registerWidget(widgetLanguage);

@@ -16,6 +16,7 @@ import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 
 const root = resolve(__dirname, '../..');
+const LANGUAGE = 'src/utils/language';
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 const npx = (cwd: string, ...args: string[]) =>
@@ -24,7 +25,7 @@ const npx = (cwd: string, ...args: string[]) =>
 /** A scratch copy of the project, so that tests never write native projects into the checkout. */
 export function copyProject(): string {
   const copy = mkdtempSync(join(tmpdir(), 'prebuild-'));
-  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.json', 'package.json', 'lingui.config.js', 'assets', 'plugins', LANGUAGE]) {
     cpSync(join(root, name), join(copy, name), { recursive: true });
   }
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
@@ -63,6 +64,9 @@ export function sharedPrebuild(build: keyof typeof BUILDS = 'plain'): string {
   const project = copyProject();
   try {
     writeSettings(project, BUILDS[build]);
+    // One build has a catalog that is hard to escape, and mostly untranslated.
+    if (build === 'store')
+      cpSync(join(root, 'plugins/native-words/scratch.po'), join(project, LANGUAGE, 'catalogs/fr.po'));
     prebuild(project, 'all');
     renameSync(project, shared);
   } catch (error) {

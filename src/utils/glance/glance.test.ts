@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { BLANK_MESSAGE, OPEN_PHONE } from '../../../plugins/watch';
-import { faceOf, FakeWatch, wordsOf } from '../../../plugins/watch/testing';
+import { BLANK_MESSAGE } from '../../../plugins/watch';
+import { faceOf, FakeWatch, OWN_WORDS_LINE, wordsOf } from '../../../plugins/watch/testing';
 import { addDays } from '../planning/days';
 import { DAY, MINUTE } from '../planning/units';
 import {
@@ -19,6 +19,8 @@ import { linked, timed } from '../testing/fakes/FakeCalendars';
 import { setUpPhone } from '../testing/setUpPhone';
 import { reason } from '../testing/views';
 import { createGlance, watchLines } from '.';
+
+const OPEN_PHONE = 'Open phone to confirm';
 
 const MONDAY_NIGHT = '2027-02-08 22:00';
 const TUESDAY = '2027-02-09';
@@ -281,7 +283,9 @@ describe('acceptance check 7: nothing private is sent', () => {
     await sources[source](owner);
     const { sent, sentToWidgets } = owner.watch;
     expect(sent.length).toBeGreaterThan(1);
-    const words = new Set([...sent, ...sentToWidgets].join(' ').match(/\p{L}+/gu));
+    // The line of words is the same for every user.
+    const text = [...sent, ...sentToWidgets].join(' ').replaceAll(OWN_WORDS_LINE, '');
+    const words = new Set(text.match(/\p{L}+/gu));
     const allowed = ['glance', 'Europe', 'London', 'alarm', 'off', 'asks', 'unarmed', 'end', A.name, B.name];
     expect([...words].filter((word) => !allowed.includes(word))).toEqual([]);
   });
@@ -418,4 +422,13 @@ describe('sending', () => {
     await settle();
     expect([onWatch(), onWidgets()]).toEqual(['Tomorrow, No alarm', 'Tomorrow, No alarm']);
   });
+});
+
+test("a new language reaches the watch and widgets at the next pass, whatever the watch's own is", async () => {
+  const { phone, watch, pass, faceNow } = await wear();
+  const weekdays = () => [watch.onWatch, watch.onWidgets].map((message) => faceNow(message).weekday);
+  expect(weekdays()).toEqual(['Tue', 'Tue']);
+  phone.languageTags = ['fr-CH'];
+  await pass();
+  expect(weekdays()).toEqual(['Mar.', 'Mar.']);
 });

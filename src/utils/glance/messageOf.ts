@@ -4,6 +4,7 @@ import type { Snapshot } from '../engine/snapshot';
 import { addDays, weekdayOfDate } from '../planning/days';
 import { closingMinutes, ringMinutes } from '../planning/plans';
 import type { Plan } from '../planning/types';
+import { faceWords } from './faceWords';
 
 const FORTNIGHT = 14;
 
@@ -41,6 +42,7 @@ export function messageOf(snapshot: Snapshot): string {
     zone: now.zone,
     offsetMinutes: now.offsetMinutes,
     snoozedUntil: alarm?.status === 'snoozed' ? alarm.at : 0,
+    words: faceWords(),
     mornings: hasRung ? mornings.slice(1) : mornings,
   });
 }

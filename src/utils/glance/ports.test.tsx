@@ -1,6 +1,8 @@
 // The phones' ports and their libraries' JavaScript, over native halves that keep state.
 import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
+import { speak } from '../language/languages';
+
 const mockFiles = new Map();
 const mockPhone = { now: null, alarm: null, reloads: 0, mayRead: false, drawn: null };
 const mockWatch = { isPaired: true, hasApp: true, held: null };
@@ -93,7 +95,7 @@ if (Platform.OS === 'ios') {
     offsetMinutes: 540,
   });
   const register = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-  registerWidget();
+  registerWidget(jest.requireActual('./faceWords').widgetLanguage);
   const [[, taskProvider]] = register.mock.calls;
 
   async function redrawAt(time) {
@@ -122,5 +124,13 @@ if (Platform.OS === 'ios') {
     mockPhone.alarm = null;
     expect(await redrawAt('2027-02-09T06:00')).toEqual(['Open phone to confirm']);
     expect(await redrawAt('2027-02-09T06:30')).toEqual(['Wed 10 Feb', 'No alarm']);
+  });
+
+  test("the date is in the app's language, and the words are the message's", async () => {
+    const words = 'Heute|Morgen|Kein Wecker|Aus|Schlummert|Pause|Am Handy prüfen|Prüfen|Mo|Di|Mi|Do|Fr|Sa|So';
+    speak(['de']);
+    await watch.updateWidgets(MESSAGE.replace('glance 1', 'glance 2').replace('\n', `\n${words}\n`));
+    expect(await redrawAt('2027-02-09T06:30')).toEqual(['Mi. 10. Feb.', 'Kein Wecker']);
+    speak(['en']);
   });
 }
