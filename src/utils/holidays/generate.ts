@@ -1,4 +1,4 @@
-// Writes `table.json` from date-holidays: `npm run holidays`. It never runs in the app.
+// Writes `data.json` from date-holidays: `npm run holidays`. It never runs in the app.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -146,7 +146,7 @@ async function main() {
     const advice = 'Put those that were renamed in nameFixes.ts. If the rest are abolished, pass --drop.';
     throw new Error(`These holidays would lose their ticks:\n${lost.join('\n')}\n${advice}`);
   }
-  writeFileSync(path.join(__dirname, 'table.json'), `${JSON.stringify(table, null, 1)}\n`);
+  writeFileSync(path.join(__dirname, 'data.json'), `${JSON.stringify(table, null, 1)}\n`);
 }
 
 void main();

@@ -1,4 +1,4 @@
-// The format of `table.json`, which `generate.ts` writes. Text costs far fewer bytes of bytecode than objects do.
+// The format of `data.json`, which `generate.ts` writes. Text costs far fewer bytes of bytecode than objects do.
 import { dayIn } from '../planning/days';
 
 export const [FIRST_YEAR, LAST_YEAR] = [2027, 2040];
@@ -37,4 +37,4 @@ let table: Table | undefined;
 
 /** Someone with no public holidays never pays for the table. */
 
-export const loadTable = () => (table ??= require('./table.json') as Table);
+export const loadTable = () => (table ??= require('./data.json') as Table);
