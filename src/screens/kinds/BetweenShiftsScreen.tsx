@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 
@@ -11,11 +12,9 @@ import { LONGEST_GAP_DAYS } from '../../utils/planning/kindsByDay';
 import type { DayKind, RuleDraft } from '../../utils/planning/types';
 import type { ScreenProps } from '../routes';
 import { MorningsPreview } from '../rules/MorningsPreview';
-import { blankKindRule, DAY_OFF, everywhere, notYetAmong } from './kindDraft';
+import { blankKindRule, dayOff, everywhere, notYetAmong } from './kindDraft';
 import { SaveFooter } from './SaveFooter';
 import { useRulesOnceSaved, useRulesWithout } from './useRulesOnceSaved';
-
-const TITLE = 'Days without a shift';
 
 /** The kind of the days between two shifts. "Day off" is offered before it exists, and is then saved with the choice. */
 export function BetweenShiftsScreen({ navigation }: ScreenProps<'BetweenShifts'>) {
@@ -26,7 +25,7 @@ export function BetweenShiftsScreen({ navigation }: ScreenProps<'BetweenShifts'>
     known: all.dayKinds,
   }));
   const offered = useSnapshotOnce(({ dayKinds }) =>
-    notYetAmong(dayKinds, [DAY_OFF]).map(({ name, wake }): DayKind => ({
+    notYetAmong(dayKinds, [dayOff()]).map(({ name, wake }): DayKind => ({
       id: randomUUID(),
       sort: 'shift',
       name,
@@ -41,21 +40,22 @@ export function BetweenShiftsScreen({ navigation }: ScreenProps<'BetweenShifts'>
   const dayKinds = useMemo(() => (dayKind ? withDayKind(known, dayKind) : known), [known, dayKind]);
   const [given, others] = [useRulesOnceSaved(draft, dayKinds), useRulesWithout(draft.id)];
   const edit = { dayKinds, rules: given ?? others };
+  const days = LONGEST_GAP_DAYS;
   const save = () =>
     finish(dayKind ? { type: 'saveDayKind', dayKind, rule: draft } : { type: 'deleteRule', id: draft.id });
   return (
     <Page
-      title={TITLE}
+      title={t`Days without a shift`}
       onBack={navigation.goBack}
       footer={<SaveFooter edit={edit} error={errors.form} onSave={save} testID="between-save" />}
     >
       <Form compact>
         <Remark icon="info" tone="soft">
-          {`This counts only in a gap of at most ${LONGEST_GAP_DAYS} days between two shifts. A longer one may be a rota that is not out yet, so you wake as usual.`}
+          {t`Only for gaps of at most ${days} days between shifts. A longer one may be a rota that is not out yet, so you wake as usual.`}
         </Remark>
-        <Stack $gap="xs" role="radiogroup" aria-label={TITLE}>
+        <Stack $gap="xs" role="radiogroup" aria-label={t`Days without a shift`}>
           <Choice
-            label="As usual"
+            label={t`As usual`}
             selected={!dayKind}
             onPress={() => change({ dayKindIds: [] })}
             testID="between-usual"

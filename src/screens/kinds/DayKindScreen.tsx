@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
 import {
@@ -18,48 +19,50 @@ import { withoutKind } from '../../utils/planning/kindRules';
 import { MAX_DAY_KINDS } from '../../utils/planning/validation';
 import type { ScreenProps } from '../routes';
 import { DeleteButton } from './DeleteButton';
-import { everywhere, notYetAmong, SHIFTS } from './kindDraft';
+import { everywhere, notYetAmong, shiftSuggestions } from './kindDraft';
 import { KindLinkFields } from './KindLinkFields';
 import { KindWakes } from './KindWakes';
 import { SaveFooter } from './SaveFooter';
 import { type KindEditor, useKindEditor } from './useKindEditor';
 
-const WORDS = {
+const wordsBySort = () => ({
   shift: {
-    add: 'Add a shift',
-    edit: 'Edit shift',
-    meaning: 'A shift sets the time, even on a day with no alarm.',
-    byHand: 'A rota, or I’ll tap them',
-    byHandHint: 'Add each of your shifts. Then paint the rota or tap them onto the month, from the schedule.',
-    remove: 'Delete this shift',
-    afterDeleting: 'It also leaves your rota and the mornings that you tapped. History keeps its name.',
+    add: t`Add a shift`,
+    edit: t`Edit shift`,
+    meaning: t`A shift sets the time, even on a day with no alarm.`,
+    byHand: t`A rota, or I’ll tap them`,
+    byHandHint: t`Add each shift. Then, in Schedule, paint the rota or tap them onto the month.`,
+    remove: t`Delete this shift`,
+    afterDeleting: t`It also leaves your rota and the mornings that you tapped. History keeps its name.`,
   },
   holiday: {
-    add: 'Add holidays',
-    edit: 'Edit holidays',
-    meaning: 'Holidays make a morning later or silent. Where you sleep stays the same.',
-    byHand: 'I’ll tap the dates',
-    byHandHint: 'Tap the first and last morning of each in the month.',
-    remove: 'Delete these holidays',
-    afterDeleting: 'All its dates go with it. History keeps its name.',
+    add: t`Add holidays`,
+    edit: t`Edit holidays`,
+    meaning: t`Holidays make a morning later or silent. Where you sleep stays the same.`,
+    byHand: t`I’ll tap the dates`,
+    byHandHint: t`Tap the first and last morning of each in the month.`,
+    remove: t`Delete these holidays`,
+    afterDeleting: t`All its dates go with it. History keeps its name.`,
   },
-};
+});
+
+const deleteQuestion = (name: string) => t`Delete ${name}?`;
 
 function Suggestions({ draft, change }: Pick<KindEditor, 'draft' | 'change'>) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
-  const suggestions = useSnapshot(({ dayKinds }) => notYetAmong(dayKinds, SHIFTS));
+  const suggestions = useSnapshot(({ dayKinds }) => notYetAmong(dayKinds, shiftSuggestions()));
   if (suggestions.length === 0) return null;
   return (
-    <Chips label="Suggestions">
-      {suggestions.map(({ name, keyword, wake }) => (
+    <Chips label={t`Suggestions`}>
+      {suggestions.map(({ testID, name, keyword, wake }) => (
         <Chip
-          key={name}
+          key={testID}
           label={keyword}
           selected={draft.name === name}
           onPress={() =>
             change({ name, keyword, wakes: everywhere(contexts, wake) }, ...Object.keys(draft.wakes))
           }
-          testID={`kind-suggest-${keyword}`}
+          testID={testID}
         />
       ))}
     </Chips>
@@ -86,7 +89,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
   const editor = useKindEditor(params);
   const { draft, errors, change, isNew, discarding } = editor;
   const { id, sort, isLinked } = draft;
-  const words = WORDS[sort];
+  const words = wordsBySort()[sort];
   const deletion = useDeletion(id);
   const savedName = useSnapshot(({ dayKinds }) => dayKinds.find((each) => each.id === id)?.name);
   const onlySource = useSnapshot(({ calendarSources: [first, second] }) =>
@@ -105,7 +108,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
         <SaveFooter
           edit={isFull || (isNew && !isLinked) ? null : editor.edit}
           error={isFull ? faultWords('tooManyKinds') : errors.form}
-          label={datesFollow ? 'Save and choose dates' : undefined}
+          label={datesFollow ? t`Save and choose dates` : undefined}
           onSave={() => editor.save(datesFollow ? () => navigation.replace('Month', chooseDates) : undefined)}
           testID="kind-save"
         />
@@ -115,21 +118,21 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
         <Text preset="caption" tone="soft">
           {words.meaning}
         </Text>
-        <Field label="Name" error={errors.name}>
+        <Field label={t`Name`} error={errors.name}>
           {isNew && sort === 'shift' && <Suggestions draft={draft} change={change} />}
           <Input
-            aria-label="Name"
+            aria-label={t`Name`}
             value={draft.name}
             invalid={Boolean(errors.name)}
             onChangeText={(name) => change({ name })}
             testID="kind-name"
           />
         </Field>
-        <Field label="Wake at">
+        <Field label={t({ message: 'Wake at', comment: 'A time field follows' })}>
           <KindWakes dayKind={draft} errors={errors} onChange={(wakes, place) => change({ wakes }, place)} />
         </Field>
-        <Field label="Which mornings?">
-          <Chips label="Which mornings?">
+        <Field label={t`Which mornings?`}>
+          <Chips label={t`Which mornings?`}>
             <Chip
               label={words.byHand}
               selected={!isLinked}
@@ -137,7 +140,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
               testID="kind-by-hand"
             />
             <Chip
-              label="From a calendar"
+              label={t`From a calendar`}
               selected={isLinked}
               onPress={() =>
                 change({ isLinked: true, calendarSourceId: draft.calendarSourceId ?? onlySource })
@@ -155,7 +158,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
         {!isNew && sort === 'holiday' && (
           <Rows>
             <SectionRow
-              title="Add dates"
+              title={t`Add dates`}
               icon="plus"
               onPress={() => navigation.push('Month', chooseDates)}
               testID="kind-add-dates"
@@ -165,7 +168,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
         {!isNew && savedName && (
           <DeleteButton
             label={words.remove}
-            title={`Delete ${savedName}?`}
+            title={deleteQuestion(savedName)}
             edit={deletion}
             note={words.afterDeleting}
             onConfirm={() => editor.finish({ type: 'deleteDayKind', id }, close)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ComponentProps, useState } from 'react';
 
 import { Button } from '../../components';
@@ -20,7 +21,7 @@ export function DeleteButton({ label, ...question }: Props) {
         onPress={() => setIsAsking(true)}
         testID="kind-delete"
       />
-      {isAsking && <ConfirmEdit {...question} confirmLabel="Delete" onCancel={() => setIsAsking(false)} />}
+      {isAsking && <ConfirmEdit {...question} confirmLabel={t`Delete`} onCancel={() => setIsAsking(false)} />}
     </>
   );
 }

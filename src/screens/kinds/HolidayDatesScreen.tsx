@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ConfirmDiscard, Form, Page, Rows } from '../../components';
 import { useDraft } from '../../hooks/useDraft';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
@@ -31,13 +33,13 @@ export function HolidayDatesScreen({ navigation, route: { params } }: ScreenProp
   function save() {
     // Past dates fold away, so those with the wrong year would seem to be saved.
     if (!stored && rules && days <= 0)
-      return refuse({ endDate: 'These dates are past, so they would do nothing.' });
+      return refuse({ endDate: t`These dates are past, so they would do nothing.` });
     return finish({ type: 'saveRule', rule: draft });
   }
 
   return (
     <Page
-      title={params.id ? 'Edit dates' : 'Add dates'}
+      title={params.id ? t`Edit dates` : t`Add dates`}
       onBack={navigation.goBack}
       footer={
         <SaveFooter
@@ -60,8 +62,8 @@ export function HolidayDatesScreen({ navigation, route: { params } }: ScreenProp
         )}
         {stored && (
           <DeleteButton
-            label="Delete these dates"
-            title="Delete these dates?"
+            label={t`Delete these dates`}
+            title={t`Delete these dates?`}
             edit={{ rules: others }}
             onConfirm={() => finish({ type: 'deleteRule', id: draft.id })}
           />

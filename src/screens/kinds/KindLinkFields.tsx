@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Chip, Chips, Choice, Field, Input } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
@@ -6,13 +8,13 @@ import { useOpenCalendars } from '../calendars/useOpenCalendars';
 import { KindLinkOutcome } from './KindLinkOutcome';
 import type { KindEditor } from './useKindEditor';
 
-const KEYWORD = {
-  shift: { label: 'The title begins with', hint: 'An event counts for the day on which it starts.' },
+const keywordWords = () => ({
+  shift: { label: t`The title begins with`, hint: t`An event counts for the day on which it starts.` },
   holiday: {
-    label: 'Keyword in the title (optional)',
-    hint: 'An all-day event counts for each of its dates.',
+    label: t`Keyword in the title (optional)`,
+    hint: t`An all-day event counts for each of its dates.`,
   },
-};
+});
 
 /** The one calendar that gives a kind its mornings, and which of its events do. */
 export function KindLinkFields({ editor }: { editor: KindEditor }) {
@@ -20,20 +22,21 @@ export function KindLinkFields({ editor }: { editor: KindEditor }) {
   const sources = useSnapshot(({ calendarSources }) => calendarSources);
   const { isUnlocked, open } = useOpenCalendars();
   const choose = (calendarSourceId: string) => change({ calendarSourceId }, 'keyword');
+  const words = keywordWords()[draft.sort];
   useCalendarHandedBack(choose);
   return (
     <>
-      <Field label="Calendar" error={errors.calendarSourceId}>
+      <Field label={t`Calendar`} error={errors.calendarSourceId}>
         {sources.length === 0 ? (
           <Choice
-            label="Connect a calendar"
+            label={t`Connect a calendar`}
             leadingIcon="calendar"
             icon={isUnlocked ? 'next' : 'lock'}
             onPress={open}
             testID="kind-connect"
           />
         ) : (
-          <Chips label="Calendar">
+          <Chips label={t`Calendar`}>
             {sources.map((source) => (
               <Chip
                 key={source.id}
@@ -43,14 +46,14 @@ export function KindLinkFields({ editor }: { editor: KindEditor }) {
                 testID={`kind-calendar-${source.title}`}
               />
             ))}
-            <Chip label="Another calendar…" onPress={open} testID="kind-connect" />
+            <Chip label={t`Another calendar…`} onPress={open} testID="kind-connect" />
           </Chips>
         )}
       </Field>
-      <Field {...KEYWORD[draft.sort]} error={errors.keyword}>
+      <Field {...words} error={errors.keyword}>
         <Input
-          aria-label={KEYWORD[draft.sort].label}
-          placeholder="Every event"
+          aria-label={words.label}
+          placeholder={t`Every event`}
           autoCapitalize="none"
           autoCorrect={false}
           value={draft.keyword}

@@ -1,16 +1,14 @@
-import { plural } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import { Button, Card, Remark, Text } from '../../components';
 import { usePreview } from '../../hooks/usePreview';
 import { useFirstMorning, useSnapshot } from '../../hooks/useSnapshot';
-import { shortDate } from '../../utils/format/dates';
 import { laterOrSilent } from '../../utils/format/kindOutcomes';
-import { dateOf } from '../../utils/planning/days';
 import { comingDaysLinkedTo } from '../../utils/planning/kindsByDay';
 import { MORNINGS_AHEAD } from '../../utils/planning/types';
 import { target } from '../../utils/theme/theme';
-import { linkWarning } from '../rules/LinkOutcome';
+import { linkWarning, markedWords } from '../rules/LinkOutcome';
 import type { KindEditor } from './useKindEditor';
 
 const AT_FIRST = 6;
@@ -36,26 +34,20 @@ export function KindLinkOutcome({ draft, link, ruleId, edit: { dayKinds, rules, 
   if (!rule) return null;
   const days = comingDaysLinkedTo(draft, rule, calendars.links, from);
   const warning = linkWarning(rule, link, from, isUnlocked);
-  const first = shortDate(dateOf(days[0] ?? 0));
-  const found =
-    days.length === 0
-      ? 'Its events mark no morning.'
-      : plural(days.length, {
-          one: `Events mark # morning, from ${first}.`,
-          other: `Events mark # mornings, from ${first}.`,
-        });
+  const found = days.length === 0 ? t`Its events mark no morning.` : markedWords(days);
+  const count = lines.length;
   return (
     <Card $gap="s" testID="kind-link-outcome">
       <Remark icon={warning ? 'warning' : 'calendar'} tone={warning ? 'answer' : 'soft'}>
-        {link.isReading ? 'Reading your calendar…' : (warning ?? found)}
+        {link.isReading ? t`Reading your calendar…` : (warning ?? found)}
       </Remark>
       {!link.isReading && lines.length > 0 && (
         <>
-          <Text preset="label">Later or silent</Text>
+          <Text preset="label">{t`Later or silent`}</Text>
           <Text preset="caption">{(showsAll ? lines : lines.slice(0, AT_FIRST)).join('\n')}</Text>
           {!showsAll && lines.length > AT_FIRST && (
             <Button
-              label={`Show all ${lines.length}`}
+              label={t`Show all ${count}`}
               kind="plain"
               height={target.least}
               onPress={() => setShowsAll(true)}

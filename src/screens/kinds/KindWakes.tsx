@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -23,7 +24,9 @@ interface Props {
 
 function sundayWords(context: Context, hour12: boolean) {
   const wake = wakeOn(context, SUNDAY);
-  return wake === 'off' ? 'As on Sunday: no alarm' : `As on Sunday: ${formatTime(wake, hour12)}`;
+  if (wake === 'off') return t`As on Sunday: no alarm`;
+  const time = formatTime(wake, hour12);
+  return t`As on Sunday: ${time}`;
 }
 
 function PlaceWake({ context, dayKind: { sort, wakes }, errors, onChange }: Props & { context: Context }) {
@@ -60,7 +63,7 @@ function PlaceWake({ context, dayKind: { sort, wakes }, errors, onChange }: Prop
             {hasTime && (
               <View style={{ width: 132 * fontScale, maxWidth: '100%', marginVertical: 6 }}>
                 <TimePicker
-                  label={`Wake time: ${name}`}
+                  label={t`Wake time: ${name}`}
                   minutes={wake}
                   hour12={hour12}
                   invalid={Boolean(errors[id])}
@@ -73,7 +76,7 @@ function PlaceWake({ context, dayKind: { sort, wakes }, errors, onChange }: Prop
           {isOpen && (
             <Chips label={name}>
               <Chip
-                label="A time"
+                label={t({ message: 'A time', comment: 'Choice: wake at a time of day' })}
                 selected={hasTime}
                 onPress={() => hasTime || set(lastTime)}
                 style={HALF_A_ROW}
@@ -111,9 +114,7 @@ export function KindWakes(props: Props) {
         ))}
       </Rows>
       {sort === 'holiday' && contexts.some(isEarlier) && (
-        <Remark icon="info" tone="soft">
-          A holiday never wakes you earlier than usual.
-        </Remark>
+        <Remark icon="info" tone="soft">{t`A holiday never wakes you earlier than usual.`}</Remark>
       )}
     </Stack>
   );

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ConfirmDiscard, CyclePainter, Form, Page, Toggle } from '../../components';
 import { useKindRule, useShiftBands } from '../../hooks/useDayKinds';
 import { useDraft } from '../../hooks/useDraft';
@@ -14,16 +16,15 @@ import { blankKindRule } from './kindDraft';
 import { SaveFooter } from './SaveFooter';
 import { useRulesOnceSaved, useRulesWithout } from './useRulesOnceSaved';
 
-const WORDS = {
-  length: 'How many days until it repeats?',
-  fill: 'Fill the empty days with',
-  paint: 'Paint with',
-  hint: 'Choose a shift, then tap its days.',
-  move: 'Move the whole rota',
-  earlier: 'A day earlier',
-  later: 'A day later',
-};
-const NO_SHIFT = { id: null, name: 'No shift' };
+const words = () => ({
+  length: t`How many days until it repeats?`,
+  fill: t({ message: 'Fill the empty days with', comment: 'Heading over the shifts' }),
+  paint: t({ message: 'Paint with', comment: 'Heading over the places or shifts to tap onto days' }),
+  hint: t`Choose a shift, then tap its days.`,
+  move: t`Move the whole rota`,
+  earlier: t`A day earlier`,
+  later: t`A day later`,
+});
 const FIRST_LENGTH = 7;
 
 /** The one rota of all shifts, painted on real dates. */
@@ -44,7 +45,7 @@ export function RotaScreen({ navigation }: ScreenProps<'Rota'>) {
   };
   return (
     <Page
-      title="Rota"
+      title={t({ message: 'Rota', comment: 'A repeating plan of work shifts' })}
       onBack={navigation.goBack}
       footer={
         <SaveFooter
@@ -58,30 +59,30 @@ export function RotaScreen({ navigation }: ScreenProps<'Rota'>) {
       <Form compact>
         {isSaved && (
           <Toggle
-            label="Follow this rota"
+            label={t`Follow this rota`}
             on={draft.enabled}
             onChange={(enabled) => change({ enabled })}
             testID="rota-enabled"
           />
         )}
         <CyclePainter
-          choices={[...shifts, NO_SHIFT]}
+          choices={[...shifts, { id: null, name: t`No shift` }]}
           painting={painting}
           onChange={({ anchorDate, ids }) => change({ anchorDate, dayKindIds: ids }, 'contextIds')}
           from={from}
           firstWeekday={firstWeekday}
           look={{ ...look, showsShifts: true }}
           plansOf={(count) => preview.plans(from, count, { rules: [...placeRules, painted], decisions: [] })}
-          words={WORDS}
-          error={errors.contextIds && 'Give at least one day a shift.'}
+          words={words()}
+          error={errors.contextIds && t`Give at least one day a shift.`}
           testID="rota"
           choiceID="rota-brush"
         />
         <StartAndEnd draft={draft} errors={errors} change={change} />
         {isSaved && (
           <DeleteButton
-            label="Delete this rota"
-            title="Delete this rota?"
+            label={t`Delete this rota`}
+            title={t`Delete this rota?`}
             edit={{ rules: others }}
             onConfirm={() => finish({ type: 'deleteRule', id: draft.id })}
           />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { Button, ErrorText, Text } from '../../components';
 import { useChangedMornings } from '../../hooks/useChangedMornings';
 import type { Edit } from '../../hooks/usePreview';
@@ -20,7 +22,7 @@ interface Props {
 }
 
 /** Save, under the next morning that saving changes. */
-export function SaveFooter({ edit, error, label = 'Save', onSave, testID }: Props) {
+export function SaveFooter({ edit, error, label = t`Save`, onSave, testID }: Props) {
   return (
     <>
       {edit && <Changes {...edit} />}

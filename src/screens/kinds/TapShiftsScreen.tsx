@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 
 import { Chip, Chips, ConfirmDiscard, Page } from '../../components';
@@ -38,11 +39,11 @@ export function TapShiftsScreen({ navigation }: ScreenProps<'TapShifts'>) {
 
   return (
     <Page
-      title="Tap your shifts"
+      title={t`Tap your shifts`}
       onBack={navigation.goBack}
       footer={
         <>
-          <Chips label="Shift" scrolls>
+          <Chips label={t({ message: 'Shift', comment: 'Noun: a work shift' })} scrolls>
             {shifts.map(({ id, name, colour }) => (
               <Chip
                 key={id}

@@ -1,4 +1,5 @@
 // The working copies of the editors of kinds of day, and what they suggest.
+import { t } from '@lingui/core/macro';
 import { randomUUID } from 'expo-crypto';
 
 import { nameKey } from '../../utils/planning/names';
@@ -12,18 +13,46 @@ export interface KindDraft extends DayKind {
 }
 
 export interface Suggestion {
+  testID: string;
   name: string;
   keyword: string;
   wake: KindWake;
 }
 
-export const SCHOOL_HOLIDAYS: Suggestion = { name: 'School holidays', keyword: '', wake: 'sunday' };
-export const DAY_OFF: Suggestion = { name: 'Day off', keyword: 'Off', wake: 'off' };
-export const SHIFTS: Suggestion[] = [
-  { name: 'Early shift', keyword: 'Early', wake: 5 * 60 },
-  { name: 'Late shift', keyword: 'Late', wake: 9 * 60 + 30 },
-  { name: 'Night shift', keyword: 'Night', wake: 15 * 60 },
-  DAY_OFF,
+export const schoolHolidays = (): Suggestion => ({
+  testID: 'kind-suggest-School',
+  name: t`School holidays`,
+  keyword: '',
+  wake: 'sunday',
+});
+
+export const dayOff = (): Suggestion => ({
+  testID: 'kind-suggest-Off',
+  name: t`Day off`,
+  keyword: t({ message: 'Off', context: 'start of a shift’s title in a calendar' }),
+  wake: 'off',
+});
+
+export const shiftSuggestions = (): Suggestion[] => [
+  {
+    testID: 'kind-suggest-Early',
+    name: t`Early shift`,
+    keyword: t({ message: 'Early', context: 'start of a shift’s title in a calendar' }),
+    wake: 5 * 60,
+  },
+  {
+    testID: 'kind-suggest-Late',
+    name: t`Late shift`,
+    keyword: t({ message: 'Late', context: 'start of a shift’s title in a calendar' }),
+    wake: 9 * 60 + 30,
+  },
+  {
+    testID: 'kind-suggest-Night',
+    name: t`Night shift`,
+    keyword: t({ message: 'Night', context: 'start of a shift’s title in a calendar' }),
+    wake: 15 * 60,
+  },
+  dayOff(),
 ];
 
 export const notYetAmong = (dayKinds: DayKind[], suggestions: Suggestion[]) =>

@@ -10,7 +10,14 @@ import { hasLink } from '../../utils/planning/links';
 import { isTimeOfDay } from '../../utils/planning/time';
 import type { RuleDraft } from '../../utils/planning/types';
 import type { Routes } from '../routes';
-import { blankKindRule, everywhere, type KindDraft, notYetAmong, SCHOOL_HOLIDAYS, SHIFTS } from './kindDraft';
+import {
+  blankKindRule,
+  everywhere,
+  type KindDraft,
+  notYetAmong,
+  schoolHolidays,
+  shiftSuggestions,
+} from './kindDraft';
 import { useRulesOnceSaved, useRulesWithout } from './useRulesOnceSaved';
 
 /** A new shift reads the calendar that the others do. */
@@ -18,7 +25,7 @@ function opening({ id, sort, calendarSourceId }: Routes['DayKind'], snapshot: Sc
   const { contexts, dayKinds, rules } = snapshot;
   const linkOf = (kindId: string) => rules.find((rule) => hasLink(rule) && rule.dayKindIds?.[0] === kindId);
   const stored = dayKinds.find((each) => each.id === id);
-  const suggestions = sort === 'shift' ? SHIFTS : [SCHOOL_HOLIDAYS];
+  const suggestions = sort === 'shift' ? shiftSuggestions() : [schoolHolidays()];
   const [suggested] = stored
     ? suggestions.filter(({ name }) => name === stored.name)
     : notYetAmong(dayKinds, suggestions);

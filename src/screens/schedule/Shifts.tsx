@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 
 import { Rows, Section, SectionRow, Stack } from '../../components';
@@ -12,11 +13,12 @@ function RotaRow() {
   const navigation = useNavigation<Navigation>();
   const [rota, from] = [useKindRule('cycle'), useFirstMorning()];
   const dates = useSnapshot(({ hour12 }) => rota && ruleDetail(rota, hour12));
+  const count = rota?.dayKindIds?.length ?? 0;
   const mark = rota?.enabled === false ? 'off' : (rota?.endDate ?? from) < from ? 'ended' : null;
   return (
     <SectionRow
-      title={rota ? `Rota of ${rota.dayKindIds?.length} days` : 'Paint a rota'}
-      detail={rota ? dates : 'For shifts that repeat'}
+      title={rota ? plural(count, { one: 'Rota of # day', other: 'Rota of # days' }) : t`Paint a rota`}
+      detail={rota ? dates : t`For shifts that repeat`}
       leadingIcon="repeat"
       onPress={() => navigation.navigate('Rota')}
       testID="schedule-rota"
@@ -37,12 +39,17 @@ export function Shifts() {
   if (shifts.length === 0) {
     return (
       <Rows>
-        <SectionRow title="Add shifts" detail="From a rota, a calendar, or day by day" icon="plus" {...add} />
+        <SectionRow
+          title={t`Add shifts`}
+          detail={t`From a rota, a calendar, or day by day`}
+          icon="plus"
+          {...add}
+        />
       </Rows>
     );
   }
   return (
-    <Section title="Shifts" action={{ label: 'Add', 'aria-label': 'Add a shift', icon: 'plus', ...add }}>
+    <Section title={t`Shifts`} action={{ label: t`Add`, 'aria-label': t`Add a shift`, icon: 'plus', ...add }}>
       <Stack $gap="s">
         <Rows>
           {shifts.map((shift) => (
@@ -52,14 +59,14 @@ export function Shifts() {
         <Rows>
           <RotaRow />
           <SectionRow
-            title="Tap shifts onto the month"
+            title={t`Tap shifts onto the month`}
             leadingIcon="calendar"
             onPress={() => navigation.navigate('TapShifts')}
             testID="schedule-tap-shifts"
           />
           <SectionRow
-            title="Days without a shift"
-            detail={shifts.find(({ id }) => id === between?.dayKindIds?.[0])?.name ?? 'As usual'}
+            title={t`Days without a shift`}
+            detail={shifts.find(({ id }) => id === between?.dayKindIds?.[0])?.name ?? t`As usual`}
             leadingIcon="moon"
             onPress={() => navigation.navigate('BetweenShifts')}
             testID="schedule-between-shifts"

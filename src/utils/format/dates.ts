@@ -108,21 +108,3 @@ export function ago(at: number, now: number): string {
   if (minutes < 60) return t`${minutes} min ago`;
   return hours < 24 ? t`${hours} h ago` : plural(days, { one: '# day ago', other: '# days ago' });
 }
-
-// TO DELETE once unused: these three give pieces of sentences.
-/** "this morning", "today" for an alarm after noon, "tomorrow", or a weekday for one further off. */
-export function morningName({ date, wakeMinutes }: Dated, today: string): string {
-  const ahead = dayNumber(date) - dayNumber(today);
-  if (ahead <= 0) return (wakeMinutes ?? 0) < 12 * 60 ? 'this morning' : 'today';
-  return ahead === 1 ? 'tomorrow' : write(date, 'dddd');
-}
-
-/** The night before a morning, as "tonight", "Friday night" or "the night of Fri 22 Jan". */
-export function nightName(morning: string, today: string): string {
-  const night = addDays(morning, -1);
-  const ahead = dayNumber(night) - dayNumber(today);
-  if (ahead <= 0) return ahead === 0 ? 'tonight' : 'last night';
-  return ahead < 7 ? `${write(night, 'dddd')} night` : `the night of ${shortDate(night)}`;
-}
-
-export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,19 +1,20 @@
 // What kinds of day do to the coming mornings, in words.
+import { t } from '@lingui/core/macro';
+
 import { addDays } from '../planning/days';
 import { ringMinutes } from '../planning/plans';
 import { formatTime } from '../planning/time';
 import type { Plan, Rule } from '../planning/types';
-import { dateSpan, shortDate } from './dates';
+import { capitalise, shortDate, spanInMonth } from './dates';
 
 /** A line for each morning whose alarm comes later than it did, or not at all. */
 export function laterOrSilent(from: string, [before, after]: [Plan[], Plan[]], hour12: boolean): string[] {
   return after.flatMap((plan, day) => {
     const [was, is] = [before[day] ? ringMinutes(before[day]) : null, ringMinutes(plan)];
     if (was === null || (is !== null && is <= was)) return [];
-    const [date, usual] = [shortDate(addDays(from, day)), formatTime(was, hour12)];
-    return is === null
-      ? `${date}: no alarm instead of ${usual}`
-      : `${date}: ${formatTime(is, hour12)} instead of ${usual}`;
+    const [date, usual] = [capitalise(shortDate(addDays(from, day))), formatTime(was, hour12)];
+    const time = is !== null && formatTime(is, hour12);
+    return time ? t`${date}: ${time} instead of ${usual}` : t`${date}: no alarm instead of ${usual}`;
   });
 }
 
@@ -53,6 +54,6 @@ export function ownHolidaysIn(from: string, plans: Plan[], rules: Rule[]) {
   });
   return stretches.map(({ name, first, last, ...ids }) => ({
     ...ids,
-    label: `${name}, ${dateSpan(first, last).replace(/ \d{4}$/, '')}`,
+    label: `${name}, ${spanInMonth(first, last)}`,
   }));
 }
