@@ -6,6 +6,6 @@ export function afterPattern(
   isSettingUp?: boolean,
 ) {
   if (!isSettingUp) return navigation.popTo('Home');
-  const home = { name: 'Home', key: navigation.getState().routes[0]?.key } as const;
-  navigation.reset({ index: 1, routes: [home, { name: 'SetUpEnd' }] });
+  const key = navigation.getState().routes[0]?.key;
+  navigation.reset({ index: 1, routes: [{ name: 'Home', key }, { name: 'SetUpEnd' }] });
 }
