@@ -4,18 +4,14 @@ import moment from 'moment';
 
 import { stretched } from './stretched';
 
-interface Catalog {
-  messages: Messages;
-}
-
 /* eslint-disable @typescript-eslint/no-require-imports */
 const LOADERS = {
-  en: () => require('./catalogs/en.json') as Catalog,
-  de: () => (require('moment/locale/de'), require('./catalogs/de.json') as Catalog),
-  fr: () => (require('moment/locale/fr'), require('./catalogs/fr.json') as Catalog),
-  es: () => (require('moment/locale/es'), require('./catalogs/es.json') as Catalog),
-  nl: () => (require('moment/locale/nl'), require('./catalogs/nl.json') as Catalog),
-  sv: () => (require('moment/locale/sv'), require('./catalogs/sv.json') as Catalog),
+  en: () => require('./catalogs/en.packed.json') as string,
+  de: () => (require('moment/locale/de'), require('./catalogs/de.packed.json') as string),
+  fr: () => (require('moment/locale/fr'), require('./catalogs/fr.packed.json') as string),
+  es: () => (require('moment/locale/es'), require('./catalogs/es.packed.json') as string),
+  nl: () => (require('moment/locale/nl'), require('./catalogs/nl.packed.json') as string),
+  sv: () => (require('moment/locale/sv'), require('./catalogs/sv.packed.json') as string),
 };
 
 export type Language = keyof typeof LOADERS;
@@ -34,7 +30,7 @@ export function speak(tags: string[]): Language {
   const language = languageFor(tags);
   const locale = tags[0] === STRETCHED ? STRETCHED : language;
   if (i18n.locale === locale) return language;
-  const { messages } = LOADERS[language]();
+  const { messages } = JSON.parse(LOADERS[language]()) as { messages: Messages };
   i18n.loadAndActivate({ locale, messages: locale === STRETCHED ? stretched(messages) : messages });
   moment.locale(language);
   return language;
