@@ -118,6 +118,7 @@ module.exports = defineConfig([
       'src/utils/{testing,storage,theme}/**',
       'src/utils/calendars/{ics,google}/**',
       'src/utils/holidays/{generate,nameFixes}.ts',
+      'src/utils/language/packCatalogs.ts',
     ],
     plugins: { lingui },
     rules: {
