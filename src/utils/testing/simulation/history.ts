@@ -59,6 +59,7 @@ export class ExpectedHistory {
   private readonly byDate = new Map<string, TrueRows[]>();
   private readonly wrongRings: Pick<AlarmEntry, 'date' | 'minutes'>[] = [];
   private readonly wrongClockDates: string[] = [];
+  private readonly wrongReadings: [from: number, to: number][] = [];
 
   add(date: string, rows: TrueRows) {
     const earlier = this.byDate.get(date) ?? [];
@@ -74,16 +75,29 @@ export class ExpectedHistory {
     this.byDate.set(date, [...earlier, mayBeLeftOut ? [...rows, null] : rows]);
   }
 
-  /** On one date the clock showed another, and these alarms rang under it and were stopped. */
-  noteWrongClock(trueDate: string, shownDate: string, rings: Pick<AlarmEntry, 'date' | 'minutes'>[]) {
+  /** On one date the clock showed another, between two readings, and these alarms rang under it and were stopped. */
+  noteWrongClock(
+    trueDate: string,
+    shownDate: string,
+    readings: [number, number],
+    rings: Pick<AlarmEntry, 'date' | 'minutes'>[],
+  ) {
+    this.wrongReadings.push(readings);
     this.wrongClockDates.push(trueDate, shownDate);
     this.wrongRings.push(...rings);
   }
 
-  /** The two dates of each wrong clock, and the mornings on either side of them as far as one that was answered. */
-  private datesAroundWrongClocks() {
+  /**
+   * The two dates of each wrong clock, the mornings on either side of them as far as one that was answered, and
+   * those whose row has a wrong clock's stamp. Such a row stays if the app is not opened again before that time.
+   */
+  private datesAroundWrongClocks({ disk }: Phone) {
+    const stampedBetween = disk.raw
+      .prepare<[number, number], string>('SELECT date FROM history WHERE finished_at BETWEEN ? AND ?')
+      .pluck();
+    const stamped = this.wrongReadings.flatMap((readings) => stampedBetween.all(...readings));
     const isUnanswered = (date: string) => this.byDate.get(date)?.at(-1)?.some(isAnswered) === false;
-    const dates = new Set(this.wrongClockDates);
+    const dates = new Set([...this.wrongClockDates, ...stamped]);
     for (const start of this.wrongClockDates) {
       for (const days of [-1, 1]) {
         for (let date = after(start, days); isUnanswered(date); date = after(date, days)) dates.add(date);
@@ -96,8 +110,9 @@ export class ExpectedHistory {
    * Rows that are not as expected are false, but for two kinds, which are counted. A ring that was stopped
    * under a wrong clock has its row. And around a wrong clock, only the answered mornings have to be right.
    */
-  check(actual: Map<string, Row[]>, { faults, events }: Result) {
-    const aroundWrongClocks = this.datesAroundWrongClocks();
+  async check(phone: Phone, { faults, events }: Result) {
+    const actual = await readHistory(phone);
+    const aroundWrongClocks = this.datesAroundWrongClocks(phone);
     for (const date of new Set([...this.byDate.keys(), ...actual.keys()])) {
       const [rows, expected] = [actual.get(date) ?? [], this.byDate.get(date) ?? []];
       if (fits(rows, expected)) continue;

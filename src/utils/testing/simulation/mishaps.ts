@@ -47,18 +47,20 @@ export async function suffersWrongClock(life: Life) {
   const noticesBefore = system.delivered.length;
   life.count(`wrong clocks, app ${isAppOpen ? 'open' : 'closed'}`);
 
-  phone.setClock(system.now + skew);
+  const wrongFrom = system.now + skew;
+  phone.setClock(wrongFrom);
   if (isAppOpen) await phone.open();
   while (system.now < rightAt + skew || system.sounding) {
     if (system.sounding) phone.press('stop');
     else await life.waitUntil(Math.min(rightAt + skew, system.nextEventAt()));
   }
   const rings = system.rings.splice(0);
-  const shownDate = life.today;
+  const [shownDate, wrongUntil] = [life.today, system.now];
   phone.setClock(rightAt);
   life.history.noteWrongClock(
     life.today,
     shownDate,
+    [wrongFrom, wrongUntil],
     rings.map(({ at, entry }) => ({ date: local(at, system.zone).date, minutes: entry.minutes })),
   );
   // An iPhone tells a closed app nothing. Whoever has seen it act under the wrong clock looks at it again.

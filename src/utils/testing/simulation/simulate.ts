@@ -5,7 +5,6 @@ import { setUpPhone } from '../setUpPhone';
 import { after } from './dates';
 import { Dice } from './dice';
 import { spendEvening } from './evening';
-import { readHistory } from './history';
 import { Life } from './life';
 import { leaveSwitchedOff, suffersStorageError, suffersWrongClock } from './mishaps';
 import { spendNight, takeNap } from './night';
@@ -85,7 +84,7 @@ export async function simulate(person: Person, options: LifeOptions): Promise<Re
   }
   life.phone.disk.isFull = life.storage.isUnreadable = false;
   await habits.atEnd?.(life);
-  life.history.check(await readHistory(life.phone), life.result);
+  await life.history.check(life.phone, life.result);
   life.phone.kill();
   life.phone.disk.erase();
   return life.result;
