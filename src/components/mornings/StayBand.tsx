@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
   ends: { borderTopRightRadius: ROUND, borderBottomRightRadius: ROUND },
   question: { borderWidth: 1, borderStyle: 'dashed' },
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600', textAlign: 'center' },
+  tight: { fontSize: 10, letterSpacing: -0.3 },
   name: { textAlign: 'left', paddingLeft: 6, paddingRight: 3 },
 });
 
@@ -43,7 +44,11 @@ export function StayBand({ left, right, begins, ends, label, colour, handover }:
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={[styles.label, right - left > 1.1 && styles.name, { color: ink }]}
+        style={[
+          styles.label,
+          right - left > 1.1 ? styles.name : label.length > 5 && styles.tight,
+          { color: ink },
+        ]}
       >
         {label}
       </Text>
