@@ -28,10 +28,10 @@ export function plannedHolidays(choice: HolidayChoice | null): PlanInputs['publi
   return planned.get(choice);
 }
 
-/** The name to show, and the other one if that differs. */
+/** The local name for those who read its language. Others get the English one, with the local one if that differs. */
 export function holidayNames({ englishName, localName, localLanguage }: Holiday, language: Language) {
-  const [name, other] = language === localLanguage ? [localName, englishName] : [englishName, localName];
-  return { name, otherName: other === name ? null : other };
+  const name = language === localLanguage ? localName : englishName;
+  return { name, otherName: name === localName ? null : localName };
 }
 
 export type NamesByDate = Partial<Record<string, string[]>>;
