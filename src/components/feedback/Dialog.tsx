@@ -31,7 +31,7 @@ export function Dialog({ actions, children, cancelLabel = t`Cancel`, ...sheet }:
         actions={
           <>
             {actions}
-            <Button label={cancelLabel} kind="plain" onPress={onClose} />
+            <Button label={cancelLabel} kind="plain" onPress={onClose} testID="cancel" />
           </>
         }
       >

@@ -39,7 +39,7 @@ export function TestRingScreen({ navigation, route }: ScreenProps<'TestRing'>) {
   const end = useEndTestRing();
   const back = (
     <Row>
-      <IconButton icon="back" label={t`Back`} onPress={navigation.goBack} />
+      <IconButton icon="back" label={t`Back`} onPress={navigation.goBack} testID="back" />
     </Row>
   );
 

@@ -69,7 +69,12 @@ export function OnboardingScreen() {
           <ErrorText message={errors.form} />
           <Row aria-hidden style={{ justifyContent: 'center', paddingBottom: 8 }}>
             {Object.keys(steps).map((name) => (
-              <Dot key={name} $tone={name === step ? 'soft' : 'line'} $size={8} />
+              <Dot
+                key={name}
+                testID={name === step ? `onboarding-${name}` : undefined}
+                $tone={name === step ? 'soft' : 'line'}
+                $size={8}
+              />
             ))}
           </Row>
           <Button

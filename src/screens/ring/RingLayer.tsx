@@ -24,7 +24,7 @@ export function RingLayer({ children }: { children: ReactNode }) {
 
   const back = (
     <Row>
-      <IconButton icon="back" label={t`Back`} onPress={cover.lift} />
+      <IconButton icon="back" label={t`Back`} onPress={cover.lift} testID="back" />
     </Row>
   );
   return (

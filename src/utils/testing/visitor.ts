@@ -137,8 +137,9 @@ export class Visitor {
   }
 
   async onboard() {
-    for (const step of ['Continue', 'Allow alarms', 'Allow notifications']) {
-      await this.find('onboarding-continue').filter({ hasText: step }).click();
+    for (const step of ['idea', 'alarms', 'notifications']) {
+      await this.find(`onboarding-${step}`).waitFor();
+      await this.tap('onboarding-continue');
     }
     await this.find('context-add').waitFor();
   }
