@@ -9,6 +9,7 @@ type Kind = 'filled' | 'outlined' | 'quiet' | 'plain';
 
 const Frame = styled(Touchable)<{ $kind: Kind; $tone: Tone; $height: number }>`
   min-height: ${({ $height }) => $height}px;
+  max-width: 100%;
   flex-direction: row;
   align-items: center;
   gap: ${space.s}px;

@@ -4,11 +4,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { space } from '../../utils/theme/theme';
+import { space, target } from '../../utils/theme/theme';
 import { IconButton } from '../controls/Button';
 import { column, Fill, Row, Stack } from './boxes';
 import { Sky } from '../scene/Sky';
-import { Text } from './Text';
+import { Title } from './Title';
 
 const Header = styled(Row)`
   margin: ${space.s}px 0 ${space.s}px -${space.m - 2}px;
@@ -43,10 +43,8 @@ export function Page({ title, onBack, children, footer }: Props) {
       >
         <View style={column}>
           <Header $gap="xs">
-            <IconButton icon="back" label={t`Back`} onPress={onBack} />
-            <Text preset="title" role="heading">
-              {title}
-            </Text>
+            <IconButton icon="back" label={t`Back`} onPress={onBack} testID="back" />
+            <Title beside={target.least + space.l}>{title}</Title>
           </Header>
         </View>
         <Fill>{children}</Fill>

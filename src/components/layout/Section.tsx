@@ -26,7 +26,7 @@ const Line = styled(Touchable)`
   padding: 10px 0;
 `;
 
-const ACTION = { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 } as const;
+const ACTION = { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '45%' } as const;
 
 /** Rows in one card, with a line between them. Each child must draw something. */
 export function Rows({ children, testID }: { children: ReactNode; testID?: string }) {

@@ -4,11 +4,12 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { maxContentWidth, space } from '../../utils/theme/theme';
+import { maxContentWidth, space, target } from '../../utils/theme/theme';
 import { IconButton } from '../controls/Button';
 import { Fill, Row, Stack } from './boxes';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
+import { Title } from './Title';
 
 const Scrim = styled(KeyboardAvoidingView)`
   flex: 1;
@@ -48,16 +49,16 @@ export function Sheet({ title, subtitle, onClose, children, actions }: Props) {
       <Panel rise={space.xl} style={{ paddingBottom: insets.bottom + space.m }}>
         <Row style={{ marginRight: -space.s }}>
           <Fill>
-            <Text preset="action" role="heading">
+            <Title preset="action" beside={target.least + 2 * space.m}>
               {title}
-            </Text>
+            </Title>
             {subtitle && (
               <Text preset="caption" tone="soft">
                 {subtitle}
               </Text>
             )}
           </Fill>
-          <IconButton icon="close" label={t`Close`} onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} onPress={onClose} testID="close" />
         </Row>
         <ScrollView bounces={false} style={{ flexGrow: 0, marginHorizontal: -space.m }}>
           <Stack style={{ paddingHorizontal: space.m }}>{children}</Stack>

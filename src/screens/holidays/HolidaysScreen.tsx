@@ -19,6 +19,8 @@ import { HolidayTicks } from './HolidayTicks';
 import { RegionAndWake } from './RegionAndWake';
 import { RegionList } from './RegionList';
 
+const LICENCE = 'creativecommons.org/licenses/by-sa/4.0';
+
 const newKind = (contexts: Context[]): DayKind => ({
   id: randomUUID(),
   name: t`Public holiday`,
@@ -130,7 +132,7 @@ export function HolidaysScreen({ navigation }: ScreenProps<'Holidays'>) {
           />
         )}
         <Text preset="caption" tone="soft">
-          {t`Dates adapted from date-holidays and Wikipedia, under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0). Check them: some move at short notice.`}
+          {t`Dates adapted from date-holidays and Wikipedia, under CC BY-SA 4.0 (${{ address: LICENCE }}). Check them: some move at short notice.`}
         </Text>
         {removal}
       </Form>

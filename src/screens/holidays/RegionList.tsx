@@ -24,7 +24,7 @@ export function RegionList({ onChoose, children }: Props) {
       <View style={[column, { paddingBottom: space.s }]}>
         <Input
           aria-label={t`Search countries and regions`}
-          placeholder={t`Search countries and regions`}
+          placeholder={t`Country or region`}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}

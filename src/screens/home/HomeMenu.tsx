@@ -41,7 +41,7 @@ const ITEMS = [
 ] as const;
 
 const Item = styled(Touchable)`
-  min-width: 20%;
+  padding: 0 2px;
   min-height: ${target.home}px;
   align-items: center;
   gap: 2px;
@@ -56,7 +56,12 @@ export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { setti
       style={{ gap: 0, justifyContent: 'center', marginHorizontal: -space.s, marginBottom: -space.s }}
     >
       {ITEMS.slice(settingsOnly ? -1 : 0).map(({ route, label, icon, testID }) => (
-        <Item key={route} onPress={() => navigation.navigate(route)} testID={testID}>
+        <Item
+          key={route}
+          style={{ flexGrow: settingsOnly ? 0 : 1 }}
+          onPress={() => navigation.navigate(route)}
+          testID={testID}
+        >
           <Icon name={icon} tone="soft" />
           <Text preset="caption" tone="soft">
             {t(label)}

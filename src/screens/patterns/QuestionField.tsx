@@ -6,7 +6,7 @@ import type { Question } from '../../utils/patterns';
 import { addDays } from '../../utils/planning/days';
 
 const WEEK_FITS_FROM = 386;
-const IN_HALVES = { flexGrow: 1, flexBasis: '45%' } as const;
+const IN_HALVES = { flexGrow: 1, flexBasis: '45%', paddingHorizontal: 4 } as const;
 
 interface Props {
   question: Question;

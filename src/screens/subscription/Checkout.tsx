@@ -7,7 +7,7 @@ import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
 import { target } from '../../utils/theme/theme';
 import { OUTCOMES, priceLine, renewalTerms } from './wording';
 
-const HALF = { flexGrow: 1, flexBasis: 120 };
+const SHARED = { flexGrow: 1 };
 
 function News({ outcome }: { outcome: Outcome }) {
   const message = OUTCOMES[outcome];
@@ -87,7 +87,7 @@ export function Checkout(props: Props) {
           height={target.least}
           disabled={paywall.busy !== null}
           onPress={paywall.restore}
-          style={HALF}
+          style={SHARED}
           testID="paywall-restore"
         />
         <Button
@@ -95,7 +95,7 @@ export function Checkout(props: Props) {
           label={t`Close`}
           height={target.least}
           onPress={onClose}
-          style={HALF}
+          style={SHARED}
           testID="paywall-close"
         />
       </Row>
