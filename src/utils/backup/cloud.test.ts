@@ -247,7 +247,6 @@ describe.each(['iphone', 'android'])('on %s', (make) => {
       }
       expect([...outcomes]).toEqual([299, 300]);
     },
-    60_000,
   );
 
   test('switching off and removing leaves none of this phone’s backups, and no later change makes one', async () => {

@@ -226,6 +226,5 @@ describe.each(['android', 'iphone'])('on %s', (make) => {
         }
       }
     },
-    60_000,
   );
 });
