@@ -63,7 +63,7 @@ export function dayLabel(morning: Dated, today: string): string {
 export const nearDate = (date: string, today: string) =>
   dayNumber(date) - dayNumber(today) < 7 ? shortWeekday(date) : shortDate(date);
 
-const dayInSpan = (date: string) => write(date, t({ id: 'date.day', message: 'D' }));
+export const dayInSpan = (date: string) => write(date, t({ id: 'date.day', message: 'D' }));
 
 export function dateSpan(start: string, end: string): string {
   if (start === end) return withYear(end);

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { type ComingHoliday, LAST_DAY, LAST_YEAR, type NamesByDate, type Region } from '../holidays';
 import { dateOf } from '../planning/days';
 import { MORNINGS_AHEAD } from '../planning/types';
-import { capitalise, dayOfMonth, fullDate, shortDate } from './dates';
+import { capitalise, dayInSpan, fullDate, shortDate } from './dates';
 
 const year = String(LAST_YEAR);
 
@@ -40,7 +40,7 @@ export function holidaysAmong(first: number, count: number, names: NamesByDate):
   const daysByName = new Map<string, number[]>();
   for (let day = first; day < first + count; day++)
     for (const name of names[dateOf(day)] ?? []) daysByName.set(name, [...(daysByName.get(name) ?? []), day]);
-  return [...daysByName].map(([name, days]) => `${name}, ${spansOf(days, dayOfMonth, '–')}`);
+  return [...daysByName].map(([name, days]) => `${name}, ${spansOf(days, dayInSpan, '–')}`);
 }
 
 export const regionDetail = ({ otherName, within, hasParts }: Region) =>
