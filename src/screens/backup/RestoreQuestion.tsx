@@ -7,6 +7,7 @@ import { phoneReport, useAppState } from '../../hooks/useSnapshot';
 import { calendarName } from '../../utils/format/calendars';
 import { fullDate } from '../../utils/format/dates';
 import { hasParts } from '../../utils/planning/changes';
+import { hasLink } from '../../utils/planning/links';
 import { formatTime } from '../../utils/planning/time';
 import { WhatGoes } from './WhatGoes';
 import { whenMade } from './words';
@@ -56,6 +57,11 @@ function Contents({ contents, hour12 }: Pick<Offer, 'contents'> & { hour12: bool
             one: `# calendar to connect again: ${names}`,
             other: `# calendars to connect again: ${names}`,
           })}
+        </Remark>
+      )}
+      {rules.some((rule) => rule.enabled && hasLink(rule)) && calendarSources.length > 0 && (
+        <Remark icon="warning" tone="failed">
+          {t`Until then, no shift, holiday or place comes from a calendar, so your next alarm may be wrong.`}
         </Remark>
       )}
     </Card>

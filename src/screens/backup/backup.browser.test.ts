@@ -226,6 +226,7 @@ test('every state is accessible on the smallest phone, and calendars to connect 
   await check('backup-import');
   await choose(user, file);
   await check('backup-contents');
+  await user.sees('your next alarm may be wrong', 'backup-contents');
   await user.tap('confirm');
   await user.sees('Connect “Family”, “Shared” again', 'backup-restored');
   await check('backup-restored');

@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { Remark, Rows, SectionRow, Stack } from '../../components';
+import { Rows, SectionRow, Stack } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { FieldErrors } from '../../utils/format/faults';
 import { kindWakesInBrief } from '../../utils/format/kindWakes';
-import { type DayKind, WEEKDAYS } from '../../utils/planning/types';
-import { withHolidays } from '../../utils/planning/wakes';
+import type { DayKind } from '../../utils/planning/types';
+import { delaysNothing } from '../../utils/planning/wakes';
 import { KindWakes } from '../kinds/KindWakes';
 
 interface Props {
@@ -20,11 +20,7 @@ interface Props {
 export function RegionAndWake({ regionName, dayKind, errors, onRegion, onWakes }: Props) {
   const contexts = useSnapshot((snapshot) => snapshot.contexts);
   const hour12 = useSnapshot((snapshot) => snapshot.hour12);
-  // "As on Sunday" does nothing for someone who has not given Sundays a time of their own.
-  const changesNothing = contexts.every((context) =>
-    WEEKDAYS.every((weekday) => !withHolidays(context, weekday, { dayKinds: [dayKind] }).dayKind),
-  );
-  const [wasOpened, setWasOpened] = useState(changesNothing);
+  const [wasOpened, setWasOpened] = useState(delaysNothing(dayKind, contexts));
   const isOpen = wasOpened || contexts.some(({ id }) => errors[id]);
   return (
     <Stack $gap="s">
@@ -40,12 +36,6 @@ export function RegionAndWake({ regionName, dayKind, errors, onRegion, onWakes }
         />
       </Rows>
       {isOpen && <KindWakes dayKind={dayKind} errors={errors} onChange={onWakes} />}
-      {changesNothing && (
-        <Remark
-          icon="info"
-          tone="answer"
-        >{t`That is no later than usual. For a lie-in, choose a later time or no alarm.`}</Remark>
-      )}
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import type { FieldErrors } from '../../utils/format/faults';
 import { kindWakeWords } from '../../utils/format/kindWakes';
 import { formatTime } from '../../utils/planning/time';
 import type { Context, DayKind, KindWake } from '../../utils/planning/types';
-import { SUNDAY, wakeOn } from '../../utils/planning/wakes';
+import { delaysNothing, SUNDAY, wakeOn } from '../../utils/planning/wakes';
 import { laterWeekend } from '../../utils/planning/weekTimes';
 import { space } from '../../utils/theme/theme';
 
@@ -16,7 +16,7 @@ const TIMELESS = ['sunday', 'off', undefined] as const;
 const HALF_A_ROW = { flexGrow: 1, flexBasis: '45%' } as const;
 
 interface Props {
-  dayKind: Pick<DayKind, 'sort' | 'wakes'>;
+  dayKind: DayKind;
   /** A wake's error is under its place's id. */
   errors: FieldErrors;
   onChange: (wakes: DayKind['wakes'], contextId: string) => void;
@@ -115,6 +115,11 @@ export function KindWakes(props: Props) {
       </Rows>
       {sort === 'holiday' && contexts.some(isEarlier) && (
         <Remark icon="info" tone="soft">{t`A holiday never wakes you earlier than usual.`}</Remark>
+      )}
+      {sort === 'holiday' && delaysNothing(props.dayKind, contexts) && (
+        <Remark icon="info" tone="answer">
+          {t`That is no later than usual. For a lie-in, choose a later time or no alarm.`}
+        </Remark>
       )}
     </Stack>
   );

@@ -32,7 +32,12 @@ async function mornings(user, ...days) {
   const said = [];
   for (const day of days) {
     const cell = user.find(`day-${feb(day)}`).filter({ visible: true });
-    said.push((await cell.getAttribute('aria-label')).split(/, | · /).slice(1, 3).join(' '));
+    said.push(
+      (await cell.getAttribute('aria-label'))
+        .split(/, | · /)
+        .slice(1, 3)
+        .join(' '),
+    );
   }
   await user.press('Back');
   await user.tap('home-rules');
@@ -190,7 +195,9 @@ test('six kinds with long names fit a small phone, and a seventh is refused', as
   await user.tap(`kind-place-${second}`, `kind-time-${second}`);
   await check('kind-save');
   await save(user, 'kind-save');
-  await user.tap('schedule-add-holidays', 'kind-save');
+  await user.tap('schedule-add-holidays');
+  await user.sees('That is no later than usual');
+  await user.tap('kind-save');
   await check('month-prompt');
   await user.tap(`day-${feb(15)}`, `day-${feb(19)}`);
   await check('dates-save');

@@ -101,6 +101,7 @@ export function PatternForm({ editor, onBack, children }: Props) {
         {questions.length > 0 && (
           <PatternPreview
             rules={rules ?? []}
+            outcome={outcome}
             calendars={link.calendars}
             from={from}
             onPaint={

@@ -7,6 +7,7 @@ import { usePreview } from '../../hooks/usePreview';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { daysIntoWeek, outcomeWords } from '../../utils/format/cells';
 import { capitalise, nightOf, shortDate } from '../../utils/format/dates';
+import { doTheSame } from '../../utils/planning/plans';
 import type { CalendarInputs, Rule } from '../../utils/planning/types';
 import { DoubleOddWeekNote } from '../rules/DoubleOddWeekNote';
 
@@ -31,14 +32,16 @@ const morningWords = (date: string, alarm: string) =>
 
 interface Props {
   rules: Rule[];
+  /** All the rules once it is saved. Null while it is unfinished. */
+  outcome: Rule[] | null;
   calendars: CalendarInputs;
   from: string;
   /** Makes each morning a button. */
   onPaint?: ((morning: string) => void) | undefined;
 }
 
-/** The pattern alone, and what that means for the first morning. */
-export function PatternPreview({ rules, calendars, from, onPaint }: Props) {
+/** The pattern alone, and what the first morning will really do. */
+export function PatternPreview({ rules, outcome, calendars, from, onPaint }: Props) {
   const preview = usePreview();
   const today = useSnapshot(({ now }) => now.date);
   const firstWeekday = useFirstWeekday();
@@ -46,7 +49,9 @@ export function PatternPreview({ rules, calendars, from, onPaint }: Props) {
   const lead = daysIntoWeek(from, firstWeekday);
   const count = Math.ceil((lead + LEAST_MORNINGS) / 7) * 7 - lead;
   const plans = preview.plans(from, count + 1, { rules, calendars, decisions: [] });
-  const name = look.contexts.find(({ id }) => id === plans[0]?.contextId)?.name;
+  const real = outcome ? preview.plans(from, count, { rules: outcome, calendars }) : plans;
+  const [first] = real;
+  const name = look.contexts.find(({ id }) => id === first?.contextId)?.name;
   return (
     <Stack $gap="s">
       <Text preset="strong" role="heading" aria-level={2}>{t`Your nights`}</Text>
@@ -59,9 +64,14 @@ export function PatternPreview({ rules, calendars, from, onPaint }: Props) {
         look={look}
       />
       <GridKey contexts={look.contexts} />
-      {plans[0] && name && (
+      {real.some((plan, index) => !doTheSame(plan, plans[index])) && (
+        <Remark icon="info" tone="soft">
+          {t`This shows the pattern alone. Your shifts, holidays and other changes still apply.`}
+        </Remark>
+      )}
+      {first && name && (
         <Remark icon="moon" tone="soft">
-          {`${nightWords(from, today, name)} ${morningWords(shortDate(from), outcomeWords(plans[0], look.hour12))}`}
+          {`${nightWords(from, today, name)} ${morningWords(shortDate(from), outcomeWords(first, look.hour12))}`}
         </Remark>
       )}
       <DoubleOddWeekNote rules={rules} from={from} />

@@ -23,6 +23,19 @@ test.each([
   expect(await user.placesIn(/^day-/)).toBe(week);
 });
 
+test('a pattern under a shift names the alarm that will really ring', async () => {
+  const user = await atSchedule(['weekOnWeekOff', 'night-2027-01-08', 'first-A']);
+  await user.tap('schedule-pattern');
+  await user.sees('Tonight: B. On Tue 5 Jan: 06:15.');
+  expect(await user.page.getByText('the pattern alone').count()).toBe(0);
+  await user.press('Back');
+  await user.tap('schedule-add-shift', 'kind-save', 'rules-done');
+  await user.tap('home-override', 'override-kind-Early shift', 'override-save');
+  await user.tap('home-rules', 'schedule-pattern');
+  await user.sees('Tonight: B. On Tue 5 Jan: 05:00.');
+  await user.sees('the pattern alone');
+});
+
 test('a later pattern is chosen from the saved one, postponed and deleted, and the first goes on', async () => {
   const user = await atSchedule(['twoTwoThree', 'first-A'], SMALL_PHONE);
   await user.tap('schedule-pattern', 'pattern-first-B', 'pattern-another');

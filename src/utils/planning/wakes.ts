@@ -1,5 +1,5 @@
 // What rings at a place. Strongest first: a shift, a break, a holiday, the place's usual time.
-import type { Context, DayKind, KindWake, Plan, Wake } from './types';
+import { type Context, type DayKind, type KindWake, type Plan, type Wake, WEEKDAYS } from './types';
 
 export const SUNDAY = 7;
 
@@ -38,6 +38,12 @@ export function withHolidays(context: Context, weekday: number, { dayKinds = [] 
   }
   return latest;
 }
+
+/** "As on Sunday" does nothing for someone who has not given Sundays a time of their own. */
+export const delaysNothing = (holiday: DayKind, contexts: Context[]) =>
+  contexts.every((context) =>
+    WEEKDAYS.every((weekday) => !withHolidays(context, weekday, { dayKinds: [holiday] }).dayKind),
+  );
 
 /** A morning that is silent stays silent. */
 function withBreak(usual: Waking, { inBreak }: Day): Waking {
