@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Icon, Row, Text, Touchable } from '../../components';
@@ -40,6 +41,10 @@ const ITEMS = [
   },
 ] as const;
 
+/** Below this width, five Dutch or Swedish labels need smaller letters to stay in one row. */
+const NARROW = 360;
+const SMALLER = { fontSize: 12 };
+
 const Item = styled(Touchable)`
   padding: 0 2px;
   min-height: ${target.home}px;
@@ -49,6 +54,7 @@ const Item = styled(Touchable)`
 
 export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { settingsOnly?: boolean }) {
   const navigation = useNavigation<Navigation>();
+  const isNarrow = useWindowDimensions().width < NARROW;
   return (
     <Row
       $wrap
@@ -63,7 +69,7 @@ export const HomeMenu = memo(function HomeMenu({ settingsOnly = false }: { setti
           testID={testID}
         >
           <Icon name={icon} tone="soft" />
-          <Text preset="caption" tone="soft">
+          <Text preset="caption" tone="soft" style={isNarrow && SMALLER}>
             {t(label)}
           </Text>
         </Item>

@@ -2,12 +2,13 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, ErrorText, Fill, Row } from '../../components';
+import { Button, ErrorText, Row } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import { faultWords } from '../../utils/format/faults';
 import { MAX_RULES } from '../../utils/planning/validation';
 import type { Navigation } from '../routes';
 
+const HALF_OR_MORE = { minWidth: '49%', flexShrink: 1 } as const;
 const GROWS = { flexGrow: 1 };
 
 /** The footer of the schedule and of the ordered list. */
@@ -20,12 +21,15 @@ export function AddAndDone({ addID, doneID }: { addID: string; doneID: string })
     <>
       {wasRefused && isFull && <ErrorText message={faultWords('tooManyRules')} />}
       <Row style={{ alignItems: 'stretch' }}>
-        <Fill>
-          <Button label={t`Add rule`} icon="plus" kind="quiet" onPress={add} style={GROWS} testID={addID} />
-        </Fill>
-        <Fill>
-          <Button label={t`Done`} onPress={() => navigation.popTo('Home')} style={GROWS} testID={doneID} />
-        </Fill>
+        <Button
+          label={t`Add rule`}
+          icon="plus"
+          kind="quiet"
+          onPress={add}
+          style={HALF_OR_MORE}
+          testID={addID}
+        />
+        <Button label={t`Done`} onPress={() => navigation.popTo('Home')} style={GROWS} testID={doneID} />
       </Row>
     </>
   );

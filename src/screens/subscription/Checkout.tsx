@@ -4,10 +4,10 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button, Remark, Row, Stack, Text } from '../../components';
 import type { Offer, Outcome, Paywall } from '../../hooks/useSubscription';
-import { target } from '../../utils/theme/theme';
+import { space, target } from '../../utils/theme/theme';
 import { OUTCOMES, priceLine, renewalTerms } from './wording';
 
-const SHARED = { flexGrow: 1 };
+const SHARED = { flexGrow: 1, paddingHorizontal: space.s };
 
 function News({ outcome }: { outcome: Outcome }) {
   const message = OUTCOMES[outcome];
