@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 
+import { textFaults } from './textFaults';
 import type { Visitor } from './visitor';
 
 /** The smallest phone, with 12-hour times, and three names of 24 characters to put on it. */
@@ -11,9 +12,7 @@ export const SMALL_PHONE = {
 export const LONG_NAMES = ['Grandmother’s Lake House', 'W'.repeat(24), 'Partner’s flat in London'] as const;
 
 // As text, so that no compiler adds helpers that the page lacks.
-const FIND_FAULTS = `(async () => {
-  // First, since a long list can drop a row while it runs.
-  const { violations } = await axe.run();
+const BOX_FAULTS = `(() => {
   const visible = (selector) => [...document.querySelectorAll(selector)].filter((each) => each.checkVisibility());
   const nameOf = (element) => element.getAttribute('aria-label') ?? element.textContent.trim();
   const controls = visible('input, button, [role=radio], [role=checkbox], [role=switch]')
@@ -29,15 +28,25 @@ const FIND_FAULTS = `(async () => {
     ...controls.filter((each) => each.offsetWidth < leastWidth(each) || each.offsetHeight < 48)
       .map((control) => 'too small: ' + nameOf(control)),
     ...[...controls, ...visible('[dir], [dir] span')].filter(sticksOut).map((each) => 'cut off: ' + nameOf(each)),
-    ...violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.slice(0, 3).map(({ html, failureSummary }) => [id, html.slice(0, 200), failureSummary].join(' '))),
   ];
 })()`;
 
-/** Once the element is there: what is too small or cut off, and all that axe-core finds serious. */
-export async function accessFaults(user: Visitor, testID: string): Promise<string[]> {
+const AXE_FAULTS = `axe.run().then(({ violations }) => violations
+  .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+  .flatMap(({ id, nodes }) => nodes.slice(0, 3).map(({ html, failureSummary }) => [id, html.slice(0, 200), failureSummary].join(' '))))`;
+
+async function faultsAt(user: Visitor, testID: string, script: string) {
   await user.find(testID).filter({ visible: true }).first().waitFor();
+  return (await user.page.evaluate<string[]>(script)).map((fault) => `at ${testID}: ${fault}`);
+}
+
+/** Once the element is there: what is too small or cut off, and words that are broken or lie on others. */
+export const layoutFaults = (user: Visitor, testID: string) =>
+  faultsAt(user, testID, `[...${BOX_FAULTS}, ...${textFaults(LONG_NAMES)}]`);
+
+/** The same, and all that axe-core finds serious. */
+export async function accessFaults(user: Visitor, testID: string): Promise<string[]> {
+  const faults = await layoutFaults(user, testID);
   if (!(await user.page.evaluate('"axe" in window'))) await user.page.addScriptTag({ content: axe.source });
-  const faults = await user.page.evaluate<string[]>(FIND_FAULTS);
-  return faults.map((fault) => `at ${testID}: ${fault}`);
+  return [...faults, ...(await faultsAt(user, testID, AXE_FAULTS))];
 }
