@@ -57,7 +57,7 @@ export function Scene({ top, children, village = TWO_LIT_HOUSES, actions, pinned
   const insets = useSafeAreaInsets();
   return (
     <Backdrop style={{ paddingTop: insets.top }}>
-      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         <View style={{ flexGrow: 1 }}>
           <Sky />
           <View style={column}>{top}</View>
