@@ -92,9 +92,6 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
   const words = wordsBySort()[sort];
   const deletion = useDeletion(id);
   const savedName = useSnapshot(({ dayKinds }) => dayKinds.find((each) => each.id === id)?.name);
-  const onlySource = useSnapshot(({ calendarSources: [first, second] }) =>
-    second ? null : (first?.id ?? null),
-  );
   const isFull = deletion.dayKinds.length >= MAX_DAY_KINDS;
   const datesFollow = isNew && sort === 'holiday' && !isLinked;
   const chooseDates = { adds: 'break', dayKindId: id } as const;
@@ -142,9 +139,7 @@ export function DayKindScreen({ navigation, route: { params } }: ScreenProps<'Da
             <Chip
               label={t`From a calendar`}
               selected={isLinked}
-              onPress={() =>
-                change({ isLinked: true, calendarSourceId: draft.calendarSourceId ?? onlySource })
-              }
+              onPress={() => change({ isLinked: true })}
               testID="kind-by-calendar"
             />
           </Chips>

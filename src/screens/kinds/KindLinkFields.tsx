@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useEffect, useEffectEvent } from 'react';
 
 import { Chip, Chips, Choice, Field, Input } from '../../components';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -24,6 +25,12 @@ export function KindLinkFields({ editor }: { editor: KindEditor }) {
   const choose = (calendarSourceId: string) => change({ calendarSourceId }, 'keyword');
   const words = keywordWords()[draft.sort];
   useCalendarHandedBack(choose);
+  // An only calendar needs no choosing, also when it was connected from here and left by Back.
+  const only = draft.calendarSourceId === null && sources.length === 1 ? sources[0]?.id : undefined;
+  const take = useEffectEvent(choose);
+  useEffect(() => {
+    if (only) take(only);
+  }, [only]);
   return (
     <>
       <Field label={t`Calendar`} error={errors.calendarSourceId}>

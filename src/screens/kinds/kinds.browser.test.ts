@@ -116,7 +116,8 @@ test('2-2-5-5 takes early, late and off days from a work calendar', async () => 
   await user.sees('Choose the calendar to read.');
   await user.tap('kind-connect', 'paywall-subscribe');
   await pickFile(user, icsFile(work, ['X-WR-CALNAME:Work']));
-  await user.tap('calendar-link');
+  await user.sees('Use this calendar');
+  await user.press('Back');
   await user.sees('Events mark 2 mornings, from Tue 9 Feb.');
   await user.find('kind-wake-A').fill('04:40');
   await save(user, 'kind-save');
