@@ -36,6 +36,16 @@ test('Home names the kind, and wakes as usual in one tap', async () => {
   expect(screen.queryByTestId('home-as-usual')).toBeNull();
 });
 
+test('Home still does both once the morning is moved to another place', async () => {
+  const { phone } = await launch([onTuesday('Day off')], (before) =>
+    before.submit({ type: 'change', date: TUESDAY, parts: { contextId: 'B' } }),
+  );
+  expect(screen.getByTestId('home-reason')).toHaveTextContent('Day off');
+  await tap('home-as-usual');
+  expect(pending(phone)).toEqual([`${TUESDAY}T06:15Z`]);
+  expect(screen.getByTestId('home-reason')).toHaveTextContent('You changed this: B at 06:15');
+});
+
 test('the sheet gives a morning a kind, and first names the days between shifts that change with it', async () => {
   await launch([onTuesday('Early shift'), givingKinds(otherwise('Day off'))]);
   await tap('day-2027-02-12', 'override-kind-Early shift');

@@ -226,6 +226,16 @@ describe('a morning without a place', () => {
   });
 });
 
+test.each(['override', 'prompt'])('a kind stays the reason at a place chosen by %s', (source) => {
+  const reasonWith = (parts) =>
+    plan(TUESDAY, 'Kids', [kindOn('Late', TUESDAY)], {
+      decisions: [{ ...chosen(TUESDAY, null), source, ...parts }],
+    }).reason;
+  expect(reasonWith({ contextId: 'Flat' })).toBe('Late');
+  expect(reasonWith({ contextId: 'Kids' })).toMatch(/^You /);
+  expect(reasonWith({ contextId: 'Flat', wakeMinutes: at('04:30') })).toMatch(/^You /);
+});
+
 describe("a change to one morning's kind", () => {
   const early = [kindOn('Early', TUESDAY)];
 

@@ -8,7 +8,7 @@ import { layersOf, paint, paintPlaces } from './paint';
 import { contextIdOf, strength } from './plans';
 import type { Reason } from './reasons';
 import { type ClockGap, type Decision, NO_KIND, type Plan, type PlanInputs, type Rule } from './types';
-import { wakeAt, wakeOn } from './wakes';
+import { wakeOn, wakingAt } from './wakes';
 
 function byRule(rule: Rule, position: number, weekday: number, inputs: PlanInputs): Plan {
   const context = contextOf(inputs, rule.contextIds[position]);
@@ -30,12 +30,16 @@ function byDecision(decision: Decision, beneath: Plan, weekday: number, inputs: 
     return settled(source, null, 'off', { code: 'answeredNoAlarm' });
   }
   const context = contextOf(inputs, isTimeOnly ? contextIdOf(beneath) : decision.contextId);
-  const wake = wakeMinutes ?? (context && wakeAt(context, weekday, beneath));
-  if (wake === undefined) {
+  const waking =
+    wakeMinutes === null ? context && wakingAt(context, weekday, beneath) : { wake: wakeMinutes };
+  if (!waking) {
     const { inBreak, dayKinds } = beneath;
     return inBreak ? beneath : question('placeDeleted', weekday, inputs, { dayKinds });
   }
-  return settled(source, context?.id ?? null, wake, { code: source === 'override' ? 'changed' : 'answered' });
+  const reason: Reason = waking.dayKind
+    ? { code: 'dayKind', dayKindId: waking.dayKind.id }
+    : { code: source === 'override' ? 'changed' : 'answered' };
+  return settled(source, context?.id ?? null, waking.wake, reason);
 }
 
 /** `placed` is the morning's plan before breaks and kinds. A kind that has been deleted changes nothing. */
