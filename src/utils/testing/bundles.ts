@@ -14,7 +14,7 @@ const partsIn =
 export const storesIn = partsIn({
   browserSdk: ['e.revenue.cat', 'rc-simulated-store'],
   phoneSdk: ['Purchases-CustomerInfoUpdated'],
-  practiceStore: ['practice-store', 'Practice store', 'practice-unreachable'],
+  practiceStore: ['practice-store', 'practice-unreachable'],
 });
 
 /** Which of the libraries that read calendar files are in it. */
