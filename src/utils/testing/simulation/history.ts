@@ -75,21 +75,21 @@ export class ExpectedHistory {
     this.byDate.set(date, [...earlier, mayBeLeftOut ? [...rows, null] : rows]);
   }
 
-  /** On one date the clock showed another, between two readings, and these alarms rang under it and were stopped. */
+  /** On one date the clock showed another until it was put right, and these alarms rang under it and were stopped. */
   noteWrongClock(
     trueDate: string,
     shownDate: string,
-    readings: [number, number],
+    { wrongFrom, wrongUntil, rightAt }: Record<'wrongFrom' | 'wrongUntil' | 'rightAt', number>,
     rings: Pick<AlarmEntry, 'date' | 'minutes'>[],
   ) {
-    this.wrongReadings.push(readings);
+    this.wrongReadings.push([wrongFrom, wrongUntil], [rightAt, rightAt]);
     this.wrongClockDates.push(trueDate, shownDate);
     this.wrongRings.push(...rings);
   }
 
   /**
    * The two dates of each wrong clock, the mornings on either side of them as far as one that was answered, and
-   * those whose row has a wrong clock's stamp. Such a row stays if the app is not opened again before that time.
+   * those whose row was stamped under a wrong clock, or in the step that passed them again as it was put right.
    */
   private datesAroundWrongClocks({ disk }: Phone) {
     const stampedBetween = disk.raw

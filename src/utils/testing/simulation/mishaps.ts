@@ -60,7 +60,7 @@ export async function suffersWrongClock(life: Life) {
   life.history.noteWrongClock(
     life.today,
     shownDate,
-    [wrongFrom, wrongUntil],
+    { wrongFrom, wrongUntil, rightAt },
     rings.map(({ at, entry }) => ({ date: local(at, system.zone).date, minutes: entry.minutes })),
   );
   // An iPhone tells a closed app nothing. Whoever has seen it act under the wrong clock looks at it again.
