@@ -72,7 +72,9 @@ export function changedMornings(
     const ends = new Set([start, start + plans.length - 1].map((day) => dateName(addDays(from, day))));
     const place = contexts.find(({ id }) => plans.every((plan) => contextIdOf(plan) === id));
     const outcomes = new Set(plans.map((plan) => outcomeWords(plan, hour12)));
-    return `${[...ends].join(' – ')}: ${[place?.name, [...outcomes].reduce(either)].filter(Boolean).join(', ')}`;
+    const dates = [...ends].join(' – ');
+    const outcome = [place?.name, [...outcomes].reduce(either)].filter(Boolean).join(', ');
+    return t({ message: `${dates}: ${outcome}`, comment: 'as “Tue 9 Feb: Home, 06:15”' });
   });
   const rest = runs.slice(NAMED_RUNS).flatMap(({ plans }) => plans);
   const count = runs.flatMap(({ plans }) => plans).length;
