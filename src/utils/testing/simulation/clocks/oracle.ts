@@ -110,8 +110,9 @@ export class Oracle {
   noteOpen() {
     this.noteRun();
     this.beginPromise();
-    const { now, zone } = this.phone.system;
-    if (this.skew === 0) this.armedThrough = this.firstAlarmFrom(after(local(now, zone).date, 1));
+    const firstAlarm = this.firstAlarmFrom(after(local(this.now, this.phone.system.zone).date, 1));
+    // Under any clock, a new alarm before the armed one takes its place.
+    if (this.skew === 0 || firstAlarm < this.armedThrough) this.armedThrough = firstAlarm;
   }
 
   notePress(button: 'stop' | 'snooze') {
